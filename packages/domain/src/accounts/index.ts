@@ -1,0 +1,2 @@
+export * from './normalize-email';
+export * from './records';

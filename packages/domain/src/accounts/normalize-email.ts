@@ -1,0 +1,5 @@
+import { stripBidiMarks } from '@pergola/locale';
+
+export function normalizeEmail(email: string): string {
+  return stripBidiMarks(email).trim().toLowerCase();
+}

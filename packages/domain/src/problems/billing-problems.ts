@@ -1,0 +1,3 @@
+import type { ProblemDefinitions } from './problem-definition';
+
+export const billingProblems = {} satisfies ProblemDefinitions;

@@ -1,0 +1,31 @@
+import Big from 'big.js';
+
+import { isolateLtr } from './bidi';
+
+// Intl.NumberFormat output differs between Hermes, browsers and Node, and takes floats.
+const CURRENCY_SYMBOLS: Record<string, string> = { ILS: '₪', USD: '$', EUR: '€', GBP: '£' };
+
+function groupThousands(plainDecimal: string): string {
+  return plainDecimal.replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+/** "1234.50" → "1,234.5" */
+export function formatDecimal(value: string | number, maxDecimalPlaces = 3): string {
+  return groupThousands(new Big(value).round(maxDecimalPlaces, Big.roundHalfUp).toFixed());
+}
+
+export function getCurrencySymbol(currency: string): string {
+  return CURRENCY_SYMBOLS[currency] ?? `${currency}\u00a0`;
+}
+
+/** "10620" and "ILS" → "₪10,620.00" */
+export function formatMoney(amount: string, currency: string): string {
+  const value = new Big(amount);
+  const text = getCurrencySymbol(currency) + groupThousands(value.abs().toFixed(2, Big.roundHalfUp));
+  return value.lt(0) ? isolateLtr(`−${text}`) : text;
+}
+
+/** 4000 and 3000 → "4000 × 3000", in that order in either language. */
+export function formatSize(...dimensions: (number | string)[]): string {
+  return isolateLtr(dimensions.join(' × '));
+}
