@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import formBody from '@fastify/formbody';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import { ProblemError } from '@pergola/domain/problems';
+import fastify, { type FastifyInstance } from 'fastify';
+
+import { FEATURES } from './features';
+import { registerRoutes } from './http/register-routes';
+import { sendProblem } from './http/send-problem';
+import { serveWebApp } from './http/serve-web-app';
+import { startJobRunner } from './jobs/start-job-runner';
+import type { Services } from './services';
+
+/** Builds the HTTP server and starts its job runner. The caller listens, and closes the services afterwards. */
+export async function createServer(services: Services): Promise<FastifyInstance> {
+  const { settings } = services;
+  const server = fastify({
+    logger: { level: settings.logLevel },
+    genReqId: () => randomUUID(),
+    routerOptions: { maxParamLength: 1000 },
+  });
+
+  server.addHook('onRequest', async (request, reply) => void reply.header('x-request-id', request.id));
+  server.setErrorHandler(sendProblem);
+  server.setNotFoundHandler((request, reply) => sendProblem(new ProblemError('not-found'), request, reply));
+  server.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body),
+  );
+
+  await server.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+    crossOriginResourcePolicy: { policy: 'same-site' },
+  });
+  await server.register(cors, {
+    origin: settings.corsOrigins,
+    credentials: true,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['x-request-id'],
+    maxAge: 3600,
+  });
+  await server.register(cookie);
+  await server.register(formBody);
+  await server.register(multipart);
+  await server.register(rateLimit, { global: false, timeWindow: '1 minute' });
+
+  registerRoutes(
+    server,
+    FEATURES.flatMap((feature) => feature.handlers),
+    services,
+  );
+  if (settings.webDirectory !== null) await serveWebApp(server, settings.webDirectory);
+
+  const jobRunner = await startJobRunner(
+    FEATURES.flatMap((feature) => feature.jobs ?? []),
+    services,
+    server.log,
+  );
+  server.addHook('onClose', () => jobRunner.stop());
+  return server;
+}

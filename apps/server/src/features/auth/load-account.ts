@@ -1,0 +1,35 @@
+import type { Account, Membership } from '@pergola/domain/accounts';
+
+import type { Database } from '../../db/database';
+
+async function loadMembership(
+  database: Database,
+  member: { id: string; companyId: string; roleId: string },
+): Promise<Membership> {
+  const [company, role, entitlement] = await Promise.all([
+    database.selectFrom('companies').selectAll().where('id', '=', member.companyId).executeTakeFirstOrThrow(),
+    database.selectFrom('roles').selectAll().where('id', '=', member.roleId).executeTakeFirstOrThrow(),
+    database
+      .selectFrom('entitlements')
+      .selectAll()
+      .where('companyId', '=', member.companyId)
+      .executeTakeFirst(),
+  ]);
+  return { memberId: member.id, company, role, entitlement: entitlement ?? null };
+}
+
+export async function loadAccount(database: Database, userId: string): Promise<Account> {
+  const user = await database
+    .selectFrom('users')
+    .select(['id', 'email', 'name', 'language'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const members = await database
+    .selectFrom('members')
+    .select(['id', 'companyId', 'roleId'])
+    .where('userId', '=', userId)
+    .where('status', '=', 'active')
+    .orderBy('companyId')
+    .execute();
+  return { user, memberships: await Promise.all(members.map((member) => loadMembership(database, member))) };
+}

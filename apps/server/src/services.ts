@@ -1,0 +1,46 @@
+import { createTransport, type Transporter } from 'nodemailer';
+
+import { connectDatabase, type Database } from './db/database';
+import { createDirectoryFileStore } from './files/directory-file-store';
+import type { FileStore } from './files/file-store';
+import { createTokenSigner, type TokenSigner } from './http/token-signer';
+import { createPdfRenderer, type PdfRenderer } from './pdf/pdf-renderer';
+import type { Settings } from './settings';
+import { createWorkerPool, type WorkerPool } from './workers/worker-pool';
+
+export interface Services {
+  settings: Settings;
+  /** Connects as the tables' owner, so row-level security does not apply. Prefer a company transaction. */
+  database: Database;
+  fileStore: FileStore;
+  pdfRenderer: PdfRenderer;
+  mailer: Transporter;
+  tokenSigner: TokenSigner;
+  workerPool: WorkerPool;
+  getCurrentTime(): Date;
+}
+
+interface ServiceOptions {
+  /** The module that worker threads load; its default export is that of `workers/run-task`. */
+  workerUrl: URL;
+  getCurrentTime?: () => Date;
+}
+
+export async function createServices(settings: Settings, options: ServiceOptions): Promise<Services> {
+  const { workerUrl, getCurrentTime = (): Date => new Date() } = options;
+  return {
+    settings,
+    database: connectDatabase(settings.databaseUrl),
+    fileStore: createDirectoryFileStore(settings.fileDirectory),
+    pdfRenderer: createPdfRenderer(),
+    mailer: createTransport(settings.smtpUrl, { from: settings.mailFrom }),
+    tokenSigner: await createTokenSigner(settings.tokenSecret, getCurrentTime),
+    workerPool: createWorkerPool(workerUrl),
+    getCurrentTime,
+  };
+}
+
+export async function closeServices(services: Services): Promise<void> {
+  services.mailer.close();
+  await Promise.all([services.pdfRenderer.close(), services.workerPool.close(), services.database.destroy()]);
+}
