@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../navigation';
+
+export const billingScreens: ScreenDefinition[] = [];

@@ -1,0 +1,3 @@
+export * from './atoms';
+export * from './session-context';
+export * from './use-formatters';

@@ -1,0 +1,102 @@
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Suspense, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSession } from '../features/session';
+import { SyncBanner } from '../features/sync/sync-banner';
+import { ErrorState, LoadingState, useColors, useDirection, useLayout } from '../ui';
+import { ScreenDefinitionContext, type ScreenDefinition, type SectionName } from './screen-definition';
+import type { StackParams } from './screen-params';
+import { SCREENS } from './screen-table';
+import { SECTION_NAMES, SectionBar } from './section-bar';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const LINKING: LinkingOptions<StackParams> = {
+  prefixes: ['pergola://'],
+  config: { path: 'app', screens: Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])) },
+};
+
+function ScreenHost({ definition, params }: { definition: ScreenDefinition; params?: object }): ReactNode {
+  return (
+    <ScreenDefinitionContext value={definition}>
+      <ErrorBoundary
+        fallbackRender={({ error, resetErrorBoundary }) => (
+          <ErrorState error={error} onRetry={resetErrorBoundary} />
+        )}
+      >
+        <Suspense fallback={<LoadingState />}>
+          <definition.component {...params} />
+        </Suspense>
+      </ErrorBoundary>
+    </ScreenDefinitionContext>
+  );
+}
+
+export function AppNavigator(): ReactNode {
+  const { permissions } = useSession().role;
+  const colors = useColors();
+  const direction = useDirection();
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const [navigator] = useState(() => createNavigationContainerRef<StackParams>());
+  const [currentSection, setCurrentSection] = useState<SectionName>();
+
+  const screens = SCREENS.filter(
+    ({ permission }) => permission === undefined || permissions.includes(permission),
+  );
+  const sections = SECTION_NAMES.filter((section) => screens.some(({ name }) => name === section));
+
+  function updateCurrentSection(): void {
+    setCurrentSection(SCREENS.find(({ name }) => name === navigator.getCurrentRoute()?.name)?.section);
+  }
+
+  const sectionBar = (
+    <SectionBar
+      sections={sections}
+      currentSection={currentSection}
+      onSelect={(name) => navigator.reset({ routes: [{ name }] })}
+    />
+  );
+  return (
+    <NavigationContainer
+      ref={navigator}
+      linking={LINKING}
+      direction={direction}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } }}
+      onReady={updateCurrentSection}
+      onStateChange={updateCurrentSection}
+    >
+      <View
+        style={[styles.fill, isWide && styles.row, { marginHorizontal: Math.max(insets.left, insets.right) }]}
+      >
+        {isWide && sectionBar}
+        <KeyboardAvoidingView
+          role="main"
+          behavior="padding"
+          style={[styles.fill, { marginTop: insets.top, marginBottom: isWide ? insets.bottom : 0 }]}
+        >
+          <SyncBanner />
+          <Stack.Navigator initialRouteName={sections[0]} screenOptions={{ headerShown: false }}>
+            {screens.map((definition) => (
+              <Stack.Screen key={definition.name} name={definition.name}>
+                {({ route }) => <ScreenHost definition={definition} params={route.params} />}
+              </Stack.Screen>
+            ))}
+          </Stack.Navigator>
+        </KeyboardAvoidingView>
+        {!isWide && sectionBar}
+      </View>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, row: { flexDirection: 'row' } });

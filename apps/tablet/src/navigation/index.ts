@@ -1,0 +1,3 @@
+export * from './screen';
+export * from './screen-definition';
+export * from './screen-params';

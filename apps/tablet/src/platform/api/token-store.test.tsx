@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { tokenStore } from './token-store';
+
+const mockKeychain = new Map();
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockKeychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockKeychain.set(key, value),
+  deleteItemAsync: async (key) => void mockKeychain.delete(key),
+}));
+
+const tokens = { accessToken: 'access-secret', refreshToken: 'refresh-secret' };
+
+beforeEach(() => tokenStore.write(tokens));
+
+test('stored tokens are read back', async () => {
+  expect(await tokenStore.read()).toEqual(tokens);
+});
+
+test('tokens never reach AsyncStorage', async () => {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(entries)).not.toContain('secret');
+});
+
+test('signing out empties the keychain', async () => {
+  await tokenStore.write(null);
+  expect(mockKeychain.size).toBe(0);
+});
+
+test('tokens left in the keychain by an earlier install are ignored', async () => {
+  await AsyncStorage.clear();
+  expect(await tokenStore.read()).toBeNull();
+});

@@ -1,0 +1,3 @@
+import { createMemoryTokenStore } from '@pergola/api';
+
+export const tokenStore = createMemoryTokenStore({ usesCookie: true });

@@ -1,0 +1,3 @@
+import type { SceneServices } from '../../services/scene';
+
+export const sceneServices: SceneServices = {};

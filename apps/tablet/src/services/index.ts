@@ -1,0 +1,23 @@
+import type { ApiClient } from '@pergola/api';
+import type { Language } from '@pergola/locale';
+import { createContext, useContext } from 'react';
+
+import type { BillingServices } from './billing';
+import type { DocumentServices } from './documents';
+import type { SceneServices } from './scene';
+import type { StorageServices } from './storage';
+
+export interface AppServices extends StorageServices, DocumentServices, SceneServices, BillingServices {
+  /** Not tied to a user or company. Signed-in screens call `useApi()` instead. */
+  api: ApiClient;
+  createId(): string;
+  deviceLanguage: Language;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (services === null) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, Platform, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { useDirection } from './language';
+import { TYPOGRAPHY, useColors, type ColorName } from './theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  align?: 'start' | 'center' | 'end';
+  /** Fills the rest of a row, and wraps there. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  grow,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const colors = useColors();
+  const direction = useDirection();
+  // Devices mirror `left` and `right` under a right-to-left layout; browsers do not.
+  const alignments = Platform.OS === 'web' && direction === 'rtl' ? mirroredAlignments : plainAlignments;
+  return (
+    <NativeText
+      {...textProps}
+      style={[
+        styles.text,
+        variants[variant],
+        alignments[align],
+        styles[direction],
+        grow && styles.grow,
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(TYPOGRAPHY);
+const plainAlignments = StyleSheet.create({
+  start: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  end: { textAlign: 'right' },
+});
+const mirroredAlignments = { ...plainAlignments, start: plainAlignments.end, end: plainAlignments.start };
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  grow: { flex: 1 },
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+});
