@@ -1,0 +1,5 @@
+import type { AppServices } from '@pergola/tablet/src/services';
+
+export function addSimulatedYard(services: AppServices): AppServices {
+  return services;
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Company } from '@pergola/domain/accounts';
+import type { SystemRoleKey } from '@pergola/domain/permissions';
+import type { Transaction } from '@pergola/server/db/database';
+import { createCompany, type CreatedCompany } from '@pergola/server/features/company/create-company';
+
+export interface CompanySeed {
+  profile: Partial<Company> & Pick<Company, 'name'>;
+  members: { role: SystemRoleKey; email: string; name: string }[];
+  passwordHash: string;
+  isEntitled: boolean;
+}
+
+const ENTITLEMENT_DURATION_MS = 365 * 24 * 60 * 60 * 1000;
+
+export async function insertUser(
+  transaction: Transaction,
+  user: { email: string; name: string; passwordHash: string },
+): Promise<string> {
+  const id = randomUUID();
+  await transaction
+    .insertInto('users')
+    .values({ id, language: 'en', ...user })
+    .execute();
+  return id;
+}
+
+/** Inserts a company whose members are already active, which the product only does through invitations. */
+export async function insertCompany(
+  transaction: Transaction,
+  { profile, members, passwordHash, isEntitled }: CompanySeed,
+): Promise<CreatedCompany> {
+  const { companyId, roleIds } = await createCompany(transaction, profile);
+  for (const { role, email, name } of members) {
+    const userId = await insertUser(transaction, { email, name, passwordHash });
+    await transaction
+      .insertInto('members')
+      .values({ companyId, userId, email, roleId: roleIds[role], status: 'active' })
+      .execute();
+  }
+  if (isEntitled) {
+    const expiresAt = new Date(Date.now() + ENTITLEMENT_DURATION_MS).toISOString();
+    await transaction
+      .insertInto('entitlements')
+      .values({
+        companyId,
+        active: true,
+        plan: 'yearly',
+        trial: false,
+        expiresAt,
+        willRenew: false,
+        source: 'operator',
+      })
+      .execute();
+  }
+  return { companyId, roleIds };
+}

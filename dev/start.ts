@@ -1,0 +1,73 @@
+import { once } from 'node:events';
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { createServer } from '@pergola/server/create-server';
+import { migrateDatabase } from '@pergola/server/db/migrate';
+import { findChromium } from '@pergola/server/pdf/find-chromium';
+import { closeServices } from '@pergola/server/services';
+
+import { DEMO_PASSWORD, seedDemo } from './demo/seed-demo';
+import { spawnExpo } from './expo-cli';
+import { createDevServices } from './server/create-dev-services';
+import { createDevDatabaseIfMissing } from './server/databases';
+import { DATABASE_URL, ROOT_DIRECTORY } from './server/environment';
+import { startMailbox } from './server/mailbox';
+
+function findLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  if (lanInterface === undefined) throw new Error('--lan needs a network interface with an IPv4 address.');
+  return lanInterface.address;
+}
+
+async function runDevEnvironment(): Promise<void> {
+  const isLan = parseArgs({ options: { lan: { type: 'boolean' } } }).values.lan;
+  const { PORT: apiPort = '3000', WEB_PORT: webPort = '8081' } = process.env;
+  const hostName = isLan ? findLanAddress() : 'localhost';
+  const apiUrl = `http://${hostName}:${apiPort}`;
+  const appUrl = `http://${hostName}:${webPort}`;
+
+  findChromium();
+  await createDevDatabaseIfMissing();
+  await migrateDatabase(DATABASE_URL);
+
+  const mailbox = await startMailbox();
+  const services = await createDevServices({
+    databaseUrl: DATABASE_URL,
+    publicUrl: apiUrl,
+    corsOrigins: [appUrl],
+    fileDirectory: join(ROOT_DIRECTORY, '.data/files'),
+    smtpUrl: mailbox.smtpUrl,
+  });
+  const server = await createServer(services);
+  await server.listen({ port: Number(apiPort), host: isLan ? '0.0.0.0' : 'localhost' });
+  await seedDemo(services);
+
+  const expo = spawnExpo('dev/app', ['start', '--web', '--port', webPort, isLan ? '--lan' : '--localhost'], {
+    EXPO_PUBLIC_API_URL: apiUrl,
+  });
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill());
+
+  console.log(`
+  App       ${appUrl}
+  API       ${apiUrl}
+
+  Sign in with the password ${DEMO_PASSWORD} as
+    owner@demo.test, sales@demo.test, production@demo.test or bookkeeper@demo.test
+    new@demo.test      an empty company with no subscription
+    nobody@demo.test   no membership
+`);
+
+  const [exitCode] = await once(expo, 'exit');
+  await server.close();
+  await Promise.all([closeServices(services), mailbox.close()]);
+  process.exit(exitCode ?? 0);
+}
+
+runDevEnvironment().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
