@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { Checkable } from './checkable';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
@@ -37,10 +38,10 @@ export function ChoiceGroup<Value>({
         const isSelected = option.value === value;
         const color = isSelected ? 'background' : 'text';
         return (
-          <Pressable
+          <Checkable
             key={String(option.value)}
             role="radio"
-            aria-checked={isSelected}
+            isChecked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [
@@ -55,7 +56,7 @@ export function ChoiceGroup<Value>({
             <Text variant="label" color={color} align="center">
               {option.label}
             </Text>
-          </Pressable>
+          </Checkable>
         );
       })}
     </View>
@@ -94,9 +95,9 @@ export function Toggle({
 }: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
-    <Pressable
+    <Checkable
       role={role}
-      aria-checked={value}
+      isChecked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={({ pressed }) => [styles.toggle, pressed && styles.pressed, disabled && styles.disabled]}
@@ -119,7 +120,7 @@ export function Toggle({
           <View style={styles.thumb} />
         </View>
       )}
-    </Pressable>
+    </Checkable>
   );
 }
 

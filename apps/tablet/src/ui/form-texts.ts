@@ -17,6 +17,13 @@ export const formTexts = defineTexts({
     en: 'The comma is ambiguous. Use a point for decimals, or leave it out.',
     he: 'לא ברור מה מציין הפסיק. השתמשו בנקודה עשרונית, או השמיטו אותו.',
   },
+  invalidLength: {
+    en: 'Enter a length such as 4200, 420 cm or 4.2 m',
+    he: 'יש להזין אורך, למשל 4200 או 420 ס״מ או 4.2 מ׳',
+  },
+  convertedLength: { en: '= {{lengthMm}} mm', he: '= {{lengthMm}} מ״מ' },
+  increase: { en: 'Increase', he: 'הגדלה' },
+  decrease: { en: 'Decrease', he: 'הקטנה' },
   invalidDate: { en: 'Enter a date as day/month/year', he: 'יש להזין תאריך: יום/חודש/שנה' },
   datePlaceholder: { en: 'dd/mm/yyyy', he: 'יום/חודש/שנה' },
   noMatches: { en: 'Nothing matches. Try other words.', he: 'לא נמצאו תוצאות. נסו מילים אחרות.' },

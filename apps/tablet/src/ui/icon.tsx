@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDirection } from './language';
@@ -15,7 +15,12 @@ interface IconProps {
   isDirectional?: boolean;
 }
 
-export function Icon({ source: Source, color = 'text', size = 20, isDirectional }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  source: Source,
+  color = 'text',
+  size = 20,
+  isDirectional,
+}: IconProps): ReactNode {
   const colors = useColors();
   const direction = useDirection();
   return (
@@ -23,6 +28,6 @@ export function Icon({ source: Source, color = 'text', size = 20, isDirectional 
       <Source color={colors[color]} size={size} strokeWidth={1.8} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -4,6 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { Checkable } from './checkable';
 import type { ChoiceOption, ChoiceProps } from './choices';
 import { Dialog } from './dialog';
 import { Field } from './field';
@@ -51,10 +52,10 @@ export function OptionDialog<Value>({
       )}
       <View role="radiogroup" aria-label={title}>
         {matches.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (
-          <Pressable
+          <Checkable
             key={String(option.value)}
             role="radio"
-            aria-checked={option.value === value}
+            isChecked={option.value === value}
             onPress={() => onSelect(option.value)}
             style={({ pressed }) => [
               styles.row,
@@ -72,7 +73,7 @@ export function OptionDialog<Value>({
               ) : null}
             </Stack>
             {option.value === value && <Icon source={Check} color="accent" />}
-          </Pressable>
+          </Checkable>
         ))}
       </View>
       {matches.length === 0 && <Text color="textMuted">{tForm('noMatches')}</Text>}
