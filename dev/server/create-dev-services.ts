@@ -9,6 +9,8 @@ export function createDevServices(settings: DevSettings, getCurrentTime?: () => 
   return createServices(
     {
       corsOrigins: [],
+      trustedProxies: [],
+      s3: null,
       tokenSecret: 'development-only-token-secret-0123456789',
       mailFrom: 'Pergola <no-reply@demo.test>',
       logLevel: 'error',

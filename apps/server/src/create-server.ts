@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import formBody from '@fastify/formbody';
@@ -10,6 +11,7 @@ import { ProblemError } from '@pergola/domain/problems';
 import fastify, { type FastifyInstance } from 'fastify';
 
 import { FEATURES } from './features';
+import { LOG_SERIALIZERS } from './http/log-serializers';
 import { registerRoutes } from './http/register-routes';
 import { sendProblem } from './http/send-problem';
 import { serveWebApp } from './http/serve-web-app';
@@ -20,7 +22,8 @@ import type { Services } from './services';
 export async function createServer(services: Services): Promise<FastifyInstance> {
   const { settings } = services;
   const server = fastify({
-    logger: { level: settings.logLevel },
+    logger: { level: settings.logLevel, serializers: LOG_SERIALIZERS },
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     genReqId: () => randomUUID(),
     routerOptions: { maxParamLength: 1000 },
   });
@@ -51,6 +54,7 @@ export async function createServer(services: Services): Promise<FastifyInstance>
     exposedHeaders: ['x-request-id'],
     maxAge: 3600,
   });
+  await server.register(compress, { threshold: 4096, encodings: ['br', 'gzip'], globalDecompression: false });
   await server.register(cookie);
   await server.register(formBody);
   await server.register(multipart);

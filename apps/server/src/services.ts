@@ -26,12 +26,18 @@ interface ServiceOptions {
   getCurrentTime?: () => Date;
 }
 
+async function createFileStore({ s3, fileDirectory }: Settings): Promise<FileStore> {
+  if (s3 === null) return createDirectoryFileStore(fileDirectory);
+  const { createS3FileStore } = await import('./files/s3-file-store');
+  return createS3FileStore(s3);
+}
+
 export async function createServices(settings: Settings, options: ServiceOptions): Promise<Services> {
   const { workerUrl, getCurrentTime = (): Date => new Date() } = options;
   return {
     settings,
     database: connectDatabase(settings.databaseUrl),
-    fileStore: createDirectoryFileStore(settings.fileDirectory),
+    fileStore: await createFileStore(settings),
     pdfRenderer: createPdfRenderer(),
     mailer: createTransport(settings.smtpUrl, { from: settings.mailFrom }),
     tokenSigner: await createTokenSigner(settings.tokenSecret, getCurrentTime),

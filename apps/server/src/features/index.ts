@@ -6,6 +6,7 @@ import { catalogFeature } from './catalog';
 import { companyFeature } from './company';
 import { customerLinksFeature } from './customer-links';
 import { modelsFeature } from './models';
+import { plansFeature } from './plans';
 import { projectsFeature } from './projects';
 import { quotesFeature } from './quotes';
 import { snapshotsFeature } from './snapshots';
@@ -24,6 +25,7 @@ export const FEATURES: Feature[] = [
   companyFeature,
   customerLinksFeature,
   modelsFeature,
+  plansFeature,
   projectsFeature,
   quotesFeature,
   snapshotsFeature,

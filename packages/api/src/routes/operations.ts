@@ -25,4 +25,13 @@ export const operationsRoutes = {
     access: 'public',
     response: s.described<object>('An OpenAPI 3.1 document'),
   }),
+  exportCompanyData: defineRoute({
+    method: 'GET',
+    path: '/company/export',
+    summary: "A ZIP archive of all the company's records and files",
+    access: 'owner',
+    isEntitlementExempt: true,
+    maxRequestsPerMinute: 20,
+    response: 'file',
+  }),
 };

@@ -7,6 +7,7 @@ import { catalogRoutes } from './catalog';
 import { companyRoutes } from './company';
 import { customerLinkRoutes } from './customer-links';
 import { modelRoutes } from './models';
+import { planRoutes } from './plans';
 import { projectRoutes } from './projects';
 import { quoteRoutes } from './quotes';
 import { snapshotRoutes } from './snapshots';
@@ -24,6 +25,7 @@ const ROUTES_BY_GROUP: Record<string, Record<string, Route>> = {
   company: companyRoutes,
   'customer-links': customerLinkRoutes,
   models: modelRoutes,
+  plans: planRoutes,
   projects: projectRoutes,
   quotes: quoteRoutes,
   snapshots: snapshotRoutes,

@@ -2,9 +2,10 @@ import { operationsRoutes } from '@pergola/api/routes/operations';
 import { ProblemError } from '@pergola/domain/problems';
 import { sql } from 'kysely';
 
-import { handlePublic } from '../../http/handle';
+import { handleLongRunning, handlePublic } from '../../http/handle';
 import type { Feature } from '../feature';
 import { buildOpenApiDocument } from './build-openapi-document';
+import { exportCompanyData } from './export-company-data';
 import { pruneIdempotencyKeysJob } from './prune-idempotency-keys';
 
 export const operationsFeature: Feature = {
@@ -23,6 +24,8 @@ export const operationsFeature: Feature = {
     handlePublic(operationsRoutes.getOpenApiDocument, async ({ services }) =>
       buildOpenApiDocument(services.settings.publicUrl),
     ),
+
+    handleLongRunning(operationsRoutes.exportCompanyData, exportCompanyData),
   ],
   jobs: [pruneIdempotencyKeysJob],
 };

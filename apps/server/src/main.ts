@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+
+import closeWithGrace from 'close-with-grace';
+
+import { createServer } from './create-server';
+import { migrateDatabase } from './db/migrate';
+import { findChromium } from './pdf/find-chromium';
+import { closeServices, createServices } from './services';
+import { readSettings } from './settings';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+/** The production entry point. The build writes the web app and the worker beside it. */
+async function startServer(): Promise<void> {
+  const settings = readSettings(process.env, fileURLToPath(new URL('web', import.meta.url)));
+  findChromium();
+  await migrateDatabase(settings.databaseUrl).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`The database at DATABASE_URL could not be migrated: ${error.message || error.code}`);
+  });
+
+  const services = await createServices(settings, { workerUrl: new URL('worker.js', import.meta.url) });
+  const server = await createServer(services);
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err }) => {
+    if (err) server.log.fatal({ err }, 'uncaught error');
+    await server.close();
+    await closeServices(services);
+  });
+  await server.listen({ host: settings.host, port: settings.port });
+}
+
+startServer().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

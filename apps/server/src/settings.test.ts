@@ -1,0 +1,35 @@
+import { expect, test } from 'vitest';
+
+import { readSettings } from './settings';
+
+const environment = {
+  DATABASE_URL: 'postgres://localhost/pergola',
+  PUBLIC_URL: 'https://pergola.example/',
+  TOKEN_SECRET: 'x'.repeat(32),
+  SMTP_URL: 'smtp://localhost',
+  MAIL_FROM: 'quotes@pergola.example',
+};
+
+test('every missing setting is named in one error', () => {
+  expect(() => readSettings({}, 'web')).toThrow(
+    /DATABASE_URL.*PUBLIC_URL.*TOKEN_SECRET.*SMTP_URL.*MAIL_FROM/s,
+  );
+});
+
+test('a short secret is refused', () => {
+  expect(() => readSettings({ ...environment, TOKEN_SECRET: 'short' }, 'web')).toThrow(/TOKEN_SECRET/);
+});
+
+test('an invalid value is not quoted in the error', () => {
+  expect(() => readSettings({ ...environment, SMTP_URL: 'user:hunter2@host' }, 'web')).toThrow(
+    expect.objectContaining({ message: expect.not.stringContaining('hunter2') }),
+  );
+});
+
+test('a bucket without an endpoint is refused instead of storing files on the local disk', () => {
+  expect(() => readSettings({ ...environment, S3_BUCKET: 'files' }, 'web')).toThrow(/S3_BUCKET/);
+});
+
+test('the public address loses its trailing slash', () => {
+  expect(readSettings(environment, 'web').publicUrl).toBe('https://pergola.example');
+});
