@@ -1,44 +1,22 @@
-/** A decimal number in plain notation, such as "52.20". Arithmetic on it goes through big.js. */
-export type DecimalString = string;
+import type { CatalogItem, PricedItem } from './item';
+import type { PricedSeries, Series } from './series';
 
-export const CATEGORIES = ['profiles', 'accessories', 'fasteners', 'finishes', 'services'] as const;
-export type Category = (typeof CATEGORIES)[number];
-
-export const UNITS = ['m', 'pc', 'set', 'm2', 'kg'] as const;
-export type Unit = (typeof UNITS)[number];
-
-export const SECTION_SHAPES = ['box', 'double-t', 'angle', 'blade', 'gutter', 'rod', 'sheet'] as const;
-export type SectionShape = (typeof SECTION_SHAPES)[number];
-
-/** The cross-section of a profile or sheet. `widthMm` and `heightMm` are its bounding box. */
-export interface Section {
-  shape: SectionShape;
-  widthMm: number;
-  heightMm: number;
-  wallThicknessMm: DecimalString;
-  /** Width of the box between the flanges of a double-T; null for other shapes. */
-  webWidthMm: number | null;
+/** Whole numbers that apply to every series of a company. */
+export interface CatalogSettings {
+  /** Removed from each end of a new bar. */
+  endTrimMm: number;
+  permitMaxAreaM2: number;
+  permitMinOpenPct: number;
 }
 
-/** A catalog item without its price. Every member receives these. */
-export interface CatalogItem {
-  id: string;
-  code: string;
-  nameHe: string;
-  nameEn: string;
-  category: Category;
-  unit: Unit;
-  /** The bar length that quotes use by default; null for an item that is not cut from bars. */
-  stockLengthMm: number | null;
-  /** Further bar lengths that the supplier sells. */
-  otherStockLengthsMm: number[];
-  section: Section | null;
-  /** Kilograms per `unit`: kg/m for a profile. */
-  unitWeightKg: DecimalString | null;
-  /** A retired item still calculates, but is not offered for new choices. */
-  isRetired: boolean;
+/** All that geometry needs, without prices. `items` is indexed once per array, so never mutate it. */
+export interface Catalog {
+  items: CatalogItem[];
+  series: Series[];
+  settings: CatalogSettings;
 }
 
-export interface PricedItem extends CatalogItem {
-  unitPrice: DecimalString;
+export interface PriceList extends Catalog {
+  items: PricedItem[];
+  series: PricedSeries[];
 }
