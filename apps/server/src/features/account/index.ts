@@ -1,3 +1,4 @@
+import { sendMailJob } from '../../mail/send-mail';
 import type { Feature } from '../feature';
 
-export const accountFeature: Feature = { handlers: [] };
+export const accountFeature: Feature = { handlers: [], jobs: [sendMailJob] };

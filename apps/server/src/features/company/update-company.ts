@@ -1,0 +1,42 @@
+import type { Company } from '@pergola/domain/accounts';
+import { ProblemError } from '@pergola/domain/problems';
+
+import type { MemberContext } from '../../http/handle';
+import { recordHistory } from '../history/record-history';
+
+export const TIME_ZONES = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])];
+const CURRENCIES = Intl.supportedValuesOf('currency');
+
+function assertSupported(field: string, value: string | undefined, supportedValues: string[]): void {
+  if (value !== undefined && !supportedValues.includes(value)) {
+    throw new ProblemError('invalid-request', { field, reason: `"${field}" has an unsupported value` });
+  }
+}
+
+export async function updateCompany(
+  context: MemberContext,
+  changes: Partial<Omit<Company, 'id'>>,
+): Promise<Company> {
+  const { transaction, member } = context;
+  assertSupported('timeZone', changes.timeZone, TIME_ZONES);
+  assertSupported('currency', changes.currency, CURRENCIES);
+
+  // The lock keeps a quote from taking a number between the check and the update.
+  const company = await transaction
+    .selectFrom('companies')
+    .selectAll()
+    .where('id', '=', member.companyId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (changes.nextQuoteNo !== undefined && changes.nextQuoteNo < company.nextQuoteNo) {
+    throw new ProblemError('quote-number-too-low', { nextQuoteNo: company.nextQuoteNo });
+  }
+
+  await recordHistory(context, { action: 'company.updated', details: changes });
+  return transaction
+    .updateTable('companies')
+    .set({ ...changes, name: (changes.name ?? company.name).trim() })
+    .where('id', '=', member.companyId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
