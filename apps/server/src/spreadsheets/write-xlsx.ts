@@ -36,6 +36,6 @@ export function writeXlsx<Row>({ language, columns, rows }: Sheet<Row>): Promise
     columns: columns.map((column) => ({ width: getColumnWidth(column, rows) })),
     rightToLeft: getDirection(language) === 'rtl',
     stickyRowsCount: 1,
-    autoFilter: true,
+    autoFilter: { from: { row: 1, column: 1 }, to: { row: rows.length + 1, column: columns.length } },
   }).toBuffer();
 }
