@@ -22,3 +22,4 @@ export * from './stepper';
 export * from './text';
 export * from './text-field';
 export * from './theme';
+export * from './tile-group';
