@@ -1,0 +1,71 @@
+import { listCompletedSetupSteps, SETUP_STEPS, type SetupStep } from '@pergola/domain/catalog';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+
+import { useAppNavigation } from '../../navigation';
+import { Button, ErrorNotice, Icon, ListRow, Panel, Row, Stack, Text, useTexts } from '../../ui';
+import { usePermission, useSession } from '../session';
+import { setupTexts } from './setup-texts';
+import { useCatalogStatus } from './use-catalog';
+import { useCompleteSetupStep } from './use-setup';
+
+const SCREEN_BY_STEP = {
+  logo: 'CompanyProfile',
+  prices: 'PriceList',
+  terms: 'QuoteDefaults',
+  'quote-number': 'CompanyProfile',
+} as const satisfies Record<SetupStep, string>;
+
+/** The first-run steps, for a member who can do all of them. Renders nothing once they are complete. */
+export function SetupChecklist(): ReactNode {
+  const t = useTexts(setupTexts);
+  const navigation = useAppNavigation();
+  const { company } = useSession();
+  const canEditPrices = usePermission('boq.pricelist');
+  const canEditCompany = usePermission('team.manage');
+  const { data: status } = useCatalogStatus();
+  const completeStep = useCompleteSetupStep();
+  if (!canEditPrices || !canEditCompany || status === undefined) return null;
+
+  const completedSteps = listCompletedSetupSteps(status, company);
+  if (completedSteps.length === SETUP_STEPS.length) return null;
+
+  const progress = (
+    <Text variant="label" color="textMuted">
+      {t('progress', { done: completedSteps.length, total: SETUP_STEPS.length })}
+    </Text>
+  );
+  return (
+    <Panel title={t('title')} action={progress} isList>
+      {SETUP_STEPS.map((step) => {
+        const isCompleted = completedSteps.includes(step);
+        return (
+          <Row key={step} gap="none">
+            <Stack grow>
+              <ListRow
+                title={t(step)}
+                leading={
+                  <Icon
+                    source={isCompleted ? CircleCheck : Circle}
+                    color={isCompleted ? 'success' : 'border'}
+                  />
+                }
+                onPress={() => navigation.navigate(SCREEN_BY_STEP[step])}
+              />
+            </Stack>
+            {!isCompleted && (
+              <Button
+                label={t(`${step}Done`)}
+                variant="link"
+                isBusy={completeStep.isPending && completeStep.variables === step}
+                onPress={() => completeStep.mutate(step)}
+              />
+            )}
+          </Row>
+        );
+      })}
+      {completeStep.isError && <ErrorNotice error={completeStep.error} />}
+    </Panel>
+  );
+}

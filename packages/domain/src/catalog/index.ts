@@ -1,0 +1,6 @@
+export * from './bulk-change';
+export * from './calculate-margin';
+export * from './import-records';
+export * from './records';
+export * from './remove-prices';
+export * from './setup-steps';

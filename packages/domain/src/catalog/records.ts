@@ -1,0 +1,36 @@
+import type { AssembledProject, Calculation, DecimalString, PricedItem } from '@pergola/engine';
+
+export const MAX_ITEM_COUNT = 100_000;
+export const MAX_SERIES_COUNT = 100;
+
+export const ITEM_LIMITS = {
+  codeLength: 40,
+  nameLength: 120,
+  minStockLengthMm: 100,
+  maxStockLengthMm: 20_000,
+  otherStockLengthCount: 8,
+  maxUnitWeightKg: 9999,
+  maxUnitPrice: 9_999_999,
+};
+
+/** `revision` is an opaque id that changes with every change to a company's price list. */
+export type WithRevision<Value> = Value & { revision: string };
+
+/** Only members with `boq.pricelist` may receive a cost. */
+export interface ItemCost {
+  itemId: string;
+  unitCost: DecimalString;
+}
+
+export interface CostedItem extends PricedItem {
+  unitCost: DecimalString | null;
+}
+
+export function isPriced(result: AssembledProject): result is Calculation {
+  return 'lines' in result;
+}
+
+export function attachCosts(items: PricedItem[], costs: ItemCost[]): CostedItem[] {
+  const costByItemId = new Map(costs.map((cost) => [cost.itemId, cost.unitCost]));
+  return items.map((item) => ({ ...item, unitCost: costByItemId.get(item.id) ?? null }));
+}
