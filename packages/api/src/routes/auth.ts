@@ -1,5 +1,6 @@
 import {
   ENTITLEMENT_SOURCES,
+  normalizeEmail,
   PLANS,
   type Account,
   type Company,
@@ -8,9 +9,21 @@ import {
 } from '@pergola/domain/accounts';
 import { PERMISSIONS, SYSTEM_ROLE_KEYS } from '@pergola/domain/permissions';
 import { LANGUAGES } from '@pergola/locale';
+import Joi from 'joi';
 
 import { defineRoute } from '../route';
 import * as s from '../schema';
+
+const normalizedEmailSchema = Joi.string().email({ tlds: false, allowUnicode: false });
+
+/** An email address as typed or pasted. The handler applies `normalizeEmail`. */
+export const emailSchema = s.fromJoi<string>(
+  Joi.string()
+    .max(254)
+    .custom((email: string, helpers) =>
+      normalizedEmailSchema.validate(normalizeEmail(email)).error ? helpers.error('string.email') : email,
+    ),
+);
 
 export const companyProfileFields = {
   name: s.nonBlankText(120),
@@ -29,11 +42,15 @@ export const companySchema = s.record<Company>({
   ...companyProfileFields,
 });
 
+export const roleFields = {
+  name: s.nonBlankText(60),
+  permissions: s.array(s.oneOf(PERMISSIONS), PERMISSIONS.length),
+};
+
 export const roleSchema = s.record<Role>({
   id: s.uuid(),
   companyId: s.uuid(),
-  name: s.nonBlankText(60),
-  permissions: s.array(s.oneOf(PERMISSIONS), PERMISSIONS.length),
+  ...roleFields,
   isSystem: s.boolean(),
   systemKey: s.nullable(s.oneOf(SYSTEM_ROLE_KEYS)),
 });
@@ -89,6 +106,13 @@ export const authRoutes = {
     summary: 'End the sign-in that a refresh token belongs to',
     access: 'public',
     body: s.object({ refreshToken, useCookie }),
+  }),
+  requestPasswordReset: defineRoute({
+    method: 'POST',
+    path: '/auth/password-resets',
+    summary: 'Mail a password reset link; the response is the same for an unknown address',
+    access: 'public',
+    body: s.object({ email: emailSchema }),
   }),
   getAccount: defineRoute({
     method: 'GET',

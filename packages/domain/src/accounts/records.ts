@@ -35,6 +35,19 @@ export interface Role {
 export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
 export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
+export interface Member {
+  id: string;
+  companyId: string;
+  /** Null until the first invitation is accepted, as is `name`. */
+  userId: string | null;
+  name: string | null;
+  roleId: string;
+  status: MemberStatus;
+  email: string;
+  /** Null unless `status` is `invited`. */
+  invitationExpiresAt: string | null;
+}
+
 export const PLANS = ['monthly', 'yearly'] as const;
 export type Plan = (typeof PLANS)[number];
 

@@ -1,2 +1,3 @@
 export * from './permissions';
+export * from './prerequisites';
 export * from './system-roles';

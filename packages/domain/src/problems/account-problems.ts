@@ -14,8 +14,8 @@ export const accountProblems = {
   },
   'ownership-handover-required': {
     status: 409,
-    en: 'You own {{companyName}}, which has other members. Hand over ownership on the Team screen first.',
-    he: 'החברה {{companyName}} בבעלותך, ויש בה חברי צוות נוספים. יש להעביר תחילה את הבעלות במסך הצוות.',
+    en: 'You own {{companyName}}, which has other members. Hand over its ownership first.',
+    he: 'החברה {{companyName}} בבעלותך, ויש בה חברי צוות נוספים. יש להעביר תחילה את הבעלות עליה.',
   },
   'already-member': {
     status: 409,

@@ -3,6 +3,8 @@ import { authRoutes, type Tokens } from '@pergola/api/routes/auth';
 import { handlePublic, handleUser, type RequestContext } from '../../http/handle';
 import type { Feature } from '../feature';
 import { loadAccount } from './load-account';
+import { pruneCredentialsJob } from './prune-credentials';
+import { requestPasswordReset, sendPasswordResetJob } from './request-password-reset';
 import { endSession, REFRESH_TOKEN_LIFETIME_SECONDS, refreshSession, type TokenPair } from './sessions';
 import { signIn } from './sign-in';
 
@@ -30,7 +32,7 @@ function deliverTokens({ reply, body, services }: TokenContext, tokens: TokenPai
 export const authFeature: Feature = {
   handlers: [
     handlePublic(authRoutes.signIn, async (context) =>
-      deliverTokens(context, await signIn(context.services, context.body)),
+      deliverTokens(context, await signIn(context, context.body)),
     ),
 
     handlePublic(authRoutes.refreshTokens, async (context) =>
@@ -42,8 +44,13 @@ export const authFeature: Feature = {
       context.reply.clearCookie(COOKIE_NAME, { path: COOKIE_PATH });
     }),
 
+    handlePublic(authRoutes.requestPasswordReset, (context) =>
+      requestPasswordReset(context, context.body.email),
+    ),
+
     handleUser(authRoutes.getAccount, ({ services, session }) =>
       loadAccount(services.database, session.userId),
     ),
   ],
+  jobs: [sendPasswordResetJob, pruneCredentialsJob],
 };

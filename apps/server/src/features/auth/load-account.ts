@@ -1,4 +1,5 @@
-import type { Account, Membership } from '@pergola/domain/accounts';
+import type { Account, Membership, User } from '@pergola/domain/accounts';
+import { ProblemError } from '@pergola/domain/problems';
 
 import type { Database } from '../../db/database';
 
@@ -18,12 +19,16 @@ async function loadMembership(
   return { memberId: member.id, company, role, entitlement: entitlement ?? null };
 }
 
-export async function loadAccount(database: Database, userId: string): Promise<Account> {
-  const user = await database
+export function loadUser(database: Database, userId: string): Promise<User> {
+  return database
     .selectFrom('users')
     .select(['id', 'email', 'name', 'language'])
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => new ProblemError('unauthenticated'));
+}
+
+export async function loadAccount(database: Database, userId: string): Promise<Account> {
+  const user = await loadUser(database, userId);
   const members = await database
     .selectFrom('members')
     .select(['id', 'companyId', 'roleId'])

@@ -1,27 +1,28 @@
 import type { Credentials } from '@pergola/api';
-import { normalizeEmail } from '@pergola/domain/accounts';
 import { ProblemError } from '@pergola/domain/problems';
 
-import type { Services } from '../../services';
-import { verifyPassword } from './passwords';
+import type { RequestContext } from '../../http/handle';
+import { acceptInvitation } from '../team/accept-invitation';
+import { findInvitationForUser } from '../team/find-invitation';
 import { startSession, type TokenPair } from './sessions';
+import { verifyCredentials } from './verify-credentials';
 
-export async function signIn(services: Services, { email, password }: Credentials): Promise<TokenPair> {
-  const { database } = services;
-  const user = await database
-    .selectFrom('users')
-    .select(['id', 'passwordHash'])
-    .where('email', '=', normalizeEmail(email))
-    .executeTakeFirst();
-  const isPasswordCorrect = await verifyPassword(password, user?.passwordHash);
-  if (user === undefined || !isPasswordCorrect) throw new ProblemError('invalid-credentials');
+export async function signIn(context: RequestContext, credentials: Credentials): Promise<TokenPair> {
+  const { services } = context;
+  const userId = await verifyCredentials(context, credentials);
+  if (userId === null) throw new ProblemError('invalid-credentials');
 
-  const member = await database
+  const member = await services.database
     .selectFrom('members')
     .select('id')
-    .where('userId', '=', user.id)
+    .where('userId', '=', userId)
     .where('status', '=', 'active')
     .executeTakeFirst();
-  if (member === undefined) throw new ProblemError('no-membership');
-  return startSession(services, user.id);
+  if (member === undefined) {
+    // For a user with no company, signing in accepts an open invitation.
+    const invitation = await findInvitationForUser(services, userId);
+    if (invitation === undefined) throw new ProblemError('no-membership');
+    await acceptInvitation(services, invitation, null);
+  }
+  return startSession(services, userId);
 }

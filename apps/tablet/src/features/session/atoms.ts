@@ -13,3 +13,6 @@ export const membershipAtom = atom((get): Membership | null => {
 
 /** Why the last session ended without the user signing out; the sign-in screen shows it. */
 export const sessionErrorAtom = atom<unknown>(null);
+
+/** True after a sign-out or a company switch: the next session opens its first section, not the current address. */
+export const shouldOpenFirstSectionAtom = atom(false);
