@@ -65,7 +65,10 @@ export interface Part {
   coating: Coating | null;
   /** The cut length, long point to long point. */
   lengthMm: number;
-  /** Deviation from a square cut at the start and the end: "0" is square, "45" a corner mitre. */
+  /**
+   * Each cut's deviation from square: "0" is square, "45" a corner mitre. With equal signs the piece is a
+   * trapezoid; with opposite signs both cuts lean the same way.
+   */
   endAnglesDeg: [DecimalString, DecimalString];
   count: number;
   placements: Placement[];

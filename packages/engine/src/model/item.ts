@@ -33,7 +33,7 @@ export interface CatalogItem {
   /** Further bar lengths that the supplier sells. */
   otherStockLengthsMm: number[];
   section: Section | null;
-  /** Kilograms per `unit`: kg/m for a profile. */
+  /** Kilograms per `unit`; for an item with a `section`, per metre unless the unit is `m2`. */
   unitWeightKg: DecimalString | null;
   /** A retired item still calculates, but is not offered for new choices. */
   isRetired: boolean;

@@ -1,4 +1,4 @@
-import type { PartRole } from './assembly';
+import type { ExtraKind, PartRole } from './assembly';
 import type { Design, DesignField } from './design';
 import type { DecimalString } from './item';
 import type { ProfileRole } from './series';
@@ -19,11 +19,12 @@ export type DesignProblemDetails =
   | { code: 'impossible-outline' }
   | { code: 'too-few-posts'; min: number }
   | { code: 'no-wall' }
-  | { code: 'unsupported-frame' }
   | { code: 'posts-overlap' }
   | { code: 'unknown-series' }
   | { code: 'unknown-item' }
   | { code: 'missing-profile'; role: ProfileRole }
+  | { code: 'missing-weight'; itemCode: string }
+  | { code: 'too-many-pieces'; max: number }
   | { code: 'part-too-short'; role: PartRole }
   | {
       code: 'part-exceeds-stock';
@@ -47,6 +48,8 @@ export type DesignProblem = DesignProblemDetails & {
 
 export type AdviceDetails =
   | { code: 'post-span' | 'divider-span' | 'slat-span'; spanMm: number; limitMm: number }
+  | { code: 'unsupported-corner'; limitMm: number }
+  | { code: 'extra-omitted'; extra: ExtraKind }
   | { code: 'permit-area'; areaM2: DecimalString; limitM2: number }
   /** `passingGapMm` is null when no slat gap would reach `limitPct`. */
   | { code: 'permit-open-share'; openPct: DecimalString; limitPct: number; passingGapMm: number | null }

@@ -33,7 +33,7 @@ export type ProfileRole = (typeof PROFILE_ROLES)[number];
 /** The keys of a series' whole-number rules, by subject. */
 export const SERIES_RULE_GROUPS = {
   frame: ['maxBayMm', 'postInsertionMm', 'postFootAllowanceMm'],
-  spans: ['maxPostSpanMm', 'maxDividerSpanMm', 'maxSlatSpanMm'],
+  spans: ['maxPostSpanMm', 'maxDividerSpanMm', 'maxSlatSpanMm', 'maxCantileverMm'],
   walls: ['wallAnchorSpacingMm', 'tieRodSpacingMm', 'tieRodSlopePct'],
   slats: ['defaultSlatGapMm', 'slatClearanceMm', 'angleClearanceMm'],
   louvers: ['bladePitchMm', 'bladeClearanceMm', 'bladeOpeningDeg', 'maxBladeSpanMm', 'maxModuleLengthMm'],

@@ -1,0 +1,67 @@
+import type { CutBar, CuttingInput, CuttingPlan } from '../model/cutting';
+
+interface Supply {
+  lengthMm: number;
+  remainingCount: number;
+}
+
+/** Counted stock, such as offcuts on the rack, comes before unlimited stock; shorter before longer. */
+function listSupplies({ stock }: CuttingInput): Supply[] {
+  return [...stock]
+    .sort(
+      (first, second) =>
+        Number(first.count === undefined) - Number(second.count === undefined) ||
+        first.lengthMm - second.lengthMm,
+    )
+    .map(({ lengthMm, count }) => ({ lengthMm, remainingCount: count ?? Infinity }));
+}
+
+function openBar(supplies: Supply[], lengthMm: number, endTrimMm: number): CutBar {
+  const supply = supplies.find(
+    (candidate) => candidate.remainingCount > 0 && candidate.lengthMm - 2 * endTrimMm >= lengthMm,
+  );
+  if (supply === undefined) {
+    throw new RangeError(
+      `Part exceeds stock bar: no available bar holds lengthMm ${lengthMm} with an end trim of ${endTrimMm}`,
+    );
+  }
+  supply.remainingCount--;
+  return { stockMm: supply.lengthMm, cutsMm: [], offcutMm: supply.lengthMm - 2 * endTrimMm };
+}
+
+/**
+ * Puts each piece, longest first, on the first bar with room for it. A piece that reaches the end of its bar
+ * needs no kerf.
+ *
+ * @throws RangeError when a piece fits no available bar.
+ */
+export function firstFitDecreasing(input: CuttingInput): CuttingPlan {
+  const { kerfMm, endTrimMm = 0 } = input;
+  const supplies = listSupplies(input);
+  const bars: CutBar[] = [];
+  // No bar before barIndex has more room than maxSkippedMm, so the search resumes there for a longer piece.
+  let barIndex = 0;
+  let maxSkippedMm = 0;
+
+  for (const { lengthMm, count } of [...input.parts].sort(
+    (first, second) => second.lengthMm - first.lengthMm,
+  )) {
+    if (lengthMm <= maxSkippedMm) {
+      barIndex = 0;
+      maxSkippedMm = 0;
+    }
+    let remainingCount = count;
+    while (remainingCount > 0) {
+      const bar = (bars[barIndex] ??= openBar(supplies, lengthMm, endTrimMm));
+      if (lengthMm <= bar.offcutMm) {
+        bar.cutsMm.push(lengthMm);
+        bar.offcutMm = Math.max(0, bar.offcutMm - lengthMm - kerfMm);
+        remainingCount--;
+      } else {
+        if (bar.offcutMm > maxSkippedMm) maxSkippedMm = bar.offcutMm;
+        barIndex++;
+      }
+    }
+  }
+  return { bars };
+}

@@ -1,0 +1,93 @@
+import { getRatio, RATIO_ONE, removeRatioScale, type Micrometres, type Ratio } from './fixed-point';
+
+export interface Vertex {
+  x: Micrometres;
+  y: Micrometres;
+}
+
+export type Axis = 'x' | 'y';
+
+export interface Range {
+  min: Micrometres;
+  max: Micrometres;
+}
+
+/** A unit vector with both of its slopes, so that following it needs no division. An infinite slope is 0. */
+export interface Direction {
+  x: Ratio;
+  y: Ratio;
+  xPerY: Ratio;
+  yPerX: Ratio;
+}
+
+/** Positions beside a line are an offset from `start` and an inset, which is positive to its right. */
+export interface Line {
+  start: Vertex;
+  direction: Direction;
+}
+
+export interface Side extends Line {
+  end: Vertex;
+  /** The outline edge that the side follows; null for a side inside the outline. */
+  edgeIndex: number | null;
+}
+
+/** Sides in clockwise order on the plan, so a positive inset is inside. */
+export type Polygon = Side[];
+
+export const POSITIVE_X: Direction = { x: RATIO_ONE, y: 0, xPerY: 0, yPerX: 0 };
+export const POSITIVE_Y: Direction = { x: 0, y: RATIO_ONE, xPerY: 0, yPerX: 0 };
+
+export function createDirection(start: Vertex, end: Vertex, length: Micrometres): Direction {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  return {
+    x: getRatio(deltaX, length),
+    y: getRatio(deltaY, length),
+    xPerY: deltaY === 0 ? 0 : getRatio(deltaX, deltaY),
+    yPerX: deltaX === 0 ? 0 : getRatio(deltaY, deltaX),
+  };
+}
+
+/** The element at `index`, which wraps around at either end. */
+export function getCyclic<Element>(elements: readonly Element[], index: number): Element {
+  const element = elements[(index + elements.length) % elements.length];
+  if (element === undefined) throw new RangeError(`No element at index ${index} of ${elements.length}`);
+  return element;
+}
+
+export function getPointAt({ start, direction }: Line, offset: Micrometres, inset: Micrometres): Vertex {
+  return {
+    x: start.x + removeRatioScale(offset * direction.x - inset * direction.y),
+    y: start.y + removeRatioScale(offset * direction.y + inset * direction.x),
+  };
+}
+
+export function getOffset({ start, direction }: Line, point: Vertex): Micrometres {
+  return removeRatioScale((point.x - start.x) * direction.x + (point.y - start.y) * direction.y);
+}
+
+export function getInset({ start, direction }: Line, point: Vertex): Micrometres {
+  return removeRatioScale((point.y - start.y) * direction.x - (point.x - start.x) * direction.y);
+}
+
+export function getSideLength(side: Side): Micrometres {
+  return getOffset(side, side.end);
+}
+
+export function getRange(values: Micrometres[]): Range {
+  return { min: Math.min(...values), max: Math.max(...values) };
+}
+
+export function getExtent(polygon: Polygon, axis: Axis): Range {
+  return getRange(polygon.map((side) => side.start[axis]));
+}
+
+export function getSize(range: Range): Micrometres {
+  return range.max - range.min;
+}
+
+/** The length that two ranges share; negative when there is a gap between them. */
+export function getOverlap(first: Range, second: Range): Micrometres {
+  return Math.min(first.max, second.max) - Math.max(first.min, second.min);
+}

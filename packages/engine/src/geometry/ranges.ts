@@ -1,0 +1,38 @@
+import { divideDown, type Micrometres } from './fixed-point';
+import { getSize, type Range } from './polygon';
+
+/** `count` equal ranges that fill `range`, with `gap` between neighbours. */
+export function divideRange(range: Range, count: number, gap: Micrometres = 0): Range[] {
+  const size = divideDown(getSize(range) - gap * (count - 1), count);
+  const ranges: Range[] = [];
+  for (let index = 0; index < count; index++) {
+    const min = range.min + index * (size + gap);
+    ranges.push({ min, max: min + size });
+  }
+  return ranges;
+}
+
+/** The gaps between consecutive `ranges`. */
+export function getGaps(ranges: Range[]): Range[] {
+  return ranges.flatMap((range, index) => {
+    const next = ranges[index + 1];
+    return next === undefined ? [] : [{ min: range.max, max: next.min }];
+  });
+}
+
+export function getMidpoint(range: Range): Micrometres {
+  const sum = range.min + range.max;
+  return (sum - (sum % 2)) / 2;
+}
+
+/** What is left of `range` once every one of `obstacles` is removed. */
+export function subtractRanges(range: Range, obstacles: Range[]): Range[] {
+  const remaining: Range[] = [];
+  let min = range.min;
+  for (const obstacle of [...obstacles].sort((first, second) => first.min - second.min)) {
+    remaining.push({ min, max: Math.min(obstacle.min, range.max) });
+    min = Math.max(min, obstacle.max);
+  }
+  remaining.push({ min, max: range.max });
+  return remaining.filter((candidate) => getSize(candidate) > 0);
+}
