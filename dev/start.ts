@@ -14,6 +14,7 @@ import { createDevServices } from './server/create-dev-services';
 import { createDevDatabaseIfMissing } from './server/databases';
 import { DATABASE_URL, ROOT_DIRECTORY } from './server/environment';
 import { startMailbox } from './server/mailbox';
+import { startMailboxPage } from './server/mailbox-page';
 
 function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
@@ -35,6 +36,7 @@ async function runDevEnvironment(): Promise<void> {
   await migrateDatabase(DATABASE_URL);
 
   const mailbox = await startMailbox();
+  const mailboxPage = await startMailboxPage(mailbox);
   const services = await createDevServices({
     databaseUrl: DATABASE_URL,
     publicUrl: apiUrl,
@@ -43,6 +45,7 @@ async function runDevEnvironment(): Promise<void> {
     smtpUrl: mailbox.smtpUrl,
   });
   const server = await createServer(services);
+  server.get('/', (_request, reply) => reply.redirect(appUrl));
   await server.listen({ port: Number(apiPort), host: isLan ? '0.0.0.0' : 'localhost' });
   await seedDemo(services);
 
@@ -54,6 +57,7 @@ async function runDevEnvironment(): Promise<void> {
   console.log(`
   App       ${appUrl}
   API       ${apiUrl}
+  Mail      ${mailboxPage.url}
 
   Sign in with the password ${DEMO_PASSWORD} as
     owner@demo.test, sales@demo.test, production@demo.test or bookkeeper@demo.test
@@ -63,7 +67,7 @@ async function runDevEnvironment(): Promise<void> {
 
   const [exitCode] = await once(expo, 'exit');
   await server.close();
-  await Promise.all([closeServices(services), mailbox.close()]);
+  await Promise.all([closeServices(services), mailbox.close(), mailboxPage.close()]);
   process.exit(exitCode ?? 0);
 }
 

@@ -5,12 +5,13 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAtomValue } from 'jotai';
 import { Suspense, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useSession } from '../features/session';
+import { shouldOpenFirstSectionAtom, useSession } from '../features/session';
 import { SyncBanner } from '../features/sync/sync-banner';
 import { ErrorState, LoadingState, useColors, useDirection, useLayout } from '../ui';
 import { ScreenDefinitionContext, type ScreenDefinition, type SectionName } from './screen-definition';
@@ -43,6 +44,7 @@ function ScreenHost({ definition, params }: { definition: ScreenDefinition; para
 
 export function AppNavigator(): ReactNode {
   const { permissions } = useSession().role;
+  const shouldOpenFirstSection = useAtomValue(shouldOpenFirstSectionAtom);
   const colors = useColors();
   const direction = useDirection();
   const { isWide } = useLayout();
@@ -54,6 +56,7 @@ export function AppNavigator(): ReactNode {
     ({ permission }) => permission === undefined || permissions.includes(permission),
   );
   const sections = SECTION_NAMES.filter((section) => screens.some(({ name }) => name === section));
+  const [firstSection = 'Settings'] = sections;
 
   function updateCurrentSection(): void {
     setCurrentSection(SCREENS.find(({ name }) => name === navigator.getCurrentRoute()?.name)?.section);
@@ -70,6 +73,7 @@ export function AppNavigator(): ReactNode {
     <NavigationContainer
       ref={navigator}
       linking={LINKING}
+      initialState={shouldOpenFirstSection ? { routes: [{ name: firstSection }] } : undefined}
       direction={direction}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.background } }}
       onReady={updateCurrentSection}
@@ -85,7 +89,7 @@ export function AppNavigator(): ReactNode {
           style={[styles.fill, { marginTop: insets.top, marginBottom: isWide ? insets.bottom : 0 }]}
         >
           <SyncBanner />
-          <Stack.Navigator initialRouteName={sections[0]} screenOptions={{ headerShown: false }}>
+          <Stack.Navigator initialRouteName={firstSection} screenOptions={{ headerShown: false }}>
             {screens.map((definition) => (
               <Stack.Screen key={definition.name} name={definition.name}>
                 {({ route }) => <ScreenHost definition={definition} params={route.params} />}

@@ -5,6 +5,7 @@ import { billingProblems } from './billing-problems';
 import { catalogProblems } from './catalog-problems';
 import { commonProblems } from './common-problems';
 import { customerLinkProblems } from './customer-link-problems';
+import { documentProblems } from './document-problems';
 import { projectProblems } from './project-problems';
 import { quoteProblems } from './quote-problems';
 import { sceneProblems } from './scene-problems';
@@ -17,6 +18,7 @@ const PROBLEMS = {
   ...billingProblems,
   ...catalogProblems,
   ...customerLinkProblems,
+  ...documentProblems,
   ...projectProblems,
   ...quoteProblems,
   ...sceneProblems,
