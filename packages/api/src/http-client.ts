@@ -5,6 +5,8 @@ import type { Route, RouteOutput } from './route';
 import { authRoutes, type Tokens } from './routes/auth';
 import { sendRequest, type RequestInput } from './send-request';
 
+export { REQUEST_TIMEOUT_MS } from './send-request';
+
 export interface TokenStore {
   /** True in browsers, where the refresh token stays in an HttpOnly cookie. */
   usesCookie: boolean;

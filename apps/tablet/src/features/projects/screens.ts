@@ -1,3 +1,11 @@
-import type { ScreenDefinition } from '../../navigation';
+import { defineScreen, type ScreenDefinition } from '../../navigation';
 
-export const projectsScreens: ScreenDefinition[] = [];
+export const projectsScreens: ScreenDefinition[] = [
+  defineScreen({
+    name: 'Projects',
+    path: 'projects',
+    section: 'Projects',
+    permission: 'project.view',
+    load: () => import('./projects-screen'),
+  }),
+];

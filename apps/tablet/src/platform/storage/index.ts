@@ -1,4 +1,15 @@
 import type { StorageServices } from '../../services/storage';
+import { openFileStore } from './file-store';
 import { keyValueStorage } from './key-value-storage';
+import { networkMonitor } from './network-monitor';
+import { prepareOfflineStart } from './offline-start';
+import { tabChannel } from './tab-channel';
 
-export const storageServices: StorageServices = { storage: keyValueStorage };
+prepareOfflineStart();
+
+export const storageServices: StorageServices = {
+  storage: keyValueStorage,
+  openFileStore,
+  network: networkMonitor,
+  tabChannel,
+};

@@ -1,9 +1,34 @@
-import { del, get, set } from 'idb-keyval';
+import type { KeyValueStorage, StoredValues } from '../../services/storage';
+import { openDatabase, STRICT_DURABILITY } from './open-database';
 
-import type { KeyValueStorage } from '../../services/storage';
+async function getItems(keys: string[]): Promise<StoredValues> {
+  const { store } = (await openDatabase()).transaction('values');
+  return (await Promise.all(keys.map((key) => store.get(key)))).map((value) => value ?? null);
+}
+
+// IndexedDB runs one read-write transaction on a store at a time, across all tabs.
+async function updateItems(keys: string[], update: (values: StoredValues) => StoredValues): Promise<void> {
+  const { store, done } = (await openDatabase()).transaction('values', 'readwrite', STRICT_DURABILITY);
+
+  async function writeValues(): Promise<void> {
+    const oldValues = (await Promise.all(keys.map((key) => store.get(key)))).map((value) => value ?? null);
+    const newValues = update(oldValues);
+    const requests = keys.map((key, index) => {
+      const value = newValues[index] ?? null;
+      if (value === oldValues[index]) return undefined;
+      return value === null ? store.delete(key) : store.put(value, key);
+    });
+    await Promise.all(requests);
+  }
+  await Promise.all([writeValues(), done]);
+}
 
 export const keyValueStorage: KeyValueStorage = {
-  getItem: async (key) => (await get<string>(key)) ?? null,
-  setItem: set,
-  removeItem: del,
+  getItem: async (key) => (await (await openDatabase()).get('values', key)) ?? null,
+  setItem: (key, value) => updateItems([key], () => [value]),
+  removeItem: (key) => updateItems([key], () => [null]),
+  getItems,
+  listKeys: async (prefix) =>
+    (await openDatabase()).getAllKeys('values', IDBKeyRange.bound(prefix, `${prefix}\uffff`)),
+  updateItems,
 };

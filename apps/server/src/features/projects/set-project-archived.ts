@@ -1,0 +1,16 @@
+import type { Project } from '@pergola/domain/projects';
+
+import { recordHistory } from '../history/record-history';
+import { lockProject, type ProjectContext } from './load-project';
+import { saveVersion } from './save-project';
+
+export async function setProjectArchived(
+  context: ProjectContext,
+  projectId: string,
+  isArchived: boolean,
+): Promise<Project> {
+  const project = await lockProject(context, projectId);
+  if ((project.archivedAt !== null) === isArchived) return project;
+  await recordHistory(context, { action: isArchived ? 'project.archived' : 'project.restored', projectId });
+  return saveVersion(context, project, { archivedAt: isArchived ? context.now.toISOString() : null });
+}

@@ -1,0 +1,31 @@
+// Changes that follow from a quote or a work order. The calling route has checked its own permission.
+import { hasSameContent, type Project, type ProjectStatus } from '@pergola/domain/projects';
+import type { ProjectInput } from '@pergola/engine';
+
+import { recordHistory } from '../history/record-history';
+import { lockProject, type ProjectContext } from './load-project';
+import { saveContent, saveVersion } from './save-project';
+
+export async function setProjectStatus(
+  context: ProjectContext,
+  projectId: string,
+  status: ProjectStatus,
+): Promise<Project> {
+  const project = await lockProject(context, projectId);
+  if (project.status === status) return project;
+  await recordHistory(context, { action: 'project.status-changed', projectId, details: { status } });
+  return saveVersion(context, project, { status });
+}
+
+/** Unlike a member's edit, this creates no quote draft. */
+export async function replaceProjectDesigns(
+  context: ProjectContext,
+  projectId: string,
+  { designs, adjustments }: ProjectInput,
+): Promise<Project> {
+  const project = await lockProject(context, projectId);
+  if (hasSameContent(project, { ...project, designs, adjustments })) return project;
+  const savedProject = await saveContent(context, project, { designs, adjustments });
+  await recordHistory(context, { action: 'project.designs-replaced', projectId });
+  return savedProject;
+}

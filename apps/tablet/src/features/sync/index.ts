@@ -1,0 +1,3 @@
+export * from './project-gate';
+export * from './save-status';
+export * from './sync-context';

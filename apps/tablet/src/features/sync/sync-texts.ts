@@ -1,0 +1,20 @@
+import { defineTexts } from '@pergola/locale';
+
+export const syncTexts = defineTexts({
+  project: { en: 'Project', he: 'פרויקט' },
+  projectNotFound: {
+    en: 'This project was not found. It may have been deleted.',
+    he: 'הפרויקט לא נמצא. ייתכן שנמחק.',
+  },
+  allProjects: { en: 'All projects', he: 'לכל הפרויקטים' },
+  saving: { en: 'Saving', he: 'בשמירה' },
+  saved: { en: 'Saved', he: 'נשמר' },
+  'disk-full': { en: 'Not saved', he: 'לא נשמר' },
+  offline: { en: 'Offline', he: 'אין חיבור' },
+  keepWorking: { en: 'You can keep working', he: 'אפשר להמשיך לעבוד' },
+  pending: { en: '{{count}} changes pending', he: '{{count}} שינויים ממתינים לשליחה' },
+  pending_one: { en: '1 change pending', he: 'שינוי 1 ממתין לשליחה' },
+  failed: { en: '{{count}} changes need your attention', he: '{{count}} שינויים דורשים טיפול' },
+  failed_one: { en: '1 change needs your attention', he: 'שינוי 1 דורש טיפול' },
+  details: { en: 'Details', he: 'פרטים' },
+});

@@ -1,0 +1,230 @@
+import type { AccountScope, ApiClient } from '@pergola/api';
+import type { Permission } from '@pergola/domain/permissions';
+import { ProblemError } from '@pergola/domain/problems';
+import type { Project } from '@pergola/domain/projects';
+import { shallowEqual } from 'fast-equals';
+import { atom, type Atom } from 'jotai/vanilla';
+
+import type { LocalFileStore, StorageServices } from '../services/storage';
+import { getCacheSignature } from './cache-signature';
+import { createCallOutbox, type CallOutbox } from './call-outbox';
+import { createConnection } from './connection';
+import { createEditBuffer } from './edit-buffer';
+import { getChangeError } from './get-change-error';
+import { applyEdit, isOnServer, keepLocalChanges, revertFailedWrite } from './pending-project';
+import { createProjectActions, type ProjectActions } from './project-actions';
+import { createProjectCache, getCacheState } from './project-cache';
+import { createProjectOutbox } from './project-outbox';
+import { createRecordStore } from './record-store';
+import type { QueuedCall } from './records';
+import { createSyncView, type AtomStore, type SyncView, type UnsentChange } from './sync-view';
+
+export interface SyncStatus {
+  isOnline: boolean;
+  /** How much of the device's cache is in memory. */
+  loadedProjects: 'none' | 'recent' | 'all';
+  /** False until the first pull has fetched every project. */
+  isCacheComplete: boolean;
+  /** Whether a pull has ended since the app started, with or without success. */
+  hasPulled: boolean;
+  /** Why the last pull failed; null when it succeeded. */
+  pullError: unknown;
+  /** Why the last attempt left changes waiting, such as an expired subscription; null when it did not. */
+  sendError: unknown;
+}
+
+export interface SyncEngineOptions {
+  services: Omit<StorageServices, 'network'> & { createId(): string };
+  api: ApiClient;
+  scope: AccountScope;
+  atomStore: AtomStore;
+  refetchQueries(queryKeys: QueuedCall['queryKeys']): Promise<unknown>;
+}
+
+type ChangeId = Pick<UnsentChange, 'kind' | 'id'>;
+
+/** The cached projects and the outbox of one user in one company. */
+export interface SyncEngine extends ProjectActions, Omit<SyncView, 'publish'> {
+  statusAtom: Atom<SyncStatus>;
+  files: LocalFileStore;
+  /** Loads the outbox and the recent projects. Other `permissions` than at the last start reset the cache. */
+  start(permissions: readonly Permission[]): Promise<void>;
+  /** No further request is started. */
+  stop(): void;
+  loadRemainingProjects(): Promise<void>;
+  setOnline(isOnline: boolean): void;
+  /** Sends everything that can be sent. Never rejects: see `sendError`. */
+  sendChanges(): Promise<void>;
+  /** Fetches the projects that have changed on the server. Never rejects: see `pullError`. */
+  refreshProjects(): Promise<void>;
+  /** Resolves once the server has every edit of the project; rejects with the reason that it does not. */
+  waitForProject(id: string): Promise<Project>;
+  queueCall: CallOutbox['add'];
+  /** Removes every queued call of a subject. */
+  discardChange(subjectId: string): Promise<void>;
+  /** Overwrite for a conflict; Try again for a refusal. */
+  keepFailedChange(change: ChangeId): Promise<void>;
+  /** Reload for a conflict; Discard for a refusal. */
+  revertFailedChange(change: ChangeId): Promise<void>;
+}
+
+export function createSyncEngine({
+  services,
+  api,
+  scope,
+  atomStore,
+  refetchQueries,
+}: SyncEngineOptions): SyncEngine {
+  const { createId } = services;
+  const statusAtom = atom<SyncStatus>({
+    isOnline: true,
+    loadedProjects: 'none',
+    isCacheComplete: false,
+    hasPulled: false,
+    pullError: null,
+    sendError: null,
+  });
+  let pendingStart = Promise.resolve();
+  let unfollowOtherTabs: (() => void) | null = null;
+  let canViewProjects = false;
+
+  const files = services.openFileStore(`${scope.userId}-${scope.companyId}`);
+  const connection = createConnection(api, (isOnline) => setStatus({ isOnline }));
+  const store = createRecordStore(services, scope, (ids) => {
+    view.publish(ids);
+    setStatus({ isCacheComplete: getCacheState(store.records)?.isComplete ?? false });
+  });
+  const cache = createProjectCache(store, connection);
+  const callOutbox = createCallOutbox({ store, api, files, createId, canSend, refetchQueries });
+  const projectOutbox = createProjectOutbox({
+    store,
+    connection,
+    createId,
+    canSend,
+    onProjectDeleted: discardProjectCalls,
+  });
+  const editBuffer = createEditBuffer(
+    (edit) => projectOutbox.update(edit.after.id, (stored) => applyEdit(stored, edit)),
+    (id) => view.publish({ pendingProjects: [id] }),
+  );
+  const view: SyncView = createSyncView(store.records, editBuffer, atomStore);
+
+  function setStatus(changes: Partial<SyncStatus>): void {
+    const status = { ...atomStore.get(statusAtom), ...changes };
+    if (!shallowEqual(status, atomStore.get(statusAtom))) atomStore.set(statusAtom, status);
+  }
+
+  function canSend(): boolean {
+    const isStarted = unfollowOtherTabs !== null;
+    return isStarted && connection.isOnline();
+  }
+
+  async function discardProjectCalls(projectId: string): Promise<void> {
+    for (const [subjectId, queue] of [...store.records.callQueues]) {
+      if (queue.projectId === projectId) await callOutbox.update(subjectId, () => []);
+    }
+  }
+
+  async function loadRecords(signature: string): Promise<void> {
+    await store.load({
+      pendingProjects: await store.listIds('pendingProjects'),
+      callQueues: await store.listIds('callQueues'),
+    });
+    await cache.open(signature);
+    setStatus({ loadedProjects: 'recent' });
+  }
+
+  async function sendCalls(subjectId: string, projectId: string | null): Promise<void> {
+    if (projectId !== null && isAwaitingCreation(projectId)) {
+      await projectOutbox.send(projectId);
+      if (isAwaitingCreation(projectId)) return;
+    }
+    await callOutbox.send(subjectId);
+  }
+
+  function isAwaitingCreation(projectId: string): boolean {
+    const entry = store.records.pendingProjects.get(projectId);
+    return entry !== undefined && !isOnServer(entry);
+  }
+
+  async function sendOutbox(): Promise<void> {
+    const { pendingProjects, callQueues } = store.records;
+    await editBuffer.flush();
+    if (pendingProjects.size + callQueues.size === 0) return;
+    await connection.ensureOnline();
+    const results = await Promise.allSettled([
+      ...[...pendingProjects.keys()].map((id) => projectOutbox.send(id)),
+      ...[...callQueues].map(([subjectId, { projectId }]) => sendCalls(subjectId, projectId)),
+    ]);
+    const rejection = results.find((result) => result.status === 'rejected');
+    if (rejection !== undefined) throw rejection.reason;
+  }
+
+  async function runAndRecordError(
+    statusKey: 'pullError' | 'sendError',
+    task: () => Promise<void>,
+  ): Promise<void> {
+    try {
+      await pendingStart;
+      await task();
+      setStatus({ [statusKey]: null });
+    } catch (error) {
+      setStatus({ [statusKey]: error });
+    }
+  }
+
+  return {
+    ...view,
+    ...createProjectActions({ scope, editBuffer, createId, getProject: view.getProject }),
+    statusAtom,
+    files,
+    setOnline: connection.setOnline,
+    queueCall: callOutbox.add,
+    discardChange: (subjectId) => callOutbox.update(subjectId, () => []),
+    sendChanges: () => runAndRecordError('sendError', sendOutbox),
+
+    async refreshProjects() {
+      await runAndRecordError('pullError', canViewProjects ? cache.pullChanges : connection.ensureOnline);
+      setStatus({ hasPulled: true });
+    },
+
+    start(permissions) {
+      canViewProjects = permissions.includes('project.view');
+      unfollowOtherTabs ??= store.followOtherTabs();
+      pendingStart = loadRecords(getCacheSignature(permissions));
+      return pendingStart;
+    },
+
+    stop() {
+      unfollowOtherTabs?.();
+      unfollowOtherTabs = null;
+    },
+
+    async loadRemainingProjects() {
+      await pendingStart;
+      await cache.loadRemaining();
+      setStatus({ loadedProjects: 'all' });
+    },
+
+    async waitForProject(id) {
+      await editBuffer.flush();
+      await connection.ensureOnline();
+      await projectOutbox.send(id);
+
+      const state = atomStore.get(view.getProjectAtom(id));
+      if (state.isUnsent) throw getChangeError(state) ?? new ProblemError('offline');
+      if (state.project === undefined) throw new ProblemError('project-deleted');
+      return state.project;
+    },
+
+    keepFailedChange: ({ kind, id }) =>
+      kind === 'project'
+        ? projectOutbox.update(id, (entry) => entry && keepLocalChanges(entry))
+        : callOutbox.update(id, (calls) => calls.map((call) => ({ ...call, refusal: null }))),
+
+    revertFailedChange: ({ kind, id }) =>
+      kind === 'project'
+        ? projectOutbox.update(id, (entry) => entry && revertFailedWrite(entry))
+        : callOutbox.update(id, (calls) => calls.filter(({ refusal }) => refusal === null)),
+  };
+}

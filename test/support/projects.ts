@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ApiClient } from '@pergola/api';
+import { catalogRoutes } from '@pergola/api/routes/catalog';
+import { projectRoutes } from '@pergola/api/routes/projects';
+import type { Project, ProjectChanges } from '@pergola/domain/projects';
+import { completeDesign, type Design } from '@pergola/engine';
+
+/** Creates a project. `design` overrides fields of the default 4000 × 3000 pergola. */
+export async function createTestProject(
+  api: ApiClient,
+  { design, ...content }: ProjectChanges & { design?: Partial<Design> } = {},
+) {
+  const designs = design && [
+    completeDesign({ id: randomUUID(), ...design }, await api.call(catalogRoutes.getCatalog)),
+  ];
+  return api.call(projectRoutes.createProject, {
+    body: { id: randomUUID(), name: 'Garden pergola', customerName: 'Dana Cohen', designs, ...content },
+  });
+}
+
+export function getProject(api: ApiClient, id: string) {
+  return api.call(projectRoutes.getProject, { params: { id } });
+}
+
+/** Changes the latest version of a project. */
+export async function updateProject(
+  api: ApiClient,
+  id: string,
+  changes: ProjectChanges | ((project: Project) => ProjectChanges),
+) {
+  const project = await getProject(api, id);
+  const body = { version: project.version, ...(typeof changes === 'function' ? changes(project) : changes) };
+  return api.call(projectRoutes.updateProject, { params: { id }, body });
+}
+
+/** The changes that set `fields` on a project's first design. */
+export function changeDesign(fields: Partial<Design>) {
+  return ({ designs: [first, ...others] }: Project): ProjectChanges => ({
+    designs: [{ ...first!, ...fields }, ...others],
+  });
+}
