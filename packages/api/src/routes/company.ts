@@ -4,6 +4,9 @@ import { defineRoute } from '../route';
 import * as s from '../schema';
 import { companyProfileFields, companySchema } from './auth';
 
+/** 300 dpi at a printed width of 68 mm. */
+export const MAX_LOGO_SIZE_PX = 800;
+
 export const companyRoutes = {
   updateCompany: defineRoute({
     method: 'PATCH',

@@ -1,14 +1,11 @@
 import { hash } from 'node:crypto';
 
 import { buildPath } from '@pergola/api';
-import { companyRoutes, getLogoHash } from '@pergola/api/routes/company';
+import { companyRoutes, getLogoHash, MAX_LOGO_SIZE_PX } from '@pergola/api/routes/company';
 import { ProblemError } from '@pergola/domain/problems';
 
 import { getCompanyFilePath, type FileStore } from '../../files/file-store';
 import { normalizeImage } from '../../images/normalize-image';
-
-/** 300 dpi at a printed width of 68 mm. */
-const MAX_LOGO_SIZE_PX = 800;
 
 function getLogoPath(companyId: string, contentHash: string): string {
   return getCompanyFilePath(companyId, 'logos', `${contentHash}.png`);

@@ -1,44 +1,89 @@
-import { authRoutes } from '@pergola/api/routes/auth';
-import { defineTexts } from '@pergola/locale';
-import { useAtom, useSetAtom } from 'jotai';
-import type { ReactNode } from 'react';
+import { commonTexts } from '@pergola/locale';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useServices } from '../../services';
-import { Button, ErrorNotice, FormField, Panel, useSchemaForm, useTexts } from '../../ui';
-import { accountAtom, sessionErrorAtom } from '../session';
-
-const texts = defineTexts({
-  email: { en: 'Email', he: 'דוא״ל' },
-  password: { en: 'Password', he: 'סיסמה' },
-  signIn: { en: 'Sign in', he: 'כניסה' },
-});
+import { BrandMark, createStyles, Row, SPACING, Stack, Text, useLayout, useTexts } from '../../ui';
+import { LanguageSwitch } from './language-switch';
+import { PasswordResetForm } from './sign-in/password-reset-form';
+import { SignInForm } from './sign-in/sign-in-form';
+import { signInTexts } from './sign-in/sign-in-texts';
+import { YardDrawing } from './sign-in/yard-drawing';
 
 export function SignInScreen(): ReactNode {
-  const t = useTexts(texts);
-  const { api } = useServices();
-  const setAccount = useSetAtom(accountAtom);
-  const [error, setError] = useAtom(sessionErrorAtom);
-  const { control, handleSubmit, formState } = useSchemaForm(authRoutes.signIn.body, {
-    email: '',
-    password: '',
-  });
-
-  const submitForm = handleSubmit(async (credentials) => {
-    setError(null);
-    try {
-      await api.signIn(credentials);
-      setAccount(await api.call(authRoutes.getAccount));
-    } catch (signInError) {
-      setError(signInError);
-    }
-  });
+  const t = useTexts(signInTexts);
+  const tCommon = useTexts(commonTexts);
+  const styles = useStyles();
+  const { isWide, isPhone } = useLayout();
+  const [{ isResetting, email }, setForm] = useState({ isResetting: false, email: '' });
 
   return (
-    <Panel>
-      <FormField control={control} name="email" label={t('email')} inputMode="email" isLtr />
-      <FormField control={control} name="password" label={t('password')} secureTextEntry isLtr />
-      <ErrorNotice error={error} />
-      <Button variant="primary" label={t('signIn')} isBusy={formState.isSubmitting} onPress={submitForm} />
-    </Panel>
+    <View role="main" style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <SafeAreaView style={styles.fill}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, isPhone && styles.phoneContent]}
+          >
+            <Row>
+              <BrandMark />
+              <Text variant="title" grow>
+                {tCommon('appName')}
+              </Text>
+              <LanguageSwitch isLabelHidden />
+            </Row>
+            <Stack gap={isPhone ? 'lg' : 'xl'} style={styles.form}>
+              {!isWide && (
+                <View style={isPhone ? styles.phoneDrawing : styles.portraitDrawing}>
+                  <YardDrawing />
+                </View>
+              )}
+              <Stack gap="xs">
+                <Text variant={isPhone ? 'title' : 'display'} role="heading">
+                  {t(isResetting ? 'resetTitle' : 'title')}
+                </Text>
+                <Text color="textMuted">{t(isResetting ? 'resetInstruction' : 'subtitle')}</Text>
+              </Stack>
+              {isResetting ? (
+                <PasswordResetForm
+                  initialEmail={email}
+                  onBack={(typedEmail) => setForm({ isResetting: false, email: typedEmail })}
+                />
+              ) : (
+                <SignInForm
+                  initialEmail={email}
+                  onForgotPassword={(typedEmail) => setForm({ isResetting: true, email: typedEmail })}
+                />
+              )}
+            </Stack>
+            <Text variant="caption" color="textMuted" align="center">
+              {t('noAccount')}
+            </Text>
+          </ScrollView>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+      {isWide && (
+        <View style={styles.drawingSheet}>
+          <YardDrawing />
+        </View>
+      )}
+    </View>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.lg, padding: SPACING.xxl },
+  phoneContent: { padding: SPACING.lg },
+  form: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+  phoneDrawing: { height: 220 },
+  portraitDrawing: { height: 310 },
+  drawingSheet: {
+    flex: 1.3,
+    padding: SPACING.xl,
+    backgroundColor: colors.surfaceSunken,
+    borderStartWidth: 1,
+    borderStartColor: colors.rule,
+  },
+}));

@@ -1,3 +1,11 @@
-import type { ScreenDefinition } from '../../navigation';
+import { defineScreen, type ScreenDefinition } from '../../navigation';
 
-export const companyScreens: ScreenDefinition[] = [];
+export const companyScreens: ScreenDefinition[] = [
+  defineScreen({
+    name: 'CompanyProfile',
+    path: 'settings/company',
+    section: 'Settings',
+    permission: 'team.manage',
+    load: () => import('./company-profile-screen'),
+  }),
+];

@@ -1,3 +1,4 @@
 export * from './atoms';
 export * from './session-context';
 export * from './use-formatters';
+export * from './use-sign-out';

@@ -1,4 +1,5 @@
 import { bindScope, type AccountScope, type ApiClient } from '@pergola/api';
+import { accountRoutes } from '@pergola/api/routes/account';
 import { authRoutes } from '@pergola/api/routes/auth';
 import type { Membership, User } from '@pergola/domain/accounts';
 import { hasProblemCode, ProblemError } from '@pergola/domain/problems';
@@ -8,6 +9,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '../../services';
+import { useLanguage } from '../../ui';
 import { accountAtom, sessionErrorAtom } from './atoms';
 import { SessionContext, type Session } from './session-context';
 
@@ -57,6 +59,7 @@ interface SessionProviderProps {
 export function SessionProvider({ user, membership, children }: SessionProviderProps): ReactNode {
   const { api } = useServices();
   const store = useStore();
+  const language = useLanguage();
   const userId = user.id;
   const companyId = membership.company.id;
   const connection = useMemo(
@@ -76,6 +79,13 @@ export function SessionProvider({ user, membership, children }: SessionProviderP
       subscription.remove();
     };
   }, [connection]);
+
+  // Mail follows the language that the user last used. A failed update is repeated at the next start.
+  useEffect(() => {
+    if (store.get(accountAtom)?.user.language === language) return;
+    const update = connection.api.call(accountRoutes.updateUser, { body: { language } });
+    void Promise.allSettled([update]).then(connection.refreshAccount);
+  }, [connection, language, store]);
 
   return <SessionContext value={session}>{children}</SessionContext>;
 }

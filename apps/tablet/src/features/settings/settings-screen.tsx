@@ -1,33 +1,39 @@
 import { defineTexts } from '@pergola/locale';
-import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
 
 import { Screen } from '../../navigation';
-import { ChoiceGroup, languageAtom, Panel, useTexts } from '../../ui';
+import { Panel, Stack, useLayout, useTexts } from '../../ui';
+import { AccountPanel } from '../account/account-panel';
+import { LanguageSwitch } from '../account/language-switch';
+import { SubscriptionPanel } from '../billing/subscription-panel';
+import { usePermission } from '../session';
+import { MemberDirectory } from '../team/member-directory';
+import { CompanyPanel } from './company-panel';
 
-const texts = defineTexts({
-  title: { en: 'Settings', he: 'הגדרות' },
-  language: { en: 'Language', he: 'שפה' },
-});
-
-const LANGUAGE_OPTIONS = [
-  { value: 'he', label: 'עברית' },
-  { value: 'en', label: 'English' },
-] as const;
+const texts = defineTexts({ title: { en: 'Settings', he: 'הגדרות' } });
 
 export default function SettingsScreen(): ReactNode {
   const t = useTexts(texts);
-  const [language, setLanguage] = useAtom(languageAtom);
+  const { isWide } = useLayout();
+  const canViewTeam = usePermission('team.view');
+  const canManageTeam = usePermission('team.manage');
+
+  // One tree serves both layouts, so that rotating a tablet keeps an open dialog.
   return (
-    <Screen title={t('title')}>
-      <Panel>
-        <ChoiceGroup
-          label={t('language')}
-          options={LANGUAGE_OPTIONS}
-          value={language}
-          onChange={setLanguage}
-        />
-      </Panel>
+    <Screen title={t('title')} layout={isWide ? 'wide' : 'narrow'}>
+      <Stack gap="lg" style={isWide && { flexDirection: 'row' }}>
+        <Stack gap="lg" grow={isWide}>
+          <CompanyPanel />
+          <Panel>
+            <LanguageSwitch />
+          </Panel>
+          {canViewTeam && <SubscriptionPanel />}
+          {canViewTeam && !canManageTeam && <MemberDirectory />}
+        </Stack>
+        <Stack grow={isWide}>
+          <AccountPanel />
+        </Stack>
+      </Stack>
     </Screen>
   );
 }

@@ -1,0 +1,93 @@
+import { companyRoutes } from '@pergola/api/routes/company';
+import type { Company } from '@pergola/domain/accounts';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+
+import { Screen } from '../../navigation';
+import { FormField, Panel, Row, useSchemaForm, useTexts } from '../../ui';
+import { useSession } from '../session';
+import { SaveBar } from '../settings/save-bar';
+import { companyTexts } from './company-texts';
+import { LogoPicker } from './logo-picker';
+import { RegionFields } from './region-fields';
+
+function getProfile({ id, logoUrl, ...profile }: Company): Omit<Company, 'id' | 'logoUrl'> {
+  return profile;
+}
+
+export default function CompanyProfileScreen(): ReactNode {
+  const t = useTexts(companyTexts);
+  const { api, company, refreshAccount } = useSession();
+  const { control, formState, getValues, handleSubmit, reset } = useSchemaForm(
+    companyRoutes.updateCompany.body,
+    getProfile(company),
+  );
+  const { isDirty, dirtyFields } = formState;
+
+  // The quote counter moves as the team works, so untouched fields follow the server and are never sent.
+  useEffect(() => void refreshAccount(), [refreshAccount]);
+  useEffect(() => reset(getProfile(company), { keepDirtyValues: true, keepDirty: true }), [company, reset]);
+  const request = useMutation({
+    mutationFn() {
+      const changes = Object.entries(getValues()).filter(([field]) => field in dirtyFields);
+      return api.call(companyRoutes.updateCompany, { body: Object.fromEntries(changes) });
+    },
+    onSuccess(savedCompany) {
+      reset(getProfile(savedCompany));
+      return refreshAccount();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      hasUnsavedChanges={isDirty}
+      footer={
+        <SaveBar
+          request={request}
+          hasUnsavedChanges={isDirty}
+          onSave={handleSubmit(() => request.mutate())}
+        />
+      }
+    >
+      <Panel title={t('letterhead')}>
+        <LogoPicker />
+        <FormField control={control} name="name" label={t('name')} autoComplete="organization" />
+        <Row align="flex-start">
+          <FormField
+            control={control}
+            name="dealerNumber"
+            label={t('dealerNumber')}
+            keyboardType="numbers-and-punctuation"
+            isLtr
+            grow
+          />
+          <FormField control={control} name="phone" label={t('phone')} inputMode="tel" isLtr grow />
+        </Row>
+        <FormField control={control} name="address" label={t('address')} />
+      </Panel>
+      <Panel title={t('pricing')}>
+        <Row align="flex-start">
+          <FormField
+            control={control}
+            name="defaultVatPct"
+            kind="decimal"
+            label={t('defaultVat')}
+            unit="%"
+            grow
+          />
+          <FormField
+            control={control}
+            name="nextQuoteNo"
+            kind="integer"
+            label={t('nextQuoteNo')}
+            hint={t('nextQuoteNoHint')}
+            grow
+          />
+        </Row>
+        <RegionFields control={control} />
+      </Panel>
+    </Screen>
+  );
+}

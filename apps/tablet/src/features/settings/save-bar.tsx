@@ -1,0 +1,38 @@
+import { commonTexts } from '@pergola/locale';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+
+import { Badge, Button, ErrorNotice, Row, Stack, useTexts } from '../../ui';
+import { useIsOnline } from '../sync';
+
+interface SaveBarProps {
+  request: { isPending: boolean; isSuccess: boolean; error: unknown };
+  hasUnsavedChanges: boolean;
+  onSave: () => void;
+}
+
+/** The footer of a settings form, which saves only with a connection. */
+export function SaveBar({ request, hasUnsavedChanges, onSave }: SaveBarProps): ReactNode {
+  const t = useTexts(commonTexts);
+  const isOnline = useIsOnline();
+  return (
+    <Stack gap="sm">
+      <ErrorNotice error={request.error} />
+      <Row justify="flex-end">
+        <Row role="status">
+          {!isOnline && <Badge tone="warning" label={t('needsConnection')} />}
+          {request.isSuccess && !hasUnsavedChanges && (
+            <Badge tone="success" icon={Check} label={t('saved')} />
+          )}
+        </Row>
+        <Button
+          variant="primary"
+          label={t('save')}
+          disabled={!isOnline}
+          isBusy={request.isPending}
+          onPress={onSave}
+        />
+      </Row>
+    </Stack>
+  );
+}

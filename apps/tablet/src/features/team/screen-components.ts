@@ -1,0 +1,2 @@
+export * from './role-screens';
+export * from './team-screen';
