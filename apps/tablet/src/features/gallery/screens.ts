@@ -1,3 +1,12 @@
-import type { ScreenDefinition } from '../../navigation';
+import { defineScreen, type ScreenDefinition } from '../../navigation';
 
-export const galleryScreens: ScreenDefinition[] = [];
+export const galleryScreens: ScreenDefinition[] = [
+  defineScreen({
+    name: 'Gallery',
+    path: 'projects/:projectId/gallery',
+    section: 'Projects',
+    permission: 'design.view',
+    getParent: ({ projectId }) => ({ name: 'ProjectEditor', params: { projectId } }),
+    load: () => import('./gallery-screen'),
+  }),
+];

@@ -1,0 +1,85 @@
+import type { Project } from '@pergola/domain/projects';
+import { SNAPSHOT_SIZE_PX } from '@pergola/domain/snapshots';
+import { useMutation } from '@tanstack/react-query';
+import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Images from 'lucide-react-native/icons/images';
+import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { Screen, type ScreenProps } from '../../navigation';
+import { useServices } from '../../services';
+import type { ImageOptions } from '../../services/documents';
+import { Button, EmptyState, ErrorNotice, QueryView, Stack, useLayout, useTexts } from '../../ui';
+import { usePermission } from '../session';
+import { ProjectGate } from '../sync';
+import { galleryTexts } from './gallery-texts';
+import { SnapshotDialog } from './snapshot-dialog';
+import { SnapshotGrid } from './snapshot-grid';
+import { useSnapshotActions } from './use-snapshot-actions';
+import { useSnapshots } from './use-snapshots';
+
+/** A browser's file chooser offers the camera itself. */
+const HAS_CAMERA_BUTTON = Platform.OS !== 'web';
+
+function Gallery({ project }: { project: Project }): ReactNode {
+  const t = useTexts(galleryTexts);
+  const { isPhone } = useLayout();
+  const { picker } = useServices();
+  const canAddPhoto = usePermission('project.edit');
+  const snapshots = useSnapshots(project.id);
+  const { addSnapshot } = useSnapshotActions(project);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const openSnapshot = snapshots.data?.find(({ id }) => id === openId);
+  const addition = useMutation({
+    async mutationFn(source: ImageOptions['source']) {
+      const image = await picker.pickImage({ source, maxSizePx: SNAPSHOT_SIZE_PX.full, format: 'jpeg' });
+      if (image !== null) await addSnapshot({ kind: 'photo' }, image.bytes);
+    },
+  });
+
+  const actions = canAddPhoto && (
+    <>
+      {HAS_CAMERA_BUTTON && (
+        <Button
+          label={t('takePhoto')}
+          icon={Camera}
+          isLabelHidden={isPhone}
+          onPress={() => addition.mutate('camera')}
+        />
+      )}
+      <Button
+        label={t('addPhoto')}
+        variant="primary"
+        icon={ImagePlus}
+        isLabelHidden={isPhone}
+        onPress={() => addition.mutate('library')}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('title')} subtitle={project.name} layout="fill" actions={actions}>
+      {addition.isError && (
+        <Stack padding="lg">
+          <ErrorNotice error={addition.error} />
+        </Stack>
+      )}
+      <QueryView query={snapshots}>
+        {(items) =>
+          items.length === 0 ? (
+            <EmptyState icon={Images} title={t('emptyTitle')} message={t('emptyMessage')} />
+          ) : (
+            <SnapshotGrid snapshots={items} onOpen={setOpenId} />
+          )
+        }
+      </QueryView>
+      {openSnapshot && (
+        <SnapshotDialog project={project} snapshot={openSnapshot} onClose={() => setOpenId(null)} />
+      )}
+    </Screen>
+  );
+}
+
+export default function GalleryScreen({ projectId }: ScreenProps<'Gallery'>): ReactNode {
+  return <ProjectGate projectId={projectId}>{(project) => <Gallery project={project} />}</ProjectGate>;
+}

@@ -1,0 +1,20 @@
+import { defineTexts } from '@pergola/locale';
+
+export const galleryTexts = defineTexts({
+  title: { en: 'Gallery', he: 'גלריה' },
+  addPhoto: { en: 'Add photo', he: 'הוספת תמונה' },
+  takePhoto: { en: 'Take photo', he: 'צילום' },
+  emptyTitle: { en: 'No pictures yet', he: 'עדיין אין תמונות' },
+  emptyMessage: {
+    en: 'Site photos, and pictures captured in 3D or AR, appear here and can go on the quote.',
+    he: 'צילומים מהשטח והדמיות מתלת־ממד וממציאות רבודה יופיעו כאן, ואפשר לצרף אותם להצעת המחיר.',
+  },
+  pending: { en: 'Waiting to upload', he: 'ממתינה להעלאה' },
+  refused: { en: 'Not uploaded', he: 'לא הועלתה' },
+  share: { en: 'Share', he: 'שיתוף' },
+  deleteTitle: { en: 'Delete this picture?', he: 'למחוק את התמונה?' },
+  deleteMessage: {
+    en: 'It is removed from the gallery for everyone. Quotes that were already generated keep it.',
+    he: 'התמונה תוסר מהגלריה אצל כל הצוות. בהצעות מחיר שכבר הופקו היא תישאר.',
+  },
+});

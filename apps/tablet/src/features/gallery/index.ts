@@ -1,0 +1,3 @@
+export * from './snapshot-image';
+export { useReadSnapshotImage } from './snapshot-files';
+export * from './use-snapshots';

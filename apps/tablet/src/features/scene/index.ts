@@ -1,0 +1,2 @@
+export * from './assembly-preview';
+export { useIsArAvailable } from './use-ar-capabilities';

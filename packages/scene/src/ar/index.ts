@@ -1,0 +1,2 @@
+export * from './ar-flow';
+export * from './calibration';

@@ -1,0 +1,66 @@
+import type { Bounds, SceneMesh, Vector3 } from '../../format';
+import { MATERIALS } from '../materials';
+import { createMesh, createRow, createSceneryMesh, transformGeometry } from '../mesh';
+import { buildBox } from '../shapes/box';
+import { buildContactShadow } from '../shapes/contact-shadow';
+import { buildShrub } from '../shapes/foliage';
+
+const TERRACE = { margin: 1.6, thickness: 0.08, textureSize: 2.4 };
+const GROUND_RADIUS = 150;
+const PLINTH_HALF_WIDTH = 0.15;
+const PLANTER = {
+  distance: 0.85,
+  halfWidth: 0.2,
+  height: 0.42,
+  inset: 0.3,
+  shrubRadius: 0.27,
+  shrubSpacing: 0.26,
+};
+const SHRUB = buildShrub(PLANTER.shrubRadius);
+
+/** The paved floor and the ground around it. A post that ends above the floor stands on a plinth. */
+export function buildTerrace({ min, max }: Bounds, postFeet: Vector3[], hasBackWall: boolean): SceneMesh[] {
+  const { margin, thickness } = TERRACE;
+  const floor = buildBox(
+    [min[0] - margin, -2 * thickness, min[2] - (hasBackWall ? 0.1 : margin)],
+    [max[0] + margin, 0, max[2] + margin],
+    TERRACE,
+  );
+  const plinths = postFeet
+    .filter(([, y]) => y > 0)
+    .map(([x, y, z]) =>
+      buildBox(
+        [x - PLINTH_HALF_WIDTH, -thickness, z - PLINTH_HALF_WIDTH],
+        [x + PLINTH_HALF_WIDTH, y, z + PLINTH_HALF_WIDTH],
+        TERRACE,
+      ),
+    );
+  const ground = buildBox([-GROUND_RADIUS, -1, -GROUND_RADIUS], [GROUND_RADIUS, -thickness, GROUND_RADIUS]);
+  const shadow = buildContactShadow(
+    [min[0] - margin, -thickness, min[2] - (hasBackWall ? 0.1 : margin)],
+    [max[0] + margin, 0, max[2] + margin],
+    { blur: 0.25, strength: 0.5 },
+  );
+  return [
+    createSceneryMesh(MATERIALS.paving, [floor, ...plinths]),
+    createSceneryMesh(MATERIALS.ground, [ground]),
+    createSceneryMesh(MATERIALS.contactShadow, [shadow]),
+  ].map((mesh) => ({ ...mesh, castsShadow: false }));
+}
+
+/** A trough with a low hedge along the pergola's left side. */
+export function buildPlanter({ min, max }: Bounds): SceneMesh[] {
+  const { halfWidth, height, shrubSpacing } = PLANTER;
+  const x = min[0] - PLANTER.distance;
+  const back: Vector3 = [x - halfWidth, 0, min[2] + PLANTER.inset];
+  const front: Vector3 = [x + halfWidth, height, max[2] + PLANTER.inset];
+  const firstShrub = transformGeometry(SHRUB, { offset: [x, height + halfWidth, back[2] + halfWidth] });
+  const count = Math.floor((front[2] - back[2] - halfWidth) / shrubSpacing + 0.5);
+  return [
+    createSceneryMesh(MATERIALS.darkMetal, [buildBox(back, front)]),
+    createMesh(MATERIALS.foliage, [createRow(firstShrub, { count, step: [0, 0, shrubSpacing] })]),
+    createSceneryMesh(MATERIALS.contactShadow, [
+      buildContactShadow(back, front, { blur: 0.4, strength: 0.8 }),
+    ]),
+  ];
+}

@@ -1,0 +1,2 @@
+export * from './export-glb';
+export * from './export-usdz';

@@ -1,0 +1,61 @@
+export type Vector3 = [x: number, y: number, z: number];
+
+export const ORIGIN: Vector3 = [0, 0, 0];
+export const UP: Vector3 = [0, 1, 0];
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const MM_PER_METRE = 1000;
+
+export function addVectors(first: Vector3, second: Vector3): Vector3 {
+  return [first[0] + second[0], first[1] + second[1], first[2] + second[2]];
+}
+
+export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
+  return [first[0] - second[0], first[1] - second[1], first[2] - second[2]];
+}
+
+export function scaleVector(vector: Vector3, factor: number): Vector3 {
+  return [vector[0] * factor, vector[1] * factor, vector[2] * factor];
+}
+
+export function getDotProduct(first: Vector3, second: Vector3): number {
+  return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
+}
+
+export function getCrossProduct(first: Vector3, second: Vector3): Vector3 {
+  return [
+    first[1] * second[2] - first[2] * second[1],
+    first[2] * second[0] - first[0] * second[2],
+    first[0] * second[1] - first[1] * second[0],
+  ];
+}
+
+export function getDistance(first: Vector3, second: Vector3): number {
+  return Math.hypot(...subtractVectors(first, second));
+}
+
+export function normalizeVector(vector: Vector3): Vector3 {
+  return scaleVector(vector, 1 / Math.hypot(...vector));
+}
+
+/** Counter-clockwise when seen from above. */
+export function rotateAboutY([x, y, z]: Vector3, angleRad: number): Vector3 {
+  const sine = Math.sin(angleRad);
+  const cosine = Math.cos(angleRad);
+  return [x * cosine + z * sine, y, z * cosine - x * sine];
+}
+
+/** Reads vertex `index` of a flat array of positions or normals. */
+export function readVector(values: number[], index: number): Vector3 {
+  return values.slice(index * 3, index * 3 + 3) as Vector3;
+}
+
+/** Applies `transform` to each vector of a flat array of positions or normals. */
+export function mapVectors(
+  values: number[],
+  transform: (vector: Vector3, index: number) => Vector3,
+): number[] {
+  const result: number[] = [];
+  for (let index = 0; index < values.length / 3; index++)
+    result.push(...transform(readVector(values, index), index));
+  return result;
+}
