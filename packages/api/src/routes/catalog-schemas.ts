@@ -11,12 +11,25 @@ import {
   type ImportOptions,
   type PercentageChange,
 } from '@pergola/domain/catalog';
-import { CATEGORIES, SECTION_SHAPES, UNITS, type CatalogSettings, type Section } from '@pergola/engine';
+import {
+  CATALOG_SETTING_LIMITS,
+  CATEGORIES,
+  SECTION_SHAPES,
+  STOCK_LENGTH_LIMITS,
+  UNITS,
+  type CatalogSettings,
+  type Section,
+} from '@pergola/engine';
 import Joi from 'joi';
 
 import * as s from '../schema';
 
-const MAX_SECTION_SIZE_MM = 3000;
+const MAX_SECTION_WIDTH_MM = 3000;
+const MAX_SECTION_HEIGHT_MM = 500;
+
+export function createRangeSchema({ min, max }: { min: number; max: number }): s.Schema<number> {
+  return s.integer(min, max);
+}
 
 export const nameFields = {
   code: s.nonBlankText(ITEM_LIMITS.codeLength),
@@ -25,14 +38,14 @@ export const nameFields = {
 };
 
 export const amountSchema = s.decimal({ max: ITEM_LIMITS.maxUnitPrice });
-const stockLengthSchema = s.integer(ITEM_LIMITS.minStockLengthMm, ITEM_LIMITS.maxStockLengthMm);
+const stockLengthSchema = createRangeSchema(STOCK_LENGTH_LIMITS);
 
 const sectionSchema = s.record<Section>({
   shape: s.oneOf(SECTION_SHAPES),
-  widthMm: s.integer(1, MAX_SECTION_SIZE_MM),
-  heightMm: s.integer(1, MAX_SECTION_SIZE_MM),
+  widthMm: s.integer(1, MAX_SECTION_WIDTH_MM),
+  heightMm: s.integer(1, MAX_SECTION_HEIGHT_MM),
   wallThicknessMm: s.decimal({ min: 0.1, max: 100 }),
-  webWidthMm: s.nullable(s.integer(1, MAX_SECTION_SIZE_MM)),
+  webWidthMm: s.nullable(s.integer(1, MAX_SECTION_WIDTH_MM)),
 });
 
 export const pricedItemFields = {
@@ -96,7 +109,7 @@ export const bulkChangeSchema = s.fromJoi<BulkChange>(
 );
 
 export const catalogSettingsSchema = s.record<CatalogSettings>({
-  endTrimMm: s.integer(0, 100),
-  permitMaxAreaM2: s.integer(1, 1000),
-  permitMinOpenPct: s.integer(0, 90),
+  endTrimMm: createRangeSchema(CATALOG_SETTING_LIMITS.endTrimMm),
+  permitMaxAreaM2: createRangeSchema(CATALOG_SETTING_LIMITS.permitMaxAreaM2),
+  permitMinOpenPct: createRangeSchema(CATALOG_SETTING_LIMITS.permitMinOpenPct),
 });

@@ -18,6 +18,7 @@ import {
   importOptionsSchema,
   pricedItemFields,
 } from './catalog-schemas';
+import { seriesFields } from './series-fields';
 import { spreadsheetFields } from './spreadsheet-fields';
 
 const itemParams = s.object({ itemId: s.uuid() });
@@ -145,5 +146,21 @@ export const catalogRoutes = {
     summary: 'The profile series',
     access: 'member',
     response: s.itemList(s.described<Series | PricedSeries>('A series. It has `rates` only with boq.view')),
+  }),
+  createSeries: defineRoute({
+    method: 'POST',
+    path: '/series',
+    summary: 'Add a series',
+    access: 'boq.pricelist',
+    acceptsIdempotencyKey: true,
+    body: s.object({ id: s.uuid(), ...seriesFields }),
+  }),
+  updateSeries: defineRoute({
+    method: 'PATCH',
+    path: '/series/:seriesId',
+    summary: 'Change, retire or restore a series. Each given field is replaced whole',
+    access: 'boq.pricelist',
+    params: s.object({ seriesId: s.uuid() }),
+    body: s.partial(seriesFields),
   }),
 };

@@ -9,9 +9,9 @@ export const itemFieldTerms = defineTexts<ImportField>({
   nameEn: { en: 'English name', he: 'שם באנגלית' },
   category: { en: 'Category', he: 'קטגוריה' },
   unit: { en: 'Unit', he: 'יחידה' },
-  stockLengthMm: { en: 'Bar length', he: 'אורך מוט' },
-  otherStockLengthsMm: { en: 'Other bar lengths', he: 'אורכי מוט נוספים' },
-  unitWeightKg: { en: 'Weight per unit', he: 'משקל ליחידה' },
+  stockLengthMm: { en: 'Bar length (mm)', he: 'אורך מוט (מ״מ)' },
+  otherStockLengthsMm: { en: 'Other bar lengths (mm)', he: 'אורכי מוט נוספים (מ״מ)' },
+  unitWeightKg: { en: 'Weight per unit (kg)', he: 'משקל ליחידה (ק״ג)' },
   unitPrice: { en: 'Selling price', he: 'מחיר מכירה' },
   unitCost: { en: 'Cost', he: 'עלות' },
 });

@@ -1,6 +1,7 @@
 export * from './bulk-change';
 export * from './calculate-margin';
 export * from './import-records';
+export * from './is-cuttable';
 export * from './records';
 export * from './remove-prices';
 export * from './setup-steps';

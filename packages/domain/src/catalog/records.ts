@@ -4,10 +4,8 @@ export const MAX_ITEM_COUNT = 100_000;
 export const MAX_SERIES_COUNT = 100;
 
 export const ITEM_LIMITS = {
-  codeLength: 40,
-  nameLength: 120,
-  minStockLengthMm: 100,
-  maxStockLengthMm: 20_000,
+  codeLength: 60,
+  nameLength: 200,
   otherStockLengthCount: 8,
   maxUnitWeightKg: 9999,
   maxUnitPrice: 9_999_999,
@@ -24,6 +22,11 @@ export interface ItemCost {
 
 export interface CostedItem extends PricedItem {
   unitCost: DecimalString | null;
+}
+
+/** Codes are compared without regard to case. */
+export function getCodeKey(code: string): string {
+  return code.toLowerCase();
 }
 
 export function isPriced(result: AssembledProject): result is Calculation {

@@ -27,6 +27,11 @@ export const catalogProblems = {
     en: 'At least one series must stay in use.',
     he: 'לפחות סדרה אחת חייבת להישאר בשימוש.',
   },
+  'export-blocked': {
+    status: 422,
+    en: 'The design has problems, so the list would be incomplete. Fix them, then export.',
+    he: 'יש בעיות בתכנון, ולכן הרשימה תהיה חלקית. תקנו אותן ואז ייצאו.',
+  },
   'import-unsupported-format': {
     status: 422,
     en: 'This file is damaged, password-protected or in another format, such as xls or PDF. Save it as xlsx or CSV.',

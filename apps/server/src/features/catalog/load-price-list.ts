@@ -1,6 +1,7 @@
-import { removePrices, type WithRevision } from '@pergola/domain/catalog';
+import { MAX_ITEM_COUNT, removePrices, type WithRevision } from '@pergola/domain/catalog';
 import type { Catalog, PriceList } from '@pergola/engine';
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 import type { Transaction } from '../../db/database';
 
@@ -39,6 +40,15 @@ function selectPriceList({ transaction, member }: CatalogContext): Promise<WithR
     .executeTakeFirstOrThrow();
 }
 
+const priceListByRevision = new LRUCache<string, WithRevision<PriceList>, CatalogContext>({
+  max: 500,
+  maxSize: MAX_ITEM_COUNT * 1.5,
+  sizeCalculation: ({ items, series }) => items.length + series.length,
+  fetchMethod: (_revision, _staleValue, { context }) => selectPriceList(context),
+  // A load whose entry is evicted meanwhile still resolves.
+  ignoreFetchAbort: true,
+});
+
 const catalogByPriceList = new WeakMap<PriceList, WithRevision<Catalog>>();
 
 export async function loadPriceListRevision({ transaction, member }: CatalogContext): Promise<string> {
@@ -52,7 +62,7 @@ export async function loadPriceListRevision({ transaction, member }: CatalogCont
 
 /** Costs one small query while the revision is cached. Requests share the result, so never mutate it. */
 export async function loadPriceList(context: CatalogContext): Promise<WithRevision<PriceList>> {
-  return selectPriceList(context);
+  return priceListByRevision.forceFetch(await loadPriceListRevision(context), { context });
 }
 
 /** The price list without its prices and rates, which any member may receive. */

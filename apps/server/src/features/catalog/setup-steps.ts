@@ -1,6 +1,7 @@
 import type { CatalogStatus, SetupStep } from '@pergola/domain/catalog';
 import { sql } from 'kysely';
 
+import { assertAccess } from '../../http/guard';
 import type { MemberContext } from '../../http/handle';
 import { recordHistory } from '../history/record-history';
 
@@ -12,6 +13,7 @@ export function loadCatalogStatus({ transaction }: MemberContext): Promise<Catal
 }
 
 export async function completeSetupStep(context: MemberContext, step: SetupStep): Promise<void> {
+  assertAccess(context.member, step === 'prices' ? 'boq.pricelist' : 'team.manage');
   await context.transaction
     .updateTable('priceLists')
     .set({ completedSetupSteps: sql`array_append(array_remove(completed_setup_steps, ${step}), ${step})` })

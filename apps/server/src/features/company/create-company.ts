@@ -5,6 +5,7 @@ import type { Insertable } from 'kysely';
 
 import type { Transaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
+import { insertStarterPriceList } from '../catalog/insert-starter-price-list';
 
 export interface CreatedCompany {
   companyId: string;
@@ -38,5 +39,6 @@ export async function createCompany(
       })),
     )
     .execute();
+  await insertStarterPriceList({ transaction, member: { companyId } });
   return { companyId, roleIds };
 }

@@ -2,6 +2,7 @@ import { listCompletedSetupSteps, SETUP_STEPS, type SetupStep } from '@pergola/d
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAppNavigation } from '../../navigation';
 import { Button, ErrorNotice, Icon, ListRow, Panel, Row, Stack, Text, useTexts } from '../../ui';
@@ -18,7 +19,7 @@ const SCREEN_BY_STEP = {
 } as const satisfies Record<SetupStep, string>;
 
 /** The first-run steps, for a member who can do all of them. Renders nothing once they are complete. */
-export function SetupChecklist(): ReactNode {
+export function SetupChecklist({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const t = useTexts(setupTexts);
   const navigation = useAppNavigation();
   const { company } = useSession();
@@ -37,35 +38,37 @@ export function SetupChecklist(): ReactNode {
     </Text>
   );
   return (
-    <Panel title={t('title')} action={progress} isList>
-      {SETUP_STEPS.map((step) => {
-        const isCompleted = completedSteps.includes(step);
-        return (
-          <Row key={step} gap="none">
-            <Stack grow>
-              <ListRow
-                title={t(step)}
-                leading={
-                  <Icon
-                    source={isCompleted ? CircleCheck : Circle}
-                    color={isCompleted ? 'success' : 'border'}
-                  />
-                }
-                onPress={() => navigation.navigate(SCREEN_BY_STEP[step])}
-              />
-            </Stack>
-            {!isCompleted && (
-              <Button
-                label={t(`${step}Done`)}
-                variant="link"
-                isBusy={completeStep.isPending && completeStep.variables === step}
-                onPress={() => completeStep.mutate(step)}
-              />
-            )}
-          </Row>
-        );
-      })}
-      {completeStep.isError && <ErrorNotice error={completeStep.error} />}
-    </Panel>
+    <View style={style}>
+      <Panel title={t('title')} action={progress} isList>
+        {SETUP_STEPS.map((step) => {
+          const isCompleted = completedSteps.includes(step);
+          return (
+            <Row key={step} gap="none">
+              <Stack grow>
+                <ListRow
+                  title={t(step)}
+                  leading={
+                    <Icon
+                      source={isCompleted ? CircleCheck : Circle}
+                      color={isCompleted ? 'success' : 'border'}
+                    />
+                  }
+                  onPress={() => navigation.navigate(SCREEN_BY_STEP[step])}
+                />
+              </Stack>
+              {!isCompleted && (
+                <Button
+                  label={t(`${step}Done`)}
+                  variant="link"
+                  isBusy={completeStep.isPending && completeStep.variables === step}
+                  onPress={() => completeStep.mutate(step)}
+                />
+              )}
+            </Row>
+          );
+        })}
+        {completeStep.isError && <ErrorNotice error={completeStep.error} />}
+      </Panel>
+    </View>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  getCodeKey,
   ITEM_LIMITS,
   type CostedItem,
   type ImportedItem,
@@ -10,7 +11,7 @@ import { listChangedFields, resolveRow } from '@pergola/domain/catalog-import';
 
 import type { RowProblem } from './read-row';
 import type { ReadRow } from './read-table';
-import { getCodeKey, type StoredItems } from './stored-items';
+import type { StoredItems } from './stored-items';
 
 interface Comparison {
   items: ImportedItem[];

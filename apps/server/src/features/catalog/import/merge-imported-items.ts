@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Infer } from '@pergola/api';
 import { importedItemsSchema } from '@pergola/api/routes/catalog-schemas';
-import { MAX_ITEM_COUNT, type CostedItem } from '@pergola/domain/catalog';
+import { getCodeKey, MAX_ITEM_COUNT, type CostedItem } from '@pergola/domain/catalog';
 import { ProblemError } from '@pergola/domain/problems';
 import Joi from 'joi';
 
 import { cleanNames } from '../clean-text';
-import { getCodeKey, indexStoredItems, type PriceListSnapshot } from './stored-items';
+import { indexStoredItems, type PriceListSnapshot } from './stored-items';
 
 export interface MergeInput {
   /** A JSON array of the preview's items, completed by the user. */

@@ -7,6 +7,7 @@ import {
   type PriceBasis,
   type RowValues,
 } from '@pergola/domain/catalog';
+import { STOCK_LENGTH_LIMITS } from '@pergola/engine';
 import { parseLength } from '@pergola/locale';
 import Big from 'big.js';
 
@@ -35,7 +36,6 @@ const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 const BARE_NUMBER = /^[\d.,]+$/;
 const MAX_BARE_METRES = 20;
 const MIN_BARE_MILLIMETRES = 1000;
-const MAX_TEXT_LENGTHS: Partial<Record<ImportField, number>> = { code: ITEM_LIMITS.codeLength };
 
 /** Null for a length of zero, which means that the item is not cut from bars. */
 function readBarLength(cellText: string, headingUnit: string | undefined): number | null | ImportProblemCode {
@@ -51,7 +51,7 @@ function readBarLength(cellText: string, headingUnit: string | undefined): numbe
   const parsed = parseLength(text.replace(/\.(?=\d{3}(?!\d))/, ',') + unit);
   if ('error' in parsed) return 'invalid-value';
   const { lengthMm } = parsed;
-  const isInRange = lengthMm >= ITEM_LIMITS.minStockLengthMm && lengthMm <= ITEM_LIMITS.maxStockLengthMm;
+  const isInRange = lengthMm >= STOCK_LENGTH_LIMITS.min && lengthMm <= STOCK_LENGTH_LIMITS.max;
   return isInRange ? lengthMm : 'invalid-value';
 }
 
@@ -113,7 +113,7 @@ export function readRow(cells: Cell[], format: RowFormat): { values: RowValues }
     const text = getCellText(cells[index]);
     if (text === '' || (field !== 'code' && PLACEHOLDER.test(text))) continue;
 
-    const maxLength = MAX_TEXT_LENGTHS[field] ?? ITEM_LIMITS.nameLength;
+    const maxLength = field === 'code' ? ITEM_LIMITS.codeLength : ITEM_LIMITS.nameLength;
     if (text.length > maxLength)
       return { problem: { code: 'value-too-long', field, value: String(maxLength) } };
     const result = CELL_READERS[field](text, cells[index], format);

@@ -1,4 +1,4 @@
-import type { CostedItem, ImportedItem } from '@pergola/domain/catalog';
+import { getCodeKey, type CostedItem, type ImportedItem } from '@pergola/domain/catalog';
 
 /** The stored price list, in a form that is cheap to send to a worker thread. */
 export interface PriceListSnapshot {
@@ -15,11 +15,6 @@ export interface StoredItems {
   lacksLeadingZeros(code: string): boolean;
   /** A series counts its items in their units, so another unit would change its quantities' meaning. */
   changesUnitInUse(item: Pick<ImportedItem, 'code' | 'unit'>): boolean;
-}
-
-/** Codes are compared without regard to case. */
-export function getCodeKey(code: string): string {
-  return code.toLowerCase();
 }
 
 export function indexStoredItems(snapshot: PriceListSnapshot): StoredItems {
