@@ -3,8 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '@pergola/api';
 import { catalogRoutes } from '@pergola/api/routes/catalog';
 import { projectRoutes } from '@pergola/api/routes/projects';
+import type { Permission } from '@pergola/domain/permissions';
 import type { Project, ProjectChanges } from '@pergola/domain/projects';
-import { completeDesign, type Design } from '@pergola/engine';
+import { completeDesign, type Design, type FreeLine } from '@pergola/engine';
+
+import type { TestServer } from './test-server';
 
 /** Creates a project. `design` overrides fields of the default 4000 × 3000 pergola. */
 export async function createTestProject(
@@ -38,5 +41,29 @@ export async function updateProject(
 export function changeDesign(fields: Partial<Design>) {
   return ({ designs: [first, ...others] }: Project): ProjectChanges => ({
     designs: [{ ...first!, ...fields }, ...others],
+  });
+}
+
+/** Changes a role in the database, which the API does not allow for a system role. */
+export async function setRolePermissions(
+  { services }: TestServer,
+  roleId: string,
+  permissions: Permission[],
+) {
+  await services.database.updateTable('roles').set({ permissions }).where('id', '=', roleId).execute();
+}
+
+/** The changes that add a free line to a project. */
+export function addFreeLine(fields: Partial<FreeLine> = {}) {
+  const line: FreeLine = {
+    id: randomUUID(),
+    name: 'Crane',
+    unit: 'pc',
+    qty: '1',
+    unitPrice: '850.00',
+    ...fields,
+  };
+  return ({ adjustments }: Pick<Project, 'adjustments'>): ProjectChanges => ({
+    adjustments: { ...adjustments, freeLines: [...adjustments.freeLines, line] },
   });
 }

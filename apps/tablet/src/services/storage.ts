@@ -19,6 +19,8 @@ export interface LocalFileStore {
   /** A URI for an image view or a share sheet; null when there is no such file. */
   getUri(name: string, contentType: string): Promise<string | null>;
   remove(name: string): Promise<void>;
+  /** Removes every file of the directory and of its subdirectories. */
+  clear(): Promise<void>;
 }
 
 export interface NetworkMonitor {
@@ -34,7 +36,7 @@ export interface TabChannel {
 
 export interface StorageServices {
   storage: KeyValueStorage;
-  openFileStore(directoryName: string): LocalFileStore;
+  openFileStore(directoryPath: string): LocalFileStore;
   network: NetworkMonitor;
   tabChannel: TabChannel;
 }

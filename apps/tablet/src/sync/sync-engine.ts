@@ -51,6 +51,8 @@ export interface SyncEngine extends ProjectActions, Omit<SyncView, 'publish'> {
   start(permissions: readonly Permission[]): Promise<void>;
   /** No further request is started. */
   stop(): void;
+  /** Stops, and deletes all that the device holds for this user in any company, unsent changes included. */
+  eraseLocalData(): Promise<void>;
   loadRemainingProjects(): Promise<void>;
   setOnline(isOnline: boolean): void;
   /** Sends everything that can be sent. Never rejects: see `sendError`. */
@@ -60,6 +62,8 @@ export interface SyncEngine extends ProjectActions, Omit<SyncView, 'publish'> {
   /** Resolves once the server has every edit of the project; rejects with the reason that it does not. */
   waitForProject(id: string): Promise<Project>;
   queueCall: CallOutbox['add'];
+  /** Resolves once the server has every queued call of a subject; rejects with the reason that it does not. */
+  waitForChange(subjectId: string): Promise<void>;
   /** Removes every queued call of a subject. */
   discardChange(subjectId: string): Promise<void>;
   /** Overwrite for a conflict; Try again for a refusal. */
@@ -88,7 +92,7 @@ export function createSyncEngine({
   let unfollowOtherTabs: (() => void) | null = null;
   let canViewProjects = false;
 
-  const files = services.openFileStore(`${scope.userId}-${scope.companyId}`);
+  const files = services.openFileStore(`${scope.userId}/${scope.companyId}`);
   const connection = createConnection(api, (isOnline) => setStatus({ isOnline }));
   const store = createRecordStore(services, scope, (ids) => {
     view.publish(ids);
@@ -112,6 +116,11 @@ export function createSyncEngine({
   function setStatus(changes: Partial<SyncStatus>): void {
     const status = { ...atomStore.get(statusAtom), ...changes };
     if (!shallowEqual(status, atomStore.get(statusAtom))) atomStore.set(statusAtom, status);
+  }
+
+  function stopEngine(): void {
+    unfollowOtherTabs?.();
+    unfollowOtherTabs = null;
   }
 
   function canSend(): boolean {
@@ -195,9 +204,13 @@ export function createSyncEngine({
       return pendingStart;
     },
 
-    stop() {
-      unfollowOtherTabs?.();
-      unfollowOtherTabs = null;
+    stop: stopEngine,
+
+    async eraseLocalData() {
+      stopEngine();
+      const keys = await services.storage.listKeys(`${scope.userId}/`);
+      await services.storage.updateItems(keys, () => keys.map(() => null));
+      await services.openFileStore(scope.userId).clear();
     },
 
     async loadRemainingProjects() {
@@ -215,6 +228,18 @@ export function createSyncEngine({
       if (state.isUnsent) throw getChangeError(state) ?? new ProblemError('offline');
       if (state.project === undefined) throw new ProblemError('project-deleted');
       return state.project;
+    },
+
+    async waitForChange(subjectId) {
+      const queue = store.records.callQueues.get(subjectId);
+      if (queue === undefined) return;
+      await connection.ensureOnline();
+      await sendCalls(subjectId, queue.projectId);
+
+      const change = atomStore
+        .get(view.unsentChangesAtom)
+        .find(({ kind, id }) => kind === 'calls' && id === subjectId);
+      if (change !== undefined) throw getChangeError(change) ?? new ProblemError('offline');
     },
 
     keepFailedChange: ({ kind, id }) =>

@@ -3,11 +3,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { LocalFileStore } from '../../services/storage';
 
 /** Uses the documents directory, because the system may empty the cache directory. */
-export function openFileStore(directoryName: string): LocalFileStore {
-  const directory = new Directory(Paths.document, directoryName);
+export function openFileStore(directoryPath: string): LocalFileStore {
+  const directory = new Directory(Paths.document, directoryPath);
   return {
     async write(name, bytes) {
-      directory.create({ idempotent: true });
+      directory.create({ idempotent: true, intermediates: true });
       // The rename keeps a write that is interrupted from leaving a truncated file under `name`.
       const temporaryFile = new File(directory, `${name}.tmp`);
       temporaryFile.write(bytes);
@@ -27,6 +27,10 @@ export function openFileStore(directoryName: string): LocalFileStore {
     async remove(name) {
       const file = new File(directory, name);
       if (file.exists) file.delete();
+    },
+
+    async clear() {
+      if (directory.exists) directory.delete();
     },
   };
 }

@@ -1,11 +1,11 @@
 import type { LocalFileStore } from '../../services/storage';
-import { openDatabase, STRICT_DURABILITY } from './open-database';
+import { getPrefixRange, openDatabase, STRICT_DURABILITY } from './open-database';
 
-export function openFileStore(directoryName: string): LocalFileStore {
+export function openFileStore(directoryPath: string): LocalFileStore {
   const objectUrlByName = new Map<string, string>();
 
   function getKey(name: string): string {
-    return `${directoryName}/${name}`;
+    return `${directoryPath}/${name}`;
   }
 
   function revokeObjectUrl(name: string): void {
@@ -40,5 +40,7 @@ export function openFileStore(directoryName: string): LocalFileStore {
       await (await openDatabase()).delete('files', getKey(name));
       revokeObjectUrl(name);
     },
+
+    clear: async () => (await openDatabase()).delete('files', getPrefixRange(`${directoryPath}/`)),
   };
 }

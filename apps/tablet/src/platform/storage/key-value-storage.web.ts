@@ -1,5 +1,5 @@
 import type { KeyValueStorage, StoredValues } from '../../services/storage';
-import { openDatabase, STRICT_DURABILITY } from './open-database';
+import { getPrefixRange, openDatabase, STRICT_DURABILITY } from './open-database';
 
 async function getItems(keys: string[]): Promise<StoredValues> {
   const { store } = (await openDatabase()).transaction('values');
@@ -28,7 +28,6 @@ export const keyValueStorage: KeyValueStorage = {
   setItem: (key, value) => updateItems([key], () => [value]),
   removeItem: (key) => updateItems([key], () => [null]),
   getItems,
-  listKeys: async (prefix) =>
-    (await openDatabase()).getAllKeys('values', IDBKeyRange.bound(prefix, `${prefix}\uffff`)),
+  listKeys: async (prefix) => (await openDatabase()).getAllKeys('values', getPrefixRange(prefix)),
   updateItems,
 };

@@ -23,3 +23,7 @@ export function openDatabase(): Promise<IDBPDatabase<BrowserSchema>> {
   });
   return pendingDatabase;
 }
+
+export function getPrefixRange(prefix: string): IDBKeyRange {
+  return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+}
