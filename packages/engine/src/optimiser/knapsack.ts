@@ -87,12 +87,16 @@ export function searchKnapsack(
   return { pieces: bestPieces && sortPieces(bestPieces), isComplete: stepCount < maxSteps };
 }
 
-/** Exact dynamic programming over the capacity, for the cases in which branching does not finish. */
-export function solveKnapsack(knapsack: Knapsack, budget: WorkBudget): number[] | null {
-  const { capacity } = knapsack;
+/**
+ * Exact dynamic programming over the capacity, for when branching does not finish. Returns the best choice,
+ * then the best that contains each size: one table supplies many columns. Empty when none exceeds `minValue`.
+ */
+export function solveKnapsack(knapsack: Knapsack, budget: WorkBudget): number[][] {
+  const { capacity, minValue } = knapsack;
+  const items = listItemsByDensity(knapsack);
   // Bundles of 1, 2, 4… pieces can add up to any count.
   const bundles: { item: Item; count: number; isTaken: Uint8Array }[] = [];
-  for (const item of listItemsByDensity(knapsack)) {
+  for (const item of items) {
     for (let count = 1, remaining = item.maxCount; remaining > 0; remaining -= count, count *= 2) {
       bundles.push({ item, count: Math.min(count, remaining), isTaken: new Uint8Array(capacity + 1) });
     }
@@ -111,14 +115,25 @@ export function solveKnapsack(knapsack: Knapsack, budget: WorkBudget): number[] 
     }
   }
   budget.remainingSteps -= bundles.length * capacity;
-  if ((bestValues[capacity] as number) <= knapsack.minValue) return null;
 
-  const pieces: number[] = [];
-  let space = capacity;
-  for (const { item, count, isTaken } of bundles.reverse()) {
-    if (isTaken[space] === 0) continue;
-    for (let index = 0; index < count; index++) pieces.push(item.sizeIndex);
-    space -= item.size * count;
+  function traceChoice(initialSpace: number): number[] {
+    const pieces: number[] = [];
+    let space = initialSpace;
+    for (const { item, count, isTaken } of bundles) {
+      if (isTaken[space] === 0) continue;
+      for (let index = 0; index < count; index++) pieces.push(item.sizeIndex);
+      space -= item.size * count;
+    }
+    return pieces;
   }
-  return sortPieces(pieces);
+
+  if ((bestValues[capacity] as number) <= minValue) return [];
+  bundles.reverse();
+  const choices = [traceChoice(capacity)];
+  for (const { sizeIndex, size, value, maxCount } of items) {
+    if ((bestValues[capacity - size] as number) + value <= minValue) continue;
+    const pieces = [sizeIndex, ...traceChoice(capacity - size)];
+    if (pieces.filter((index) => index === sizeIndex).length <= maxCount) choices.push(pieces);
+  }
+  return choices.map(sortPieces);
 }

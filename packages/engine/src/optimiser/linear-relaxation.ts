@@ -12,7 +12,7 @@ import {
 import { SimplexBasis, type Column } from './simplex-basis';
 
 export interface FractionalSolution {
-  /** A proven lower bound on the cost, or 0 when the work budget ended before the proof. */
+  /** A proven lower bound on the cost, or 0 when there is no proof. */
   lowerBound: number;
   /** Patterns with fractional bar counts. */
   uses: PatternUse[];
@@ -63,7 +63,8 @@ export class LinearRelaxation {
     for (const pattern of initialPatterns) this.addColumn(pattern);
   }
 
-  solve(residual: Residual): FractionalSolution {
+  /** Once the cost is within `targetCost`, the expensive proof of optimality is skipped. */
+  solve(residual: Residual, targetCost: number): FractionalSolution {
     const { basis } = this;
     const pieceCount = residual.demands.reduce((sum, demand) => sum + demand, 0);
     const limits = [
@@ -84,6 +85,7 @@ export class LinearRelaxation {
     const isOptimal = this.pivotToOptimum(
       [...this.slackColumns, ...this.pool.values()].filter(isAllowed),
       residual,
+      targetCost,
     );
     const dualValue = limits.reduce((sum, limit, index) => sum + limit * (basis.duals[index] ?? 0), 0);
     return {
@@ -94,16 +96,18 @@ export class LinearRelaxation {
     };
   }
 
-  private pivotToOptimum(columns: Column[], residual: Residual): boolean {
+  /** Returns whether the optimum was proven. */
+  private pivotToOptimum(columns: Column[], residual: Residual, targetCost: number): boolean {
     while (this.budget.remainingSteps > 0) {
-      let column = this.findBestColumn(columns);
+      const column = this.findBestColumn(columns);
       if (column === null) {
-        const pattern = this.generatePattern(residual);
-        if (pattern === null) return true;
-        column = this.addColumn(pattern);
-        columns.push(column);
+        const isExact = this.basis.getObjective() * this.costScale > targetCost;
+        const patterns = this.generatePatterns(residual, isExact);
+        if (patterns.length === 0) return isExact;
+        columns.push(...patterns.map((pattern) => this.addColumn(pattern)));
+      } else if (!this.basis.pivot(column, this.getReducedCost(column))) {
+        return false;
       }
-      if (!this.basis.pivot(column, this.getReducedCost(column))) return false;
     }
     return false;
   }
@@ -140,33 +144,25 @@ export class LinearRelaxation {
     return bestColumn;
   }
 
-  /** A pattern whose pieces are worth more at the dual prices than its bar costs, or null when none exists. */
-  private generatePattern({ demands, supplies }: Residual): Pattern | null {
+  /** Patterns whose pieces are worth more at the dual prices than their bar costs. */
+  private generatePatterns({ demands, supplies }: Residual, isExact: boolean): Pattern[] {
     const { sizes, stocks } = this.problem;
     const { duals } = this.basis;
+    const patterns: Pattern[] = [];
     const unfinishedSearches: { stockIndex: number; knapsack: Knapsack }[] = [];
     for (const [stockIndex, { capacity, cost }] of stocks.entries()) {
       if (supplies[stockIndex] === 0) continue;
       const minValue = cost / this.costScale - (duals[sizes.length + stockIndex] ?? 0) + 2 * COST_TOLERANCE;
       const knapsack = { sizes, values: duals, maxCounts: demands, capacity, minValue };
       const { pieces, isComplete } = searchKnapsack(knapsack, QUICK_SEARCH_STEPS, this.budget);
-      if (pieces !== null) return { stockIndex, pieces };
+      if (pieces !== null) patterns.push({ stockIndex, pieces });
       if (!isComplete) unfinishedSearches.push({ stockIndex, knapsack });
     }
+    if (patterns.length > 0 || !isExact) return patterns;
     for (const { stockIndex, knapsack } of unfinishedSearches) {
-      const pieces = this.finishSearch(knapsack);
-      if (pieces !== null) return { stockIndex, pieces };
+      const choices = solveKnapsack(knapsack, this.budget);
+      if (choices.length > 0) return choices.map((pieces) => ({ stockIndex, pieces }));
     }
-    return null;
-  }
-
-  /** Branches for longer while that is still cheaper than filling the table. */
-  private finishSearch(knapsack: Knapsack): number[] | null {
-    const tableSize = knapsack.capacity * knapsack.sizes.length;
-    for (let maxSteps = 8 * QUICK_SEARCH_STEPS; maxSteps < tableSize / 8; maxSteps *= 8) {
-      const { pieces, isComplete } = searchKnapsack(knapsack, maxSteps, this.budget);
-      if (pieces !== null || isComplete) return pieces;
-    }
-    return solveKnapsack(knapsack, this.budget);
+    return [];
   }
 }

@@ -1,15 +1,20 @@
 import { getMaterialBound, roundUpCost } from './bounds';
+import { packFirstFit } from './pack-first-fit';
 import { packMinimumSlack } from './pack-minimum-slack';
 import { countPieces, getSolutionCost, type Problem, type Solution } from './problem';
 import { searchByDiving, type DivingOptions, type SearchState } from './search-by-diving';
 import { searchExhaustively } from './search-exhaustively';
 
-const FREE_STOCK_MAX_STEPS = 1e8;
+const FREE_STOCK_MAX_NODE_COUNT = 50;
 
 /** Tries a greedy, a diving and an exhaustive search in turn, until the cost meets the lower bound. */
 export function minimiseCost(problem: Problem, options: DivingOptions): SearchState {
+  const greedySolution = packMinimumSlack(problem, problem, { remainingSteps: Infinity });
+  const firstFitSolution = packFirstFit(problem);
+  const isFirstFitCheaper =
+    getSolutionCost(problem, firstFitSolution) < getSolutionCost(problem, greedySolution);
   let state: SearchState = {
-    solution: packMinimumSlack(problem, problem, { remainingSteps: Infinity }),
+    solution: isFirstFitCheaper ? firstFitSolution : greedySolution,
     lowerBound: roundUpCost(problem, getMaterialBound(problem, problem)),
   };
   if (getSolutionCost(problem, state.solution) > state.lowerBound)
@@ -28,7 +33,7 @@ export function economiseFreeStock(problem: Problem, solution: Solution): Soluti
     stocks: problem.stocks.map(({ capacity }) => ({ capacity, cost: capacity })),
     supplies: problem.supplies.map((supply, stockIndex) => (isFree(stockIndex) ? supply : 0)),
   };
-  const recutUses = minimiseCost(freeStockProblem, { maxSteps: FREE_STOCK_MAX_STEPS }).solution;
+  const recutUses = minimiseCost(freeStockProblem, { maxNodeCount: FREE_STOCK_MAX_NODE_COUNT }).solution;
   if (
     recutUses === null ||
     getSolutionCost(freeStockProblem, recutUses) >= getSolutionCost(freeStockProblem, freeUses)

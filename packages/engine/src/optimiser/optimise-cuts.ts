@@ -38,7 +38,7 @@ export interface OptimisedPlan {
 }
 
 /** With one bar length a gap is a whole bar; with several it is usually a fraction that no plan can close. */
-const MAX_STEPS = { singleStock: 8e9, mixedStock: 5e8 };
+const MAX_NODE_COUNT = { singleStock: 4000, mixedStock: 300 };
 
 function assertValidInput({ parts, stock, kerfMm, endTrimMm = 0 }: OptimiserInput): void {
   for (const { lengthMm, count = 0 } of [...parts, ...stock]) {
@@ -92,9 +92,8 @@ export function optimiseCuts(input: OptimiserInput): OptimisedPlan {
     );
   }
 
-  const maxSteps = stock.length === 1 ? MAX_STEPS.singleStock : MAX_STEPS.mixedStock;
-  const { solution: searchedSolution, lowerBound } = minimiseCost(problem, { maxSteps, onProgress });
-  const cheapestSolution = searchedSolution;
+  const maxNodeCount = stock.length === 1 ? MAX_NODE_COUNT.singleStock : MAX_NODE_COUNT.mixedStock;
+  const { solution: cheapestSolution, lowerBound } = minimiseCost(problem, { maxNodeCount, onProgress });
   if (cheapestSolution === null)
     throw new RangeError('Insufficient stock: the counts in stock do not cover parts');
 

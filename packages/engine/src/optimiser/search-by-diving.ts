@@ -20,12 +20,15 @@ export interface SearchState {
 }
 
 export interface DivingOptions {
-  maxSteps: number;
+  maxNodeCount: number;
   onProgress?: (fraction: number) => void;
 }
 
-const MAX_NODE_COUNT = 4000;
+const MAX_STEPS = 8e9;
 const MAX_DISCREPANCIES = 4;
+
+/** The basis inverse grows with the square of this; a larger job keeps its greedy solution. */
+const MAX_ROW_COUNT = 1000;
 
 /** The whole bars of a fractional solution. */
 function takeWholeBars(uses: PatternUse[], initialResidual: Residual): Solution {
@@ -70,11 +73,12 @@ function listBranches(
 export function searchByDiving(
   problem: Problem,
   initialState: SearchState,
-  { maxSteps, onProgress }: DivingOptions,
+  { maxNodeCount, onProgress }: DivingOptions,
 ): SearchState {
-  const budget: WorkBudget = { remainingSteps: maxSteps };
+  if (problem.sizes.length + problem.stocks.length > MAX_ROW_COUNT) return initialState;
+  const budget: WorkBudget = { remainingSteps: MAX_STEPS };
   const relaxation = new LinearRelaxation(problem, initialState.solution ?? [], budget);
-  const root = relaxation.solve(problem);
+  const root = relaxation.solve(problem, initialState.lowerBound);
   const lowerBound = Math.max(initialState.lowerBound, roundUpCost(problem, root.lowerBound));
   let bestSolution = initialState.solution;
   let bestCost = getSolutionCost(problem, bestSolution);
@@ -83,7 +87,7 @@ export function searchByDiving(
   function getProgress(): number {
     return bestCost <= lowerBound
       ? 1
-      : Math.min(1, Math.max(nodeCount / MAX_NODE_COUNT, 1 - budget.remainingSteps / maxSteps));
+      : Math.min(1, Math.max(nodeCount / maxNodeCount, 1 - budget.remainingSteps / MAX_STEPS));
   }
 
   function completeGreedily(fixedUses: Solution, residual: Residual): void {
@@ -118,7 +122,7 @@ export function searchByDiving(
       exploreNode(
         childUses,
         childResidual,
-        relaxation.solve(childResidual),
+        relaxation.solve(childResidual, lowerBound - getSolutionCost(problem, childUses)),
         excludedKeys,
         discrepancies - branchIndex,
       );

@@ -65,6 +65,10 @@ export class SimplexBasis {
     this.budget.remainingSteps -= 2 * this.rows.length ** 2;
   }
 
+  getObjective(): number {
+    return this.rows.reduce((sum, { column, value }) => sum + value * (column?.cost ?? ARTIFICIAL_COST), 0);
+  }
+
   /** Brings a column with a negative reduced cost into the basis. Returns false when rounding errors prevent it. */
   pivot(column: Column, reducedCost: number): boolean {
     let leavingRow: BasisRow | null = null;
