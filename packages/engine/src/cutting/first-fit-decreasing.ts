@@ -1,4 +1,9 @@
-import type { CutBar, CuttingInput, CuttingPlan } from '../model/cutting';
+import type { MarkedBar } from '../model/cut-list';
+import type { CutDemand, CuttingInput, CuttingPlan } from '../model/cutting';
+
+interface MarkedInput extends CuttingInput {
+  parts: (CutDemand & { mark: string })[];
+}
 
 interface Supply {
   lengthMm: number;
@@ -16,7 +21,7 @@ function listSupplies({ stock }: CuttingInput): Supply[] {
     .map(({ lengthMm, count }) => ({ lengthMm, remainingCount: count ?? Infinity }));
 }
 
-function openBar(supplies: Supply[], lengthMm: number, endTrimMm: number): CutBar {
+function openBar(supplies: Supply[], lengthMm: number, endTrimMm: number): MarkedBar {
   const supply = supplies.find(
     (candidate) => candidate.remainingCount > 0 && candidate.lengthMm - 2 * endTrimMm >= lengthMm,
   );
@@ -26,26 +31,19 @@ function openBar(supplies: Supply[], lengthMm: number, endTrimMm: number): CutBa
     );
   }
   supply.remainingCount--;
-  return { stockMm: supply.lengthMm, cutsMm: [], offcutMm: supply.lengthMm - 2 * endTrimMm };
+  return { stockMm: supply.lengthMm, cutsMm: [], offcutMm: supply.lengthMm - 2 * endTrimMm, marks: [] };
 }
 
-/**
- * Puts each piece, longest first, on the first bar with room for it. A piece that reaches the end of its bar
- * needs no kerf.
- *
- * @throws RangeError when a piece fits no available bar.
- */
-export function firstFitDecreasing(input: CuttingInput): CuttingPlan {
-  const { kerfMm, endTrimMm = 0 } = input;
+/** Puts each piece on the first bar with room for it. `parts` must be sorted, longest first. */
+export function packFirstFit(input: MarkedInput): MarkedBar[] {
+  const { parts, kerfMm, endTrimMm = 0 } = input;
   const supplies = listSupplies(input);
-  const bars: CutBar[] = [];
-  // No bar before barIndex has more room than maxSkippedMm, so the search resumes there for a longer piece.
+  const bars: MarkedBar[] = [];
+  // No bar before barIndex has more room than maxSkippedMm, so the search for a longer piece resumes there.
   let barIndex = 0;
   let maxSkippedMm = 0;
 
-  for (const { lengthMm, count } of [...input.parts].sort(
-    (first, second) => second.lengthMm - first.lengthMm,
-  )) {
+  for (const { lengthMm, count, mark } of parts) {
     if (lengthMm <= maxSkippedMm) {
       barIndex = 0;
       maxSkippedMm = 0;
@@ -55,6 +53,7 @@ export function firstFitDecreasing(input: CuttingInput): CuttingPlan {
       const bar = (bars[barIndex] ??= openBar(supplies, lengthMm, endTrimMm));
       if (lengthMm <= bar.offcutMm) {
         bar.cutsMm.push(lengthMm);
+        bar.marks.push(mark);
         bar.offcutMm = Math.max(0, bar.offcutMm - lengthMm - kerfMm);
         remainingCount--;
       } else {
@@ -63,5 +62,18 @@ export function firstFitDecreasing(input: CuttingInput): CuttingPlan {
       }
     }
   }
-  return { bars };
+  return bars;
+}
+
+/**
+ * Puts each piece, longest first, on the first bar with room for it. A piece that reaches the end of its bar
+ * needs no kerf.
+ *
+ * @throws RangeError when a piece fits no available bar.
+ */
+export function firstFitDecreasing(input: CuttingInput): CuttingPlan {
+  const parts = input.parts
+    .map(({ lengthMm, count }) => ({ lengthMm, count, mark: '' }))
+    .sort((first, second) => second.lengthMm - first.lengthMm);
+  return { bars: packFirstFit({ ...input, parts }).map(({ marks, ...bar }) => bar) };
 }

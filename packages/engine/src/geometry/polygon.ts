@@ -91,3 +91,9 @@ export function getSize(range: Range): Micrometres {
 export function getOverlap(first: Range, second: Range): Micrometres {
   return Math.min(first.max, second.max) - Math.max(first.min, second.min);
 }
+
+export function getSquaredDistance(first: Vertex, second: Vertex): number {
+  const deltaX = second.x - first.x;
+  const deltaY = second.y - first.y;
+  return deltaX * deltaX + deltaY * deltaY;
+}

@@ -39,3 +39,7 @@ export function getCoatingHex({ finish, colorCode }: Coating): string {
   const swatches = finish === 'woodgrain' ? WOOD_SWATCHES : RAL_SWATCHES;
   return (swatches.find((swatch) => swatch.colorCode === colorCode) ?? swatches[0]).hex;
 }
+
+export function isSameCoating(first: Coating | null, second: Coating | null): boolean {
+  return first?.finish === second?.finish && first?.colorCode === second?.colorCode;
+}

@@ -17,7 +17,7 @@ import {
   type PostPosition,
   type SideScreen,
 } from '../model/design';
-import { colorCodeSchema, createIntegerSchema, createObjectSchema, idSchema } from './values';
+import { createIntegerSchema, createObjectSchema, idSchema } from './values';
 
 const MAX_EDGE_COUNT = 8;
 
@@ -25,7 +25,7 @@ const MAX_EDGE_COUNT = 8;
 const typedNumber = createIntegerSchema(-1, 999_999);
 const edgeIndex = createIntegerSchema(0, MAX_EDGE_COUNT - 1);
 const notch = { notchWidthMm: typedNumber, notchDepthMm: typedNumber };
-const coating = { finish: Joi.valid(...FINISHES), colorCode: colorCodeSchema };
+const coating = { finish: Joi.valid(...FINISHES), colorCode: Joi.string().max(40) };
 
 const outline = Joi.alternatives(
   createObjectSchema({ shape: Joi.valid('rectangle') }),
@@ -92,5 +92,5 @@ const fields: Record<keyof Design, Joi.Schema> = {
 /** The storable structure of a design. A value outside `DESIGN_LIMITS` passes, and is calculated as a problem. */
 export const designSchema = createObjectSchema<Design>(fields);
 
-/** The input of `completeDesign`. */
-export const partialDesignSchema = Joi.object<Partial<Design>>(fields);
+/** The input of `completeDesign`. `projectId` has no effect on a calculation. */
+export const partialDesignSchema = Joi.object({ ...fields, projectId: idSchema });

@@ -1,11 +1,6 @@
 import Joi from 'joi';
 
 export const idSchema = Joi.string().pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
-export const colorCodeSchema = Joi.string().max(40);
-
-export function createTextSchema(maxLength: number): Joi.StringSchema {
-  return Joi.string().max(maxLength).pattern(/\S/, 'nonBlank');
-}
 
 export function createIntegerSchema(min: number, max: number): Joi.NumberSchema {
   return Joi.number().integer().min(min).max(max);
@@ -23,11 +18,4 @@ export const unitPriceSchema = createDecimalSchema(7, 4);
 export function createObjectSchema<Value>(fields: Record<keyof Value, Joi.Schema>): Joi.ObjectSchema<Value> {
   const entries = Object.entries<Joi.Schema>(fields).map(([key, schema]) => [key, schema.required()]);
   return Joi.object(Object.fromEntries(entries));
-}
-
-export function mapKeysToSchemas<Key extends string>(
-  keys: readonly Key[],
-  getSchema: (key: Key) => Joi.Schema,
-): Record<Key, Joi.Schema> {
-  return Object.fromEntries(keys.map((key) => [key, getSchema(key)])) as Record<Key, Joi.Schema>;
 }

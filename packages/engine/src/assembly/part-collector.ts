@@ -1,0 +1,151 @@
+import {
+  RATIO_ONE,
+  removeRatioScale,
+  floorToMm,
+  MM,
+  type Micrometres,
+  type Ratio,
+} from '../geometry/fixed-point';
+import { getPointAt, type Direction, type Vertex } from '../geometry/polygon';
+import { getFittingLengthMm, type Strip } from '../geometry/strip';
+import type { Part, Placement } from '../model/assembly';
+import type { Point3 } from '../model/geometry';
+import { toPlanPoint3, type Orientation } from '../outline/orientation';
+import { getEndAngles, SQUARE_ENDS } from './end-angles';
+import type { Profile } from './profiles';
+import { UnbuildableDesignError } from './unbuildable-design-error';
+
+/** A plane that falls toward +y. `z` is its level where y is 0. */
+export interface Surface {
+  z: Micrometres;
+  slope: Ratio;
+}
+
+interface StripOptions {
+  /** Replaces the strip's length rounded down. */
+  lengthMm?: number;
+  /** With a slope, `bottom` is the level where y is 0. */
+  slope?: Ratio;
+  count?: number;
+  stepY?: Micrometres;
+  stepZ?: Micrometres;
+}
+
+/** Over three times the largest roof of the narrowest common slat. */
+const MAX_PIECE_COUNT = 20_000;
+const UP: Point3 = { x: 0, y: 0, z: 1 };
+const ZERO_VECTOR: Point3 = { x: 0, y: 0, z: 0 };
+
+export function getLevel({ z, slope }: Surface, y: Micrometres): Micrometres {
+  return slope === 0 ? z : z - removeRatioScale(y * slope);
+}
+
+/** Takes pieces in roof coordinates, and groups identical ones into marked parts in plan coordinates. */
+export class PartCollector {
+  readonly parts: Part[] = [];
+  private readonly partsByProfile = new Map<string, Map<string, Part>>();
+  private pieceCount = 0;
+
+  constructor(
+    readonly markPrefix: string,
+    private readonly orientation: Orientation,
+  ) {}
+
+  /** A lying piece, or a row of them, with its underside at `bottom`. */
+  addStrip(profile: Profile, strip: Strip, bottom: Micrometres, options: StripOptions = {}): Part {
+    const { lengthMm = getFittingLengthMm(strip), slope = 0, count = 1, stepY = 0, stepZ = 0 } = options;
+    const { line, width, start, end } = strip;
+    const centrePlane = { z: bottom + profile.height / 2, slope };
+    const startCentre = getPointAt(line, (start.near + start.far) / 2, width / 2);
+    const endCentre = getPointAt(line, (end.near + end.far) / 2, width / 2);
+    const placement: Placement = {
+      start: toPlanPoint3(this.orientation, startCentre, getLevel(centrePlane, startCentre.y)),
+      end: toPlanPoint3(this.orientation, endCentre, getLevel(centrePlane, endCentre.y)),
+      up: slope === 0 ? UP : toPlanPoint3(this.orientation, { x: 0, y: slope }, RATIO_ONE),
+      count,
+      step: count === 1 ? ZERO_VECTOR : toPlanPoint3(this.orientation, { x: 0, y: stepY }, stepZ),
+    };
+    if (start.near !== start.far)
+      placement.startNormal = this.getVector(line.direction, -width, start.far - start.near);
+    if (end.near !== end.far) placement.endNormal = this.getVector(line.direction, width, end.near - end.far);
+    if (width !== profile.width) placement.coverWidthMm = width / MM;
+    return this.addPlacement(profile, lengthMm, getEndAngles(strip, profile.section), placement);
+  }
+
+  /** A vertical piece whose section's width runs along `direction`. */
+  addUpright(
+    profile: Profile,
+    { centre, direction }: { centre: Vertex; direction: Direction },
+    bottom: Micrometres,
+    top: Micrometres,
+    hiddenLengthMm = 0,
+  ): Part {
+    return this.addPlacement(profile, floorToMm(top - bottom) + hiddenLengthMm, SQUARE_ENDS, {
+      start: toPlanPoint3(this.orientation, centre, bottom),
+      end: toPlanPoint3(this.orientation, centre, top),
+      up: this.getVector(direction, 0, profile.height),
+      count: 1,
+      step: ZERO_VECTOR,
+    });
+  }
+
+  /** A square-cut piece that is already in plan coordinates. */
+  addPiece(profile: Profile, lengthMm: number, position: Pick<Placement, 'start' | 'end' | 'panel'>): Part {
+    return this.addPlacement(profile, lengthMm, SQUARE_ENDS, {
+      ...position,
+      up: UP,
+      count: 1,
+      step: ZERO_VECTOR,
+    });
+  }
+
+  private getVector(direction: Direction, offset: Micrometres, inset: Micrometres): Point3 {
+    return toPlanPoint3(this.orientation, getPointAt({ start: ZERO_VECTOR, direction }, offset, inset), 0);
+  }
+
+  private addPlacement(
+    profile: Profile,
+    installedLengthMm: number,
+    endAnglesDeg: Part['endAnglesDeg'],
+    placement: Placement,
+  ): Part {
+    const lengthMm = installedLengthMm + profile.allowanceMm;
+    if (installedLengthMm <= 0 || lengthMm <= 0) {
+      throw new UnbuildableDesignError({ code: 'part-too-short', role: profile.role });
+    }
+    this.pieceCount += placement.count;
+    if (this.pieceCount > MAX_PIECE_COUNT) {
+      throw new UnbuildableDesignError({ code: 'too-many-pieces', max: MAX_PIECE_COUNT });
+    }
+
+    let partsByCut = this.partsByProfile.get(profile.key);
+    if (partsByCut === undefined) {
+      partsByCut = new Map();
+      this.partsByProfile.set(profile.key, partsByCut);
+    }
+    const cutKey = `${lengthMm}:${endAnglesDeg[0]}:${endAnglesDeg[1]}`;
+    const existing = partsByCut.get(cutKey);
+    if (existing !== undefined) {
+      existing.count += placement.count;
+      existing.placements.push(placement);
+      return existing;
+    }
+
+    const part: Part = {
+      mark: `${this.markPrefix}${this.parts.length + 1}`,
+      role: profile.role,
+      scope: profile.scope,
+      itemId: profile.item.id,
+      itemCode: profile.item.code,
+      section: profile.section,
+      coating: profile.coating,
+      lengthMm,
+      endAnglesDeg,
+      count: placement.count,
+      placements: [placement],
+    };
+    partsByCut.set(cutKey, part);
+    this.parts.push(part);
+    return part;
+  }
+}

@@ -1,0 +1,52 @@
+import { assembleProject } from './assemble-project';
+import { findItem } from './assembly/find-item';
+import type { Calculation, ProjectInput } from './model/calculation';
+import type { PriceList } from './model/catalog';
+import type { BoqLine, BoqQuantity } from './model/pricing';
+import { priceFreeLine, priceService } from './pricing/added-lines';
+import { findRoofRate, priceFabrication } from './pricing/fabrication';
+import { sumDecimals } from './pricing/money';
+import { applyOverride, priceLine } from './pricing/price-line';
+
+function priceQuantity(quantity: BoqQuantity, priceList: PriceList): BoqLine {
+  const item = quantity.itemId === null ? undefined : findItem(priceList.items, quantity.itemId);
+  if (item === undefined) throw new Error(`Line ${quantity.key} refers to an item outside priceList`);
+  return priceLine(quantity, item.unitPrice);
+}
+
+/** Assembles and prices a project. For input that the schemas accept it returns problems and never throws. */
+export function calculateProject({ designs, adjustments }: ProjectInput, priceList: PriceList): Calculation {
+  const assembled = assembleProject(designs, priceList);
+  const problems = [...assembled.problems];
+  const advice = [...assembled.advice];
+  const calculatedLines: BoqLine[] = [];
+
+  designs.forEach((design, index) => {
+    const assembly = assembled.assemblies[index];
+    if (!assembly?.parts.length) return;
+    const designLines = assembled.quantities
+      .filter((quantity) => quantity.designId === design.id)
+      .map((quantity) => priceQuantity(quantity, priceList));
+    calculatedLines.push(...designLines);
+
+    const rate = findRoofRate(design, adjustments, priceList);
+    if (rate === null) return;
+    const fabrication = priceFabrication(assembly, rate, designLines);
+    calculatedLines.push(fabrication.line);
+    advice.push(...fabrication.advice);
+  });
+
+  for (const service of adjustments.services) {
+    const line = priceService(service, priceList);
+    if (line === null) problems.push({ code: 'unknown-item', designId: null, field: null, fixes: [] });
+    else calculatedLines.push(line);
+  }
+  calculatedLines.push(...adjustments.freeLines.map(priceFreeLine));
+
+  const lines = calculatedLines.map((line) => {
+    const override = adjustments.lineOverrides.find(({ lineKey }) => lineKey === line.key);
+    return override ? applyOverride(line, override) : line;
+  });
+  const subtotal = sumDecimals(lines.map((line) => line.lineTotal)).toFixed(2);
+  return { ...assembled, problems, advice, lines, subtotal };
+}

@@ -1,0 +1,87 @@
+import type { BuildContext } from '../assembly/build-context';
+import { UnbuildableDesignError } from '../assembly/unbuildable-design-error';
+import { setPosts } from '../design/edit-posts';
+import { DESIGN_LIMITS } from '../design/limits';
+import type { Beam } from '../frame/lay-out-frame';
+import { countFields, getMaxZoneDepth, layOutRoof } from '../frame/lay-out-roof';
+import { listPostOffsets, listPostPositions } from '../frame/place-posts';
+import { divideDown, divideUp, roundToMm, type Micrometres } from '../geometry/fixed-point';
+import { getSize, type Range } from '../geometry/polygon';
+import type { Design, PostPosition } from '../model/design';
+
+/** A stretch of a beam that is longer than `maxLength` allows. */
+export interface OverlongSpan extends Range {
+  maxLength: Micrometres;
+}
+
+interface SupportGoal {
+  /** Null when the dividers are short enough already. */
+  maxDividerLength: Micrometres | null;
+  findOverlongSpan: (beam: Beam, beamIndex: number, postOffsets: Micrometres[]) => OverlongSpan | undefined;
+}
+
+interface SupportPlan {
+  addedPostCount: number;
+  addedCrossBeamCount: number;
+  changes: Pick<Design, 'crossBeamCount' | 'postCount' | 'posts'>;
+}
+
+function findMissingPost(
+  goal: SupportGoal,
+  beams: Beam[],
+  positions: PostPosition[],
+): PostPosition | undefined {
+  for (const [beamIndex, beam] of beams.entries()) {
+    const span = beam.isWall
+      ? undefined
+      : goal.findOverlongSpan(beam, beamIndex, listPostOffsets(positions, beamIndex));
+    if (span === undefined) continue;
+    const spacing = divideDown(getSize(span), Math.max(2, divideUp(getSize(span), span.maxLength)));
+    return { beamIndex, offsetMm: roundToMm(span.min + spacing), heightMm: null };
+  }
+  return undefined;
+}
+
+function addCrossBeams(context: BuildContext, { maxDividerLength }: SupportGoal): Design {
+  const { design, frame } = context;
+  if (maxDividerLength === null) return design;
+  const crossBeamCount = countFields(context, getMaxZoneDepth(frame), maxDividerLength) - 1;
+  return { ...design, crossBeamCount: Math.min(crossBeamCount, DESIGN_LIMITS.crossBeamCount.max) };
+}
+
+function searchSupports(context: BuildContext, goal: SupportGoal): SupportPlan | null {
+  const { series, catalog, frame, roof } = context;
+  let design = addCrossBeams(context, goal);
+  const { beams } = design === context.design ? roof : layOutRoof({ design, series, catalog }, frame);
+
+  for (let postCount = context.posts.length; postCount <= DESIGN_LIMITS.postCount.max; postCount++) {
+    const positions = listPostPositions({ design, series, catalog }, frame, beams);
+    const missingPost = findMissingPost(goal, beams, positions);
+    if (missingPost === undefined) {
+      return {
+        addedPostCount: positions.length - context.posts.length,
+        addedCrossBeamCount: beams.length - roof.beams.length,
+        changes: { crossBeamCount: design.crossBeamCount, postCount: design.postCount, posts: design.posts },
+      };
+    }
+    design =
+      design.posts === null
+        ? { ...design, postCount: postCount + 1 }
+        : setPosts(design, [...positions, missingPost]);
+  }
+  return null;
+}
+
+/**
+ * The fewest further cross beams and posts that meet `goal`; null if none do. Automatic posts stay
+ * automatic, and posts that the user positioned stay where they are.
+ */
+export function planSupports(context: BuildContext, goal: SupportGoal): SupportPlan | null {
+  try {
+    return searchSupports(context, goal);
+  } catch (error) {
+    // For example, the series has no cross beam. That rules out the fix, not the design as it is.
+    if (error instanceof UnbuildableDesignError) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,20 @@
+import Big from 'big.js';
+
+import { divideHalfUp } from '../geometry/fixed-point';
+import type { Part } from '../model/assembly';
+import type { CutGroup } from '../model/cut-list';
+import { KERF_MM } from '../model/cutting';
+import { packFirstFit } from './first-fit-decreasing';
+
+/** Packs parts that all fit a bar of `stockMm`, and labels each cut with its part's mark. */
+export function cutParts(
+  parts: Part[],
+  stockMm: number,
+  endTrimMm: number,
+): Pick<CutGroup, 'bars' | 'wastePct'> {
+  const bars = packFirstFit({ parts, stock: [{ lengthMm: stockMm }], kerfMm: KERF_MM, endTrimMm });
+  const boughtMm = bars.length * stockMm;
+  const usedMm = parts.reduce((sum, part) => sum + part.lengthMm * part.count, 0);
+  const wastePerMille = boughtMm === 0 ? 0 : divideHalfUp((boughtMm - usedMm) * 1000, boughtMm);
+  return { bars, wastePct: new Big(wastePerMille).times('0.1').toFixed(1) };
+}

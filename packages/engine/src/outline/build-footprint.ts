@@ -1,0 +1,112 @@
+import Big from 'big.js';
+
+import { UnbuildableDesignError } from '../assembly/unbuildable-design-error';
+import { getDimension } from '../design/dimensions';
+import { getWallFlags } from '../design/walls';
+import { getTurn } from '../geometry/corners';
+import { getSquareRoot, MM, RATIO_ONE, roundToMm, type Micrometres } from '../geometry/fixed-point';
+import { createDirection, getCyclic, type Polygon, type Vertex } from '../geometry/polygon';
+import type { Dimension, Edge } from '../model/assembly';
+import type { Design, DimensionField } from '../model/design';
+import type { DecimalString } from '../model/item';
+import { findCorners, type Corner } from './corners';
+import { chooseOrientation, toRoofVertex, type Orientation } from './orientation';
+
+/** The measured outline of one design. */
+export interface Footprint {
+  edges: Edge[];
+  diagonals: Dimension[];
+  areaM2: DecimalString;
+  orientation: Orientation;
+  /** The edges in roof coordinates. */
+  outline: Polygon;
+}
+
+/** A corner between about 20° and 160°; a saw cannot mitre a sharper one. */
+const MIN_CORNER_SINE = RATIO_ONE / 3;
+
+function measureDistance(
+  design: Design,
+  start: Vertex,
+  end: Vertex,
+  field: DimensionField | null,
+): Micrometres {
+  const typedMm = field === null ? null : getDimension(design, field);
+  if (typedMm !== null) return typedMm * MM;
+  const deltaX = Math.abs(end.x - start.x);
+  const deltaY = Math.abs(end.y - start.y);
+  return deltaX === 0 || deltaY === 0 ? deltaX + deltaY : getSquareRoot(deltaX * deltaX + deltaY * deltaY);
+}
+
+function createDimension(
+  start: Vertex,
+  end: Vertex,
+  length: Micrometres,
+  field: DimensionField | null,
+): Dimension {
+  return {
+    start: { x: start.x / MM + 0, y: start.y / MM },
+    end: { x: end.x / MM + 0, y: end.y / MM },
+    lengthMm: roundToMm(length),
+    field,
+  };
+}
+
+/** The diagonals between opposite outer corners, for setting out. An L has only one. */
+function listDiagonals(design: Design, corners: Corner[]): Dimension[] {
+  const areOpposite = (start: Corner, end: Corner): boolean =>
+    corners.length === 4
+      ? corners.indexOf(end) - corners.indexOf(start) === 2
+      : Math.abs(end.x - start.x) === design.widthMm * MM && end.y - start.y === design.depthMm * MM;
+  return corners.flatMap((start, index) => {
+    const end = corners.find((corner) => areOpposite(start, corner));
+    if (end === undefined) return [];
+    const field = index === 0 && design.outline.shape === 'quadrilateral' ? 'outline.diagonalMm' : null;
+    return [createDimension(start, end, measureDistance(design, start, end, field), field)];
+  });
+}
+
+/** A four-sided outline must be convex, with its front edge running from right to left. */
+function isBuildable(outline: Polygon, corners: Corner[]): boolean {
+  if (outline.length > 4) return true;
+  return (
+    getCyclic(corners, 2).x > getCyclic(corners, 3).x &&
+    outline.every((_, index) => getTurn(outline, index).sine >= MIN_CORNER_SINE)
+  );
+}
+
+export function createImpossibleOutlineError({ outline }: Design): UnbuildableDesignError {
+  if (outline.shape === 'quadrilateral') {
+    return new UnbuildableDesignError({ code: 'impossible-outline' }, 'outline.diagonalMm');
+  }
+  const field = outline.shape === 'trapezoid' ? 'outline.rightDepthMm' : 'outline';
+  return new UnbuildableDesignError({ code: 'impossible-outline' }, field);
+}
+
+export function buildFootprint(design: Design): Footprint {
+  const corners = findCorners(design);
+  if (corners === null) throw createImpossibleOutlineError(design);
+
+  const wallFlags = getWallFlags(design);
+  const sides = corners.map((start, index) => {
+    const end = getCyclic(corners, index + 1);
+    return { start, end, length: measureDistance(design, start, end, start.field) };
+  });
+  const edges = sides.map(({ start, end, length }, index) => ({
+    ...createDimension(start, end, length, start.field),
+    side: start.side,
+    isWall: getCyclic(wallFlags, index),
+  }));
+
+  const orientation = chooseOrientation(design, edges);
+  const outline = sides.map((side, edgeIndex) => {
+    const start = toRoofVertex(orientation, side.start);
+    const end = toRoofVertex(orientation, side.end);
+    return { start, end, direction: createDirection(start, end, side.length), edgeIndex };
+  });
+  if (!isBuildable(outline, corners)) throw createImpossibleOutlineError(design);
+
+  const doubleArea = sides.reduce((sum, { start, end }) => sum + start.x * end.y - end.x * start.y, 0);
+  const areaM2 = new Big(doubleArea).times('0.5e-12').round(6).toFixed();
+  return { edges, diagonals: listDiagonals(design, corners), areaM2, orientation, outline };
+}

@@ -1,0 +1,92 @@
+import Big from 'big.js';
+
+import { UnbuildableDesignError } from '../assembly/unbuildable-design-error';
+import type { Material } from '../cutting/materials';
+import { divideUp } from '../geometry/fixed-point';
+import type { CutDemand } from '../model/cutting';
+import type { CatalogItem, Unit } from '../model/item';
+import type { BoqQuantity } from '../model/pricing';
+import { createItemQuantity } from './item-quantity';
+
+interface Amount {
+  count: number;
+  lengthMm: number;
+  areaMm2: number;
+}
+
+const METRES_PER_MM = new Big('0.001');
+const M2_PER_MM2 = new Big('0.000001');
+
+function getInstalledAmount({ parts }: Material): Amount {
+  const amount = { count: 0, lengthMm: 0, areaMm2: 0 };
+  for (const { count, lengthMm, section } of parts) {
+    amount.count += count;
+    amount.lengthMm += count * lengthMm;
+    amount.areaMm2 += count * lengthMm * section.widthMm;
+  }
+  return amount;
+}
+
+/** Whole bars. An oversize part counts the bars it would take once jointed, so the total stays realistic. */
+function getBoughtAmount(material: Material): Amount {
+  const { cutGroup, oversizeParts } = material;
+  if (cutGroup === null) return getInstalledAmount(material);
+  const { bars, stockMm, section } = cutGroup;
+  const count = oversizeParts.reduce(
+    (sum, part) => sum + part.count * divideUp(part.lengthMm, stockMm),
+    bars.length,
+  );
+  return { count, lengthMm: count * stockMm, areaMm2: count * stockMm * section.widthMm };
+}
+
+function convertAmount(amount: Amount, item: CatalogItem, unit: Unit): Big {
+  switch (unit) {
+    case 'm':
+      return METRES_PER_MM.times(amount.lengthMm);
+    case 'm2':
+      return M2_PER_MM2.times(amount.areaMm2);
+    case 'pc':
+    case 'set':
+      return new Big(amount.count);
+    case 'kg':
+      if (item.unitWeightKg === null)
+        throw new UnbuildableDesignError({ code: 'missing-weight', itemCode: item.code });
+      return convertAmount(amount, item, item.unit === 'm2' ? 'm2' : 'm').times(item.unitWeightKg);
+  }
+}
+
+/** How much of the material is bought, in `unit`. */
+export function measureBought(material: Material, unit: Unit): Big {
+  return convertAmount(getBoughtAmount(material), material.item, unit);
+}
+
+/** An item without a listed weight counts as weightless. */
+export function getInstalledWeightKg(material: Material): Big {
+  if (material.item.unitWeightKg === null) return new Big(0);
+  return convertAmount(getInstalledAmount(material), material.item, 'kg');
+}
+
+function countPiecesByLength({ parts }: Material): CutDemand[] {
+  const pieces: CutDemand[] = [];
+  for (const { lengthMm, count } of parts) {
+    const previous = pieces[pieces.length - 1];
+    if (previous?.lengthMm === lengthMm) previous.count += count;
+    else pieces.push({ lengthMm, count });
+  }
+  return pieces;
+}
+
+export function createMaterialQuantity(designId: string, material: Material): BoqQuantity {
+  const { key, scope, item, coating, cutGroup } = material;
+  const bought = getBoughtAmount(material);
+  const pieces = countPiecesByLength(material);
+  return createItemQuantity(item, convertAmount(bought, item, item.unit), {
+    key,
+    designId,
+    scope,
+    coating,
+    explanation: cutGroup
+      ? { kind: 'bars', pieces, barCount: bought.count, stockMm: cutGroup.stockMm }
+      : { kind: 'pieces', pieces },
+  });
+}

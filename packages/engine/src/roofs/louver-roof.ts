@@ -1,0 +1,91 @@
+import Big from 'big.js';
+
+import type { BuildContext } from '../assembly/build-context';
+import { getProfile, type Profile } from '../assembly/profiles';
+import { splitEvenly } from '../frame/joints';
+import { getRowRange } from '../geometry/convex';
+import { createMitredBand, getClearRange } from '../geometry/corners';
+import { divideDown, divideUp, MM } from '../geometry/fixed-point';
+import { getPointAt, getSize, type Polygon, type Side } from '../geometry/polygon';
+import { createSquareStrip, getShortRange } from '../geometry/strip';
+import { fitRows } from './rows';
+
+interface BladeTotals {
+  count: number;
+  lengthMm: number;
+}
+
+/** Blades are placed closed, spread evenly over the module so that each laps the next. */
+function addBlades(
+  { series, frame, collector }: BuildContext,
+  module: Polygon,
+  profile: Profile,
+): BladeTotals {
+  const { bladePitchMm, bladeClearanceMm } = series.rules;
+  const totals = { count: 0, lengthMm: 0 };
+  const yRange = getRowRange(module, bladePitchMm * MM);
+  if (getSize(yRange) < MM) return totals;
+
+  const rowCount = divideUp(getSize(yRange), bladePitchMm * MM);
+  const pitch = divideDown(getSize(yRange), rowCount);
+  const rows = { firstY: yRange.min, width: Math.min(pitch, profile.width), pitch, count: rowCount };
+  const limits = { yRange, clearance: bladeClearanceMm * MM, minLength: profile.width };
+  for (const { strip, count } of fitRows(module, rows, limits)) {
+    const part = collector.addStrip(profile, strip, frame.top - profile.height, { count, stepY: pitch });
+    totals.count += count;
+    totals.lengthMm += count * part.lengthMm;
+  }
+  return totals;
+}
+
+function getRise({ start, end }: Side): number {
+  return Math.abs(end.y - start.y);
+}
+
+/** The link bar runs under the blades' ends, along the side that most of them reach. */
+function addLinkBar(
+  { series, frame, collector }: BuildContext,
+  module: Polygon,
+  profile: Profile,
+  blade: Profile,
+): void {
+  const side = module.reduce((longest, candidate) =>
+    getRise(candidate) > getRise(longest) ? candidate : longest,
+  );
+  const inset = series.rules.bladeClearanceMm * MM;
+  const widths = module.map((candidate) => (candidate === side ? inset + profile.width : inset));
+  const range = getClearRange(module, module.indexOf(side), widths);
+  if (getSize(range) < blade.width) return;
+
+  const line = { start: getPointAt(side, 0, inset), direction: side.direction };
+  for (const piece of splitEvenly(createSquareStrip(line, profile.width, range), profile.maxLength)) {
+    collector.addStrip(profile, piece, frame.top - blade.height - profile.height);
+  }
+}
+
+function addGutters({ design, collector }: BuildContext, module: Polygon, profile: Profile): void {
+  const widths = module.map(() => profile.width);
+  module.forEach((_, index) => {
+    const band = createMitredBand(module, index, widths);
+    if (getSize(getShortRange(band)) < MM) return;
+    for (const piece of splitEvenly(band, profile.maxLength))
+      collector.addStrip(profile, piece, design.heightMm * MM);
+  });
+}
+
+export function addLouverRoof(context: BuildContext): void {
+  const blade = getProfile(context, 'blade');
+  const linkBar = getProfile(context, 'link-bar');
+  const gutter = getProfile(context, 'gutter');
+  for (const { polygon } of context.roof.fields) {
+    const blades = addBlades(context, polygon, blade);
+    if (blades.count === 0) continue;
+    addLinkBar(context, polygon, linkBar, blade);
+    addGutters(context, polygon, gutter);
+    context.basisCounts.push(
+      { scope: 'structure', basis: 'module', count: 1 },
+      { scope: 'structure', basis: 'blade', count: blades.count },
+      { scope: 'structure', basis: 'blade-metre', count: new Big(blades.lengthMm).times('0.001').toFixed() },
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import { fitStrip } from '../geometry/convex';
+import type { Micrometres } from '../geometry/fixed-point';
+import { getSize, type Polygon, type Range } from '../geometry/polygon';
+import { getShortRange, shortenStrip, type Strip } from '../geometry/strip';
+
+/** `count` evenly spaced positions in y for pieces that run along x. */
+export interface RowSeries {
+  firstY: Micrometres;
+  width: Micrometres;
+  pitch: Micrometres;
+  count: number;
+}
+
+/** `count` identical pieces in consecutive rows of a series. */
+export interface RowRun {
+  strip: Strip;
+  count: number;
+}
+
+interface RowLimits {
+  yRange: Range;
+  clearance: Micrometres;
+  /** The least length between a piece's short points. */
+  minLength: Micrometres;
+}
+
+/** The y range in which the polygon's left and right sides both run along y. */
+function getParallelRange(polygon: Polygon): Range {
+  const left = polygon.find(({ direction }) => direction.x === 0 && direction.y < 0);
+  const right = polygon.find(({ direction }) => direction.x === 0 && direction.y > 0);
+  if (!left || !right) return { min: 0, max: 0 };
+  return { min: Math.max(left.end.y, right.start.y), max: Math.min(left.start.y, right.end.y) };
+}
+
+/** Fits a piece across the convex polygon in each row that has room for one. */
+export function fitRows(
+  polygon: Polygon,
+  rows: RowSeries,
+  { yRange, clearance, minLength }: RowLimits,
+): RowRun[] {
+  const { firstY, width, pitch, count } = rows;
+  const parallel = getParallelRange(polygon);
+  const lastY = Math.min(firstY + (count - 1) * pitch, yRange.max - width);
+  const lastParallelY = Math.min(lastY, parallel.max - width);
+  const runs: RowRun[] = [];
+  for (let y = firstY; y <= lastY; y += pitch) {
+    if (y < yRange.min) continue;
+    const strip = shortenStrip(fitStrip(polygon, 'y', { min: y, max: y + width }), clearance);
+    let runCount = 1;
+    if (y >= parallel.min) {
+      for (; y + pitch <= lastParallelY; y += pitch) runCount++;
+    }
+    if (getSize(getShortRange(strip)) >= minLength) runs.push({ strip, count: runCount });
+  }
+  return runs;
+}
