@@ -19,10 +19,21 @@ export function getCurrencySymbol(currency: string): string {
 }
 
 /** "10620" and "ILS" → "₪10,620.00" */
-export function formatMoney(amount: string, currency: string): string {
+export function formatMoney(amount: string, currency: string, decimalPlaces = 2): string {
   const value = new Big(amount);
-  const text = getCurrencySymbol(currency) + groupThousands(value.abs().toFixed(2, Big.roundHalfUp));
+  const text =
+    getCurrencySymbol(currency) + groupThousands(value.abs().toFixed(decimalPlaces, Big.roundHalfUp));
   return value.lt(0) ? isolateLtr(`−${text}`) : text;
+}
+
+/** Keeps the further decimal places that a unit price may have: "0.125" → "₪0.125". */
+export function formatUnitPrice(amount: string, currency: string): string {
+  return formatMoney(amount, currency, Math.max(2, countDecimalPlaces(amount)));
+}
+
+/** Trailing zeros do not count. */
+function countDecimalPlaces(value: string): number {
+  return new Big(value).toFixed().split('.')[1]?.length ?? 0;
 }
 
 /** 4000 and 3000 → "4000 × 3000", in that order in either language. */

@@ -7,5 +7,6 @@ export * from './language';
 export * from './parse-date';
 export * from './parse-decimal';
 export * from './parse-length';
+export * from './pergola-name';
 export * from './terms';
 export * from './texts';

@@ -10,6 +10,7 @@ test.each([
   '4200 mm',
   '4,200mm',
   '420cm',
+  '420c',
   '420.0 CM',
   '4.2m',
   '4,2 m',
@@ -39,7 +40,7 @@ test.each([
   expect(parseLength(text)).toEqual({ lengthMm: expected });
 });
 
-test.each(['420c', '4.2 ft', "14'", '-300', '4200.5', '420.5', '4.2005m', '4 20', '4m20', '1e3', '.', 'm'])(
+test.each(['420x', '4.2 ft', "14'", '-300', '4200.5', '420.5', '4.2005m', '4 20', '4m20', '1e3', '.', 'm'])(
   'refuses %s',
   (text) => {
     expect(parseLength(text)).toEqual({ error: 'invalid' });

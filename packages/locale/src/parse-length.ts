@@ -5,20 +5,21 @@ import { parseDecimal } from './parse-decimal';
 
 export type ParsedLength = { lengthMm: number } | { error: 'empty' | 'invalid' };
 
-/** Millimetres per unit, as a power of ten. Unit names are listed without quote marks. */
-const UNIT_EXPONENTS: [RegExp, number][] = [
-  [/^(mm|ממ|מילימטר(ים)?)$/, 0],
-  [/^(cm|סמ|סנטימטר(ים)?)$/, 1],
-  [/^(m|met(er|re)s?|מ|מטר(ים)?)$/, 3],
-];
 const METRE_EXPONENT = 3;
+
+/** A unit is 10 ** `exponent` millimetres. The start of a name is enough, and the first match wins. */
+const UNITS = [
+  { exponent: METRE_EXPONENT, names: ['metres', 'meters', 'מטרים'] },
+  { exponent: 1, names: ['cm', 'centimetres', 'centimeters', 'סמ', 'סנטימטרים'] },
+  { exponent: 0, names: ['mm', 'millimetres', 'millimeters', 'ממ', 'מילימטרים'] },
+];
 const NUMBER_AND_UNIT = /^([\d.,]+)(?:([a-zא-ת][a-zא-ת'"׳״’‘”“]*)\.?)?$/;
 const BARE_METRES = /^\d{0,2}[.,]\d{0,3}$/;
 
 function getUnitExponent(digits: string, unit: string | undefined): number | undefined {
   if (unit === undefined) return BARE_METRES.test(digits) ? METRE_EXPONENT : 0;
   const unitName = unit.replace(/[^a-zא-ת]/g, '');
-  return UNIT_EXPONENTS.find(([pattern]) => pattern.test(unitName))?.[1];
+  return UNITS.find(({ names }) => names.some((name) => name.startsWith(unitName)))?.exponent;
 }
 
 /**

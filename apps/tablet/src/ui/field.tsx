@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Stack } from './layout';
+import { Row, Stack } from './layout';
 import { Text } from './text';
 
 export interface FieldProps {
   label: string;
   isLabelHidden?: boolean;
+  /** Puts the label beside the control, as in a column of measurements. */
+  isInline?: boolean;
   hint?: string;
   error?: string;
   /** Shares a row equally with its siblings. */
@@ -16,19 +19,30 @@ export interface FieldProps {
 export function Field({
   label,
   isLabelHidden,
+  isInline,
   hint,
   error,
   grow,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  const labelText = !isLabelHidden && (
+    <Text variant="label" color="textMuted" grow={isInline}>
+      {label}
+    </Text>
+  );
   return (
     <Stack gap="xs" grow={grow}>
-      {!isLabelHidden && (
-        <Text variant="label" color="textMuted">
-          {label}
-        </Text>
+      {isInline ? (
+        <Row gap="sm">
+          {labelText}
+          <View style={styles.inlineControl}>{children}</View>
+        </Row>
+      ) : (
+        <>
+          {labelText}
+          {children}
+        </>
       )}
-      {children}
       {error ? (
         <Text role="alert" variant="label" color="danger">
           {error}
@@ -42,3 +56,5 @@ export function Field({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ inlineControl: { width: '70%' } });

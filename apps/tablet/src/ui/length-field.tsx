@@ -16,7 +16,7 @@ export interface LengthFieldProps extends Omit<TextFieldProps, 'value' | 'onChan
   /** Millimetres; null shows an empty field. */
   value: number | null;
   /** Called on every keystroke, with null while the text is empty or not a length. */
-  onChange: (lengthMm: number | null, text: string) => void;
+  onChange: (lengthMm: number | null) => void;
   /** Adds − and + buttons, which stay within `min` and `max`. Typed values are not limited. */
   stepper?: { step: number; min: number; max: number };
 }
@@ -51,7 +51,7 @@ export function LengthField({
         label={fieldProps.label}
         direction={direction}
         value={value ?? stepper.min - 1}
-        onChange={(lengthMm) => onChange(lengthMm, String(lengthMm))}
+        onChange={onChange}
       />
     );
   }
@@ -78,7 +78,7 @@ export function LengthField({
       }
       onChangeText={(changedText) => {
         setTypedText(changedText);
-        onChange(readLengthMm(changedText), changedText);
+        onChange(readLengthMm(changedText));
       }}
       onBlur={(event) => {
         if (value !== null) setTypedText(null);

@@ -25,6 +25,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 export function TextField({
   label,
   isLabelHidden,
+  isInline,
   hint,
   error,
   grow,
@@ -41,7 +42,14 @@ export function TextField({
   const direction = useDirection();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} grow={grow}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      isInline={isInline}
+      hint={hint}
+      error={error}
+      grow={grow}
+    >
       <View
         style={[
           styles.box,

@@ -1,13 +1,41 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { Checkable } from './checkable';
 import type { ChoiceOption, ChoiceProps } from './choices';
 import { Field } from './field';
+import { Row } from './layout';
 import { Text } from './text';
-import { createStyles, PRESSED_OPACITY, RADIUS, SPACING } from './theme';
+import { createStyles, FONT_FAMILIES, PRESSED_OPACITY, RADIUS, SPACING } from './theme';
 
-interface TileGroupProps<Value> extends ChoiceProps<Value> {
+const MIN_TILE_WIDTH = 62;
+
+interface TileProps {
+  role: 'radio' | 'checkbox';
+  label: string;
+  picture: ReactNode;
+  isChecked: boolean;
+  onPress: () => void;
+  style?: ViewStyle;
+}
+
+export function Tile({ label, picture, style, ...checkableProps }: TileProps): ReactNode {
+  const styles = useStyles();
+  const { isChecked } = checkableProps;
+  return (
+    <Checkable
+      {...checkableProps}
+      style={({ pressed }) => [styles.tile, isChecked && styles.checked, pressed && styles.pressed, style]}
+    >
+      {picture}
+      <Text variant="caption" color={isChecked ? 'accent' : 'text'} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Checkable>
+  );
+}
+
+interface TileGroupProps<Value> extends Omit<ChoiceProps<Value>, 'disabled'> {
   options: readonly (ChoiceOption<Value> & { picture: ReactNode })[];
 }
 
@@ -16,47 +44,39 @@ export function TileGroup<Value>({
   options,
   value,
   onChange,
-  disabled,
   ...fieldProps
 }: TileGroupProps<Value>): ReactNode {
-  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Field {...fieldProps}>
-      <View role="radiogroup" aria-label={fieldProps.label} style={styles.group}>
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Checkable
-              key={String(option.value)}
-              role="radio"
-              isChecked={isSelected}
-              disabled={disabled}
-              onPress={() => !isSelected && onChange(option.value)}
-              style={({ pressed }) => [styles.tile, isSelected && styles.selected, pressed && styles.pressed]}
-            >
-              {option.picture}
-              <Text variant="label" color={isSelected ? 'accent' : 'text'} align="center">
-                {option.label}
-              </Text>
-            </Checkable>
-          );
-        })}
-      </View>
+      <Row role="radiogroup" aria-label={fieldProps.label} gap="xs" align="stretch" wrap>
+        {options.map((option) => (
+          <Tile
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            picture={option.picture}
+            isChecked={option.value === value}
+            onPress={() => option.value !== value && onChange(option.value)}
+            style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}
+          />
+        ))}
+      </Row>
     </Field>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  group: { flexDirection: 'row', gap: SPACING.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
-    gap: SPACING.xs,
+    gap: 2,
     paddingVertical: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.rule,
     borderRadius: RADIUS.control,
   },
-  selected: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
+  checked: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
   pressed: { opacity: PRESSED_OPACITY },
+  label: { fontFamily: FONT_FAMILIES.medium },
 }));

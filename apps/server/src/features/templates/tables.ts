@@ -1,1 +1,7 @@
-export type TemplateTables = object;
+import type { Design } from '@pergola/engine';
+
+import type { JsonColumn } from '../../db/column-types';
+
+export interface TemplateTables {
+  designTemplates: { companyId: string; id: string; name: string; design: JsonColumn<Design> };
+}
