@@ -13,4 +13,5 @@ export const PAPER_COLORS = {
   ink: '#22282D',
   muted: '#565E65',
   accent: '#AE4017',
+  accentSoft: '#F9E6DB',
 };

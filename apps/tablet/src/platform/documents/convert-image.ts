@@ -12,7 +12,7 @@ const SAVE_OPTIONS = {
 export async function convertImage(uri: string, { maxSizePx, format }: ImageOptions): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   const { width, height } = await context.renderAsync().catch((cause: unknown) => {
-    throw new ProblemError('invalid-request', {}, { cause });
+    throw new ProblemError('picked-image-unreadable', {}, { cause });
   });
   if (Math.max(width, height) > maxSizePx) {
     context.resize(width >= height ? { width: maxSizePx } : { height: maxSizePx });

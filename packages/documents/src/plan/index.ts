@@ -1,0 +1,1 @@
+export { layOutPlan } from './lay-out-plan';

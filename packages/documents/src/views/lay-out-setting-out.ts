@@ -1,0 +1,46 @@
+import type { Assembly } from '@pergola/engine';
+
+import { LINE_WIDTHS, type Viewport } from '../drawing/canvas';
+import { addDimension } from '../drawing/dimensions';
+import type { Drawing } from '../drawing/drawing';
+import { createPolygon } from '../drawing/polygon';
+import { addPlanPosts } from '../plan/add-plan-parts';
+import { addEdgeTag, createPlanCanvas } from '../plan/lay-out-plan';
+import { addPlanDimensions } from './lay-out-frame-plan';
+import { addAnchors, getWallName } from './lay-out-wall-anchors';
+
+const MARGIN_EM = { width: 12, height: 12 };
+
+export function getPostName(postIndex: number): string {
+  return `P${postIndex + 1}`;
+}
+
+/** What is marked on site: the outline with its diagonals, the centres of the posts and the wall anchors. */
+export function layOutSettingOut(assembly: Assembly, viewport: Viewport): Drawing {
+  const { edges, posts, diagonals, wallAnchors } = assembly;
+  const canvas = createPlanCanvas(assembly, viewport, MARGIN_EM);
+  const outline = createPolygon(edges.map((edge) => canvas.fromMm(edge.start)));
+  canvas.addShape({ layer: 'frame', stroke: 'ink', strokeWidth: LINE_WIDTHS.regular, isDashed: true }, [
+    outline,
+  ]);
+  addPlanPosts(canvas, assembly);
+  addAnchors(
+    canvas,
+    wallAnchors.map((anchor) => canvas.fromMm(anchor.point)),
+  );
+
+  addPlanDimensions(
+    canvas,
+    assembly,
+    posts.map((post) => post.centre.x),
+    posts.map((post) => post.centre.y),
+  );
+  for (const diagonal of diagonals) addDimension(canvas, { ...diagonal, offset: 0 });
+  posts.forEach((post, index) =>
+    canvas.addTag({ text: getPostName(index), centre: canvas.fromMm(post.centre) }),
+  );
+  edges.forEach((edge, index) => {
+    if (edge.isWall) addEdgeTag(canvas, edge, getWallName(index));
+  });
+  return canvas.finish();
+}
