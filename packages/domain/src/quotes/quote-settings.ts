@@ -1,5 +1,6 @@
 import type { DecimalString } from '@pergola/engine';
 import type { Language } from '@pergola/locale';
+import { deepEqual } from 'fast-equals';
 
 /** `summary` prints a line per pergola and extra; `itemised` prints the bill of quantities. */
 export const QUOTE_LAYOUTS = ['summary', 'itemised'] as const;
@@ -8,6 +9,7 @@ export type QuoteLayout = (typeof QUOTE_LAYOUTS)[number];
 /** Enough for a discount to reach every amount of a subtotal under 10^10. */
 export const MAX_DISCOUNT_DECIMAL_PLACES = 10;
 export const MAX_PAYMENT_STAGE_COUNT = 8;
+export const QUOTE_TEXT_LIMITS = { stageLabel: 80, paragraph: 3000 };
 
 export interface PaymentStage {
   label: string;
@@ -62,6 +64,12 @@ export function getDefaultTerms(defaults: QuoteDefaults, language: Language): Qu
     exclusions: defaults.exclusions[language],
     otherTerms: defaults.otherTerms[language],
   };
+}
+
+export function findTermOverrides(terms: QuoteTerms, defaultTerms: QuoteTerms): Partial<QuoteTerms> {
+  return Object.fromEntries(
+    Object.entries(terms).filter(([key, value]) => !deepEqual(value, defaultTerms[key as keyof QuoteTerms])),
+  );
 }
 
 export function createQuoteSettings(

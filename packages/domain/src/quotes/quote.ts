@@ -80,9 +80,12 @@ export interface Quote extends QuoteSettings {
   balance: Balance;
 }
 
-export interface SignedAcceptance {
+export interface Signer {
   signerName: string;
   signature: Signature;
+}
+
+export interface SignedAcceptance extends Signer {
   /** The SHA-256 of the PDF that was signed for, in hex. */
   pdfSha256: string;
 }
@@ -92,19 +95,47 @@ export interface QuoteDetails extends Quote {
   /** Null unless the customer signed. */
   signedAcceptance: SignedAcceptance | null;
   ledgerEntries: LedgerEntry[];
+  /** Whether making this quote's designs the project's overwrote others, which can be restored. */
+  hasDisplacedDesigns: boolean;
 }
 
 export function isOrder(quote: Pick<Quote, 'status'>): boolean {
   return ORDER_STATUSES.includes(quote.status);
 }
 
-/** Whether a quote that still awaits an answer is past its validity. */
-export function isQuoteExpired(quote: Pick<Quote, 'status' | 'expiresAt'>, now: Date): boolean {
-  const isOpen = quote.status === 'draft' || quote.status === 'sent';
-  return isOpen && quote.expiresAt !== null && now >= new Date(quote.expiresAt);
+type QuoteState = Pick<Quote, 'number' | 'status' | 'expiresAt'>;
+
+/** Whether a quote awaits an answer. A numbered draft does: it can be signed on the tablet, or from its QR code. */
+export function isQuoteOpen({ number, status }: QuoteState): boolean {
+  return number !== null && (status === 'draft' || status === 'sent');
+}
+
+export function isQuoteExpired(quote: QuoteState, now: Date): boolean {
+  return isQuoteOpen(quote) && quote.expiresAt !== null && now >= new Date(quote.expiresAt);
+}
+
+export function isQuoteAcceptable(quote: QuoteState, now: Date): boolean {
+  return isQuoteOpen(quote) && !isQuoteExpired(quote, now);
 }
 
 export function getQuoteSettings(quote: QuoteSettings): QuoteSettings {
   const { discountPct, vatPct, validDays, notes, language, layout, snapshotId, termOverrides } = quote;
   return { discountPct, vatPct, validDays, notes, language, layout, snapshotId, termOverrides };
+}
+
+export type DisplayStatus = QuoteStatus | RejectionReason | 'expired' | 'opened';
+
+/** The most specific word for where a quote stands. */
+export function getDisplayStatus(quote: Quote, now: Date): DisplayStatus {
+  if (isQuoteExpired(quote, now)) return 'expired';
+  if (quote.status === 'sent' && quote.openedAt !== null) return 'opened';
+  return quote.rejectionReason ?? quote.status;
+}
+
+/** The quote whose settings a project's next draft starts from. A rejected one is the last resort. */
+export function findLatestQuote<Candidate extends Pick<Quote, 'status' | 'createdAt'>>(
+  quotes: Candidate[],
+): Candidate | undefined {
+  const newestFirst = [...quotes].sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+  return newestFirst.find((quote) => quote.status !== 'rejected') ?? newestFirst[0];
 }

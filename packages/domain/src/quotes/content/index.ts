@@ -1,0 +1,3 @@
+export * from './build-content';
+export { describeQuoteChanges } from './describe-changes';
+export * from './hash-content';
