@@ -6,7 +6,7 @@ const APP_FILES = ['apps/tablet/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'];
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}', '**/testing/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.data', 'test-results', 'scratch', '**/ios', '**/android']),
+  globalIgnores(['**/dist', '**/.expo', '**/.data', 'test-results', 'scratch', '**/ios', '**/android']),
   {
     files: APP_FILES,
     extends: [expo],

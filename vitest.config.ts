@@ -16,6 +16,8 @@ export default defineConfig({
           globalSetup: 'test/support/template-database.ts',
         },
       },
+      // Checks that need more than Node, PostgreSQL and Chromium. Only .ci/run runs them.
+      { extends: true, test: { name: 'ci', include: ['test/ci/**/*.test.ts'] } },
     ],
   },
 });

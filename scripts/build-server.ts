@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { build, type Plugin } from 'esbuild';
 
-import { ROOT_DIRECTORY } from './root-directory';
+import { ROOT_DIRECTORY } from '../dev/server/environment';
 
 /** Workspace packages are TypeScript source and are bundled; everything else loads from node_modules. */
 const externalDependencies: Plugin = {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
-import { ROOT_DIRECTORY } from './root-directory';
+import { ROOT_DIRECTORY } from '../dev/server/environment';
 
 const SCRIPT_NAME = 'service-worker.js';
 /** The app registers the worker only when its page has this element. */
