@@ -4,6 +4,7 @@ import { removeRates } from '@pergola/domain/catalog';
 import { handle, handleLongRunning } from '../../http/handle';
 import type { Feature } from '../feature';
 import { applyBulkChange } from './apply-bulk-change';
+import { selectCostedItemsJson } from './costed-items';
 import { deleteItem } from './delete-item';
 import { applyPriceListImport, previewPriceListImport } from './import-price-list';
 import { listItemCosts } from './list-item-costs';
@@ -37,6 +38,11 @@ export const catalogFeature: Feature = {
     handleLongRunning(catalogRoutes.applyImport, (context) =>
       applyPriceListImport(context, context.file, context.query.revision),
     ),
+    handleLongRunning(catalogRoutes.exportPriceList, async ({ runTransaction, services, member, query }) => {
+      const { itemsJson } = await runTransaction(selectCostedItemsJson);
+      const includesCosts = member.permissions.includes('boq.pricelist');
+      return services.workerPool.run('writePriceListFile', { ...query, itemsJson, includesCosts });
+    }),
 
     handle(catalogRoutes.listSeries, async (context) => {
       const { series } = await loadPriceList(context);

@@ -4,6 +4,8 @@ import { mergeImportedItems, type MergedItems, type MergeInput } from './import/
 import { previewImport, type PreviewInput } from './import/preview-import';
 import { captureResult, type TaskResult } from './task-result';
 
+export { writePriceListFile } from './write-price-list-file';
+
 export function readImportFile(input: PreviewInput): Promise<TaskResult<ImportPreview>> {
   return captureResult(() => previewImport(input));
 }

@@ -10,7 +10,7 @@ import {
 import { listChangedFields, resolveRow } from '@pergola/domain/catalog-import';
 
 import type { RowProblem } from './read-row';
-import type { ReadRow } from './read-table';
+import type { ReadRow } from './read-data-rows';
 import type { StoredItems } from './stored-items';
 
 interface Comparison {

@@ -12,8 +12,14 @@ const CURRENCY_PATTERNS = Object.entries({
 const ANY_CURRENCY = new RegExp(CURRENCY_PATTERNS.map(([, pattern]) => pattern.source).join('|'), 'i');
 
 const NUMBER_FORMATS = {
-  point: { pattern: /^\+?(?=.*\d)(\d*|[1-9]\d{0,2}([, '’]\d{3})+)(\.\d*)?$/, groupSeparator: /[+, '’]/g },
-  comma: { pattern: /^\+?(?=.*\d)(\d*|[1-9]\d{0,2}([. '’]\d{3})+)(,\d*)?$/, groupSeparator: /[+. '’]/g },
+  point: {
+    pattern: /^\+?(?=.*\d)(\d*|[1-9]\d{0,2}([, '’]\d{3})+)(\.\d*)?(e[+-]\d\d?)?$/i,
+    groupSeparator: /[+, '’]/g,
+  },
+  comma: {
+    pattern: /^\+?(?=.*\d)(\d*|[1-9]\d{0,2}([. '’]\d{3})+)(,\d*)?(e[+-]\d\d?)?$/i,
+    groupSeparator: /[+. '’]/g,
+  },
 } satisfies Record<DecimalSeparator, object>;
 
 export function namesOtherCurrency(text: string, companyCurrency: string): boolean {

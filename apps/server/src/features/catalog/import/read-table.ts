@@ -4,41 +4,25 @@ import {
   type ImportOptions,
   type ImportProblem,
   type PriceBasis,
-  type RowValues,
 } from '@pergola/domain/catalog';
 import { ProblemError } from '@pergola/domain/problems';
-import type { Category } from '@pergola/engine';
 
 import { findHeaderRow } from './find-header-row';
 import { isPriceField, mapColumns, type ColumnMapping } from './map-columns';
 import { detectDecimalSeparator, namesOtherCurrency } from './parse-number';
-import { readRow, type RowFormat } from './read-row';
+import { readDataRows, type NumberedRow, type RowResults } from './read-data-rows';
+import type { RowFormat } from './read-row';
 import { assertColumnCount, getCellText, type Cell, type Table } from './table';
-import { findCategory, findLengthUnit, getPriceBasis, isTotalLabel, mentionsIncludedVat } from './vocabulary';
+import { findLengthUnit, getPriceBasis, mentionsIncludedVat } from './vocabulary';
 
 export interface ReadOptions extends ImportOptions {
   currency: string;
   defaultVatPct: string;
 }
 
-export interface ReadRow {
-  rowNumber: number;
-  values: RowValues;
-}
-
-interface RowResults {
-  rows: ReadRow[];
-  problems: ImportProblem[];
-}
-
 export interface TableContents extends RowResults {
   columns: ImportColumn[];
   priceBasis: PriceBasis;
-}
-
-interface NumberedRow {
-  rowNumber: number;
-  cells: Cell[];
 }
 
 function countColumns(cells: Cell[]): number {
@@ -114,24 +98,6 @@ function createRowFormat(columns: ImportColumn[], dataRows: NumberedRow[], optio
     priceBasis: options.priceBasis ?? getPriceBasis(priceHeading),
     includedVatPct: options.includesVat ? options.defaultVatPct : null,
   };
-}
-
-function readDataRows(dataRows: NumberedRow[], format: RowFormat): RowResults {
-  const results: RowResults = { rows: [], problems: [] };
-  let sectionCategory: Category | undefined;
-  for (const { rowNumber, cells } of dataRows) {
-    const [firstText = '', ...otherTexts] = cells.map(getCellText).filter(Boolean);
-    if (isTotalLabel(firstText)) continue;
-    // A lone phrase is a section title or a note. A lone code is an item without its price.
-    if (otherTexts.length === 0 && /^\D+$|^\D+ \D+ /.test(firstText)) {
-      sectionCategory = findCategory(firstText);
-      continue;
-    }
-    const result = readRow(cells, format);
-    if ('problem' in result) results.problems.push({ ...result.problem, rowNumber });
-    else results.rows.push({ rowNumber, values: { category: sectionCategory, ...result.values } });
-  }
-  return results;
 }
 
 export function readTable(table: Table, options: ReadOptions): TableContents {

@@ -1,0 +1,25 @@
+import { defineTexts } from '@pergola/locale';
+
+export const sheetTexts = defineTexts({
+  boqTitle: { en: 'Bill of quantities - {{name}}', he: 'כתב כמויות - {{name}}' },
+  cutListTitle: { en: 'Cut list, not released - {{name}}', he: 'רשימת חיתוך, טרם שוחררה לייצור - {{name}}' },
+  pergola: { en: 'Pergola', he: 'פרגולה' },
+  category: { en: 'Category', he: 'קטגוריה' },
+  code: { en: 'Code', he: 'מק״ט' },
+  name: { en: 'Description', he: 'תיאור' },
+  coating: { en: 'Colour', he: 'גוון' },
+  qty: { en: 'Quantity', he: 'כמות' },
+  unit: { en: 'Unit', he: 'יחידה' },
+  unitPrice: { en: 'Unit price', he: 'מחיר ליחידה' },
+  lineTotal: { en: 'Total before VAT', he: 'סה״כ לפני מע״מ' },
+  explanation: { en: 'Calculation', he: 'חישוב' },
+  pattern: { en: 'Pattern', he: 'תבנית חיתוך' },
+  barCount: { en: 'Bars', he: 'מוטות' },
+  stockLength: { en: 'Bar length (mm)', he: 'אורך מוט (מ״מ)' },
+  offcut: { en: 'Offcut (mm)', he: 'שארית (מ״מ)' },
+  mark: { en: 'Mark', he: 'סימון' },
+  cutLength: { en: 'Cut length (mm)', he: 'אורך חיתוך (מ״מ)' },
+  endAngles: { en: 'End angles', he: 'זוויות חיתוך' },
+  piecesPerBar: { en: 'Pieces per bar', he: 'חלקים למוט' },
+  pieceCount: { en: 'Pieces', he: 'סה״כ חלקים' },
+});

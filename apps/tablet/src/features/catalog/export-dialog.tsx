@@ -1,0 +1,45 @@
+import type { FileContent } from '@pergola/api';
+import { SPREADSHEET_FORMATS, type SpreadsheetFormat } from '@pergola/api/routes/spreadsheet-fields';
+import type { Language } from '@pergola/locale';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { useServices } from '../../services';
+import { Button, Dialog, ErrorNotice, useLanguage, useTexts } from '../../ui';
+import { useIsOnline } from '../sync';
+import { exportTexts } from './export-texts';
+import { OfflineNotice } from './offline-notice';
+
+interface ExportDialogProps {
+  /** Without its extension. */
+  fileName: string;
+  fetchFile: (query: { format: SpreadsheetFormat; language: Language }) => Promise<FileContent>;
+  onClose: () => void;
+}
+
+export function ExportDialog({ fileName, fetchFile, onClose }: ExportDialogProps): ReactNode {
+  const t = useTexts(exportTexts);
+  const language = useLanguage();
+  const { sharing } = useServices();
+  const isOnline = useIsOnline();
+  const exportFile = useMutation({
+    mutationFn: async (format: SpreadsheetFormat) =>
+      sharing.exportFile({ ...(await fetchFile({ format, language })), name: `${fileName}.${format}` }),
+    onSuccess: onClose,
+  });
+  return (
+    <Dialog title={t('title')} onClose={onClose}>
+      {SPREADSHEET_FORMATS.map((format) => (
+        <Button
+          key={format}
+          label={t(format)}
+          disabled={!isOnline}
+          isBusy={exportFile.isPending && exportFile.variables === format}
+          onPress={() => exportFile.mutate(format)}
+        />
+      ))}
+      <OfflineNotice />
+      <ErrorNotice error={exportFile.error} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,3 @@
+export { ImportScreen } from './import/import-screen';
+export { PriceListScreen } from './price-list/price-list-screen';
+export { SeriesEditorScreen } from './series/series-editor-screen';

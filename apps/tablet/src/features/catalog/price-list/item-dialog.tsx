@@ -1,0 +1,119 @@
+import { catalogRoutes } from '@pergola/api/routes/catalog';
+import type { ItemCost } from '@pergola/domain/catalog';
+import type { PricedItem } from '@pergola/engine';
+import { commonTexts, getLocalizedName, isolateText } from '@pergola/locale';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+
+import { useServices } from '../../../services';
+import { Button, ConfirmDialog, Dialog, QueryView, useLanguage, useSchemaForm } from '../../../ui';
+import { useIsOnline } from '../../sync';
+import { pickChangedFields } from '../pick-changed-fields';
+import { SaveActions } from '../save-actions';
+import { useCatalogMutation } from '../use-catalog-mutation';
+import { useItemCosts } from '../use-item-costs';
+import { ItemFields } from './item-fields';
+import { itemFormSchema, type ItemValues } from './item-form-schema';
+import { priceListTexts } from './texts';
+
+const NEW_ITEM: ItemValues = {
+  code: '',
+  nameHe: '',
+  nameEn: '',
+  category: 'accessories',
+  unit: 'pc',
+  stockLengthMm: null,
+  otherStockLengthsMm: [],
+  section: null,
+  unitWeightKg: null,
+  unitPrice: '',
+  unitCost: null,
+  isRetired: false,
+};
+
+interface ItemDialogProps {
+  /** Null adds an item. */
+  item: PricedItem | null;
+  onClose: () => void;
+}
+
+function getInitialValues(item: PricedItem | null, costs: ItemCost[]): ItemValues {
+  if (item === null) return NEW_ITEM;
+  const { id, ...fields } = item;
+  return { ...fields, unitCost: costs.find(({ itemId }) => itemId === id)?.unitCost ?? null };
+}
+
+export function ItemDialog({ item, onClose }: ItemDialogProps): ReactNode {
+  const language = useLanguage();
+  const t = priceListTexts[language];
+  const tCommon = commonTexts[language];
+  const isOnline = useIsOnline();
+  const [newItemId] = useState(useServices().createId);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  const costsQuery = useItemCosts(item !== null);
+  const form = useSchemaForm(itemFormSchema, NEW_ITEM);
+  // Set once, so that a later refetch of the costs cannot replace what was typed.
+  const [initialValues, setInitialValues] = useState<ItemValues>();
+  const costs = item === null ? [] : costsQuery.data;
+  if (initialValues === undefined && costs !== undefined) setInitialValues(getInitialValues(item, costs));
+  useLayoutEffect(() => initialValues && form.reset(initialValues), [form, initialValues]);
+
+  const saveItem = useCatalogMutation((api, values: ItemValues) =>
+    item === null || initialValues === undefined
+      ? api.call(catalogRoutes.createItem, { body: { id: newItemId, ...values }, idempotencyKey: newItemId })
+      : api.call(catalogRoutes.updateItem, {
+          params: { itemId: item.id },
+          body: pickChangedFields(values, initialValues),
+        }),
+  );
+  const deleteItem = useCatalogMutation((api, itemId: string) =>
+    api.call(catalogRoutes.deleteItem, { params: { itemId } }),
+  );
+
+  const actions = (
+    <>
+      {item !== null && (
+        <Button
+          label={tCommon('delete')}
+          variant="danger"
+          disabled={!isOnline}
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      )}
+      <Button
+        label={tCommon('save')}
+        variant="primary"
+        disabled={!isOnline || initialValues === undefined}
+        isBusy={saveItem.isPending}
+        onPress={form.handleSubmit((values) => saveItem.mutate(values, { onSuccess: onClose }))}
+      />
+    </>
+  );
+  return (
+    <Dialog
+      title={t(item === null ? 'addItem' : 'editItem')}
+      isWide
+      actions={
+        <SaveActions error={saveItem.error} hasInvalidFields={Object.keys(form.formState.errors).length > 0}>
+          {actions}
+        </SaveActions>
+      }
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <QueryView query={{ ...costsQuery, data: initialValues }}>{() => <ItemFields form={form} />}</QueryView>
+      {isConfirmingDelete && item !== null && (
+        <ConfirmDialog
+          title={t('deleteTitle', { name: isolateText(getLocalizedName(item, language)) })}
+          message={t('deleteMessage')}
+          confirmLabel={tCommon('delete')}
+          isDestructive
+          isBusy={deleteItem.isPending}
+          error={deleteItem.error}
+          onConfirm={() => deleteItem.mutate(item.id, { onSuccess: onClose })}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </Dialog>
+  );
+}

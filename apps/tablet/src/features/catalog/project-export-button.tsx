@@ -1,0 +1,40 @@
+import { calculationRoutes } from '@pergola/api/routes/calculations';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useState, type ReactNode } from 'react';
+
+import { IconButton, useTexts } from '../../ui';
+import { useApi, usePermission } from '../session';
+import { useSync } from '../sync';
+import { ExportDialog } from './export-dialog';
+import { exportTexts } from './export-texts';
+
+const ROUTE_BY_SHEET = { boq: calculationRoutes.exportBoq, 'cut-list': calculationRoutes.exportCutList };
+
+interface ProjectExportButtonProps {
+  project: { id: string; name: string };
+  sheet: keyof typeof ROUTE_BY_SHEET;
+}
+
+export function ProjectExportButton({ project, sheet }: ProjectExportButtonProps): ReactNode {
+  const t = useTexts(exportTexts);
+  const api = useApi();
+  const sync = useSync();
+  const [isOpen, setIsOpen] = useState(false);
+  const route = ROUTE_BY_SHEET[sheet];
+  if (!usePermission(route.access)) return null;
+  return (
+    <>
+      <IconButton icon={FileSpreadsheet} label={t('title')} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ExportDialog
+          fileName={`${t(sheet)} - ${project.name}`}
+          fetchFile={async (query) => {
+            await sync.waitForProject(project.id);
+            return api.call(route, { params: { id: project.id }, query });
+          }}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
