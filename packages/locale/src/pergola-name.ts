@@ -3,7 +3,7 @@ import type { Language } from './language';
 
 const PERGOLA = { en: 'Pergola', he: 'פרגולה' };
 
-/** The name that the user gave the design, or else its number in the project: "Pergola 2". */
+/** The name that the user gave the design, or else "Pergola", numbered when the project has several. */
 export function getPergolaName(
   designs: readonly { id: string; name: string }[],
   designId: string,
@@ -11,5 +11,6 @@ export function getPergolaName(
 ): string {
   const index = designs.findIndex(({ id }) => id === designId);
   const name = designs[index]?.name.trim();
-  return name ? isolateText(name) : `${PERGOLA[language]} ${index + 1}`;
+  if (name) return isolateText(name);
+  return designs.length === 1 ? PERGOLA[language] : `${PERGOLA[language]} ${index + 1}`;
 }

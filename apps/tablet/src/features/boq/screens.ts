@@ -1,3 +1,12 @@
-import type { ScreenDefinition } from '../../navigation';
+import { defineScreen, type ScreenDefinition } from '../../navigation';
 
-export const boqScreens: ScreenDefinition[] = [];
+export const boqScreens: ScreenDefinition[] = [
+  defineScreen({
+    name: 'Boq',
+    path: 'projects/:projectId/boq',
+    section: 'Projects',
+    permission: 'boq.view',
+    getParent: ({ projectId }) => ({ name: 'ProjectEditor', params: { projectId } }),
+    load: () => import('./boq-screen'),
+  }),
+];

@@ -1,0 +1,80 @@
+import { describeAdvice, describeProblem } from '@pergola/domain/descriptions';
+import type { Project } from '@pergola/domain/projects';
+import type { Calculation, PriceList, PricingAdjustments } from '@pergola/engine';
+import { commonTexts } from '@pergola/locale';
+import type { ReactNode } from 'react';
+
+import { useAppNavigation } from '../../navigation';
+import { Button, Notice, Panel, Stack, useLanguage, useTexts } from '../../ui';
+import { StarterPricesNotice } from '../catalog/starter-prices-notice';
+import { usePermission } from '../session';
+import { RateRow } from './rate-row';
+import { boqTexts } from './texts';
+
+interface BoqHeaderProps {
+  project: Project;
+  calculation: Calculation;
+  priceList: PriceList;
+  getName: (designId: string | null) => string | undefined;
+  onSave: (adjustments: PricingAdjustments) => void;
+}
+
+/** What to know before reading the lines, and each pergola's rate. */
+export function BoqHeader({ project, calculation, priceList, getName, onSave }: BoqHeaderProps): ReactNode {
+  const t = useTexts(boqTexts);
+  const tCommon = useTexts(commonTexts);
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const canRemoveLines = usePermission('boq.delete');
+  const { adjustments } = project;
+  const [problem] = calculation.problems;
+
+  function removeUnknownServices(): void {
+    const services = adjustments.services.filter(({ itemId }) =>
+      priceList.items.some(({ id }) => id === itemId),
+    );
+    onSave({ ...adjustments, services });
+  }
+
+  return (
+    <Stack padding="lg">
+      {problem && (
+        <Notice tone="danger" title={t('incomplete')} message={describeProblem(problem, language)}>
+          {problem.designId === null ? (
+            canRemoveLines && <Button label={tCommon('remove')} onPress={removeUnknownServices} />
+          ) : (
+            <Button
+              label={t('openEditor')}
+              onPress={() => navigation.popTo('ProjectEditor', { projectId: project.id })}
+            />
+          )}
+        </Notice>
+      )}
+      {calculation.advice
+        .filter(({ code }) => code === 'materials-exceed-rate')
+        .map((advice) => (
+          <Notice
+            key={advice.designId}
+            tone="warning"
+            title={getName(advice.designId)}
+            message={describeAdvice(advice, language)}
+          />
+        ))}
+      <StarterPricesNotice />
+      <Panel isList>
+        {project.designs.map((design) => (
+          <RateRow
+            key={design.id}
+            designId={design.id}
+            pergolaName={getName(design.id)}
+            listRate={
+              priceList.series.find(({ id }) => id === design.seriesId)?.rates[design.roofType]?.ratePerM2
+            }
+            adjustments={adjustments}
+            onSave={onSave}
+          />
+        ))}
+      </Panel>
+    </Stack>
+  );
+}

@@ -1,0 +1,106 @@
+import { s } from '@pergola/api';
+import type { DecimalString, PricingAdjustments } from '@pergola/engine';
+import { getCurrencySymbol } from '@pergola/locale';
+import Big from 'big.js';
+import { useState, type ReactNode } from 'react';
+
+import { Badge, FormField, ListRow, Text, useSchemaForm, useTexts } from '../../ui';
+import { useFormatters, usePermission, useSession } from '../session';
+import { EditDialog } from './edit-dialog';
+import { getPriceDecimalPlaces, PRICE_FIELD } from './line-fields';
+import { boqTexts } from './texts';
+
+const SCHEMA = s.object({ ratePerM2: PRICE_FIELD });
+
+interface RateDialogProps {
+  listRate: DecimalString | undefined;
+  overriddenRate: DecimalString | undefined;
+  /** Null returns to the price list's rate. */
+  onSave: (ratePerM2: DecimalString | null) => void;
+  onClose: () => void;
+}
+
+function RateDialog({ listRate, overriddenRate, onSave, onClose }: RateDialogProps): ReactNode {
+  const t = useTexts(boqTexts);
+  const { currency } = useSession().company;
+  const { formatMoney } = useFormatters();
+  const currentRate = overriddenRate ?? listRate ?? '';
+  const form = useSchemaForm(SCHEMA, { ratePerM2: currentRate });
+  const saveRate = form.handleSubmit(({ ratePerM2 }) =>
+    onSave(listRate !== undefined && new Big(ratePerM2).eq(listRate) ? null : ratePerM2),
+  );
+  return (
+    <EditDialog
+      title={t('rate')}
+      isDirty={form.formState.isDirty}
+      onSubmit={saveRate}
+      onReset={overriddenRate !== undefined && (() => onSave(null))}
+      onClose={onClose}
+    >
+      <Text>{t('rateNote')}</Text>
+      <FormField
+        autoFocus
+        control={form.control}
+        name="ratePerM2"
+        kind="decimal"
+        decimalPlaces={getPriceDecimalPlaces(currentRate)}
+        label={t('rate')}
+        unit={getCurrencySymbol(currency)}
+        hint={t('listRate', { value: listRate === undefined ? t('noRate') : formatMoney(listRate) })}
+        onSubmitEditing={() => saveRate()}
+      />
+    </EditDialog>
+  );
+}
+
+interface RateRowProps {
+  designId: string;
+  pergolaName: string | undefined;
+  /** Undefined where the series sells this roof for the sum of its materials. */
+  listRate: DecimalString | undefined;
+  adjustments: PricingAdjustments;
+  onSave: (adjustments: PricingAdjustments) => void;
+}
+
+/** One pergola's rate per m², which `boq.edit` can override. */
+export function RateRow({ designId, pergolaName, listRate, adjustments, onSave }: RateRowProps): ReactNode {
+  const t = useTexts(boqTexts);
+  const { formatMoney } = useFormatters();
+  const canEdit = usePermission('boq.edit');
+  const [isEditing, setIsEditing] = useState(false);
+  const overriddenRate = adjustments.rateOverrides.find(
+    (override) => override.designId === designId,
+  )?.ratePerM2;
+  const rate = overriddenRate ?? listRate;
+
+  function saveRate(ratePerM2: DecimalString | null): void {
+    const otherOverrides = adjustments.rateOverrides.filter((override) => override.designId !== designId);
+    const rateOverrides = ratePerM2 === null ? otherOverrides : [...otherOverrides, { designId, ratePerM2 }];
+    onSave({ ...adjustments, rateOverrides });
+    setIsEditing(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        title={t('rate')}
+        subtitle={pergolaName}
+        onPress={canEdit ? () => setIsEditing(true) : undefined}
+        trailing={
+          <>
+            {overriddenRate !== undefined && <Badge tone="accent" label={t('overridden')} />}
+            <Text variant="strong">{rate === undefined ? t('noRate') : formatMoney(rate)}</Text>
+          </>
+        }
+      />
+      {isEditing && (
+        <RateDialog
+          listRate={listRate}
+          overriddenRate={overriddenRate}
+          onSave={saveRate}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}

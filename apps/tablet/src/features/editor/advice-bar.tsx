@@ -1,0 +1,94 @@
+import { describeAdvice } from '@pergola/domain/descriptions';
+import type { Advice, Assembly, Fix } from '@pergola/engine';
+import { formatDecimal } from '@pergola/locale';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import {
+  Badge,
+  createStyles,
+  Dialog,
+  Notice,
+  SPACING,
+  Stack,
+  Text,
+  TOUCH_TARGET,
+  useLanguage,
+  useTexts,
+} from '../../ui';
+import { FixButtons } from './fix-buttons';
+import { editorTexts } from './texts';
+
+interface AdviceBarProps {
+  assembly: Assembly;
+  advice: Advice[];
+  onFix: (fix: Fix) => void;
+}
+
+/** A pergola's area, weight and first piece of advice. Its height is constant, so the picture stays still. */
+export function AdviceBar({ assembly, advice, onFix }: AdviceBarProps): ReactNode {
+  const t = useTexts(editorTexts);
+  const styles = useStyles();
+  const language = useLanguage();
+  const [isListOpen, setIsListOpen] = useState(false);
+  const [firstAdvice] = advice;
+  const figures = [
+    t('area', { areaM2: formatDecimal(assembly.areaM2, 2) }),
+    t('weight', { weightKg: formatDecimal(assembly.weightKg, 0) }),
+    assembly.openPct !== null && t('openShare', { openPct: formatDecimal(assembly.openPct, 1) }),
+  ];
+
+  function applyFix(fix: Fix): void {
+    setIsListOpen(false);
+    onFix(fix);
+  }
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        disabled={firstAdvice === undefined}
+        onPress={() => setIsListOpen(true)}
+        style={({ pressed }) => [styles.bar, pressed && styles.pressed]}
+      >
+        <Stack gap="none" grow>
+          <Text variant="label">{figures.filter(Boolean).join(' · ')}</Text>
+          {firstAdvice && (
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {describeAdvice(firstAdvice, language)}
+            </Text>
+          )}
+        </Stack>
+        {firstAdvice && (
+          <Badge tone="warning" icon={TriangleAlert} label={`${t('advice')} · ${advice.length}`} />
+        )}
+      </Pressable>
+      {isListOpen && (
+        <Dialog title={t('advice')} onClose={() => setIsListOpen(false)}>
+          {advice.map((entry, index) => (
+            <Notice key={index} tone="warning" message={describeAdvice(entry, language)}>
+              {entry.fixes.length > 0 && <FixButtons fixes={entry.fixes} onFix={applyFix} />}
+            </Notice>
+          ))}
+          <Text variant="caption" color="textMuted">
+            {t('adviceNote')}
+          </Text>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    minHeight: TOUCH_TARGET + SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+  pressed: { backgroundColor: colors.surfaceSunken },
+}));

@@ -1,0 +1,88 @@
+import type { Assembly, DimensionField, PostPosition } from '@pergola/engine';
+import Box from 'lucide-react-native/icons/box';
+import Grid from 'lucide-react-native/icons/columns-3';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChoiceGroup, EmptyState, IconButton, SPACING, useTexts } from '../../ui';
+import { PlanView } from '../drawing/plan-view';
+import { AssemblyPreview } from '../scene';
+import { editorTexts } from './texts';
+
+type PictureKind = 'plan' | 'model';
+
+interface PictureSwitchProps {
+  value: PictureKind;
+  isCompact: boolean;
+  onChange: (kind: PictureKind) => void;
+}
+
+const PictureSwitch = memo(function PictureSwitch({
+  value,
+  isCompact,
+  onChange,
+}: PictureSwitchProps): ReactNode {
+  const t = useTexts(editorTexts);
+  const plan = { value: 'plan', label: t('plan'), icon: Grid } as const;
+  const model = { value: 'model', label: t('model'), icon: Box } as const;
+  const other = value === 'plan' ? model : plan;
+  return (
+    <View style={isCompact ? styles.compactSwitch : styles.switch}>
+      {isCompact ? (
+        <IconButton
+          variant="secondary"
+          icon={other.icon}
+          label={`${t('view')}: ${other.label}`}
+          onPress={() => onChange(other.value)}
+        />
+      ) : (
+        <ChoiceGroup
+          label={t('view')}
+          isLabelHidden
+          options={[plan, model]}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </View>
+  );
+});
+
+interface DesignPictureProps {
+  assembly: Assembly;
+  isCompact: boolean;
+  selectedField?: DimensionField;
+  onDimensionPress?: (field: DimensionField) => void;
+  onPostMove?: (postIndex: number, position: Omit<PostPosition, 'heightMm'>) => void;
+}
+
+/** The live plan or 3D view of one pergola. */
+export const DesignPicture = memo(function DesignPicture({
+  assembly,
+  isCompact,
+  ...planProps
+}: DesignPictureProps): ReactNode {
+  const t = useTexts(editorTexts);
+  const [kind, setKind] = useState<PictureKind>('plan');
+  if (assembly.edges.length === 0) return <EmptyState icon={PencilRuler} title={t('noPicture')} />;
+  return (
+    <View style={[styles.fill, isCompact && styles.compact]}>
+      <PictureSwitch value={kind} isCompact={isCompact} onChange={setKind} />
+      {kind === 'plan' ? (
+        <PlanView assembly={assembly} {...planProps} />
+      ) : (
+        <View style={StyleSheet.absoluteFill}>
+          <AssemblyPreview assembly={assembly} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  compact: { flexDirection: 'row-reverse' },
+  switch: { zIndex: 1, alignSelf: 'flex-end', marginTop: SPACING.md, marginHorizontal: SPACING.lg },
+  compactSwitch: { zIndex: 1, alignSelf: 'flex-start', marginTop: SPACING.sm, marginEnd: SPACING.sm },
+});

@@ -1,0 +1,85 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { createStyles, useLayout } from '../../ui';
+
+/** Below this height, as with a phone's keyboard open, a stacked picture gives its space to the controls. */
+const MIN_STACKED_HEIGHT = 400;
+const MIN_TABLET_HEIGHT = 500;
+
+interface EditorArrangement {
+  isSideBySide: boolean;
+  /** On an upright tablet. */
+  hasTwoControlColumns: boolean;
+  /** On a phone, either way up. */
+  isCompact: boolean;
+}
+
+export function useEditorArrangement(): EditorArrangement {
+  const { isWide, isPhone } = useLayout();
+  const isShort = useWindowDimensions().height < MIN_TABLET_HEIGHT;
+  const isSideBySide = isWide || (isShort && !isPhone);
+  return { isSideBySide, hasTwoControlColumns: !isSideBySide && !isPhone, isCompact: isPhone || isShort };
+}
+
+interface EditorLayoutProps {
+  scrollRef: Ref<ScrollView>;
+  picture: ReactNode;
+  /** Dims a picture that no longer matches the fields. */
+  isPictureOutdated: boolean;
+  /** Stays in sight under the picture. */
+  status: ReactNode;
+  children: ReactNode;
+}
+
+/** Controls beside the picture, or under it. Both panes are keyed, so turning the device keeps their state. */
+export function EditorLayout({
+  scrollRef,
+  picture,
+  isPictureOutdated,
+  status,
+  children,
+}: EditorLayoutProps): ReactNode {
+  const styles = useStyles();
+  const { isSideBySide } = useEditorArrangement();
+  const [isTall, setIsTall] = useState(true);
+  const isPictureVisible = isSideBySide || isTall;
+
+  const picturePane = (
+    <View key="picture" style={isSideBySide ? styles.fill : isPictureVisible && styles.topPane}>
+      {isPictureVisible && (
+        <View style={[styles.picture, isPictureOutdated && styles.outdated]}>{picture}</View>
+      )}
+      {status}
+    </View>
+  );
+  const controlsPane = (
+    <View
+      key="controls"
+      style={[styles.controls, isSideBySide ? styles.sideControls : styles.bottomControls]}
+    >
+      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" tabIndex={0}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+  return (
+    <View
+      style={[styles.fill, isSideBySide && styles.row]}
+      onLayout={({ nativeEvent }) => setIsTall(nativeEvent.layout.height >= MIN_STACKED_HEIGHT)}
+    >
+      {isSideBySide ? [controlsPane, picturePane] : [picturePane, controlsPane]}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  topPane: { minHeight: '44%' },
+  picture: { flexGrow: 1, flexBasis: 130, overflow: 'hidden' },
+  outdated: { opacity: 0.4 },
+  controls: { backgroundColor: colors.surface, borderColor: colors.rule },
+  sideControls: { width: 400, maxWidth: '55%', borderEndWidth: 1 },
+  bottomControls: { flex: 1, borderTopWidth: 1 },
+}));

@@ -1,0 +1,102 @@
+import { describeProblem } from '@pergola/domain/descriptions';
+import type { DesignProblem, Fix } from '@pergola/engine';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState, type ReactNode } from 'react';
+
+import { useAppNavigation } from '../../navigation';
+import {
+  Button,
+  createStyles,
+  Dialog,
+  Icon,
+  Notice,
+  Row,
+  SPACING,
+  Stack,
+  Text,
+  useLanguage,
+  useTexts,
+} from '../../ui';
+import { FixButtons } from './fix-buttons';
+import { editorTexts } from './texts';
+
+interface ProblemBarProps {
+  projectId: string;
+  problems: DesignProblem[];
+  selectedDesignId: string;
+  getDesignName: (designId: string) => string;
+  onSelectDesign: (designId: string) => void;
+  onFix: (fix: Fix) => void;
+}
+
+/** The project's first problem with its fixes, starting with the pergola on screen. The rest open in a dialog. */
+export function ProblemBar({
+  projectId,
+  problems,
+  selectedDesignId,
+  getDesignName,
+  onSelectDesign,
+  onFix,
+}: ProblemBarProps): ReactNode {
+  const t = useTexts(editorTexts);
+  const styles = useStyles();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const [isListOpen, setIsListOpen] = useState(false);
+  const firstProblem = problems.find(({ designId }) => designId === selectedDesignId) ?? problems[0];
+  if (firstProblem === undefined) return null;
+
+  function getMessage(problem: DesignProblem): string {
+    const message = describeProblem(problem, language);
+    const { designId } = problem;
+    return designId === null || designId === selectedDesignId
+      ? message
+      : `${getDesignName(designId)}: ${message}`;
+  }
+
+  function openBoq(): void {
+    setIsListOpen(false);
+    navigation.navigate('Boq', { projectId });
+  }
+
+  function renderActions({ designId, fixes }: DesignProblem): ReactNode {
+    if (designId === null) return <Button label={t('openBoq')} onPress={openBoq} />;
+    if (designId !== selectedDesignId)
+      return <Button label={t('showPergola')} onPress={() => onSelectDesign(designId)} />;
+    return <FixButtons fixes={fixes} onFix={onFix} />;
+  }
+
+  return (
+    <Stack gap="xs" style={styles.bar} testID="problem-bar">
+      <Row role="alert" gap="sm" align="flex-start">
+        <Icon source={CircleAlert} color="danger" />
+        <Text variant="label" grow>
+          {getMessage(firstProblem)}
+        </Text>
+      </Row>
+      <Row gap="sm" wrap>
+        {renderActions(firstProblem)}
+        {problems.length > 1 && (
+          <Button
+            variant="plain"
+            label={t('allProblems', { problemCount: problems.length })}
+            onPress={() => setIsListOpen(true)}
+          />
+        )}
+      </Row>
+      {isListOpen && (
+        <Dialog title={t('problems')} onClose={() => setIsListOpen(false)}>
+          {problems.map((problem, index) => (
+            <Notice key={index} tone="danger" message={getMessage(problem)}>
+              {renderActions(problem)}
+            </Notice>
+          ))}
+        </Dialog>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, backgroundColor: colors.dangerSoft },
+}));
