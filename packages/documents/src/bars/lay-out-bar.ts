@@ -17,16 +17,20 @@ export interface BarScale {
   longestStockMm: number;
 }
 
-/** The bar's height is exaggerated, so a mitre is drawn at its true angle only where the piece has room. */
+/**
+ * The bar's height is exaggerated, so a mitre is drawn at its true angle only where the piece has room.
+ * Angles of opposite signs lean the same way.
+ */
 function drawPiece(run: CutRun, left: number, width: number, height: number): Contour {
-  const [startInset = 0, endInset = 0] = run.endAnglesDeg.map((angleDeg) =>
-    Math.min(Math.abs(Math.tan((Number(angleDeg) * Math.PI) / 180)) * height, width / 4),
-  );
+  const [startInset = 0, endInset = 0] = run.endAnglesDeg.map((angleDeg) => {
+    const inset = Math.tan((Number(angleDeg) * Math.PI) / 180) * height;
+    return Math.sign(inset) * Math.min(Math.abs(inset), width / 4);
+  });
   const points = [
-    { x: left + startInset, y: 0 },
-    { x: left + width - endInset, y: 0 },
-    { x: left + width, y: height },
-    { x: left, y: height },
+    { x: left + Math.max(startInset, 0), y: 0 },
+    { x: left + width - Math.max(endInset, 0), y: 0 },
+    { x: left + width + Math.min(endInset, 0), y: height },
+    { x: left - Math.min(startInset, 0), y: height },
   ];
   return { points, isClosed: true, mark: run.mark };
 }

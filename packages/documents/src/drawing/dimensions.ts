@@ -23,6 +23,8 @@ interface DimensionOptions {
   lengthMm: number;
   /** From the measured points to the dimension line, along `getNormal`, in drawing units. */
   offset: number;
+  /** Where the figure stands along the line. The default is the middle. */
+  labelFraction?: number;
   /** Shows the length as a tag on the line, which edits this field. */
   editedField?: DimensionField | null;
 }
@@ -30,7 +32,7 @@ interface DimensionOptions {
 /** An aligned dimension with extension lines and oblique ticks. */
 export function addDimension(canvas: Canvas, options: DimensionOptions): void {
   const { fontSize } = canvas;
-  const { offset, editedField } = options;
+  const { offset, editedField, labelFraction = 0.5 } = options;
   const direction = getUnitVector(options.start, options.end);
   const normal = getNormal(direction);
   const start = movePoint(canvas.fromMm(options.start), normal, offset);
@@ -48,12 +50,12 @@ export function addDimension(canvas: Canvas, options: DimensionOptions): void {
   const isTag = Boolean(editedField);
   const text = String(Math.round(options.lengthMm));
   const { width, height } = measureLabel({ text, fontSize, isTag });
-  const middle = interpolatePoint(start, end, 0.5);
+  const labelPoint = interpolatePoint(start, end, labelFraction);
   const halfGap = width / 2 + 1;
-  const isOnLine = isTag && getDistance(start, middle) > halfGap;
+  const isOnLine = isTag && getDistance(start, labelPoint) > halfGap;
   if (isOnLine) {
-    canvas.addDimensionLine(start, movePoint(middle, direction, -halfGap));
-    canvas.addDimensionLine(movePoint(middle, direction, halfGap), end);
+    canvas.addDimensionLine(start, movePoint(labelPoint, direction, -halfGap));
+    canvas.addDimensionLine(movePoint(labelPoint, direction, halfGap), end);
   } else {
     canvas.addDimensionLine(start, end);
   }
@@ -61,13 +63,13 @@ export function addDimension(canvas: Canvas, options: DimensionOptions): void {
   const textOffset = isTag ? height : TEXT_OFFSET_EM * fontSize;
   const pointsOnLine = [
     ...ALTERNATIVE_FRACTIONS.map((fraction) => interpolatePoint(start, end, fraction)),
-    movePoint(middle, normal, OVERSHOOT_EM * fontSize),
+    movePoint(labelPoint, normal, OVERSHOOT_EM * fontSize),
   ];
   canvas.addLabel({
     text,
-    centre: isOnLine ? middle : movePoint(middle, normal, textOffset),
+    centre: isOnLine ? labelPoint : movePoint(labelPoint, normal, textOffset),
     alternatives: pointsOnLine.map((point) => movePoint(point, normal, textOffset)),
-    target: middle,
+    target: labelPoint,
     angleDeg: getReadableAngleDeg(direction),
     ...(editedField && { field: editedField, isTag, color: 'accent' }),
   });

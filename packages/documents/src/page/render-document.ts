@@ -54,7 +54,7 @@ function layOutFooter(text: string, pageNumber: string): Block {
 function layOutStamp(stamp: string | null): Block {
   if (stamp === null) return stackBlocks([]);
   const text = stackBlocks(layOutText(stamp, { style: 'strong', color: 'accent', align: 'centre' }));
-  return stackBlocks([padBlock(text, { x: 0, y: 3 }, 'accentSoft'), createSpace(4)]);
+  return stackBlocks([padBlock(text, { x: 0, y: 2 }, 'accentSoft'), createSpace(10)]);
 }
 
 /** Breaks the blocks into numbered pages. */

@@ -4,9 +4,9 @@ import { A4_HEIGHT_MM, A4_WIDTH_MM, PAPER_COLORS } from '../paper';
 // All layout is in CSS pixels.
 export const PX_PER_MM = 96 / 25.4;
 const SIDE_MARGIN = 52;
-const TOP_MARGIN = 46;
+const TOP_MARGIN = 52;
 export const CONTENT_WIDTH = 690;
-export const CONTENT_HEIGHT = 1044;
+export const CONTENT_HEIGHT = 1038;
 
 export const TEXT_STYLES = {
   title: { size: 26, lineHeight: 34, isBold: true },
@@ -45,6 +45,7 @@ img{object-fit:contain}
 .columns{display:flex;justify-content:space-between}
 .columns>div{flex:none}
 .centre{text-align:center}
+.right{text-align:right}
 .ltr .start,.rtl .end{text-align:left;object-position:left}
 .ltr .end,.rtl .start{text-align:right;object-position:right}
 ${textRules.join('')}

@@ -8,7 +8,8 @@ export interface TextOptions {
   width?: number;
   style?: TextStyleName;
   color?: ColorName;
-  align?: 'start' | 'centre' | 'end';
+  /** A column of figures is `right` in both directions, so that its digits line up. */
+  align?: 'start' | 'centre' | 'end' | 'right';
   /** Shortens each paragraph with an ellipsis. Only for a space that cannot grow, such as a sticker. */
   maxLineCount?: number;
 }

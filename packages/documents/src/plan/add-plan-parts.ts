@@ -27,6 +27,9 @@ const PLAN_ROLES: PartRole[] = [
 
 const SCREEN_STYLE: Partial<ShapeStyle> = { fill: undefined, strokeWidth: 2, isDashed: true };
 const STYLE_OVERRIDES: Partial<Record<PartRole, Partial<ShapeStyle>>> = {
+  // A lighter roof lets a frame of the same colour stand out.
+  slat: { fillOpacity: 0.6 },
+  blade: { fillOpacity: 0.6 },
   'tie-rod': { stroke: 'ink', strokeWidth: LINE_WIDTHS.heavy },
   'led-strip': { stroke: '#f0b429', strokeWidth: LINE_WIDTHS.regular },
   'screen-slat': SCREEN_STYLE,

@@ -1,7 +1,7 @@
 import { describeDesign } from '@pergola/domain/descriptions';
-import { getPergolaName, type QuoteContent, type QuoteDocument } from '@pergola/domain/quotes';
+import type { QuoteContent, QuoteDocument } from '@pergola/domain/quotes';
 import type { Assembly, Design } from '@pergola/engine';
-import type { Language } from '@pergola/locale';
+import { getPergolaName, type Language } from '@pergola/locale';
 
 import {
   CAPTION,
@@ -76,7 +76,7 @@ export function layOutPergolas({ content, images }: QuoteDocument): Block[] {
     const assembly = assemblies[index];
     const pictureDataUri = index === 0 ? images.pictureDataUri : null;
     return [
-      ...layOutHeading(getPergolaName(design, designs, language)),
+      ...layOutHeading(getPergolaName(designs, design.id, language)),
       ...(assembly?.parts.length ? layOutFigures(assembly, pictureDataUri, language) : []),
       ...layOutSpecification(design, content),
     ];

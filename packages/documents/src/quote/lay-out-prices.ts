@@ -1,11 +1,17 @@
 import {
-  getPergolaName,
   getPrintedLines,
   quoteFieldTexts,
   type PrintedLine,
   type QuoteContent,
 } from '@pergola/domain/quotes';
-import { formatDecimal, formatMoney, isolateLtr, unitTerms } from '@pergola/locale';
+import {
+  formatDecimal,
+  formatMoney,
+  formatUnitPrice,
+  getPergolaName,
+  isolateLtr,
+  unitTerms,
+} from '@pergola/locale';
 import Big from 'big.js';
 
 import {
@@ -27,8 +33,8 @@ import {
 import { quoteTexts } from './texts';
 
 const TOTALS_WIDTH = 333;
-const TOTAL_LABEL_WIDTH = 140;
-const TOTAL_AMOUNT_WIDTH = TOTALS_WIDTH - 2 * ROW_PADDING.x - TOTAL_LABEL_WIDTH;
+const AMOUNT_WIDTH = 100;
+const GRAND_TOTAL_WIDTH = 160;
 
 interface LineColumn extends TableColumn {
   getText(line: PrintedLine): string;
@@ -38,18 +44,18 @@ function listColumns({ language, layout, company }: QuoteContent, lines: Printed
   const t = quoteTexts[language];
   const codeColumn: LineColumn = {
     heading: t('code'),
-    width: 104,
+    width: 84,
     style: 'caption',
     getText: (line) => line.itemCode ?? '',
   };
   const quantityColumns: LineColumn[] = [
-    { heading: t('qty'), width: 54, align: 'end', getText: (line) => formatDecimal(line.qty) },
+    { heading: t('qty'), width: 54, align: 'right', getText: (line) => formatDecimal(line.qty) },
     { heading: t('unit'), width: 36, getText: (line) => unitTerms[language](line.unit) },
     {
       heading: t('unitPrice'),
       width: 86,
-      align: 'end',
-      getText: (line) => formatMoney(line.unitPrice, company.currency),
+      align: 'right',
+      getText: (line) => formatUnitPrice(line.unitPrice, company.currency),
     },
   ];
   const hasQuantities = layout === 'itemised' || lines.some((line) => !new Big(line.qty).eq(1));
@@ -59,8 +65,8 @@ function listColumns({ language, layout, company }: QuoteContent, lines: Printed
     ...(hasQuantities ? quantityColumns : []),
     {
       heading: t('amount'),
-      width: 94,
-      align: 'end',
+      width: AMOUNT_WIDTH,
+      align: 'right',
       getText: (line) => formatMoney(line.lineTotal, company.currency),
     },
   ];
@@ -74,9 +80,12 @@ function layOutLines(content: QuoteContent): Block[] {
   const rows = lines.flatMap((line, index): TableRow[] => {
     const cells = columns.map((column) => column.getText(line));
     if (!isGrouped || lines[index - 1]?.designId === line.designId) return [cells];
-    const design = designs.find(({ id }) => id === line.designId);
     return [
-      { groupTitle: design ? getPergolaName(design, designs, language) : quoteTexts[language]('otherLines') },
+      {
+        groupTitle: line.designId
+          ? getPergolaName(designs, line.designId, language)
+          : quoteTexts[language]('otherLines'),
+      },
       cells,
     ];
   });
@@ -85,23 +94,12 @@ function layOutLines(content: QuoteContent): Block[] {
 
 function layOutTotals({ totals, discountPct, vatPct, language, company }: QuoteContent): Block[] {
   const t = quoteFieldTexts[language];
-  function layOutAmount(
-    label: string,
-    amount: string,
-    labelOptions: TextOptions,
-    amountOptions?: TextOptions,
-  ): Block {
-    const amountText = formatMoney(amount, company.currency);
+  function layOutAmount(label: string, amount: string, options: TextOptions & { width: number }): Block {
+    const width = TOTALS_WIDTH - 2 * ROW_PADDING.x - options.width;
     return stackBlocks(
       layOutColumns([
-        {
-          width: TOTAL_LABEL_WIDTH,
-          blocks: layOutText(label, { ...labelOptions, width: TOTAL_LABEL_WIDTH }),
-        },
-        {
-          width: TOTAL_AMOUNT_WIDTH,
-          blocks: layOutText(amountText, { ...amountOptions, width: TOTAL_AMOUNT_WIDTH, align: 'end' }),
-        },
+        { width, blocks: layOutText(label, { ...options, width, align: 'start' }) },
+        { width: options.width, blocks: layOutText(formatMoney(amount, company.currency), options) },
       ]),
     );
   }
@@ -118,18 +116,17 @@ function layOutTotals({ totals, discountPct, vatPct, language, company }: QuoteC
     { label: t('afterDiscount'), amount: totals.afterDiscount },
     { label: `${t('vat')} ${formatDecimal(vatPct, 2)}%`, amount: totals.vat },
   ];
-  const totalOptions = { style: 'figure', color: 'paper' } as const;
+  const totalOptions = { style: 'figure', color: 'paper', width: GRAND_TOTAL_WIDTH, align: 'end' } as const;
   const blocks = [
     createSpace(6),
     ...steps.map(({ label, amount }) =>
-      padBlock(layOutAmount(label, amount, { color: 'muted' }), { ...ROW_PADDING, y: 2 }),
+      padBlock(layOutAmount(label, amount, { width: AMOUNT_WIDTH, align: 'right' }), {
+        ...ROW_PADDING,
+        y: 2,
+      }),
     ),
     createSpace(6),
-    padBlock(
-      layOutAmount(t('total'), totals.total, totalOptions, totalOptions),
-      { ...ROW_PADDING, y: 7 },
-      'ink',
-    ),
+    padBlock(layOutAmount(t('total'), totals.total, totalOptions), { ...ROW_PADDING, y: 7 }, 'ink'),
   ];
   return layOutColumns([
     { width: CONTENT_WIDTH - TOTALS_WIDTH, blocks: [] },

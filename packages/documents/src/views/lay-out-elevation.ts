@@ -21,7 +21,7 @@ import { addPartMark } from './add-part-marks';
 
 const MARGIN_EM = { width: 9, height: 10 };
 const POST_FOOTING_MM = 500;
-const COMMON_MARKED_ROLES: PartRole[] = [
+const MARKED_ROLES: PartRole[] = [
   'post',
   'tie-rod',
   'downpipe',
@@ -32,16 +32,17 @@ const COMMON_MARKED_ROLES: PartRole[] = [
 
 /** `right` and `towardViewer` are directions on the plan. The side is seen from the left. */
 const VIEWS = {
-  front: { right: { x: 1, y: 0 }, towardViewer: { x: 0, y: 1 }, beamRole: 'front-beam' },
-  side: { right: { x: 0, y: 1 }, towardViewer: { x: -1, y: 0 }, beamRole: 'side-beam' },
+  front: { right: { x: 1, y: 0 }, towardViewer: { x: 0, y: 1 } },
+  side: { right: { x: 0, y: 1 }, towardViewer: { x: -1, y: 0 } },
 } as const;
 
 type View = (typeof VIEWS)[keyof typeof VIEWS];
 
-/** The outline's extent across the view, and the top of the highest part. */
+/** The outline's extent across the view, how far parts reach past its right end, and their top. */
 interface Extents {
   leftMm: number;
   rightMm: number;
+  overhangMm: number;
   topMm: number;
 }
 
@@ -58,9 +59,14 @@ function sortRowsByDepth(parts: Part[], view: View): { part: Part; placement: Pl
   return rows.sort((first, second) => first.nearMm - second.nearMm || first.farMm - second.farMm);
 }
 
-function addGround(canvas: Canvas, { posts }: Assembly, view: View, { leftMm, rightMm }: Extents): void {
-  const overhangMm = canvas.fontSize / canvas.scale;
-  const floor = { start: { x: rightMm + overhangMm, y: 0 }, end: { x: leftMm - overhangMm, y: 0 } };
+function addGround(
+  canvas: Canvas,
+  { posts }: Assembly,
+  view: View,
+  { leftMm, rightMm, overhangMm }: Extents,
+): void {
+  const marginMm = canvas.fontSize / canvas.scale;
+  const floor = { start: { x: rightMm + overhangMm + marginMm, y: 0 }, end: { x: leftMm - marginMm, y: 0 } };
   if (posts.every((post) => post.groundLevelMm === 0)) return addSolidFaces(canvas, [floor]);
 
   const datum = createLine(canvas.fromMm(floor.start), canvas.fromMm(floor.end));
@@ -94,22 +100,22 @@ function addWalls(
 }
 
 function addDimensions(canvas: Canvas, { heightMm, posts }: Assembly, view: View, extents: Extents): void {
-  const { leftMm, rightMm, topMm } = extents;
+  const { leftMm, rightMm, overhangMm, topMm } = extents;
   const offset = DIMENSION_OFFSET_EM * canvas.fontSize;
   const top = { start: { x: leftMm, y: -topMm }, end: { x: rightMm, y: -topMm } };
   addDimension(canvas, { ...top, lengthMm: rightMm - leftMm, offset });
   [heightMm, topMm].forEach((lengthMm, index) => {
     const side = { start: { x: rightMm, y: -lengthMm }, end: { x: rightMm, y: 0 } };
-    addDimension(canvas, { ...side, lengthMm, offset: offset * (index + 1) });
+    addDimension(canvas, { ...side, lengthMm, offset: overhangMm * canvas.scale + offset * (index + 1) });
   });
   if (posts.length === 0) return;
   const lowestMm = Math.min(0, ...posts.map((post) => post.groundLevelMm));
   const down = { x: 0, y: 1 };
   addRunningDimension(canvas, {
-    origin: movePoint(canvas.fromMm({ x: leftMm, y: -lowestMm }), down, offset),
+    origin: movePoint(canvas.fromMm({ x: 0, y: -lowestMm }), down, offset),
     direction: { x: 1, y: 0 },
     side: down,
-    offsetsMm: posts.map((post) => getDotProduct(post.centre, view.right) - leftMm),
+    offsetsMm: posts.map((post) => getDotProduct(post.centre, view.right)),
   });
 }
 
@@ -123,7 +129,9 @@ export function layOutElevation(
     assembly.edges.map((edge) => edge.start),
     view.right,
   );
-  const extents = { leftMm, rightMm, topMm: getAssemblyBounds(assembly).max.z };
+  const { max } = getAssemblyBounds(assembly);
+  const overhangMm = Math.max(0, getDotProduct(max, view.right) - rightMm);
+  const extents = { leftMm, rightMm, overhangMm, topMm: max.z };
   const scale = fitScale({ width: rightMm - leftMm, height: extents.topMm }, viewport, MARGIN_EM);
   const canvas = new Canvas(scale, viewport.fontSize);
   const project = (point: Point3): Point2 =>
@@ -138,8 +146,8 @@ export function layOutElevation(
   }
   addDimensions(canvas, assembly, view, extents);
   for (const [part, placement] of nearestPlacements) {
-    const isMarked = part.role === view.beamRole || COMMON_MARKED_ROLES.includes(part.role);
-    if (isMarked) addPartMark(canvas, { part, placement }, project);
+    const isSeenEndOn = getDistance(project(placement.start), project(placement.end)) < canvas.fontSize;
+    if (MARKED_ROLES.includes(part.role) && !isSeenEndOn) addPartMark(canvas, { part, placement }, project);
   }
   return canvas.finish();
 }

@@ -1,4 +1,4 @@
-import type { Assembly, PartRole, Placement, Point2 } from '@pergola/engine';
+import type { Assembly, Edge, EdgeSide, PartRole, Placement, Point2 } from '@pergola/engine';
 
 import type { Canvas, Viewport } from '../drawing/canvas';
 import { addRunningDimension, RUNNING_DIMENSION_DEPTH_EM } from '../drawing/dimensions';
@@ -23,24 +23,36 @@ function splitIntoPieces(placement: Placement): Placement[] {
   }));
 }
 
+function getSideLengthMm(edges: Edge[], side: EdgeSide): number {
+  return edges.reduce((sum, edge) => sum + (edge.side === side ? edge.lengthMm : 0), 0);
+}
+
 /**
- * Adds running dimensions from the left and the back of the outline to `xsMm` and `ysMm`, and the outline's
- * own dimensions beyond them.
+ * Adds running dimensions from the plan's origin, the back left corner, to `xsMm` and `ysMm`, and the
+ * outline's own dimensions beyond them.
  */
 export function addPlanDimensions(canvas: Canvas, { edges }: Assembly, xsMm: number[], ysMm: number[]): void {
-  const boundsMm = getBounds(edges.map((edge) => edge.start));
-  const scales = [
-    { direction: { x: 1, y: 0 }, side: { x: 0, y: -1 }, offsetsMm: xsMm.map((x) => x - boundsMm.x) },
-    { direction: { x: 0, y: 1 }, side: { x: -1, y: 0 }, offsetsMm: ysMm.map((y) => y - boundsMm.y) },
-  ];
-  for (const scale of scales.filter(({ offsetsMm }) => offsetsMm.length > 0)) {
-    const origin = movePoint(canvas.fromMm(boundsMm), scale.side, DIMENSION_OFFSET_EM * canvas.fontSize);
-    addRunningDimension(canvas, { ...scale, origin });
+  const bounds = getBounds(edges.map((edge) => canvas.fromMm(edge.start)));
+  const offset = DIMENSION_OFFSET_EM * canvas.fontSize;
+  const clearanceEm: Partial<Record<EdgeSide, number>> = {};
+  if (xsMm.length > 0) {
+    const origin = { x: 0, y: bounds.y - offset };
+    addRunningDimension(canvas, {
+      origin,
+      direction: { x: 1, y: 0 },
+      side: { x: 0, y: -1 },
+      offsetsMm: xsMm,
+    });
+    clearanceEm.back = RUNNING_DIMENSION_DEPTH_EM;
   }
-  const clearanceEm = {
-    back: xsMm.length > 0 ? RUNNING_DIMENSION_DEPTH_EM : 0,
-    left: ysMm.length > 0 ? RUNNING_DIMENSION_DEPTH_EM : 0,
-  };
+  if (ysMm.length > 0) {
+    // Beside the shorter side, the line would run on through the front edge's dimension.
+    const isOnRight = getSideLengthMm(edges, 'right') > getSideLengthMm(edges, 'left');
+    const origin = { x: isOnRight ? bounds.x + bounds.width + offset : bounds.x - offset, y: 0 };
+    const side = { x: isOnRight ? 1 : -1, y: 0 };
+    addRunningDimension(canvas, { origin, direction: { x: 0, y: 1 }, side, offsetsMm: ysMm });
+    clearanceEm[isOnRight ? 'right' : 'left'] = RUNNING_DIMENSION_DEPTH_EM;
+  }
   addEdgeDimensions(canvas, edges, { clearanceEm });
 }
 
@@ -56,8 +68,8 @@ function addMarks(canvas: Canvas, { parts, cassettes }: Assembly): void {
   }
   for (const role of ROLES_MARKED_ONCE) {
     for (const part of selectMarkedParts(parts.filter((candidate) => candidate.role === role))) {
-      for (const placement of part.placements.slice(0, 1))
-        addPartMark(canvas, { part, placement, fraction: 0.7 }, project);
+      const placement = part.placements[Math.floor(part.placements.length / 2)];
+      if (placement) addPartMark(canvas, { part, placement, fraction: 0.7 }, project);
     }
   }
 }

@@ -52,7 +52,11 @@ function addMarks(canvas: Canvas, { slats, angles }: Cassette): void {
   for (const row of slats) {
     const getPoint = (fraction: number): Point2 =>
       canvas.fromMm(getSlatPoint(row, Math.floor(row.count / 2), fraction));
-    canvas.addTag({ text: row.mark, centre: getPoint(0.5), alternatives: MARK_FRACTIONS.map(getPoint) });
+    canvas.addTag({
+      text: `${row.mark} · ${row.lengthMm}`,
+      centre: getPoint(0.5),
+      alternatives: MARK_FRACTIONS.map(getPoint),
+    });
   }
 }
 

@@ -35,7 +35,7 @@ export function layOutSettingOut(assembly: Assembly, viewport: Viewport): Drawin
     posts.map((post) => post.centre.x),
     posts.map((post) => post.centre.y),
   );
-  for (const diagonal of diagonals) addDimension(canvas, { ...diagonal, offset: 0 });
+  for (const diagonal of diagonals) addDimension(canvas, { ...diagonal, offset: 0, labelFraction: 0.25 });
   posts.forEach((post, index) =>
     canvas.addTag({ text: getPostName(index), centre: canvas.fromMm(post.centre) }),
   );

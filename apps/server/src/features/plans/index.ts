@@ -1,3 +1,26 @@
-import type { Feature } from '../feature';
+import { planRoutes } from '@pergola/api/routes/plans';
+import { DXF_CONTENT_TYPE, writePlansDxf } from '@pergola/documents/dxf';
+import { renderProjectPlansHtml } from '@pergola/documents/workshop';
 
-export const plansFeature: Feature = { handlers: [] };
+import { handleLongRunning } from '../../http/handle';
+import type { Feature } from '../feature';
+import { loadProjectPlans } from './load-project-plans';
+
+export const plansFeature: Feature = {
+  handlers: [
+    handleLongRunning(
+      planRoutes.getProjectPlansPdf,
+      async ({ runTransaction, params, query, services, now }) => {
+        const plans = await runTransaction((context) => loadProjectPlans(context, params.id));
+        const bytes = await services.pdfRenderer.render(renderProjectPlansHtml(plans, query.language, now));
+        return { bytes, contentType: 'application/pdf', fileName: 'plans.pdf' };
+      },
+    ),
+
+    handleLongRunning(planRoutes.getProjectPlansDxf, async ({ runTransaction, params }) => {
+      const { assembledProject } = await runTransaction((context) => loadProjectPlans(context, params.id));
+      const bytes = writePlansDxf(assembledProject.assemblies, { isReleased: false });
+      return { bytes, contentType: DXF_CONTENT_TYPE, fileName: 'plans.dxf' };
+    }),
+  ],
+};

@@ -1,3 +1,12 @@
-import type { ScreenDefinition } from '../../navigation';
+import { defineScreen, type ScreenDefinition } from '../../navigation';
 
-export const workshopScreens: ScreenDefinition[] = [];
+export const workshopScreens: ScreenDefinition[] = [
+  defineScreen({
+    name: 'CutList',
+    path: 'projects/:projectId/cut-list',
+    section: 'Projects',
+    permission: 'manufacturing.view',
+    getParent: ({ projectId }) => ({ name: 'ProjectEditor', params: { projectId } }),
+    load: () => import('../cut-list/cut-list-screen'),
+  }),
+];

@@ -1,0 +1,20 @@
+import type { ProjectPlans } from '@pergola/documents/workshop';
+import { ProblemError } from '@pergola/domain/problems';
+import { assembleProject } from '@pergola/engine';
+
+import type { MemberContext } from '../../http/handle';
+import { loadCatalog } from '../catalog/load-price-list';
+import { loadProject } from '../projects/load-project';
+
+/** Refuses a project with design problems, because its cut list would lack parts. */
+export async function loadProjectPlans(context: MemberContext, projectId: string): Promise<ProjectPlans> {
+  const project = await loadProject(context, projectId);
+  const assembledProject = assembleProject(project.designs, await loadCatalog(context));
+  if (assembledProject.problems.length > 0) throw new ProblemError('plans-blocked');
+  const company = await context.transaction
+    .selectFrom('companies')
+    .select(['name', 'timeZone'])
+    .where('id', '=', context.member.companyId)
+    .executeTakeFirstOrThrow();
+  return { project, assembledProject, company };
+}

@@ -1,0 +1,69 @@
+import {
+  describeBar,
+  formatCutRun,
+  layOutBar,
+  listCutRuns,
+  type EndAnglesByMark,
+} from '@pergola/documents/bars';
+import type { MarkedBar } from '@pergola/engine';
+import { isolateLtr } from '@pergola/locale';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row, Stack, Text, TYPOGRAPHY, useLanguage } from '../../ui';
+import { DrawingSvg } from '../drawing/drawing-svg';
+import { MeasuredView } from '../drawing/measured-view';
+import { RuledRow } from './ruled-row';
+
+interface BarRowProps {
+  bar: MarkedBar;
+  /** The number of identical bars that the row stands for. */
+  count: number;
+  endTrimMm: number;
+  endAnglesByMark: EndAnglesByMark;
+  longestStockMm: number;
+  /** Controls under the diagram. */
+  children?: ReactNode;
+}
+
+export function BarRow({
+  bar,
+  count,
+  endTrimMm,
+  endAnglesByMark,
+  longestStockMm,
+  children,
+}: BarRowProps): ReactNode {
+  const language = useLanguage();
+  const runs = listCutRuns(bar, endAnglesByMark);
+  const { fontSize } = TYPOGRAPHY.caption;
+  return (
+    <RuledRow>
+      <Stack gap="sm" grow>
+        <Row>
+          <Text variant="title">{isolateLtr(`× ${count}`)}</Text>
+          <Text color="textMuted" align="end" grow>
+            {describeBar(bar, language)}
+          </Text>
+        </Row>
+        <View aria-hidden style={styles.diagram}>
+          <MeasuredView>
+            {(size) => (
+              <DrawingSvg drawing={layOutBar(bar, runs, endTrimMm, { ...size, fontSize, longestStockMm })} />
+            )}
+          </MeasuredView>
+        </View>
+        <Row wrap gap="xl" style={styles.cuts}>
+          {runs.map((run, index) => (
+            <Text key={index} variant="strong">
+              {formatCutRun(run)}
+            </Text>
+          ))}
+        </Row>
+        {children}
+      </Stack>
+    </RuledRow>
+  );
+}
+
+const styles = StyleSheet.create({ diagram: { height: 34 }, cuts: { rowGap: 0 } });
