@@ -32,3 +32,4 @@ export { assembleProject } from './assemble-project';
 export { findItem } from './assembly/find-item';
 export { calculateProject } from './calculate-project';
 export { getWallFlags } from './design/walls';
+export { findRoofRate } from './pricing/fabrication';

@@ -22,6 +22,7 @@ export const problemTexts = defineTexts({
     en: 'Choose at least one wall, or make the pergola freestanding',
     he: 'בחרו לפחות קיר אחד, או עברו לפרגולה עומדת',
   },
+  'post-without-position': { en: 'Enter the position of every post', he: 'הזינו מיקום לכל עמוד' },
   'posts-overlap': {
     en: 'Two posts stand too close together. Move or remove one.',
     he: 'שני עמודים קרובים מדי זה לזה. הזיזו או הסירו אחד מהם.',

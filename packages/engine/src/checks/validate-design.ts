@@ -84,6 +84,9 @@ function listRangeProblems(design: Design): DesignProblem[] {
   if (design.posts?.some((post) => isOutside(post.heightMm, POST_HEIGHT_LIMITS))) {
     problems.push(createRangeProblem(design, 'posts', POST_HEIGHT_LIMITS));
   }
+  if (design.posts?.some((post) => post.offsetMm < 0)) {
+    problems.push({ code: 'post-without-position', designId: design.id, field: 'posts', fixes: [] });
+  }
   return problems;
 }
 

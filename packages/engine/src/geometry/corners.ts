@@ -1,14 +1,34 @@
 // A band is the area between a polygon's side and a parallel line inside it, such as the plan of a beam.
-import { divideHalfUp, RATIO_ONE, removeRatioScale, type Micrometres, type Ratio } from './fixed-point';
-import { getCyclic, getPointAt, getSideLength, type Polygon, type Range } from './polygon';
+import {
+  divideHalfUp,
+  getRatio,
+  RATIO_ONE,
+  removeRatioScale,
+  type Micrometres,
+  type Ratio,
+} from './fixed-point';
+import {
+  getCyclic,
+  getInset,
+  getPointAt,
+  getSideLength,
+  getSize,
+  type Direction,
+  type Polygon,
+  type Range,
+} from './polygon';
 import type { Strip } from './strip';
+
+function getSine(from: Direction, to: Direction): Ratio {
+  return removeRatioScale(from.x * to.y - from.y * to.x);
+}
 
 /** The change of direction at the start of side `index`. `sine` is negative at an inside corner. */
 export function getTurn(polygon: Polygon, index: number): { sine: Ratio; cosine: Ratio } {
   const from = getCyclic(polygon, index - 1).direction;
   const to = getCyclic(polygon, index).direction;
   return {
-    sine: removeRatioScale(from.x * to.y - from.y * to.x),
+    sine: getSine(from, to),
     cosine: removeRatioScale(from.x * to.x + from.y * to.y),
   };
 }
@@ -60,6 +80,26 @@ export function createMitredBand(polygon: Polygon, index: number, widths: Microm
     start: { near: getOuterSetback(index, index - 1), far: inner.min },
     end: { near: getSideLength(side) - getOuterSetback(index + 1, index + 1), far: inner.max },
   };
+}
+
+/**
+ * The offsets of the inner face of band `index` in a convex polygon. Every other band limits it, because a
+ * neighbour may be too short to keep the next one away.
+ */
+export function getConvexInnerRange(polygon: Polygon, index: number, widths: Micrometres[]): Range {
+  const side = getCyclic(polygon, index);
+  const width = getCyclic(widths, index);
+  const range = getInnerRange(polygon, index, widths);
+  for (let step = 2; step < polygon.length - 1; step++) {
+    const other = getCyclic(polygon, index + step);
+    const sine = getSine(side.direction, other.direction);
+    const end = sine > 0 ? 'max' : 'min';
+    const intrusion = getCyclic(widths, index + step) - getInset(other, getPointAt(side, range[end], width));
+    if (intrusion <= 0) continue;
+    if (intrusion * RATIO_ONE >= getSize(range) * Math.abs(sine)) return { min: 0, max: 0 };
+    range[end] -= getRatio(intrusion, sine);
+  }
+  return range;
 }
 
 /** The polygon that the inner faces of all bands enclose. A negative width moves a side outward. */

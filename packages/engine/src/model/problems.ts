@@ -19,6 +19,7 @@ export type DesignProblemDetails =
   | { code: 'impossible-outline' }
   | { code: 'too-few-posts'; min: number }
   | { code: 'no-wall' }
+  | { code: 'post-without-position' }
   | { code: 'posts-overlap' }
   | { code: 'unknown-series' }
   | { code: 'unknown-item' }

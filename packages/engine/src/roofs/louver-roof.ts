@@ -4,9 +4,9 @@ import type { BuildContext } from '../assembly/build-context';
 import { getProfile, type Profile } from '../assembly/profiles';
 import { splitEvenly } from '../frame/joints';
 import { getRowRange } from '../geometry/convex';
-import { createMitredBand, getClearRange } from '../geometry/corners';
+import { getConvexInnerRange } from '../geometry/corners';
 import { divideDown, divideUp, MM } from '../geometry/fixed-point';
-import { getPointAt, getSize, type Polygon, type Side } from '../geometry/polygon';
+import { getPointAt, getSideLength, getSize, type Polygon, type Side } from '../geometry/polygon';
 import { createSquareStrip, getShortRange } from '../geometry/strip';
 import { fitRows } from './rows';
 
@@ -53,8 +53,8 @@ function addLinkBar(
     getRise(candidate) > getRise(longest) ? candidate : longest,
   );
   const inset = series.rules.bladeClearanceMm * MM;
-  const widths = module.map((candidate) => (candidate === side ? inset + profile.width : inset));
-  const range = getClearRange(module, module.indexOf(side), widths);
+  const widths = module.map(() => inset + profile.width);
+  const range = getConvexInnerRange(module, module.indexOf(side), widths);
   if (getSize(range) < blade.width) return;
 
   const line = { start: getPointAt(side, 0, inset), direction: side.direction };
@@ -65,8 +65,14 @@ function addLinkBar(
 
 function addGutters({ design, collector }: BuildContext, module: Polygon, profile: Profile): void {
   const widths = module.map(() => profile.width);
-  module.forEach((_, index) => {
-    const band = createMitredBand(module, index, widths);
+  module.forEach((side, index) => {
+    const inner = getConvexInnerRange(module, index, widths);
+    const band = {
+      line: side,
+      width: profile.width,
+      start: { near: 0, far: inner.min },
+      end: { near: getSideLength(side), far: inner.max },
+    };
     if (getSize(getShortRange(band)) < MM) return;
     for (const piece of splitEvenly(band, profile.maxLength))
       collector.addStrip(profile, piece, design.heightMm * MM);

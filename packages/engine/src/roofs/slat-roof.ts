@@ -2,9 +2,17 @@ import type { BuildContext } from '../assembly/build-context';
 import { getProfile, type DesignContext, type Profile } from '../assembly/profiles';
 import { UnbuildableDesignError } from '../assembly/unbuildable-design-error';
 import { clipPolygon, getRowRange } from '../geometry/convex';
-import { getClearRange } from '../geometry/corners';
+import { getConvexInnerRange } from '../geometry/corners';
 import { MM, type Micrometres } from '../geometry/fixed-point';
-import { getCyclic, getExtent, getOverlap, getSize, type Polygon, type Range } from '../geometry/polygon';
+import {
+  getCyclic,
+  getExtent,
+  getOverlap,
+  getSideLength,
+  getSize,
+  type Polygon,
+  type Range,
+} from '../geometry/polygon';
 import { subtractRanges } from '../geometry/ranges';
 import { createSquareStrip, type Strip } from '../geometry/strip';
 import type { Cassette } from '../model/assembly';
@@ -31,8 +39,11 @@ function fitAngles(bay: Polygon, slatRange: Range, angle: Profile, clearance: Mi
   });
   return bay.flatMap((side, index) => {
     if (widths[index] === 0) return [];
-    const { min, max } = getClearRange(bay, index, widths);
-    const range = { min: min + clearance / 2, max: max - clearance / 2 };
+    const { min, max } = getConvexInnerRange(bay, index, widths);
+    const range = {
+      min: Math.max(min, 0) + clearance / 2,
+      max: Math.min(max, getSideLength(side)) - clearance / 2,
+    };
     return getSize(range) >= angle.width ? [createSquareStrip(side, angle.width, range)] : [];
   });
 }
