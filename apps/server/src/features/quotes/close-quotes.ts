@@ -1,0 +1,27 @@
+import type { QuoteStatus } from '@pergola/domain/quotes';
+
+import type { QuoteContext } from './quote-context';
+import { selectQuoteRows, type QuoteRow } from './quote-rows';
+import { markQuoteRejected } from './update-quote';
+
+type OrderEnd = { reason: 'cancelled'; note: string } | { reason: 'replaced' };
+
+/** Every order that ends passes through here, in the transaction that ends it and with its project locked. */
+export async function closeOrder(context: QuoteContext, order: QuoteRow, end: OrderEnd): Promise<void> {
+  await markQuoteRejected(context, order, end.reason, end.reason === 'cancelled' ? end.note : '');
+}
+
+/** Rejects the other numbered quotes of `quote`'s project that have one of `statuses`. */
+export async function closeOtherQuotes(
+  context: QuoteContext,
+  quote: QuoteRow,
+  { statuses, reason }: { statuses: QuoteStatus[]; reason: OrderEnd['reason'] },
+): Promise<void> {
+  const otherQuotes = await selectQuoteRows(context.transaction)
+    .where('projectId', '=', quote.projectId)
+    .where('id', '!=', quote.id)
+    .where('number', 'is not', null)
+    .where('status', 'in', statuses)
+    .execute();
+  for (const otherQuote of otherQuotes) await markQuoteRejected(context, otherQuote, reason);
+}

@@ -1,0 +1,22 @@
+import { STARTER_QUOTE_DEFAULTS, type QuoteDefaults } from '@pergola/domain/quotes';
+
+import type { Transaction } from '../../db/database';
+import { recordHistory } from '../history/record-history';
+import type { QuoteContext } from './quote-context';
+
+export async function loadQuoteDefaults(
+  transaction: Transaction,
+): Promise<{ defaults: QuoteDefaults; isStarter: boolean }> {
+  const row = await transaction.selectFrom('quoteDefaults').select('defaults').executeTakeFirst();
+  return { defaults: row?.defaults ?? STARTER_QUOTE_DEFAULTS, isStarter: row === undefined };
+}
+
+export async function saveQuoteDefaults(context: QuoteContext, defaults: QuoteDefaults): Promise<void> {
+  const columns = { defaults: JSON.stringify(defaults) };
+  await context.transaction
+    .insertInto('quoteDefaults')
+    .values({ companyId: context.member.companyId, ...columns })
+    .onConflict((conflict) => conflict.column('companyId').doUpdateSet(columns))
+    .execute();
+  await recordHistory(context, { action: 'quote-defaults.updated' });
+}

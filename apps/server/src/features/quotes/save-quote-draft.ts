@@ -1,0 +1,64 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { ProblemError } from '@pergola/domain/problems';
+import {
+  createQuoteSettings,
+  findLatestQuote,
+  getQuoteSettings,
+  type QuoteSettings,
+} from '@pergola/domain/quotes';
+
+import type { MemberContext } from '../../http/handle';
+import { lockProject } from '../projects/load-project';
+import { loadQuoteDefaults } from './quote-defaults';
+import { selectQuoteRows, toSettingsColumns, type QuoteRow } from './quote-rows';
+import { recordQuoteHistory, updateQuote } from './update-quote';
+
+type DraftInput = { id: string; projectId: string } & Partial<QuoteSettings>;
+
+async function loadDefaultSettings({ transaction, member }: MemberContext): Promise<QuoteSettings> {
+  const { defaults } = await loadQuoteDefaults(transaction);
+  const { defaultVatPct, language } = await transaction
+    .selectFrom(['companies', 'users'])
+    .select(['defaultVatPct', 'users.language'])
+    .where('users.id', '=', member.userId)
+    .executeTakeFirstOrThrow();
+  return createQuoteSettings(defaults, defaultVatPct, language);
+}
+
+async function updateDraft(
+  context: MemberContext,
+  draft: QuoteRow,
+  changes: Partial<QuoteSettings>,
+): Promise<void> {
+  const currentSettings = getQuoteSettings(draft);
+  const settings = { ...currentSettings, ...changes };
+  if (isDeepStrictEqual(settings, currentSettings)) return;
+  if (draft.number !== null) throw new ProblemError('quote-frozen');
+  await updateQuote(context, draft, { action: 'quote.updated', columns: toSettingsColumns(settings) });
+}
+
+/** Repeating a save changes nothing, even after the draft has been numbered. */
+export async function saveQuoteDraft(
+  context: MemberContext,
+  { id, projectId, ...changes }: DraftInput,
+): Promise<void> {
+  const { transaction, member, now } = context;
+  await lockProject(context, projectId);
+  const quotes = await selectQuoteRows(transaction).where('projectId', '=', projectId).execute();
+  const existingDraft = quotes.find((quote) => quote.id === id);
+  if (existingDraft !== undefined) return updateDraft(context, existingDraft, changes);
+
+  const source = findLatestQuote(quotes) ?? (await loadDefaultSettings(context));
+  await transaction
+    .insertInto('quotes')
+    .values({
+      companyId: member.companyId,
+      id,
+      projectId,
+      createdAt: now.toISOString(),
+      ...toSettingsColumns({ ...getQuoteSettings(source), ...changes }),
+    })
+    .execute();
+  await recordQuoteHistory(context, { id, projectId, number: null }, { action: 'quote.drafted' });
+}

@@ -1,0 +1,104 @@
+import { quoteRoutes } from '@pergola/api/routes/quotes';
+import {
+  formatPct,
+  getOutstandingAmount,
+  getStageAmounts,
+  type LedgerEntry,
+  type LedgerEntryKind,
+  type QuoteDetails,
+} from '@pergola/domain/quotes';
+import { commonTexts, formatDate, getCurrencySymbol, parseCalendarDate } from '@pergola/locale';
+import { useState, type ReactNode } from 'react';
+
+import { useServices } from '../../../services';
+import { Button, Dialog, ErrorNotice, FormField, Row, useSchemaForm, useTexts } from '../../../ui';
+import { useFormatters, useSession } from '../../session';
+import { useQuoteMutation } from '../use-quote-mutation';
+import { ledgerTexts } from './ledger-texts';
+
+interface LedgerEntryDialogProps {
+  quote: QuoteDetails;
+  kind: LedgerEntryKind;
+  onClose: () => void;
+}
+
+export function LedgerEntryDialog({ quote, kind, onClose }: LedgerEntryDialogProps): ReactNode {
+  const t = useTexts(ledgerTexts);
+  const tCommon = useTexts(commonTexts);
+  const { formatMoney } = useFormatters();
+  const { currency, timeZone } = useSession().company;
+  const [entryId] = useState(useServices().createId);
+  const { control, handleSubmit, setValue, formState } = useSchemaForm(quoteRoutes.addLedgerEntry.body, {
+    id: entryId,
+    kind,
+    date: parseCalendarDate(formatDate(new Date().toISOString(), 'he', timeZone)) ?? '',
+    amount: getOutstandingAmount(quote.balance, kind) ?? '',
+    reference: '',
+    allocationNumber: null,
+  });
+  const save = useQuoteMutation<LedgerEntry>(
+    (api, body) =>
+      api.call(quoteRoutes.addLedgerEntry, { params: { id: quote.id }, body, idempotencyKey: entryId }),
+    onClose,
+  );
+  const stages =
+    kind === 'refund' ? [] : getStageAmounts(quote.copy?.content.terms.paymentStages ?? [], quote.total);
+  const isInvoice = kind === 'invoice';
+
+  return (
+    <Dialog
+      title={t(`${kind}Action`)}
+      onClose={onClose}
+      hasUnsavedChanges={formState.isDirty}
+      actions={
+        <Button
+          label={tCommon('save')}
+          variant="primary"
+          isBusy={save.isPending}
+          onPress={handleSubmit((entry) => save.mutate(entry))}
+        />
+      }
+    >
+      <FormField
+        control={control}
+        name="reference"
+        label={t(isInvoice ? 'invoiceNumber' : 'note')}
+        hint={isInvoice ? t('invoiceNumberHint') : undefined}
+      />
+      <Row align="flex-start">
+        <FormField control={control} name="date" kind="date" label={t('date')} grow />
+        <FormField
+          control={control}
+          name="amount"
+          kind="decimal"
+          label={t('amount')}
+          unit={getCurrencySymbol(currency)}
+          grow
+        />
+      </Row>
+      {stages.length > 1 && (
+        <Row gap="sm" wrap>
+          {stages.map((stage, index) => (
+            <Button
+              key={index}
+              label={`${formatPct(stage.pct)} · ${formatMoney(stage.amount)}`}
+              variant="link"
+              onPress={() => setValue('amount', stage.amount, { shouldValidate: true })}
+            />
+          ))}
+        </Row>
+      )}
+      {isInvoice && (
+        <FormField
+          control={control}
+          name="allocationNumber"
+          label={t('allocationNumber')}
+          inputMode="numeric"
+          isLtr
+          isNullable
+        />
+      )}
+      <ErrorNotice error={save.error} />
+    </Dialog>
+  );
+}

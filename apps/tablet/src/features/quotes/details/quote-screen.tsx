@@ -1,0 +1,131 @@
+import {
+  getQuoteTitle,
+  hasLedger,
+  isQuoteExpired,
+  quoteFieldTexts,
+  type QuoteDetails,
+} from '@pergola/domain/quotes';
+import Clock from 'lucide-react-native/icons/clock';
+import Folder from 'lucide-react-native/icons/folder';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
+import {
+  Button,
+  ListRow,
+  Panel,
+  Row,
+  Stack,
+  Text,
+  useLanguage,
+  useLayout,
+  useTexts,
+  ValueRow,
+} from '../../../ui';
+import { useFormatters, usePermission } from '../../session';
+import { PendingScreen } from '../pending-screen';
+import { QuoteListPanel } from '../quote-list-panel';
+import { useProjectQuotes, useQuote } from '../quote-queries';
+import { QuoteStatusBadge } from '../quote-status-badge';
+import { ShareActions } from '../share/share-actions';
+import { SignButton } from '../signing/sign-button';
+import { ComparisonPanel } from './comparison-panel';
+import { ContentsPanel } from './contents-panel';
+import { detailsTexts } from './details-texts';
+import { DisplacedDesignsNotice } from './displaced-designs-notice';
+import { LedgerPanel } from './ledger-panel';
+import { ProgressPanel } from './progress-panel';
+import { QuoteMenu } from './quote-menu';
+
+function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
+  const t = useTexts(detailsTexts);
+  const tField = useTexts(quoteFieldTexts);
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const { isWide } = useLayout();
+  const { formatMoney } = useFormatters();
+  const canCreate = usePermission('quotes.create');
+  const { projectId, copy } = quote;
+  const projectQuotes = useProjectQuotes(projectId).data ?? [];
+  const otherQuotes = projectQuotes.filter(({ id }) => id !== quote.id);
+  const Columns = isWide ? Row : Stack;
+
+  const editorButton = canCreate && (
+    <Button
+      label={t(copy ? 'newQuote' : 'continueDraft')}
+      variant="primary"
+      onPress={() => navigation.navigate('QuoteEditor', { projectId }, { pop: true })}
+    />
+  );
+  const footer = copy ? (
+    <ShareActions quote={quote} projectQuotes={projectQuotes}>
+      {isQuoteExpired(quote, new Date()) ? editorButton : <SignButton quote={quote} />}
+    </ShareActions>
+  ) : (
+    editorButton && <Row justify="flex-end">{editorButton}</Row>
+  );
+  const actions = (
+    <>
+      <QuoteStatusBadge quote={quote} />
+      <QuoteMenu quote={quote} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={getQuoteTitle(quote, language)}
+      subtitle={quote.customerName}
+      layout="wide"
+      actions={actions}
+      footer={footer}
+    >
+      <DisplacedDesignsNotice quote={quote} />
+      <Columns gap="lg" align={isWide ? 'flex-start' : undefined}>
+        <Stack gap="lg" grow={isWide}>
+          {hasLedger(quote) && <LedgerPanel quote={quote} />}
+          {copy ? (
+            <>
+              <ContentsPanel content={copy.content} />
+              <ComparisonPanel copy={copy} otherQuotes={otherQuotes} />
+            </>
+          ) : (
+            <Panel>
+              <Text>{t('followsProject')}</Text>
+              <ValueRow label={tField('total')} value={formatMoney(quote.total)} isTotal />
+            </Panel>
+          )}
+        </Stack>
+        <Stack gap="lg" style={isWide && styles.sideColumn}>
+          {copy && <ProgressPanel quote={quote} />}
+          <Panel isList>
+            <ListRow
+              icon={Folder}
+              title={quote.projectName}
+              subtitle={tField('projectName')}
+              onPress={() => navigation.navigate('ProjectEditor', { projectId }, { pop: true })}
+            />
+            <ListRow
+              icon={Clock}
+              title={t('history')}
+              onPress={() => navigation.navigate('ProjectHistory', { projectId })}
+            />
+          </Panel>
+          <QuoteListPanel title={t('otherQuotes')} quotes={otherQuotes} />
+        </Stack>
+      </Columns>
+    </Screen>
+  );
+}
+
+export function QuoteScreen({ quoteId }: ScreenProps<'Quote'>): ReactNode {
+  const t = useTexts(detailsTexts);
+  const query = useQuote(quoteId);
+  return query.data ? (
+    <QuotePage key={quoteId} quote={query.data} />
+  ) : (
+    <PendingScreen title={t('title')} query={query} />
+  );
+}
+
+const styles = StyleSheet.create({ sideColumn: { width: 380 } });

@@ -1,0 +1,58 @@
+import {
+  QUOTE_LAYOUTS,
+  QUOTE_TEXT_LIMITS,
+  quoteFieldTexts,
+  type QuoteSettings,
+} from '@pergola/domain/quotes';
+import { LANGUAGES } from '@pergola/locale';
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import { ChoiceGroup, FormField, Panel, Row, useTexts } from '../../../ui';
+import { editorTexts } from './editor-texts';
+import { PictureField } from './picture-field';
+
+export function DocumentPanel({
+  form,
+  projectId,
+}: {
+  form: UseFormReturn<QuoteSettings>;
+  projectId: string;
+}): ReactNode {
+  const t = useTexts(editorTexts);
+  const tField = useTexts(quoteFieldTexts);
+  const { control, setValue } = form;
+  const [language, layout, snapshotId] = useWatch({ control, name: ['language', 'layout', 'snapshotId'] });
+  return (
+    <Panel title={t('document')}>
+      <Row align="flex-start">
+        <ChoiceGroup
+          label={tField('language')}
+          options={LANGUAGES.map((value) => ({ value, label: tField(value) }))}
+          value={language}
+          onChange={(value) => setValue('language', value)}
+          grow
+        />
+        <FormField control={control} name="validDays" kind="integer" label={tField('validDays')} grow />
+      </Row>
+      <ChoiceGroup
+        label={tField('layout')}
+        options={QUOTE_LAYOUTS.map((value) => ({ value, label: tField(value) }))}
+        value={layout}
+        onChange={(value) => setValue('layout', value)}
+      />
+      <PictureField
+        projectId={projectId}
+        value={snapshotId}
+        onChange={(value) => setValue('snapshotId', value)}
+      />
+      <FormField
+        control={control}
+        name="notes"
+        label={tField('notes')}
+        maxLength={QUOTE_TEXT_LIMITS.paragraph}
+        multiline
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,88 @@
+import { quoteFieldTexts } from '@pergola/domain/quotes';
+import Box from 'lucide-react-native/icons/box';
+import type { ReactNode } from 'react';
+
+import {
+  Checkable,
+  createStyles,
+  Field,
+  Icon,
+  PRESSED_OPACITY,
+  RADIUS,
+  Row,
+  Stack,
+  Text,
+  useTexts,
+} from '../../../ui';
+import { SnapshotImage, useSnapshots } from '../../gallery';
+import { editorTexts } from './editor-texts';
+
+interface PictureFieldProps {
+  projectId: string;
+  /** A snapshot's id, or null for the drawn picture. */
+  value: string | null;
+  onChange: (snapshotId: string | null) => void;
+}
+
+/** Renders nothing while there is nothing to choose. */
+export function PictureField({ projectId, value, onChange }: PictureFieldProps): ReactNode {
+  const t = useTexts(editorTexts);
+  const label = useTexts(quoteFieldTexts)('picture');
+  const styles = useStyles();
+  const snapshots = useSnapshots(projectId).data ?? [];
+  if (snapshots.length === 0 && value === null) return null;
+
+  function renderTile(snapshotId: string | null, tileLabel: string, picture: ReactNode): ReactNode {
+    return (
+      <Checkable
+        key={snapshotId}
+        role="radio"
+        aria-label={tileLabel}
+        isChecked={snapshotId === value}
+        onPress={() => onChange(snapshotId)}
+        style={({ pressed }) => [
+          styles.tile,
+          snapshotId === value && styles.selected,
+          pressed && styles.pressed,
+        ]}
+      >
+        {picture}
+      </Checkable>
+    );
+  }
+
+  return (
+    <Field label={label}>
+      <Row role="radiogroup" aria-label={label} gap="sm" wrap>
+        {renderTile(
+          null,
+          t('drawnPicture'),
+          <Stack gap="xs" align="center" justify="center" grow>
+            <Icon source={Box} />
+            <Text variant="caption">{t('drawnPicture')}</Text>
+          </Stack>,
+        )}
+        {snapshots.map((snapshot, index) =>
+          renderTile(
+            snapshot.id,
+            t(snapshot.kind, { position: index + 1 }),
+            <SnapshotImage snapshot={snapshot} size="thumbnail" />,
+          ),
+        )}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  tile: {
+    width: 104,
+    height: 78,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: RADIUS.control,
+  },
+  selected: { borderWidth: 3, borderColor: colors.accent, backgroundColor: colors.accentSoft },
+  pressed: { opacity: PRESSED_OPACITY },
+}));

@@ -1,0 +1,50 @@
+import { defineTexts } from '@pergola/locale';
+
+/** By history action. A text can insert any of its entry's details. */
+export const ACTION_TEXTS = {
+  'project.created': { en: 'Project created', he: 'הפרויקט נוצר' },
+  'project.updated': { en: 'Project edited', he: 'הפרויקט נערך' },
+  'project.status-changed': { en: 'Project status changed', he: 'סטטוס הפרויקט השתנה' },
+  'project.designs-replaced': { en: "The project's design was replaced", he: 'תכנון הפרויקט הוחלף' },
+  'project.archived': { en: 'Project archived', he: 'הפרויקט הועבר לארכיון' },
+  'project.restored': { en: 'Project restored', he: 'הפרויקט שוחזר מהארכיון' },
+  'snapshot.added': { en: 'Picture added', he: 'נוספה תמונה' },
+  'snapshot.deleted': { en: 'Picture deleted', he: 'נמחקה תמונה' },
+  'quote.drafted': { en: 'Draft quote started', he: 'נפתחה טיוטת הצעה' },
+  'quote.updated': { en: 'Draft quote edited', he: 'טיוטת ההצעה נערכה' },
+  'quote.deleted': { en: 'Draft quote deleted', he: 'טיוטת הצעה נמחקה' },
+  'quote.numbered': { en: 'Quote {{number}} generated', he: 'הצעה {{number}} הופקה' },
+  'quote.sent': { en: 'Quote {{number}} sent', he: 'הצעה {{number}} נשלחה' },
+  'quote.opened': { en: 'Quote {{number}} opened', he: 'הצעה {{number}} נצפתה' },
+  'quote.accepted': { en: 'Quote {{number}} accepted', he: 'הצעה {{number}} אושרה' },
+  'quote.declined': { en: 'Quote {{number}} declined', he: 'הצעה {{number}} נדחתה' },
+  'quote.replaced': { en: 'Quote {{number}} replaced', he: 'הצעה {{number}} הוחלפה' },
+  'quote.cancelled': { en: 'Order {{number}} cancelled', he: 'הזמנה {{number}} בוטלה' },
+  'quote.link-revoked': { en: 'Link to quote {{number}} revoked', he: 'הקישור להצעה {{number}} בוטל' },
+  'quote.link-created': { en: 'New link to quote {{number}}', he: 'נוצר קישור חדש להצעה {{number}}' },
+  'quote.quoted-designs-restored': {
+    en: 'Design taken from quote {{number}}',
+    he: 'התכנון נלקח מהצעה {{number}}',
+  },
+  'quote.displaced-designs-restored': { en: 'Earlier design restored', he: 'התכנון הקודם שוחזר' },
+  'quote.invoice-recorded': { en: 'Invoice recorded', he: 'נרשמה חשבונית' },
+  'quote.payment-recorded': { en: 'Payment recorded', he: 'נרשם תשלום' },
+  'quote.refund-recorded': { en: 'Refund recorded', he: 'נרשם החזר' },
+  'quote.invoice-removed': { en: 'Invoice removed', he: 'הוסרה חשבונית' },
+  'quote.payment-removed': { en: 'Payment removed', he: 'הוסר תשלום' },
+  'quote.refund-removed': { en: 'Refund removed', he: 'הוסר החזר' },
+};
+
+export const historyTexts = defineTexts({
+  ...ACTION_TEXTS,
+  title: { en: 'History', he: 'היסטוריה' },
+  unknownAction: { en: 'Project updated', he: 'עדכון בפרויקט' },
+  customer: { en: 'The customer', he: 'הלקוח' },
+  empty: { en: 'Nothing has been recorded yet', he: 'עדיין לא נרשמו פעולות' },
+  name: { en: 'name', he: 'שם' },
+  customerName: { en: 'customer', he: 'לקוח' },
+  customerPhone: { en: 'phone', he: 'טלפון' },
+  siteAddress: { en: 'address', he: 'כתובת' },
+  designs: { en: 'design', he: 'תכנון' },
+  adjustments: { en: 'bill of quantities', he: 'כתב כמויות' },
+});

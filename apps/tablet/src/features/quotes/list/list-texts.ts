@@ -1,0 +1,30 @@
+import { defineTexts } from '@pergola/locale';
+
+export const listTexts = defineTexts({
+  title: { en: 'Quotes', he: 'הצעות מחיר' },
+  search: { en: 'Search by number, project or customer', he: 'חיפוש לפי מספר, פרויקט או לקוח' },
+  filter: { en: 'Filter', he: 'סינון' },
+  export: { en: 'Export to Excel', he: 'ייצוא לאקסל' },
+  all: { en: 'All', he: 'הכול' },
+  sent: { en: 'Sent', he: 'נשלחו' },
+  expiring: { en: 'About to expire', he: 'עומדות לפוג' },
+  accepted: { en: 'Accepted, not invoiced', he: 'אושרו, ללא חשבונית' },
+  invoiced: { en: 'Invoiced', he: 'עם חשבונית' },
+  owed: { en: 'Open balance', he: 'יתרה פתוחה' },
+  draft: { en: 'Drafts', he: 'טיוטות' },
+  rejected: { en: 'Rejected', he: 'נדחו ובוטלו' },
+  validUntil: { en: 'valid until {{date}}', he: 'בתוקף עד {{date}}' },
+  owedAmount: { en: '{{amount}} owed', he: 'יתרה {{amount}}' },
+  chartTitle: { en: 'Last six months', he: 'חצי השנה האחרונה' },
+  quoted: { en: 'Quoted', he: 'הוצע' },
+  won: { en: 'Won', he: 'נסגר' },
+  monthNames: {
+    en: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+    he: 'ינו׳ פבר׳ מרץ אפר׳ מאי יוני יולי אוג׳ ספט׳ אוק׳ נוב׳ דצמ׳',
+  },
+  emptyTitle: { en: 'No quotes yet', he: 'עדיין אין הצעות מחיר' },
+  emptyMessage: { en: 'A quote starts from a project.', he: 'הצעת מחיר מפיקים מתוך פרויקט.' },
+  openProjects: { en: 'Open Projects', he: 'מעבר לפרויקטים' },
+  noMatches: { en: 'No quotes match', he: 'לא נמצאו הצעות מתאימות' },
+  showAll: { en: 'Show all', he: 'הצגת הכול' },
+});

@@ -1,0 +1,5 @@
+export const QUOTES_KEY = 'quotes';
+
+export function getProjectQuotesKey(projectId: string): string[] {
+  return [QUOTES_KEY, 'project', projectId];
+}

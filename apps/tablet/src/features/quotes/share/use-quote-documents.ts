@@ -1,0 +1,77 @@
+import {
+  getQuoteTitle,
+  type Quote,
+  type QuoteContent,
+  type QuoteDetails,
+  type QuoteDocument,
+} from '@pergola/domain/quotes';
+import { useQueryClient } from '@tanstack/react-query';
+import { fromByteArray } from 'base64-js';
+
+import { useServices } from '../../../services';
+import type { NamedFile } from '../../../services/documents';
+import { getLogoQuery } from '../../company/logo-query';
+import { useReadSnapshotImage } from '../../gallery';
+import { useApi } from '../../session';
+import { useSync } from '../../sync';
+import { createQuotePdfStore } from './quote-pdf-store';
+
+interface QuoteDocuments {
+  /** Leaves out a logo or picture that cannot be loaded, as can happen offline. */
+  renderPreviewHtml(document: Omit<QuoteDocument, 'images'>): Promise<string>;
+  /** After numbering: a device prints and uploads the PDF, and a browser downloads the server's. */
+  preparePdf(quote: QuoteDetails): Promise<void>;
+  loadPdf(quote: Quote): Promise<NamedFile>;
+}
+
+export function toPdfFile(title: string, customerName: string, bytes: Uint8Array): NamedFile {
+  const name = customerName === '' ? title : `${title} - ${customerName}`;
+  return { name: `${name}.pdf`, contentType: 'application/pdf', bytes };
+}
+
+async function renderHtml(document: QuoteDocument): Promise<string> {
+  const { renderQuoteHtml } = await import('@pergola/documents/quote');
+  return renderQuoteHtml(document);
+}
+
+export function useQuoteDocuments(projectId: string): QuoteDocuments {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { printer } = useServices();
+  const readSnapshotImage = useReadSnapshotImage();
+  const pdfStore = createQuotePdfStore(api, useSync());
+
+  function loadLogo({ company }: QuoteContent): Promise<string | null> {
+    return queryClient.fetchQuery(getLogoQuery(api, company.logoUrl));
+  }
+
+  async function loadPicture({ snapshotId }: QuoteContent): Promise<string | null> {
+    if (snapshotId === null) return null;
+    return `data:image/jpeg;base64,${fromByteArray(await readSnapshotImage({ id: snapshotId, projectId }))}`;
+  }
+
+  return {
+    async renderPreviewHtml({ content, issue, linkUrl }) {
+      const images = {
+        logoDataUri: await loadLogo(content).catch(() => null),
+        pictureDataUri: await loadPicture(content).catch(() => null),
+      };
+      return renderHtml({ content, issue, linkUrl, images });
+    },
+
+    async preparePdf(quote) {
+      if (printer === null || quote.copy === null) {
+        await pdfStore.load(quote);
+        return;
+      }
+      const { content, issue } = quote.copy;
+      const images = { logoDataUri: await loadLogo(content), pictureDataUri: await loadPicture(content) };
+      const html = await renderHtml({ content, issue, linkUrl: quote.linkUrl, images });
+      await pdfStore.upload(quote, await printer.printToPdf(html));
+    },
+
+    async loadPdf(quote) {
+      return toPdfFile(getQuoteTitle(quote, quote.language), quote.customerName, await pdfStore.load(quote));
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { quoteRoutes } from '@pergola/api/routes/quotes';
+import type { Quote, SendMode } from '@pergola/domain/quotes';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { Linking } from 'react-native';
+
+import { useServices } from '../../../services';
+import type { ShareOutcome } from '../../../services/documents';
+import { usePermission, useSession } from '../../session';
+import { useSync } from '../../sync';
+import { getQueueOptions } from '../queue-options';
+import { buildLinkMessage } from './link-message';
+import { useQuoteDocuments } from './use-quote-documents';
+
+/** `manual` only marks the quote as sent. */
+export type Channel = 'pdf' | 'whatsapp' | 'email' | 'text' | 'manual';
+type Outcome = ShareOutcome | 'copied';
+
+/** Delivers a numbered quote and, unless the share sheet was cancelled, marks a draft as sent. */
+export function useSendQuote(
+  quote: Quote,
+): UseMutationResult<Outcome, Error, { channel: Channel; mode: SendMode }> {
+  const { company } = useSession();
+  const { sharing } = useServices();
+  const sync = useSync();
+  const documents = useQuoteDocuments(quote.projectId);
+  const canSend = usePermission('quotes.create');
+
+  async function deliverQuote(channel: Channel): Promise<Outcome> {
+    if (channel === 'manual') return 'shared';
+    if (channel === 'pdf') return sharing.shareFile(await documents.loadPdf(quote));
+
+    const message = buildLinkMessage(
+      quote,
+      company.name,
+      sync.getProject(quote.projectId)?.customerPhone ?? '',
+    );
+    if (channel === 'text') return sharing.shareText(message.text);
+    await Linking.openURL(channel === 'whatsapp' ? message.whatsappUrl : message.emailUrl);
+    return 'shared';
+  }
+
+  async function markAsSent(mode: SendMode): Promise<void> {
+    const input = { params: { id: quote.id }, body: { mode } };
+    await sync.queueCall(quoteRoutes.sendQuote, input, getQueueOptions(quote));
+    // The project's status follows on the server.
+    void sync.sendChanges().then(sync.refreshProjects);
+  }
+
+  return useMutation({
+    async mutationFn({ channel, mode }) {
+      const outcome = await deliverQuote(channel);
+      if (outcome !== 'cancelled' && canSend && quote.status === 'draft') await markAsSent(mode);
+      return outcome;
+    },
+  });
+}

@@ -1,0 +1,114 @@
+import { signerSchema } from '@pergola/api/routes/quote-schemas';
+import { quoteRoutes } from '@pergola/api/routes/quotes';
+import { getQuoteTitle, type Quote, type Signer } from '@pergola/domain/quotes';
+import { commonTexts, isolateText } from '@pergola/locale';
+import Eraser from 'lucide-react-native/icons/eraser';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+
+import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
+import {
+  Button,
+  CONTENT_MAX_WIDTH,
+  ErrorNotice,
+  Field,
+  FormField,
+  Row,
+  SPACING,
+  Stack,
+  Text,
+  useLanguage,
+  useSchemaForm,
+  useTexts,
+} from '../../../ui';
+import { useFormatters, useSession } from '../../session';
+import { useIsOnline } from '../../sync';
+import { PendingScreen } from '../pending-screen';
+import { useQuote } from '../quote-queries';
+import { useQuoteMutation } from '../use-quote-mutation';
+import { SignaturePad } from './signature-pad';
+import { signingTexts } from './signing-texts';
+
+function SigningForm({ quote }: { quote: Quote }): ReactNode {
+  const t = useTexts(signingTexts);
+  const tCommon = useTexts(commonTexts);
+  const navigation = useAppNavigation();
+  const { company } = useSession();
+  const { formatMoney } = useFormatters();
+  const isOnline = useIsOnline();
+  const title = getQuoteTitle(quote, useLanguage());
+  const [isDrawing, setIsDrawing] = useState(false);
+  const form = useSchemaForm(signerSchema, { signerName: quote.customerName, signature: [] });
+  const {
+    field: { value: signature, onChange: setSignature },
+    fieldState,
+  } = useController({ control: form.control, name: 'signature' });
+  const accept = useQuoteMutation<Signer>(
+    (api, signer) => api.call(quoteRoutes.acceptQuote, { params: { id: quote.id }, body: { signer } }),
+    () => navigation.popTo('Quote', { quoteId: quote.id }),
+  );
+
+  // A stroke must not start the swipe that goes back.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
+  function changeDrawingState(isNowDrawing: boolean): void {
+    setIsDrawing(isNowDrawing);
+    if (!isNowDrawing) Keyboard.dismiss();
+  }
+
+  const footer = (
+    <Stack gap="sm">
+      <ErrorNotice error={accept.error} />
+      <Row justify="flex-end" wrap>
+        {!isOnline && <Text color="textMuted">{tCommon('needsConnection')}</Text>}
+        <Button label={tCommon('clear')} variant="plain" icon={Eraser} onPress={() => setSignature([])} />
+        <Button
+          label={t('accept')}
+          variant="primary"
+          disabled={!isOnline}
+          isBusy={accept.isPending}
+          onPress={form.handleSubmit((signer) => accept.mutate(signer))}
+        />
+      </Row>
+    </Stack>
+  );
+
+  return (
+    <Screen title={title} subtitle={quote.projectName} layout="fill" footer={footer}>
+      <ScrollView
+        scrollEnabled={!isDrawing}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.column}
+      >
+        <Text variant="heading">
+          {t('statement', { title, company: isolateText(company.name), total: formatMoney(quote.total) })}
+        </Text>
+        <FormField control={form.control} name="signerName" label={t('signerName')} autoComplete="off" />
+        <Field
+          label={t('signature')}
+          hint={t('signatureHint')}
+          error={fieldState.error && t('signatureHint')}
+        >
+          <SignaturePad value={signature} onChange={setSignature} onDrawingChange={changeDrawingState} />
+        </Field>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export function SigningScreen({ quoteId }: ScreenProps<'QuoteSigning'>): ReactNode {
+  const t = useTexts(signingTexts);
+  const query = useQuote(quoteId);
+  return query.data ? <SigningForm quote={query.data} /> : <PendingScreen title={t('sign')} query={query} />;
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: CONTENT_MAX_WIDTH.narrow,
+    alignSelf: 'center',
+    padding: SPACING.lg,
+    gap: SPACING.lg,
+  },
+});

@@ -1,0 +1,13 @@
+import { defineTexts } from '@pergola/locale';
+
+export const signingTexts = defineTexts({
+  sign: { en: 'Sign now', he: 'החתמת הלקוח' },
+  statement: {
+    en: 'I accept {{title}} from {{company}}, with its specification and terms, for {{total}} including VAT.',
+    he: 'אני מאשר/ת את {{title}} של {{company}}, על המפרט והתנאים שבה, בסך {{total}} כולל מע״מ.',
+  },
+  signerName: { en: 'Full name', he: 'שם מלא' },
+  signature: { en: 'Signature', he: 'חתימה' },
+  signatureHint: { en: 'Sign with a finger inside the frame.', he: 'חתמו באצבע בתוך המסגרת.' },
+  accept: { en: 'Accept and sign', he: 'אישור וחתימה' },
+});

@@ -1,0 +1,153 @@
+import {
+  countSignaturePoints,
+  LEDGER_ENTRY_KINDS,
+  MAX_DISCOUNT_DECIMAL_PLACES,
+  MAX_PAYMENT_STAGE_COUNT,
+  QUOTE_LAYOUTS,
+  QUOTE_STATUSES,
+  QUOTE_TEXT_LIMITS,
+  REJECTION_REASONS,
+  SIGNATURE_BOX,
+  SIGNATURE_LIMITS,
+  sumStagePercentages,
+  type Balance,
+  type LedgerEntry,
+  type Quote,
+  type QuoteCopy,
+  type QuoteDefaults,
+  type QuoteDetails,
+  type QuoteSettings,
+  type QuoteTerms,
+  type Signature,
+  type Signer,
+} from '@pergola/domain/quotes';
+import { LANGUAGES } from '@pergola/locale';
+import Joi from 'joi';
+
+import * as s from '../schema';
+
+const validDays = s.integer(1, 365);
+const deliveryWorkingDays = s.integer(1, 365);
+const stagePct = s.decimal({ min: 0.01, max: 100 });
+export const amountSchema = s.decimal({ min: -999_999_999_999, max: 999_999_999_999 });
+export const sha256Schema = s.fromJoi<string>(Joi.string().pattern(/^[0-9a-f]{64}$/));
+
+function defineBilingualText(maxLength: number): s.Schema<{ he: string; en: string }> {
+  return s.object({ he: s.text(maxLength), en: s.text(maxLength) });
+}
+
+function defineStageList<Stage extends { pct: string }>(stage: s.Schema<Stage>): s.Schema<Stage[]> {
+  return s
+    .array(stage, MAX_PAYMENT_STAGE_COUNT)
+    .custom((stages: Stage[], helpers) =>
+      sumStagePercentages(stages) === '100'
+        ? stages
+        : helpers.message({ custom: '{{#label}} must have pct values that add up to 100' }),
+    );
+}
+
+const termFields = {
+  paymentStages: defineStageList(s.object({ label: s.text(QUOTE_TEXT_LIMITS.stageLabel), pct: stagePct })),
+  deliveryWorkingDays,
+  warranty: s.text(QUOTE_TEXT_LIMITS.paragraph),
+  exclusions: s.text(QUOTE_TEXT_LIMITS.paragraph),
+  otherTerms: s.text(QUOTE_TEXT_LIMITS.paragraph),
+};
+
+export const quoteTermsSchema = s.record<QuoteTerms>(termFields);
+
+export const quoteSettingsFields = {
+  discountPct: s.decimal({ max: 100, decimalPlaces: MAX_DISCOUNT_DECIMAL_PLACES }),
+  vatPct: s.decimal({ max: 30 }),
+  validDays,
+  notes: s.text(QUOTE_TEXT_LIMITS.paragraph),
+  language: s.oneOf(LANGUAGES),
+  layout: s.oneOf(QUOTE_LAYOUTS),
+  snapshotId: s.nullable(s.uuid()),
+  termOverrides: s.partial(termFields),
+};
+
+export const quoteSettingsSchema = s.record<QuoteSettings>(quoteSettingsFields);
+
+export const quoteDefaultsSchema = s.record<QuoteDefaults>({
+  validDays,
+  layout: s.oneOf(QUOTE_LAYOUTS),
+  paymentStages: defineStageList(
+    s.object({ label: defineBilingualText(QUOTE_TEXT_LIMITS.stageLabel), pct: stagePct }),
+  ),
+  deliveryWorkingDays,
+  warranty: defineBilingualText(QUOTE_TEXT_LIMITS.paragraph),
+  exclusions: defineBilingualText(QUOTE_TEXT_LIMITS.paragraph),
+  otherTerms: defineBilingualText(QUOTE_TEXT_LIMITS.paragraph),
+});
+
+const { maxStrokeCount, minPointCount, maxPointCount } = SIGNATURE_LIMITS;
+const pointSchema = s.object({ x: s.integer(0, SIGNATURE_BOX.width), y: s.integer(0, SIGNATURE_BOX.height) });
+
+const signerFields = {
+  signerName: s.nonBlankText(120),
+  signature: s
+    .array(s.array(pointSchema, maxPointCount), maxStrokeCount)
+    .custom((signature: Signature, helpers) => {
+      const pointCount = countSignaturePoints(signature);
+      return pointCount >= minPointCount && pointCount <= maxPointCount
+        ? signature
+        : helpers.message({ custom: `{{#label}} must have ${minPointCount} to ${maxPointCount} points` });
+    }),
+};
+
+export const signerSchema = s.record<Signer>(signerFields);
+
+export const ledgerEntrySchema = s.record<LedgerEntry>({
+  id: s.uuid(),
+  kind: s.oneOf(LEDGER_ENTRY_KINDS),
+  date: s.calendarDate(),
+  amount: s.decimal({ min: 0.01 }),
+  reference: s.fromJoi(
+    Joi.string()
+      .max(60)
+      .when('kind', { is: 'invoice', then: Joi.string().pattern(/\S/), otherwise: Joi.allow('') }),
+  ),
+  allocationNumber: s.nullable(s.fromJoi(Joi.string().pattern(/^\d{9}$/))),
+});
+
+const quoteFields = {
+  id: s.uuid(),
+  projectId: s.uuid(),
+  projectName: s.text(200),
+  customerName: s.text(200),
+  number: s.nullable(s.integer(1)),
+  status: s.oneOf(QUOTE_STATUSES),
+  ...quoteSettingsFields,
+  subtotal: amountSchema,
+  total: amountSchema,
+  contentHash: s.nullable(sha256Schema),
+  expiresAt: s.nullable(s.timestamp()),
+  validUntil: s.nullable(s.calendarDate()),
+  replacesQuoteId: s.nullable(s.uuid()),
+  pdfPath: s.nullable(s.text(200)),
+  linkUrl: s.nullable(s.text(2000)),
+  createdAt: s.timestamp(),
+  sentAt: s.nullable(s.timestamp()),
+  openedAt: s.nullable(s.timestamp()),
+  acceptedAt: s.nullable(s.timestamp()),
+  rejectedAt: s.nullable(s.timestamp()),
+  rejectionReason: s.nullable(s.oneOf(REJECTION_REASONS)),
+  rejectionNote: s.text(1000),
+  balance: s.record<Balance>({
+    agreed: amountSchema,
+    invoiced: amountSchema,
+    received: amountSchema,
+    owed: amountSchema,
+  }),
+};
+
+export const quoteSchema = s.record<Quote>(quoteFields);
+
+export const quoteDetailsSchema = s.record<QuoteDetails>({
+  ...quoteFields,
+  copy: s.nullable(s.described<QuoteCopy>('The frozen designs, assemblies, prices, parties and terms')),
+  signedAcceptance: s.nullable(s.object({ ...signerFields, pdfSha256: sha256Schema })),
+  ledgerEntries: s.array(ledgerEntrySchema),
+  hasDisplacedDesigns: s.boolean(),
+});

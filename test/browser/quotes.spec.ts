@@ -1,0 +1,136 @@
+import { catalogRoutes } from '@pergola/api/routes/catalog';
+import { calculateProject, overrideLine } from '@pergola/engine';
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/browser-test';
+import { changeDesign, createTestProject, getProject, updateProject } from '../support/projects';
+import {
+  createOrder,
+  createProjectWithSubtotal,
+  createSentQuote,
+  getQuote,
+  listProjectQuotes,
+} from '../support/quotes';
+
+function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+async function drawSignature(page: Page) {
+  const { x, y } = (await page.getByTestId('signature-pad').boundingBox())!;
+  await page.mouse.move(x + 40, y + 100);
+  await page.mouse.down();
+  await page.mouse.move(x + 300, y + 40, { steps: 6 });
+  await page.mouse.up();
+}
+
+test('a rep adds a second option, and the customer signs for the first on the tablet', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const api = await company.signIn('sales');
+  const { id, projectId } = await createSentQuote(api, (await createTestProject(api)).id);
+  await updateProject(api, projectId, changeDesign({ widthMm: 3500 }));
+  await signIn('sales', `/app/projects/${projectId}/quote`);
+
+  await clickButton(page, 'Generate');
+  await clickButton(page, 'Mark as sent');
+  await page.getByRole('radio', { name: 'Add as an option' }).click();
+  await clickButton(page, 'Mark as sent');
+  await expect(page.getByTestId('quote-footer')).toContainText('Sent');
+
+  await clickButton(page, /^Quote 1/);
+  await expect(page.getByRole('heading', { name: 'What changed' })).toBeVisible();
+  await clickButton(page, 'Sign now');
+  await drawSignature(page);
+  await clickButton(page, 'Accept and sign');
+
+  await expect(page.getByText(/Signed by .Dana Cohen/)).toBeVisible();
+  expect((await getQuote(api, id)).signedAcceptance?.signature).toHaveLength(1);
+  expect(await getProject(api, projectId)).toMatchObject({
+    status: 'approved',
+    designs: [{ widthMm: 4000 }],
+  });
+});
+
+test('a bookkeeper finds an accepted quote and invoices its deposit', async ({ page, company, signIn }) => {
+  const api = await company.signIn('sales');
+  await createOrder(api, (await createProjectWithSubtotal(api, '10000')).id);
+  await signIn('bookkeeper', '/app/quotes');
+
+  await page.getByRole('radio', { name: 'Accepted, not invoiced (1)' }).click();
+  await clickButton(page, /Dana Cohen/);
+  await clickButton(page, 'Record an invoice');
+  await page.getByLabel('Invoice number').fill('7001');
+  await clickButton(page, /^50%/);
+  await clickButton(page, 'Save');
+
+  await expect(page.getByTestId('balance-invoiced')).toHaveText('₪5,900.00');
+  await expect(page.getByTestId('balance-owed')).toHaveText('₪11,800.00');
+});
+
+test('a price typed offline is kept, a lost reply uses one number, and the PDF shares offline', async ({
+  page,
+  context,
+  company,
+  signIn,
+}) => {
+  const api = await company.signIn('sales');
+  const project = await createProjectWithSubtotal(api, '13000');
+  await signIn('sales', `/app/projects/${project.id}/quote`);
+  await expect(page.getByTitle('Preview')).toBeVisible();
+
+  await test.step('type offline', async () => {
+    await context.setOffline(true);
+    await page.getByLabel('Final price with VAT').fill('14000');
+    await expect(page.getByText('Numbering needs a connection.')).toBeVisible();
+    await context.setOffline(false);
+    await expect.poll(() => listProjectQuotes(api, project.id)).toMatchObject([{ total: '14000.00' }]);
+  });
+
+  await test.step('lose the reply to Generate', async () => {
+    await page.route('**/quotes/next-number', (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+    await clickButton(page, 'Generate');
+    await Promise.all([page.waitForEvent('download'), clickButton(page, 'Share')]);
+    await expect
+      .poll(() => listProjectQuotes(api, project.id))
+      .toMatchObject([{ number: 1, status: 'sent' }]);
+  });
+
+  await test.step('share offline', async () => {
+    await context.setOffline(true);
+    const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Share')]);
+    expect(download.suggestedFilename()).toBe('Quote 1 - Dana Cohen.pdf');
+  });
+});
+
+test('Generate asks about a stale override, then shows what changed on the server', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const api = await company.signIn('sales');
+  const project = await createTestProject(api);
+  const { lines } = calculateProject(project, await api.call(catalogRoutes.getPriceList));
+  const fabrication = lines.find((line) => line.scope === 'fabrication')!;
+  const adjustments = overrideLine(project.adjustments, fabrication, { unitPrice: '1' });
+  await updateProject(api, project.id, { adjustments, ...changeDesign({ depthMm: 3800 })(project) });
+  await signIn('sales', `/app/projects/${project.id}/quote`);
+  await page.route(
+    '**/quotes/next-number',
+    (route) => updateProject(api, project.id, { siteAddress: 'Cedar Street' }).then(() => route.continue()),
+    { times: 1 },
+  );
+
+  await clickButton(page, 'Generate');
+  await clickButton(page, 'Reset');
+  await clickButton(page, 'Generate');
+
+  await expect(page.getByRole('dialog', { name: 'The quote has changed' })).toContainText('Cedar Street');
+  await clickButton(page, 'Generate with these');
+  await expect(page.getByRole('heading', { name: 'Quote 1' })).toBeVisible();
+  expect((await getProject(api, project.id)).adjustments.lineOverrides).toEqual([]);
+});
