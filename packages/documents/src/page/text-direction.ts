@@ -6,7 +6,8 @@ const ISOLATED_RUN = /[\u2066-\u2068][^\u2069]*\u2069/g;
 
 const SIZE = /\d+(?:[.,]\d+)?(?: ?[×xX*] ?\d+(?:[.,]\d+)?)+/;
 const PHONE_NUMBER = /(?:\+|\b0)\d[\d -]{6,14}\d/;
-const SIZE_OR_PHONE_NUMBER = new RegExp(`${SIZE.source}|${PHONE_NUMBER.source}`, 'g');
+const RAL_CODE = /RAL \d{4}/;
+const LTR_FIGURE = new RegExp([RAL_CODE, SIZE, PHONE_NUMBER].map(({ source }) => source).join('|'), 'g');
 
 /** Null for mixed text that starts in Latin letters, such as "RAL 9016 לבן": it follows the document. */
 export function detectDirection(paragraph: string): Direction | null {
@@ -15,8 +16,8 @@ export function detectDirection(paragraph: string): Direction | null {
   return RTL_LETTER.test(firstLetter) ? 'rtl' : null;
 }
 
-/** Keeps each size and phone number that was typed into Hebrew text on one line and in its own order. */
+/** Keeps each size, phone number and RAL code in Hebrew text on one line and in its own order. */
 export function isolateNumbers(paragraph: string): string {
   if (!RTL_LETTER.test(paragraph)) return paragraph;
-  return paragraph.replace(SIZE_OR_PHONE_NUMBER, (match) => isolateLtr(match.replaceAll(' ', '\u00a0')));
+  return paragraph.replace(LTR_FIGURE, (match) => isolateLtr(match.replaceAll(' ', '\u00a0')));
 }

@@ -1,6 +1,6 @@
 import { getQuoteTitle, type QuoteDocument } from '@pergola/domain/quotes';
 
-import { joinDetails, renderDocument } from '../page';
+import { joinDetails, keepWithNext, renderDocument } from '../page';
 import { layOutAcceptance } from './lay-out-acceptance';
 import { layOutLetterhead } from './lay-out-letterhead';
 import { layOutPergolas } from './lay-out-pergolas';
@@ -26,7 +26,8 @@ export function renderQuoteHtml(document: QuoteDocument): string {
       ...layOutPergolas(document),
       ...layOutPrices(content),
       ...layOutPaymentStages(content),
-      ...layOutTerms(content),
+      // The signature must share a page with terms that it accepts.
+      ...keepWithNext(layOutTerms(content)),
       ...layOutAcceptance(document),
     ],
   });

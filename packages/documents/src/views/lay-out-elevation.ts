@@ -13,7 +13,7 @@ import { addDimension, addRunningDimension } from '../drawing/dimensions';
 import type { Drawing } from '../drawing/drawing';
 import { addSolidFaces } from '../drawing/hatch';
 import { createLine, getExtent } from '../drawing/polygon';
-import { getDotProduct, movePoint } from '../drawing/vector';
+import { getDistance, getDotProduct, movePoint } from '../drawing/vector';
 import { DIMENSION_OFFSET_EM } from '../plan/add-edge-dimensions';
 import { getPartStyle } from '../plan/part-style';
 import { projectPlacement } from '../plan/project-placement';
