@@ -85,7 +85,9 @@ export function createCallOutbox({
       await api.call(route, callInput);
       return null;
     } catch (error) {
-      return convertToRefusal(error);
+      const refusal = convertToRefusal(error);
+      const isAlreadyDeleted = route.method === 'DELETE' && refusal.code === 'not-found';
+      return isAlreadyDeleted ? null : refusal;
     }
   }
 

@@ -12,6 +12,7 @@ import { recordHistory } from '../history/record-history';
 import { createConflictError } from './create-conflict-error';
 import { loadProject, PROJECT_COLUMNS } from './load-project';
 import { getIndexedText } from './search-text';
+import { storeCalculation } from './store-calculation';
 
 /** The id of an existing project answers `project-conflict`; that of a deleted one, `not-found`. */
 async function assertIdUnused(context: MemberContext, id: string): Promise<void> {
@@ -57,6 +58,7 @@ export async function createProject(
     })
     .returning(PROJECT_COLUMNS)
     .executeTakeFirstOrThrow();
+  await storeCalculation(context, project);
   await recordHistory(context, { action: 'project.created', projectId: id });
   return project;
 }

@@ -5,6 +5,7 @@ import { handle } from '../../http/handle';
 import type { Feature } from '../feature';
 import { createProject } from './create-project';
 import { deleteProject } from './delete-project';
+import { listBoqLines, listCutBars } from './list-calculated-rows';
 import { listProjectChanges } from './list-project-changes';
 import { listProjects } from './list-projects';
 import { loadProject } from './load-project';
@@ -34,5 +35,7 @@ export const projectsFeature: Feature = {
       redactProject(await setProjectArchived(context, context.params.id, false), context.member.permissions),
     ),
     handle(projectRoutes.deleteProject, (context) => deleteProject(context, context.params.id)),
+    handle(projectRoutes.listBoqLines, (context) => listBoqLines(context, context.params.id)),
+    handle(projectRoutes.listCutBars, (context) => listCutBars(context, context.params.id)),
   ],
 };

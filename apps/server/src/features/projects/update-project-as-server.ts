@@ -5,6 +5,7 @@ import type { ProjectInput } from '@pergola/engine';
 import { recordHistory } from '../history/record-history';
 import { lockProject, type ProjectContext } from './load-project';
 import { saveContent, saveVersion } from './save-project';
+import { storeCalculation } from './store-calculation';
 
 export async function setProjectStatus(
   context: ProjectContext,
@@ -26,6 +27,7 @@ export async function replaceProjectDesigns(
   const project = await lockProject(context, projectId);
   if (hasSameContent(project, { ...project, designs, adjustments })) return project;
   const savedProject = await saveContent(context, project, { designs, adjustments });
+  await storeCalculation(context, savedProject);
   await recordHistory(context, { action: 'project.designs-replaced', projectId });
   return savedProject;
 }

@@ -11,6 +11,7 @@ import { recordHistory } from '../history/record-history';
 import { createConflictError } from './create-conflict-error';
 import { lockProject } from './load-project';
 import { saveContent } from './save-project';
+import { storeCalculation } from './store-calculation';
 
 export async function updateProject(
   context: MemberContext,
@@ -26,6 +27,7 @@ export async function updateProject(
   for (const permission of getRequiredPermissions(project, content)) assertAccess(context.member, permission);
 
   const savedProject = await saveContent(context, project, changes);
+  await storeCalculation(context, savedProject);
   await recordHistory(context, { action: 'project.updated', projectId, details: { fields } });
   return savedProject;
 }

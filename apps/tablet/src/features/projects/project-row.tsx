@@ -1,5 +1,5 @@
 import type { Project } from '@pergola/domain/projects';
-import { formatSize, isolateText, type Language } from '@pergola/locale';
+import { formatSize, isolateText, roofTypeTerms, type Language } from '@pergola/locale';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo, type ReactNode } from 'react';
@@ -12,6 +12,7 @@ import { useProject } from '../sync';
 import { projectListTexts } from './project-list-texts';
 import { ProjectMenu } from './project-menu';
 import { ProjectStatusBadge } from './project-status-badge';
+import { ProjectThumbnail } from './project-thumbnail';
 
 const STATUS_COLUMN_WIDTH = 130;
 
@@ -19,7 +20,7 @@ function summarizeDesigns({ designs }: Project, language: Language): string {
   const [design] = designs;
   if (design === undefined) return '';
   if (designs.length > 1) return projectListTexts[language]('pergolaCount', { count: designs.length });
-  const roof = design.roofType;
+  const roof = roofTypeTerms[language](design.roofType);
   return design.widthMm > 0 && design.depthMm > 0
     ? `${formatSize(design.widthMm, design.depthMm)} · ${roof}`
     : roof;
@@ -64,6 +65,7 @@ export const ProjectRow = memo(function ProjectRow({ project }: { project: Proje
         onPress={() => navigation.navigate('ProjectEditor', { projectId: project.id })}
         style={({ pressed }) => [styles.cells, !isPhone && styles.wideCells, pressed && styles.pressed]}
       >
+        <ProjectThumbnail design={project.designs[0]} />
         <Stack gap="none" grow>
           <Text variant="strong" numberOfLines={2}>
             {project.name}

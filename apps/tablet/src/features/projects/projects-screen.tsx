@@ -86,7 +86,9 @@ export default function ProjectsScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         // A new or edited project moves to the top, where it has to be visible.
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={filter === 'all' && query === '' ? <SetupChecklist /> : null}
+        ListHeaderComponent={
+          filter === 'all' && query === '' ? <SetupChecklist style={[styles.checklist, margins]} /> : null
+        }
         ListEmptyComponent={
           <EmptyProjectList projects={projects} query={deferredQuery} onChangeFilters={changeFilters} />
         }

@@ -9,6 +9,7 @@ import { scheduleSync, synchronize } from '../../sync/schedule-sync';
 import { createSyncEngine, type SyncEngine, type SyncEngineOptions } from '../../sync/sync-engine';
 import { useCatalog } from '../catalog/use-catalog';
 import { useLogoDataUri } from '../company/logo-query';
+import { useTemplates } from '../editor/templates/template-queries';
 import { useSession } from '../session';
 import { QueryProvider } from './query-provider';
 import { SyncContext } from './sync-context';
@@ -46,6 +47,7 @@ function createClients(options: Omit<SyncEngineOptions, 'refetchQueries'>): {
 /** Keeps what offline screens need cached, whichever screens were opened while online. */
 function OfflineDataLoader(): ReactNode {
   useCatalog();
+  useTemplates();
   useLogoDataUri(useSession().company.logoUrl);
   return null;
 }

@@ -1,0 +1,73 @@
+import { commonTexts } from '@pergola/locale';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { getChangeError } from '../../sync/get-change-error';
+import type { UnsentChange } from '../../sync/sync-view';
+import { Button, ErrorNotice, Panel, Row, Text, useTexts } from '../../ui';
+import { usePermission } from '../session';
+import { changeTexts } from './change-texts';
+import { ConflictTable } from './conflict-table';
+import { describeChange } from './describe-change';
+import { useSync } from './sync-context';
+import { useDescriptionContext } from './use-description-context';
+
+function FailureActions({ change }: { change: UnsentChange }): ReactNode {
+  const t = useTexts(changeTexts);
+  const common = useTexts(commonTexts);
+  const { keepFailedChange, revertFailedChange, createProject } = useSync();
+  const canCreate = usePermission('project.create');
+  const keep = useMutation({ mutationFn: () => keepFailedChange(change) });
+  const revert = useMutation({ mutationFn: () => revertFailedChange(change) });
+  const isConflict = change.failure?.kind === 'conflict';
+  const isProjectDeleted = change.failure?.kind === 'refusal' && change.failure.code === 'project-deleted';
+
+  function saveAsNewProject(): void {
+    if (change.kind === 'project') createProject(change.entry.local);
+    revert.mutate();
+  }
+
+  return (
+    <>
+      <ErrorNotice error={keep.error ?? revert.error} />
+      <Row gap="sm" justify="flex-end" wrap>
+        <Button
+          label={t(isConflict ? 'reload' : 'discard')}
+          variant={isConflict ? 'secondary' : 'danger'}
+          onPress={revert.mutate}
+        />
+        {!isProjectDeleted && (
+          <Button
+            label={isConflict ? t('overwrite') : common('retry')}
+            variant="primary"
+            onPress={keep.mutate}
+          />
+        )}
+        {isProjectDeleted && canCreate && (
+          <Button
+            label={t('saveAsNew')}
+            variant="primary"
+            isBusy={revert.isPending}
+            onPress={saveAsNewProject}
+          />
+        )}
+      </Row>
+    </>
+  );
+}
+
+/** A change that has a conflict, was refused, or did not fit on the disk, with the ways to resolve it. */
+export function FailedChangePanel({ change }: { change: UnsentChange }): ReactNode {
+  const { title, subtitle } = describeChange(change, useDescriptionContext());
+  return (
+    <Panel title={title}>
+      <ErrorNotice error={getChangeError(change)} />
+      {change.kind === 'project' && change.failure?.kind === 'conflict' ? (
+        <ConflictTable entry={change.entry} conflict={change.failure} />
+      ) : (
+        subtitle !== undefined && <Text selectable>{subtitle}</Text>
+      )}
+      {change.failure !== null && <FailureActions change={change} />}
+    </Panel>
+  );
+}
