@@ -32,13 +32,13 @@ function createGrey(value: number): Rgb {
   return [value, value, value];
 }
 
-/** The grain runs along u. Late wood is darker and warmer. */
+/** The grain runs along u. Each ring ends in darker late wood. */
 const shadeWood: Shader = (u, v) => {
   const ringPhase = v * 22 + 2.2 * sampleNoise(u, v, 1.6, 4) + 0.25 * sampleNoise(u, v, 7, 14);
   const lateWood = (ringPhase - Math.floor(ringPhase)) ** 3;
   const darkness =
-    0.1 + 0.17 * lateWood + 0.09 * sampleNoise(u, v, 0.9, 3) + 0.06 * sampleNoise(u, v, 14, 110);
-  return [1 - darkness * 0.9, 1 - darkness * 1.05, 1 - darkness * 1.2];
+    0.06 + 0.2 * lateWood + 0.09 * sampleNoise(u, v, 0.9, 3) + 0.06 * sampleNoise(u, v, 14, 110);
+  return [1 - darkness, 1 - darkness * 1.04, 1 - darkness * 0.9];
 };
 
 /** Two by four stone slabs in a running bond, each in its own tone. */
@@ -55,6 +55,13 @@ const shadePaving: Shader = (u, v) => {
 
 const shadePlaster: Shader = (u, v) =>
   createGrey(0.97 + 0.005 * sampleNoise(u, v, 5) + 0.018 * sampleNoise(u, v, 70));
+
+const shadeLawn: Shader = (u, v) => {
+  const dryness = 0.014 * sampleNoise(u, v, 4) + 0.02 * sampleNoise(u, v, 13);
+  const tone =
+    0.82 + 0.035 * sampleNoise(u, v, 34) + 0.06 * sampleNoise(u, v, 90) + 0.1 * sampleNoise(u, v, 210);
+  return [tone + dryness * 1.6, tone + dryness, tone];
+};
 
 /** A pane that reflects the sky at its top, with the folds of a curtain behind it. */
 const shadeGlazing: Shader = (u, v) => {
@@ -91,6 +98,7 @@ async function drawTexture(width: number, height: number, shade: Shader, quality
 const textures: Record<TextureName, string> = {
   wood: await drawTexture(512, 512, shadeWood),
   paving: await drawTexture(1024, 1024, shadePaving),
+  lawn: await drawTexture(512, 512, shadeLawn, 45),
   plaster: await drawTexture(256, 256, shadePlaster),
   glazing: await drawTexture(256, 256, shadeGlazing, 96),
   shadow: await drawTexture(128, 128, shadeContactShadow, 100),

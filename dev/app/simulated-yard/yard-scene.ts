@@ -24,11 +24,10 @@ export const TAPE_ENDS: [Vector3, Vector3] = [
   [-0.5, 0, 3.4],
   [0.5, 0, 3.4],
 ];
-const SKY_COLOR = '#CFDFEC';
 
 const YARD_MESHES = [
   {
-    ...createSceneryMesh(createMaterial('#8A9868'), [buildBox([-60, -1, -60], [60, -0.02, 60])]),
+    ...createSceneryMesh(MATERIALS.lawn, [buildBox([-60, -1, -60], [60, -0.02, 60], { textureSize: 4 })]),
     castsShadow: false,
   },
   createSceneryMesh(MATERIALS.paving, [buildBox([-4.5, -0.1, -0.1], [4.5, 0, 5], { textureSize: 2.4 })]),
@@ -72,5 +71,5 @@ export function transformMeshes(
 }
 
 export function buildYardScene(placedMeshes: SceneMesh[]): Scene {
-  return { ...createScene([...YARD_MESHES, ...placedMeshes]), backgroundColor: SKY_COLOR };
+  return createScene([...YARD_MESHES, ...placedMeshes]);
 }

@@ -1,3 +1,4 @@
 // Each export runs on a worker thread, and takes one structured-cloneable argument.
 export * from '../features/catalog/worker-tasks';
 export * from '../features/workshop/worker-tasks';
+export * from '../features/models/worker-tasks';

@@ -23,7 +23,7 @@ function openBlades(placement: Placement, angleRad: number): Placement {
   const up = normalizeVector(convertToMetres(placement.up));
   const [x, z, y] = addVectors(
     scaleVector(up, Math.cos(angleRad)),
-    scaleVector(getCrossProduct(axis, up), Math.sin(angleRad)),
+    scaleVector(getCrossProduct(up, axis), Math.sin(angleRad)),
   );
   return { ...placement, up: { x, y, z }, coverWidthMm: undefined };
 }

@@ -12,9 +12,9 @@ import { buildWalls } from './scenery/walls';
 import { buildContactShadow } from './shapes/contact-shadow';
 
 export const DEFAULT_BLADE_ANGLE_DEG = 45;
-const BACKGROUND_COLOR = '#E4E1DA';
+const BACKGROUND_COLOR = '#E3ECF0';
 const WALL_HEIGHT_ABOVE_ROOF = 0.65;
-const ROOF_SHADOW = { inset: 0.4, blur: 1.7, strength: 0.3 };
+const ROOF_SHADOW = { inset: 0.4, blur: 1.7, strength: 0.42 };
 const POST_SHADOW = { blur: 0.3, strength: 1 };
 
 export interface SceneOptions {
@@ -64,7 +64,8 @@ export function buildScene(
   if (assembly.parts.length === 0) return createScene([]);
   const convertPoint = createPointConverter(assembly);
   const meshes = buildPartMeshes(assembly, bladeAngleDeg, convertPoint);
-  const bounds = measureBounds(meshes);
+  const { min, max } = measureBounds(meshes);
+  const bounds: Bounds = { min: [min[0], Math.min(min[1], 0), min[2]], max };
   const postFeet = assembly.posts.map((post) => convertPoint({ ...post.centre, z: post.groundLevelMm }));
   if (surroundings !== 'none') meshes.push(buildFloorShadows(bounds, postFeet));
   if (surroundings === 'terrace') {

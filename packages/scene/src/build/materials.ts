@@ -21,18 +21,18 @@ export const MATERIALS = {
   millFinish: createMaterial('#C9CBCC', { metalness: 0.9, roughness: 0.4 }),
   polycarbonate: createMaterial('#E4EEF2', { roughness: 0.12, opacity: 0.42 }),
   insulatedPanel: createMaterial('#EEEDE8', { roughness: 0.5 }),
-  screenFabric: createMaterial('#3A3B3C', { opacity: 0.8 }),
+  screenFabric: createMaterial('#6A6A68', { opacity: 0.75 }),
   ledDiffuser: createMaterial('#FFF1C9', { roughness: 0.3 }),
   accent: createMaterial('#F2541B', { roughness: 0.6 }),
   contactShadow: createMaterial('#14110D', { opacityTexture: 'shadow' }),
-  ground: createMaterial('#D9D5CB', { roughness: 1 }),
-  paving: createMaterial('#D8CFC0', { colorTexture: 'paving' }),
-  plaster: createMaterial('#EFE9DE', { colorTexture: 'plaster' }),
+  lawn: createMaterial('#B3BF9C', { roughness: 1, colorTexture: 'lawn' }),
+  paving: createMaterial('#D5D3CC', { colorTexture: 'paving' }),
+  plaster: createMaterial('#ECEAE3', { colorTexture: 'plaster' }),
   glazing: createMaterial('#FFFFFF', { roughness: 0.08, colorTexture: 'glazing' }),
   darkMetal: createMaterial('#44474A', { roughness: 0.6 }),
-  teak: createMaterial('#BC9163', { roughness: 0.7, colorTexture: 'wood' }),
+  teak: createMaterial('#A98C6E', { roughness: 0.7, colorTexture: 'wood' }),
   upholstery: createMaterial('#EFEBE2'),
-  foliage: createMaterial('#75895A', { roughness: 0.7 }),
+  foliage: createMaterial('#647C50', { roughness: 0.7 }),
 };
 
 export function getPartMaterial({ role, coating, section }: Part): SceneMaterial {
@@ -44,6 +44,6 @@ export function getPartMaterial({ role, coating, section }: Part): SceneMaterial
   // Powder coating is a satin paint: it reflects like plastic, not like the metal under it.
   return createMaterial(
     getCoatingHex(coating),
-    coating.finish === 'woodgrain' ? { roughness: 0.55, colorTexture: 'wood' } : { roughness: 0.42 },
+    coating.finish === 'woodgrain' ? { roughness: 0.55, colorTexture: 'wood' } : { roughness: 0.36 },
   );
 }

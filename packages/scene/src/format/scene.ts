@@ -3,7 +3,7 @@ import type { Vector3 } from './vector';
 // A scene is plain JSON in metres, right-handed, with Y up and the pergola's front towards +Z.
 // The Swift and Kotlin decoders in modules/pergola-scene mirror these types.
 
-export type TextureName = 'wood' | 'paving' | 'plaster' | 'glazing' | 'shadow';
+export type TextureName = 'wood' | 'paving' | 'lawn' | 'plaster' | 'glazing' | 'shadow';
 
 export interface SceneMaterial {
   /** sRGB, as #RRGGBB. */
@@ -56,7 +56,7 @@ export interface Bounds {
 
 export interface Scene {
   meshes: SceneMesh[];
-  /** The pergola alone. */
+  /** The pergola and the floor under it. */
   bounds: Bounds;
   /** Everything that casts a shadow. */
   shadowBounds: Bounds;

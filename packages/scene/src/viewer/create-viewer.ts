@@ -9,7 +9,7 @@ import { createMeshLayer } from './mesh-layer';
 const MAX_PIXEL_RATIO = 2;
 const CAPTURE = { longSidePx: 1600, quality: 0.88 };
 /** Metres behind the pergola over which the ground fades into the background. */
-const FOG_DEPTH = { near: 12, far: 70 };
+const FOG_DEPTH = { near: 6, far: 50 };
 
 export interface ViewerState {
   scene: Scene;

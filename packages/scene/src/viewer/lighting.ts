@@ -10,25 +10,41 @@ import {
 
 import type { Bounds, Sunlight } from '../format';
 
-const SUN = { color: '#FFF3E0', intensity: 2.3, distance: 40 };
+type ColorStop = [offset: number, color: string];
+
+const SUN = { color: '#FFF8EC', intensity: 2.45, distance: 40 };
 const SHADOW = { mapSize: 2048, blurRadius: 2, normalBias: 0.006, bias: -0.00004, far: 120 };
 /** From the zenith to the nadir. The lower half is light that bounces off sunlit paving. */
-const SKY_GRADIENT: [offset: number, color: string][] = [
-  [0, '#A6B2C6'],
-  [0.3, '#BCC4D0'],
-  [0.49, '#EFEDE8'],
-  [0.54, '#DAD3C6'],
-  [1, '#D2C8B8'],
+const SKY_GRADIENT: ColorStop[] = [
+  [0, '#A9B2C2'],
+  [0.3, '#CDD2DA'],
+  [0.49, '#FFFDF8'],
+  [0.56, '#D5D0C6'],
+  [1, '#A39C90'],
+];
+
+/** Around the horizon: left, back, right, front. A brighter front tells a profile's faces apart in the shade. */
+const HORIZON_GRADIENT: ColorStop[] = [
+  [0, '#0002'],
+  [0.25, '#0004'],
+  [0.5, '#0003'],
+  [0.68, '#0000'],
+  [0.85, '#0000'],
+  [1, '#0002'],
 ];
 
 /** The sky that lights the shade and that coatings reflect. */
 export function createSkyTexture(): Texture {
   const canvas = Object.assign(document.createElement('canvas'), { width: 64, height: 32 });
   const context = canvas.getContext('2d') as CanvasRenderingContext2D;
-  const gradient = context.createLinearGradient(0, 0, 0, canvas.height);
-  for (const [offset, color] of SKY_GRADIENT) gradient.addColorStop(offset, color);
-  context.fillStyle = gradient;
-  context.fillRect(0, 0, canvas.width, canvas.height);
+
+  function fillGradient(gradient: CanvasGradient, stops: ColorStop[]): void {
+    for (const [offset, color] of stops) gradient.addColorStop(offset, color);
+    context.fillStyle = gradient;
+    context.fillRect(0, 0, canvas.width, canvas.height);
+  }
+  fillGradient(context.createLinearGradient(0, 0, 0, canvas.height), SKY_GRADIENT);
+  fillGradient(context.createLinearGradient(0, 0, canvas.width, 0), HORIZON_GRADIENT);
 
   const texture = new CanvasTexture(canvas, EquirectangularReflectionMapping);
   texture.colorSpace = SRGBColorSpace;

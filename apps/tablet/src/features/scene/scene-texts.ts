@@ -5,7 +5,6 @@ export const sceneTexts = defineTexts({
   arTitle: { en: 'AR', he: 'מציאות רבודה' },
   model: { en: '3D model of the pergola', he: 'הדמיית תלת־ממד של הפרגולה' },
   pergola: { en: 'Pergola', he: 'פרגולה' },
-  pergolaNumber: { en: 'Pergola {{number}}', he: 'פרגולה {{number}}' },
   nothingTitle: { en: 'Nothing to show yet', he: 'עדיין אין מה להציג' },
   nothingMessage: {
     en: 'Correct the marked fields in the design first.',

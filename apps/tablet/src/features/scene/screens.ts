@@ -1,3 +1,24 @@
-import type { ScreenDefinition } from '../../navigation';
+import { defineScreen, type ScreenDefinition, type ScreenTarget } from '../../navigation';
 
-export const sceneScreens: ScreenDefinition[] = [];
+function getParent({ projectId }: { projectId: string }): ScreenTarget {
+  return { name: 'ProjectEditor', params: { projectId } };
+}
+
+export const sceneScreens: ScreenDefinition[] = [
+  defineScreen({
+    name: 'Viewer',
+    path: 'projects/:projectId/3d',
+    section: 'Projects',
+    permission: 'design.view',
+    getParent,
+    load: async () => ({ default: (await import('./lazy-components')).ViewerScreen }),
+  }),
+  defineScreen({
+    name: 'Ar',
+    path: 'projects/:projectId/ar',
+    section: 'Projects',
+    permission: 'design.ar',
+    getParent,
+    load: async () => ({ default: (await import('./lazy-components')).ArScreen }),
+  }),
+];

@@ -7,6 +7,7 @@ import { buildShrub } from '../shapes/foliage';
 
 const TERRACE = { margin: 1.6, thickness: 0.08, textureSize: 2.4 };
 const GROUND_RADIUS = 150;
+const LAWN_TEXTURE_SIZE = 4;
 const PLINTH_HALF_WIDTH = 0.15;
 const PLANTER = {
   distance: 0.85,
@@ -14,8 +15,9 @@ const PLANTER = {
   height: 0.42,
   inset: 0.3,
   shrubRadius: 0.27,
-  shrubSpacing: 0.26,
 };
+/** Two interleaved rows of one shrub, which hide its repetition. */
+const SHRUB_SPACINGS = [0.33, 0.53];
 const SHRUB = buildShrub(PLANTER.shrubRadius);
 
 /** The paved floor and the ground around it. A post that ends above the floor stands on a plinth. */
@@ -35,7 +37,9 @@ export function buildTerrace({ min, max }: Bounds, postFeet: Vector3[], hasBackW
         TERRACE,
       ),
     );
-  const ground = buildBox([-GROUND_RADIUS, -1, -GROUND_RADIUS], [GROUND_RADIUS, -thickness, GROUND_RADIUS]);
+  const ground = buildBox([-GROUND_RADIUS, -1, -GROUND_RADIUS], [GROUND_RADIUS, -thickness, GROUND_RADIUS], {
+    textureSize: LAWN_TEXTURE_SIZE,
+  });
   const shadow = buildContactShadow(
     [min[0] - margin, -thickness, min[2] - (hasBackWall ? 0.1 : margin)],
     [max[0] + margin, 0, max[2] + margin],
@@ -43,22 +47,29 @@ export function buildTerrace({ min, max }: Bounds, postFeet: Vector3[], hasBackW
   );
   return [
     createSceneryMesh(MATERIALS.paving, [floor, ...plinths]),
-    createSceneryMesh(MATERIALS.ground, [ground]),
+    createSceneryMesh(MATERIALS.lawn, [ground]),
     createSceneryMesh(MATERIALS.contactShadow, [shadow]),
   ].map((mesh) => ({ ...mesh, castsShadow: false }));
 }
 
 /** A trough with a low hedge along the pergola's left side. */
 export function buildPlanter({ min, max }: Bounds): SceneMesh[] {
-  const { halfWidth, height, shrubSpacing } = PLANTER;
+  const { halfWidth, height } = PLANTER;
   const x = min[0] - PLANTER.distance;
   const back: Vector3 = [x - halfWidth, 0, min[2] + PLANTER.inset];
   const front: Vector3 = [x + halfWidth, height, max[2] + PLANTER.inset];
-  const firstShrub = transformGeometry(SHRUB, { offset: [x, height + halfWidth, back[2] + halfWidth] });
-  const count = Math.floor((front[2] - back[2] - halfWidth) / shrubSpacing + 0.5);
+  const hedgeLength = front[2] - back[2] - 2 * halfWidth;
+  const shrubRows = SHRUB_SPACINGS.map((spacing, index) => {
+    const gapCount = Math.ceil(hedgeLength / spacing);
+    const firstShrub = transformGeometry(SHRUB, {
+      offset: [x, height + halfWidth, back[2] + halfWidth],
+      yawRad: index,
+    });
+    return createRow(firstShrub, { count: gapCount + 1, step: [0, 0, hedgeLength / gapCount] });
+  });
   return [
     createSceneryMesh(MATERIALS.darkMetal, [buildBox(back, front)]),
-    createMesh(MATERIALS.foliage, [createRow(firstShrub, { count, step: [0, 0, shrubSpacing] })]),
+    createMesh(MATERIALS.foliage, shrubRows),
     createSceneryMesh(MATERIALS.contactShadow, [
       buildContactShadow(back, front, { blur: 0.4, strength: 0.8 }),
     ]),

@@ -18,6 +18,8 @@ import type { FootprintEdge } from './footprint';
 // A wall is built along +X from the origin, facing +Z, and then moved onto its edge.
 
 const WALL = { thickness: 0.3, overhang: 1.6, footing: 0.1 };
+const HOUSE_DEPTH = 3;
+const COPING = { height: 0.06, overhang: 0.04 };
 const DOOR = {
   maxWidth: 3.6,
   maxHeight: 2.15,
@@ -45,6 +47,14 @@ function getOverhang(before: FootprintEdge, after: FootprintEdge): number {
   const isReflexCorner = turn > 0;
   if (isReflexCorner) return -0.002;
   return before.isWall && after.isWall ? WALL.thickness - 0.002 : WALL.overhang;
+}
+
+function buildMasonry(min: Vector3, max: Vector3): Geometry[] {
+  const { height, overhang } = COPING;
+  return [
+    buildBox(min, max),
+    buildBox([min[0] - overhang, max[1], min[2] - overhang], [max[0] + overhang, max[1] + height, overhang]),
+  ];
 }
 
 function buildSlidingDoor(wallLength: number, frameHeight: number): Surface[] {
@@ -89,14 +99,16 @@ function buildRoofShadow(wallLength: number, frameHeight: number, [left, right]:
 
 /** The house: a plastered wall on each wall edge, with a sliding door in the first. */
 export function buildWalls(edges: FootprintEdge[], heights: WallHeights): SceneMesh[] {
-  const doorEdge = edges.find((edge) => edge.isWall);
+  const [doorEdge, ...otherWalls] = edges.filter((edge) => edge.isWall);
+  // A deep wall could run into a notched outline or another wall.
+  const depth = edges.length === 4 && otherWalls.length === 0 ? HOUSE_DEPTH : WALL.thickness;
   return edges.flatMap((edge, index) => {
     if (!edge.isWall) return [];
     const length = getDistance(edge.start, edge.end);
     const left = -getOverhang(edges.at(index - 1) as FootprintEdge, edge);
     const right = length + getOverhang(edge, edges[(index + 1) % edges.length] as FootprintEdge);
     const surfaces: Surface[] = [
-      [MATERIALS.plaster, [buildBox([left, -WALL.footing, -WALL.thickness], [right, heights.top, 0])]],
+      [MATERIALS.plaster, buildMasonry([left, -WALL.footing, -depth], [right, heights.top, 0])],
       [MATERIALS.contactShadow, [buildRoofShadow(length, heights.frame, [left, right])]],
       ...(edge === doorEdge ? buildSlidingDoor(length, heights.frame) : []),
     ];

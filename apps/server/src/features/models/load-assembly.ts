@@ -1,0 +1,22 @@
+import { ProblemError } from '@pergola/domain/problems';
+import { assembleProject, type Assembly } from '@pergola/engine';
+
+import { loadCatalog } from '../catalog/load-price-list';
+import { loadProject, type ProjectContext } from '../projects/load-project';
+
+export interface DesignKey {
+  projectId: string;
+  designId: string;
+}
+
+export async function loadAssembly(
+  context: ProjectContext,
+  { projectId, designId }: DesignKey,
+): Promise<Assembly> {
+  const project = await loadProject(context, projectId);
+  const designs = project.designs.filter(({ id }) => id === designId);
+  const [assembly] = assembleProject(designs, await loadCatalog(context)).assemblies;
+  if (assembly === undefined) throw new ProblemError('not-found');
+  if (assembly.parts.length === 0) throw new ProblemError('nothing-to-show');
+  return assembly;
+}

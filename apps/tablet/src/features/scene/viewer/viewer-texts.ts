@@ -1,0 +1,32 @@
+import { defineTexts } from '@pergola/locale';
+
+export const viewerTexts = defineTexts({
+  view: { en: 'View', he: 'מבט' },
+  corner: { en: 'Corner', he: 'פינה' },
+  front: { en: 'Front', he: 'חזית' },
+  side: { en: 'Side', he: 'צד' },
+  top: { en: 'Top', he: 'מעל' },
+  under: { en: 'Under', he: 'מתחת' },
+  hint: { en: 'Drag to rotate. Tap a profile for its details.', he: 'גררו לסיבוב. הקישו על פרופיל לפרטים.' },
+  code: { en: 'Code', he: 'מק״ט' },
+  length: { en: 'Length', he: 'אורך' },
+  lengthValue: { en: '{{lengthMm}} mm', he: '{{lengthMm}} מ״מ' },
+  quantity: { en: 'Quantity', he: 'כמות' },
+  shade: { en: 'Shade study', he: 'בדיקת צל' },
+  facing: { en: 'The front faces', he: 'כיוון החזית' },
+  hour: { en: 'Hour', he: 'שעה' },
+  month: { en: 'Month', he: 'חודש' },
+  sunBasis: {
+    en: 'The sun in central Israel, on the 21st of the month.',
+    he: 'מיקום השמש במרכז הארץ, ב־21 בחודש.',
+  },
+  sunDown: { en: 'The sun is below the horizon at this hour.', he: 'בשעה הזו השמש מתחת לאופק.' },
+  north: { en: 'North', he: 'צפון' },
+  northEast: { en: 'North-east', he: 'צפון־מזרח' },
+  east: { en: 'East', he: 'מזרח' },
+  southEast: { en: 'South-east', he: 'דרום־מזרח' },
+  south: { en: 'South', he: 'דרום' },
+  southWest: { en: 'South-west', he: 'דרום־מערב' },
+  west: { en: 'West', he: 'מערב' },
+  northWest: { en: 'North-west', he: 'צפון־מערב' },
+});
