@@ -8,6 +8,7 @@ import {
 import { assertAccess } from '../../http/guard';
 import type { MemberContext } from '../../http/handle';
 import { recordHistory } from '../history/record-history';
+import { ensureQuoteDraft } from '../quotes/project-hooks';
 import { createConflictError } from './create-conflict-error';
 import { lockProject } from './load-project';
 import { saveContent } from './save-project';
@@ -29,5 +30,7 @@ export async function updateProject(
   const savedProject = await saveContent(context, project, changes);
   await storeCalculation(context, savedProject);
   await recordHistory(context, { action: 'project.updated', projectId, details: { fields } });
+  if (fields.includes('designs') || fields.includes('adjustments'))
+    await ensureQuoteDraft(context, projectId);
   return savedProject;
 }

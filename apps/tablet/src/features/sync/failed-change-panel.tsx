@@ -2,6 +2,7 @@ import { commonTexts } from '@pergola/locale';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { useAppNavigation } from '../../navigation';
 import { getChangeError } from '../../sync/get-change-error';
 import type { UnsentChange } from '../../sync/sync-view';
 import { Button, ErrorNotice, Panel, Row, Text, useTexts } from '../../ui';
@@ -16,6 +17,7 @@ function FailureActions({ change }: { change: UnsentChange }): ReactNode {
   const t = useTexts(changeTexts);
   const common = useTexts(commonTexts);
   const { keepFailedChange, revertFailedChange, createProject } = useSync();
+  const navigation = useAppNavigation();
   const canCreate = usePermission('project.create');
   const keep = useMutation({ mutationFn: () => keepFailedChange(change) });
   const revert = useMutation({ mutationFn: () => revertFailedChange(change) });
@@ -23,8 +25,10 @@ function FailureActions({ change }: { change: UnsentChange }): ReactNode {
   const isProjectDeleted = change.failure?.kind === 'refusal' && change.failure.code === 'project-deleted';
 
   function saveAsNewProject(): void {
-    if (change.kind === 'project') createProject(change.entry.local);
+    if (change.kind !== 'project') return;
+    const projectId = createProject(change.entry.local);
     revert.mutate();
+    navigation.reset({ routes: [{ name: 'Projects' }, { name: 'ProjectEditor', params: { projectId } }] });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { getErrorMessage } from '@pergola/domain/problems';
+import { getErrorMessage, hasProblemCode } from '@pergola/domain/problems';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
@@ -68,6 +68,11 @@ function useBannerProps(changes: UnsentChange[]): BannerProps | null {
   const t = useTexts(syncTexts);
   const language = useLanguage();
   const { isOnline, sendError } = useSyncStatus();
+  const [isDelayed, setIsDelayed] = useState(false);
+  // Changes that were delayed stay on the banner after a reconnection, until the last one is sent.
+  const hasDelayedChanges = changes.length > 0 && (isDelayed || !isOnline || sendError !== null);
+  if (hasDelayedChanges !== isDelayed) setIsDelayed(hasDelayedChanges);
+
   const errors = changes.flatMap((change) => getChangeError(change) ?? []);
   if (errors.length > 0) {
     return {
@@ -76,8 +81,9 @@ function useBannerProps(changes: UnsentChange[]): BannerProps | null {
       message: getErrorMessage(errors[0], language),
     };
   }
-  if (changes.length > 0 && (!isOnline || sendError !== null)) {
-    const message = isOnline ? getErrorMessage(sendError, language) : t('offline');
+  if (hasDelayedChanges) {
+    const isRejected = sendError !== null && !hasProblemCode(sendError, 'offline');
+    const message = isRejected ? getErrorMessage(sendError, language) : t(isOnline ? 'sending' : 'offline');
     return { tone: 'warning', title: t('pending', { count: changes.length }), message };
   }
   return isOnline ? null : { tone: 'neutral', title: t('offline'), message: t('keepWorking') };

@@ -10,6 +10,7 @@ import { createSyncEngine, type SyncEngine, type SyncEngineOptions } from '../..
 import { useCatalog } from '../catalog/use-catalog';
 import { useLogoDataUri } from '../company/logo-query';
 import { useTemplates } from '../editor/templates/template-queries';
+import { useQuoteDefaults } from '../quotes/quote-queries';
 import { useSession } from '../session';
 import { QueryProvider } from './query-provider';
 import { SyncContext } from './sync-context';
@@ -47,6 +48,7 @@ function createClients(options: Omit<SyncEngineOptions, 'refetchQueries'>): {
 /** Keeps what offline screens need cached, whichever screens were opened while online. */
 function OfflineDataLoader(): ReactNode {
   useCatalog();
+  useQuoteDefaults();
   useTemplates();
   useLogoDataUri(useSession().company.logoUrl);
   return null;

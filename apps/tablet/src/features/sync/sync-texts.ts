@@ -11,6 +11,7 @@ export const syncTexts = defineTexts({
   saved: { en: 'Saved', he: 'נשמר' },
   'disk-full': { en: 'Not saved', he: 'לא נשמר' },
   offline: { en: 'Offline', he: 'אין חיבור' },
+  sending: { en: 'Sending', he: 'בשליחה' },
   keepWorking: { en: 'You can keep working', he: 'אפשר להמשיך לעבוד' },
   pending: { en: '{{count}} changes pending', he: '{{count}} שינויים ממתינים לשליחה' },
   pending_one: { en: '1 change pending', he: 'שינוי 1 ממתין לשליחה' },
