@@ -4,7 +4,7 @@ export interface SheetColumn<Row> {
   heading: string;
   /** `number` and `money` take a number or a decimal string, and `date` takes YYYY-MM-DD. */
   type: 'text' | 'number' | 'money' | 'date';
-  getValue(row: Row): string | number | null;
+  getValue(row: Row): string | number | null | undefined;
 }
 
 export interface Sheet<Row> {

@@ -23,6 +23,7 @@ export async function writeSpreadsheet<Row>(
   return {
     bytes: format === 'csv' ? writeCsv(sheet) : await writeXlsx(sheet),
     contentType: CONTENT_TYPES[format],
-    fileName: `${sheet.title}.${format}`,
+    // Content-Disposition keeps only what follows a path separator.
+    fileName: `${sheet.title.replace(/[/\\]/g, '-')}.${format}`,
   };
 }

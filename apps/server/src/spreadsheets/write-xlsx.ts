@@ -9,7 +9,7 @@ const COLUMN_PADDING = 4;
 
 function createCell<Row>(column: SheetColumn<Row>, row: Row): Cell {
   const value = column.getValue(row);
-  if (value === null) return null;
+  if (value === null || value === undefined) return null;
   switch (column.type) {
     case 'text':
       return { type: String, value: String(value), format: '@' };

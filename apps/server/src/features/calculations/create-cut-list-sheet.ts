@@ -1,71 +1,83 @@
 import { describeCoating } from '@pergola/domain/descriptions';
 import type { Project } from '@pergola/domain/projects';
-import { foldBars, type AssembledProject, type CutGroup, type Part } from '@pergola/engine';
-import { getLocalizedName, type Language } from '@pergola/locale';
+import { foldBars, type Calculation, type CutGroup, type Part } from '@pergola/engine';
+import { getLocalizedName, roleTerms, type Language } from '@pergola/locale';
 
 import type { Sheet } from '../../spreadsheets/sheet';
 import { getDesignLabel } from './get-design-label';
 import { sheetTexts } from './sheet-texts';
 
-/** The pieces of one part on a set of identical bars. */
+type DesignPart = Part & { designId: string };
+
+/** The pieces of one part on a set of identical bars. A part that is bought cut to size has no bar fields. */
 interface CutRow {
-  group: CutGroup;
-  patternNumber: number;
-  /** Set on a pattern's first row only, so that the column of bars adds up. */
-  bars: { count: number; stockMm: number; offcutMm: number } | null;
-  part: Part;
-  piecesPerBar: number;
+  part: DesignPart;
   pieceCount: number;
+  patternNumber?: number;
+  piecesPerBar?: number;
+  /** Set on a pattern's first row only, so that the column of bars adds up. */
+  bars?: { count: number; stockMm: number; offcutMm: number };
 }
 
-function listCutRows({ assemblies, cutList }: AssembledProject): CutRow[] {
-  const partByMark = new Map(assemblies.flatMap(({ parts }) => parts).map((part) => [part.mark, part]));
-  const patterns = cutList.flatMap((group) => foldBars(group.bars).map((folded) => ({ group, ...folded })));
-  return patterns.flatMap(({ group, bar, count }, patternIndex) =>
+function listBarRows(cutList: CutGroup[], parts: DesignPart[]): CutRow[] {
+  const partByMark = new Map(parts.map((part) => [part.mark, part]));
+  const patterns = cutList.flatMap((group) => foldBars(group.bars));
+  return patterns.flatMap(({ bar, count }, patternIndex) =>
     [...new Set(bar.marks)]
       .flatMap((mark) => partByMark.get(mark) ?? [])
       .map((part, partIndex) => {
         const piecesPerBar = bar.marks.filter((mark) => mark === part.mark).length;
         return {
-          group,
-          patternNumber: patternIndex + 1,
-          bars: partIndex === 0 ? { ...bar, count } : null,
           part,
-          piecesPerBar,
           pieceCount: piecesPerBar * count,
+          patternNumber: patternIndex + 1,
+          piecesPerBar,
+          bars: partIndex === 0 ? { ...bar, count } : undefined,
         };
       }),
   );
 }
 
+function listCutRows({ assemblies, cutList }: Calculation): CutRow[] {
+  const parts = assemblies.flatMap(({ designId, parts }) => parts.map((part) => ({ ...part, designId })));
+  const barRows = listBarRows(cutList, parts);
+  const sawnMarks = new Set(barRows.map(({ part }) => part.mark));
+  const otherParts = parts.filter(({ mark }) => !sawnMarks.has(mark));
+  return [...barRows, ...otherParts.map((part) => ({ part, pieceCount: part.count }))];
+}
+
 export function createCutListSheet(
   project: Project,
-  assembled: AssembledProject,
+  calculation: Calculation,
   language: Language,
 ): Sheet<CutRow> {
   const t = sheetTexts[language];
+  const nameByItemId = new Map(
+    calculation.quantities.map((line) => [line.itemId, getLocalizedName(line, language)]),
+  );
   return {
     title: t('cutListTitle', { name: project.name }),
     language,
-    rows: listCutRows(assembled),
+    rows: listCutRows(calculation),
     columns: [
       {
         heading: t('pergola'),
         type: 'text',
-        getValue: ({ group }) => getDesignLabel(project.designs, group.designId),
+        getValue: ({ part }) => getDesignLabel(project.designs, part.designId),
       },
-      { heading: t('code'), type: 'text', getValue: ({ group }) => group.itemCode },
-      { heading: t('name'), type: 'text', getValue: ({ group }) => getLocalizedName(group, language) },
+      { heading: t('code'), type: 'text', getValue: ({ part }) => part.itemCode },
+      { heading: t('name'), type: 'text', getValue: ({ part }) => nameByItemId.get(part.itemId) },
       {
         heading: t('coating'),
         type: 'text',
-        getValue: ({ group }) => group.coating && describeCoating(group.coating, language),
+        getValue: ({ part }) => part.coating && describeCoating(part.coating, language),
       },
       { heading: t('pattern'), type: 'number', getValue: (row) => row.patternNumber },
-      { heading: t('barCount'), type: 'number', getValue: ({ bars }) => bars?.count ?? null },
-      { heading: t('stockLength'), type: 'number', getValue: ({ bars }) => bars?.stockMm ?? null },
-      { heading: t('offcut'), type: 'number', getValue: ({ bars }) => bars?.offcutMm ?? null },
+      { heading: t('barCount'), type: 'number', getValue: ({ bars }) => bars?.count },
+      { heading: t('stockLength'), type: 'number', getValue: ({ bars }) => bars?.stockMm },
+      { heading: t('offcut'), type: 'number', getValue: ({ bars }) => bars?.offcutMm },
       { heading: t('mark'), type: 'text', getValue: ({ part }) => part.mark },
+      { heading: t('part'), type: 'text', getValue: ({ part }) => roleTerms[language](part.role) },
       { heading: t('cutLength'), type: 'number', getValue: ({ part }) => part.lengthMm },
       {
         heading: t('endAngles'),

@@ -18,6 +18,7 @@ export const sheetTexts = defineTexts({
   stockLength: { en: 'Bar length (mm)', he: 'אורך מוט (מ״מ)' },
   offcut: { en: 'Offcut (mm)', he: 'שארית (מ״מ)' },
   mark: { en: 'Mark', he: 'סימון' },
+  part: { en: 'Part', he: 'חלק' },
   cutLength: { en: 'Cut length (mm)', he: 'אורך חיתוך (מ״מ)' },
   endAngles: { en: 'End angles', he: 'זוויות חיתוך' },
   piecesPerBar: { en: 'Pieces per bar', he: 'חלקים למוט' },
