@@ -28,24 +28,28 @@ export function Notice({ tone = 'info', title, message, children }: NoticeProps)
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
-      align="flex-start"
+      gap="sm"
       padding="md"
+      justify="flex-end"
+      wrap
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <Icon source={ICONS[tone]} color={foreground} size={22} />
-      <Stack gap="xs" grow>
-        {title ? (
-          <Text variant="strong" color={foreground}>
-            {title}
-          </Text>
-        ) : null}
-        {message ? <Text>{message}</Text> : null}
-        {children ? (
-          <Row gap="sm" wrap>
-            {children}
-          </Row>
-        ) : null}
-      </Stack>
+      <Row align="flex-start" style={styles.content}>
+        <Icon source={ICONS[tone]} color={foreground} size={22} />
+        <Stack gap="xs" grow>
+          {title ? (
+            <Text variant="strong" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? <Text>{message}</Text> : null}
+        </Stack>
+      </Row>
+      {children ? (
+        <Row gap="sm" justify="flex-end" wrap style={styles.actions}>
+          {children}
+        </Row>
+      ) : null}
     </Row>
   );
 }
@@ -56,4 +60,9 @@ export function ErrorNotice({ error }: { error: unknown }): ReactNode {
   return error ? <Notice tone="danger" message={getErrorMessage(error, language)} /> : null;
 }
 
-const styles = StyleSheet.create({ notice: { borderRadius: RADIUS.control } });
+const styles = StyleSheet.create({
+  notice: { borderRadius: RADIUS.control },
+  // The actions wrap under the text when they would leave it less than this basis.
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: 360 },
+  actions: { maxWidth: '100%' },
+});

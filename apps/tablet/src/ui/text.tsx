@@ -1,3 +1,4 @@
+import { isolateNumbers } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
@@ -18,6 +19,7 @@ export function Text({
   align = 'start',
   grow,
   style,
+  children,
   ...textProps
 }: TextProps): ReactNode {
   const colors = useColors();
@@ -36,7 +38,9 @@ export function Text({
         { color: colors[color] },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? isolateNumbers(children) : children}
+    </NativeText>
   );
 }
 

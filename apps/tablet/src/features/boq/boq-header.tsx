@@ -1,6 +1,12 @@
 import { describeAdvice, describeProblem } from '@pergola/domain/descriptions';
 import type { Project } from '@pergola/domain/projects';
-import type { Calculation, PriceList, PricingAdjustments } from '@pergola/engine';
+import {
+  EMPTY_ADJUSTMENTS,
+  findRoofRate,
+  type Calculation,
+  type PriceList,
+  type PricingAdjustments,
+} from '@pergola/engine';
 import { commonTexts } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
@@ -67,9 +73,7 @@ export function BoqHeader({ project, calculation, priceList, getName, onSave }: 
             key={design.id}
             designId={design.id}
             pergolaName={getName(design.id)}
-            listRate={
-              priceList.series.find(({ id }) => id === design.seriesId)?.rates[design.roofType]?.ratePerM2
-            }
+            listRate={findRoofRate(design, EMPTY_ADJUSTMENTS, priceList)?.ratePerM2}
             adjustments={adjustments}
             onSave={onSave}
           />

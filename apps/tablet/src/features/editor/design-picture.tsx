@@ -70,7 +70,9 @@ export const DesignPicture = memo(function DesignPicture({
     <View style={[styles.fill, isCompact && styles.compact]}>
       <PictureSwitch value={kind} isCompact={isCompact} onChange={setKind} />
       {kind === 'plan' ? (
-        <PlanView assembly={assembly} {...planProps} />
+        <View style={[styles.fill, isCompact ? styles.compactPlan : styles.plan]}>
+          <PlanView assembly={assembly} {...planProps} />
+        </View>
       ) : (
         <View style={StyleSheet.absoluteFill}>
           <AssemblyPreview assembly={assembly} />
@@ -83,6 +85,8 @@ export const DesignPicture = memo(function DesignPicture({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   compact: { flexDirection: 'row-reverse' },
+  plan: { marginHorizontal: SPACING.xxl, marginTop: SPACING.xs, marginBottom: SPACING.lg },
+  compactPlan: { marginStart: SPACING.lg, marginEnd: SPACING.sm, marginVertical: SPACING.sm },
   switch: { zIndex: 1, alignSelf: 'flex-end', marginTop: SPACING.md, marginHorizontal: SPACING.lg },
   compactSwitch: { zIndex: 1, alignSelf: 'flex-start', marginTop: SPACING.sm, marginEnd: SPACING.sm },
 });

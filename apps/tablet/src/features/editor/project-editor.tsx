@@ -6,7 +6,8 @@ import useLatestCallback from 'use-latest-callback';
 
 import { Screen } from '../../navigation';
 import { useLanguage, useLayout, useTexts } from '../../ui';
-import { SaveStatus } from '../sync';
+import { SaveStatus, useProject } from '../sync';
+import { syncTexts } from '../sync/sync-texts';
 import { CustomerSection } from './customer-section';
 import { DesignWorkspace } from './design-workspace';
 import { EditorMenu } from './editor-menu';
@@ -28,13 +29,16 @@ interface ProjectEditorProps {
 export function ProjectEditor({ project, catalog, calculation }: ProjectEditorProps): ReactNode {
   const t = useTexts(editorTexts);
   const tStatus = useTexts(projectStatusTexts);
+  const tSync = useTexts(syncTexts);
+  const { saveState } = useProject(project.id);
   const language = useLanguage();
-  const { isWide } = useLayout();
+  const { isWide, isPhone } = useLayout();
   const { editProject, ...undoControls } = useProjectEdits(project);
   const problems = useSettledProblems(calculation.problems);
   const [selectedDesignId, setSelectedDesignId] = useState<string>();
 
   const { name, customerName, customerPhone, siteAddress, designs } = project;
+  const status = project.archivedAt === null ? tStatus(project.status) : t('archived');
   const designIndex = Math.max(
     0,
     designs.findIndex(({ id }) => id === selectedDesignId),
@@ -55,10 +59,10 @@ export function ProjectEditor({ project, catalog, calculation }: ProjectEditorPr
     <Screen
       layout="fill"
       title={name}
-      subtitle={project.archivedAt === null ? tStatus(project.status) : t('archived')}
+      subtitle={isPhone ? `${status} · ${tSync(saveState)}` : status}
       actions={
         <>
-          <SaveStatus projectId={project.id} />
+          {!isPhone && <SaveStatus projectId={project.id} />}
           <UndoButtons {...undoControls} />
           <EditorMenu
             project={project}

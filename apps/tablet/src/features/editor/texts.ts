@@ -43,6 +43,7 @@ export const editorTexts = defineTexts({
   cutList: { en: 'Cut list', he: 'חיתוך' },
   history: { en: 'History', he: 'היסטוריה' },
   quote: { en: 'Quote', he: 'הצעת מחיר' },
-  beforeVat: { en: 'Before VAT · {{total}} with VAT', he: 'לפני מע״מ · {{total}} כולל' },
+  plusVat: { en: '+ VAT', he: '+ מע״מ' },
+  withVat: { en: 'with VAT', he: 'כולל מע״מ' },
   noPrice: { en: 'No price until the problem is fixed', he: 'המחיר יוצג לאחר תיקון הבעיה' },
 });

@@ -18,11 +18,18 @@ function Total({ calculation, align }: { calculation: Calculation; align: 'start
   const { total } = quoteTotals({ lineTotals: [subtotal], discountPct: '0', vatPct: defaultVatPct });
   return (
     <>
-      <Text variant="title" color="onRail" align={align} testID="editor-total">
-        {isQuotable ? formatMoney(subtotal) : '—'}
-      </Text>
+      <Row gap="xs" align="baseline" justify={`flex-${align}`}>
+        <Text variant="title" color="onRail" testID="editor-total">
+          {isQuotable ? formatMoney(subtotal) : '—'}
+        </Text>
+        {isQuotable && (
+          <Text variant="caption" color="onRailMuted">
+            {t('plusVat')}
+          </Text>
+        )}
+      </Row>
       <Text variant="caption" color="onRailMuted" align={align}>
-        {isQuotable ? t('beforeVat', { total: formatMoney(total) }) : t('noPrice')}
+        {isQuotable ? `${formatMoney(total)} ${t('withVat')}` : t('noPrice')}
       </Text>
     </>
   );
