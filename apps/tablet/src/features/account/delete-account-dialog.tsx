@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { Notice, Text, useSchemaForm, useTexts } from '../../ui';
 import { useApi, useSignOut } from '../session';
+import { useSync } from '../sync';
 import { accountTexts } from './account-texts';
 import { PasswordField } from './credential-fields';
 import { RequestDialog } from './request-dialog';
@@ -14,11 +15,12 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   const t = useTexts(accountTexts);
   const tDeletion = useTexts(accountDeletionTexts);
   const api = useApi();
+  const sync = useSync();
   const signOut = useSignOut();
   const form = useSchemaForm(accountRoutes.deleteAccount.body, { password: '' });
   const request = useMutation({
     mutationFn: () => api.call(accountRoutes.deleteAccount, { body: form.getValues() }),
-    onSuccess: signOut,
+    onSuccess: () => sync.eraseLocalData().finally(signOut),
   });
   return (
     <RequestDialog

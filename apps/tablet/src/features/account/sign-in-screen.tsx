@@ -39,7 +39,7 @@ export function SignInScreen(): ReactNode {
                 </View>
               )}
               <Stack gap="xs">
-                <Text variant={isPhone ? 'title' : 'display'} role="heading">
+                <Text variant={isPhone ? 'title' : 'display'} role="heading" aria-level={1}>
                   {t(isResetting ? 'resetTitle' : 'title')}
                 </Text>
                 <Text color="textMuted">{t(isResetting ? 'resetInstruction' : 'subtitle')}</Text>

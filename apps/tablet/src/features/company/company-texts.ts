@@ -3,7 +3,7 @@ import { defineTexts } from '@pergola/locale';
 export const companyTexts = defineTexts({
   title: { en: 'Company profile', he: 'פרטי החברה' },
   subtitle: {
-    en: 'Numbered quotes keep the details they were made with',
+    en: 'Numbered quotes do not change',
     he: 'הצעות שכבר הופקו אינן משתנות',
   },
   letterhead: { en: 'On your quotes', he: 'בראש הצעת המחיר' },

@@ -10,7 +10,7 @@ import { AppState } from 'react-native';
 
 import { useServices } from '../../services';
 import { useLanguage } from '../../ui';
-import { accountAtom, sessionErrorAtom } from './atoms';
+import { accountAtom, lastCompanyIdAtom, sessionErrorAtom } from './atoms';
 import { SessionContext, type Session } from './session-context';
 
 const ACCOUNT_REFRESH_INTERVAL_MS = 30_000;
@@ -79,6 +79,9 @@ export function SessionProvider({ user, membership, children }: SessionProviderP
       subscription.remove();
     };
   }, [connection]);
+
+  // Otherwise joining a second company could change which membership is first, and so switch companies.
+  useEffect(() => store.set(lastCompanyIdAtom, companyId), [companyId, store]);
 
   // Mail follows the language that the user last used. A failed update is repeated at the next start.
   useEffect(() => {

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel, Row, SPACING, Stack, Text, TOUCH_TARGET, useLayout } from '../../ui';
-import { CapabilityBadges, CapabilityCells, CapabilityHeadings } from './capabilities';
+import { CapabilityList, CapabilityCells, CapabilityHeadings } from './capabilities';
 
-/** Members or roles, with what each may do: columns on a wide screen, badges on a narrow one. */
+/** Members or roles, with what each may do: columns on a wide screen, a line of text on a narrow one. */
 export function AccessTable({ title, children }: { title: string; children: ReactNode }): ReactNode {
   const { isWide } = useLayout();
   const headings = isWide && (
@@ -50,7 +50,7 @@ export function AccessRow({
       {leading}
       <Stack gap="xs" grow>
         <View>
-          <Row gap="sm" wrap style={styles.titleLine}>
+          <Row gap="sm" wrap>
             <Text variant="strong">{title}</Text>
             {!isWide && badge}
           </Row>
@@ -65,7 +65,7 @@ export function AccessRow({
             <Text variant="label" style={styles.inlineDetail}>
               {detail}
             </Text>
-            <CapabilityBadges role={role} />
+            <CapabilityList role={role} />
           </Row>
         )}
       </Stack>
@@ -83,7 +83,6 @@ export function AccessRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 60, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  titleLine: { rowGap: 0 },
   inlineDetail: { marginEnd: SPACING.xs },
   detailColumn: { width: '16%' },
   badgeColumn: { width: 108, alignItems: 'flex-end' },

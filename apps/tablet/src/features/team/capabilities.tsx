@@ -4,7 +4,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Icon, Row, Text, useTexts } from '../../ui';
+import { Icon, Row, Text, useTexts } from '../../ui';
 import { teamTexts } from './team-texts';
 
 interface RoleProps {
@@ -49,12 +49,24 @@ export function CapabilityCells({ role }: RoleProps): ReactNode {
   );
 }
 
-/** The same as badges, for a row that wraps. */
-export function CapabilityBadges({ role }: RoleProps): ReactNode {
+/** Only what the role may do, on one line. */
+export function CapabilityList({ role }: RoleProps): ReactNode {
   const t = useTexts(teamTexts);
-  return CAPABILITIES.filter((capability) => hasCapability(role, capability)).map((capability) => (
-    <Badge key={capability} icon={Check} label={t(capability)} />
-  ));
+  return (
+    <Row gap="sm" wrap style={styles.list}>
+      {CAPABILITIES.filter((capability) => hasCapability(role, capability)).map((capability) => (
+        <Row key={capability} gap="xs">
+          <Icon source={Check} color="success" size={14} />
+          <Text variant="caption" color="success">
+            {t(capability)}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
 }
 
-const styles = StyleSheet.create({ column: { width: 84, alignItems: 'center' } });
+const styles = StyleSheet.create({
+  column: { width: 84, alignItems: 'center' },
+  list: { flexShrink: 1 },
+});

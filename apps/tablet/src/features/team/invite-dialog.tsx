@@ -42,7 +42,7 @@ export function InviteDialog({ roles, initialEmail, onClose }: InviteDialogProps
         label={t('role')}
         roles={roles}
         roleId={roleId.field.value}
-        error={roleId.fieldState.error?.message}
+        error={roleId.fieldState.error && t('chooseRole')}
         onChange={roleId.field.onChange}
       />
       <ChoiceGroup

@@ -20,7 +20,7 @@ import {
   type FieldProps,
 } from '../../ui';
 import { useSession } from '../session';
-import { CapabilityBadges } from './capabilities';
+import { CapabilityList } from './capabilities';
 import { teamTexts } from './team-texts';
 
 interface RolePickerProps extends FieldProps {
@@ -59,7 +59,7 @@ export function RolePicker({ roles, roleId, onChange, ...fieldProps }: RolePicke
               <Text variant="strong" style={styles.name}>
                 {getRoleName(role, language)}
               </Text>
-              <CapabilityBadges role={role} />
+              <CapabilityList role={role} />
             </Checkable>
           );
         })}

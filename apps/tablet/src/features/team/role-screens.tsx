@@ -48,15 +48,14 @@ function BuiltInRole({ role }: { role: Role }): ReactNode {
       title={getRoleName(role, language)}
       subtitle={t('permissionCount', { granted: role.permissions.length, total: PERMISSIONS.length })}
       layout="wide"
-      actions={
+    >
+      <Notice message={t('builtInExplanation')}>
         <Button
           icon={Copy}
           label={t('duplicate')}
           onPress={() => navigation.replace('NewRole', { sourceRoleId: role.id })}
         />
-      }
-    >
-      <Notice message={t('builtInExplanation')} />
+      </Notice>
       <PermissionGrid>
         {(permission, label) => (
           <Row style={{ minHeight: TOUCH_TARGET }}>

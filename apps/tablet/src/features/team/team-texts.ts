@@ -46,6 +46,7 @@ export const teamTexts = defineTexts({
   },
   changeRole: { en: 'Change role', he: 'שינוי תפקיד' },
   role: { en: 'Role', he: 'תפקיד' },
+  chooseRole: { en: 'Choose a role', he: 'יש לבחור תפקיד' },
   roleOf: { en: 'Role of {{name}}', he: 'התפקיד של {{name}}' },
   noAssignableRole: {
     en: 'Every role has a permission that you lack, so you cannot give it. Create a role from your own permissions first.',

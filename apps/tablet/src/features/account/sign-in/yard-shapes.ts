@@ -13,7 +13,8 @@ interface Shape {
 const WIDTH = 400;
 const DEPTH = 300;
 const HEIGHT = 250;
-const ORIGIN_OF_SHADE: Point = [34, 22, 0];
+/** How far along the wall the sun shifts the roof's shade. */
+const SHADE_OFFSET = 62;
 
 /** An axonometric view from above the front corner. */
 function projectPoint([x, y, z]: Point): [number, number] {
@@ -65,22 +66,28 @@ const PAVING_JOINTS = [
   ...listOffsets(50, 50, 7).map((y) => traceLine([-50, y, 0], [500, y, 0])),
 ];
 
-const [shadeX, shadeY] = ORIGIN_OF_SHADE;
 const SHADE = [
-  ...[0, ...SLAT_OFFSETS, DEPTH - 12].map((y) => traceHorizontalFace([shadeX, shadeY + y, 0], WIDTH, 12)),
-  ...[0, WIDTH - 12].map((x) => traceHorizontalFace([shadeX + x, shadeY, 0], 12, DEPTH)),
+  ...[0, ...SLAT_OFFSETS].map((y) => traceHorizontalFace([SHADE_OFFSET, y, 0], WIDTH, 12)),
+  ...[0, WIDTH - 10].map((x) => traceHorizontalFace([SHADE_OFFSET + x, 0, 0], 10, DEPTH)),
+  traceHorizontalFace([0, DEPTH - 12, 0], WIDTH + SHADE_OFFSET, 12),
 ];
 
 const DIMENSIONS: { from: Point; to: Point; label: Point; lengthCm: number; angle: number }[] = [
   { from: [0, 450, 0], to: [WIDTH, 450, 0], label: [WIDTH / 2, 450, -26], lengthCm: WIDTH, angle: 14.3 },
   { from: [545, 0, 0], to: [545, DEPTH, 0], label: [555, DEPTH / 2, -22], lengthCm: DEPTH, angle: -28.6 },
   {
-    from: [-50, DEPTH + 30, 0],
-    to: [-50, DEPTH + 30, HEIGHT],
-    label: [-60, DEPTH + 30, HEIGHT / 2],
+    from: [-90, DEPTH, 0],
+    to: [-90, DEPTH, HEIGHT],
+    label: [-101, DEPTH, HEIGHT / 2],
     lengthCm: HEIGHT,
     angle: -90,
   },
+];
+
+const EXTENSION_LINES = [
+  ...[0, WIDTH].map((x) => traceLine([x, DEPTH + 12, 0], [x, 464, 0])),
+  ...[0, DEPTH].map((y) => traceLine([WIDTH + 10, y, 0], [556, y, 0])),
+  ...[0, HEIGHT].map((z) => traceLine([-8, DEPTH, z], [-100, DEPTH, z])),
 ];
 
 function traceTick(point: Point): string {
@@ -98,6 +105,7 @@ export const YARD_SHAPES: Shape[] = [
     fill: 'infoSoft',
     stroke: 'textMuted',
   })),
+  { path: EXTENSION_LINES.join(''), stroke: 'border', opacity: 0.7 },
   ...drawProfile([0, DEPTH - 12, 0], [12, 12, HEIGHT - 16]),
   ...drawProfile([WIDTH - 12, DEPTH - 12, 0], [12, 12, HEIGHT - 16]),
   ...drawProfile([0, 0, HEIGHT - 16], [WIDTH, 6, 16]),
@@ -118,4 +126,4 @@ export const YARD_LABELS = DIMENSIONS.map(({ label, lengthCm, angle }) => ({
   transform: `translate(${projectPoint(label).join(' ')}) rotate(${angle})`,
 }));
 
-export const YARD_VIEW_BOX = '-335 -350 880 640';
+export const YARD_VIEW_BOX = '-340 -350 885 645';
