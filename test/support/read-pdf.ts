@@ -5,7 +5,7 @@ export interface PdfText {
   text: string;
   x: number;
   y: number;
-  width: number;
+  right: number;
 }
 
 /** Each page's size, its runs of text, and all of its text with a line break where the PDF has one. */
@@ -22,7 +22,7 @@ export async function readPdf(bytes: Uint8Array) {
           text: item.str,
           x: item.transform[4],
           y: height - item.transform[5],
-          width: item.width,
+          right: item.transform[4] + item.width * Math.cos(Math.atan2(item.transform[1], item.transform[0])),
         }));
       return {
         width,
@@ -32,4 +32,10 @@ export async function readPdf(bytes: Uint8Array) {
       };
     }),
   );
+}
+
+export function findRun(page: { runs: PdfText[] }, text: string): PdfText {
+  const run = page.runs.find((candidate) => candidate.text.includes(text));
+  if (run === undefined) throw new Error(`The page has no run that contains "${text}"`);
+  return run;
 }

@@ -77,6 +77,7 @@ export class Canvas {
 
   addTick(start: Point2, end: Point2): void {
     this.ticks.push(createLine(start, end));
+    this.reserveArea([start, end]);
   }
 
   addLabel(request: Pick<LabelRequest, 'text' | 'centre'> & Partial<LabelRequest>): void {

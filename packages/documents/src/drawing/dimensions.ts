@@ -52,7 +52,7 @@ export function addDimension(canvas: Canvas, options: DimensionOptions): void {
   const { width, height } = measureLabel({ text, fontSize, isTag });
   const labelPoint = interpolatePoint(start, end, labelFraction);
   const halfGap = width / 2 + 1;
-  const isOnLine = isTag && getDistance(start, labelPoint) > halfGap;
+  const isOnLine = isTag && getDistance(start, labelPoint) > halfGap + TICK_EM * fontSize;
   if (isOnLine) {
     canvas.addDimensionLine(start, movePoint(labelPoint, direction, -halfGap));
     canvas.addDimensionLine(movePoint(labelPoint, direction, halfGap), end);

@@ -16,8 +16,12 @@ function readWidths(style) {
   return charactersByWidth;
 }
 
-// After a font update, `vitest --update` rewrites the table.
+const FILE_HEADER = `// Generated from Heebo by glyph-widths.test.ts. After a font update, run it with --update.
+// prettier-ignore`;
+
 test('the glyph width table matches the installed fonts', async () => {
-  const table = { regular: readWidths('400Regular'), bold: readWidths('700Bold') };
-  await expect(`${JSON.stringify(table, null, 2)}\n`).toMatchFileSnapshot('./glyph-widths.json');
+  const table = JSON.stringify({ regular: readWidths('400Regular'), bold: readWidths('700Bold') }, null, 2);
+  await expect(`${FILE_HEADER}\nexport const GLYPH_WIDTHS = ${table};\n`).toMatchFileSnapshot(
+    './glyph-widths.ts',
+  );
 });

@@ -1,4 +1,4 @@
-import glyphWidths from './glyph-widths.json';
+import { GLYPH_WIDTHS } from './glyph-widths';
 
 // A glyph that Heebo lacks comes from a system font, and may be as wide as an emoji.
 const FALLBACK_WIDTH_EM = 1.3;
@@ -19,8 +19,8 @@ function indexWidths(charactersByWidth: Record<string, string>): Map<string, num
   );
 }
 
-const REGULAR_WIDTHS_EM = indexWidths(glyphWidths.regular);
-const BOLD_WIDTHS_EM = indexWidths(glyphWidths.bold);
+const REGULAR_WIDTHS_EM = indexWidths(GLYPH_WIDTHS.regular);
+const BOLD_WIDTHS_EM = indexWidths(GLYPH_WIDTHS.bold);
 
 export function measureText(text: string, font: Font): number {
   const widthsEm = font.isBold ? BOLD_WIDTHS_EM : REGULAR_WIDTHS_EM;

@@ -1,4 +1,6 @@
-{
+// Generated from Heebo by glyph-widths.test.ts. After a font update, run it with --update.
+// prettier-ignore
+export const GLYPH_WIDTHS = {
   "regular": {
     "17": "׳",
     "18": "'",
@@ -126,4 +128,4 @@
     "97": "Œ",
     "98": "™"
   }
-}
+};
