@@ -8,7 +8,8 @@ import { migrateDatabase } from '@pergola/server/db/migrate';
 import { findChromium } from '@pergola/server/pdf/find-chromium';
 import { closeServices } from '@pergola/server/services';
 
-import { DEMO_PASSWORD, seedDemo } from './demo/seed-demo';
+import { DEMO_PASSWORD } from './demo/seed-accounts';
+import { seedDemo } from './demo/seed-demo';
 import { spawnExpo } from './expo-cli';
 import { createDevServices } from './server/create-dev-services';
 import { createDevDatabaseIfMissing } from './server/databases';
@@ -37,17 +38,19 @@ async function runDevEnvironment(): Promise<void> {
 
   const mailbox = await startMailbox();
   const mailboxPage = await startMailboxPage(mailbox);
-  const services = await createDevServices({
+  const settings = {
     databaseUrl: DATABASE_URL,
     publicUrl: apiUrl,
     corsOrigins: [appUrl],
     fileDirectory: join(ROOT_DIRECTORY, '.data/files'),
     smtpUrl: mailbox.smtpUrl,
-  });
+  };
+  await seedDemo(settings);
+
+  const services = await createDevServices(settings);
   const server = await createServer(services);
   server.get('/', (_request, reply) => reply.redirect(appUrl));
   await server.listen({ port: Number(apiPort), host: isLan ? '0.0.0.0' : 'localhost' });
-  await seedDemo(services);
 
   const expo = spawnExpo('dev/app', ['start', '--web', '--port', webPort, isLan ? '--lan' : '--localhost'], {
     EXPO_PUBLIC_API_URL: apiUrl,

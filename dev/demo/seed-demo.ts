@@ -1,44 +1,32 @@
-import { hashPassword } from '@pergola/server/features/auth/passwords';
-import type { Services } from '@pergola/server/services';
+import { createHttpClient, createMemoryTokenStore, type ApiClient } from '@pergola/api';
+import { createServer } from '@pergola/server/create-server';
+import { closeServices } from '@pergola/server/services';
 
-import { insertCompany, insertUser } from './insert-company';
+import { createDevServices, type DevSettings } from '../server/create-dev-services';
+import { DEMO_PASSWORD, hasDemoAccounts, seedAccounts } from './seed-accounts';
+import { seedLogo } from './seed-logo';
+import { seedProjects } from './seed-projects';
+import { seedQuotes } from './seed-quotes';
 
-export const DEMO_PASSWORD = 'pergola-demo-2027';
+async function signIn(serverUrl: string, email: string): Promise<ApiClient> {
+  const api = createHttpClient(serverUrl, createMemoryTokenStore({ usesCookie: false }));
+  await api.signIn({ email, password: DEMO_PASSWORD });
+  return api;
+}
 
-/** Creates the demo companies, unless the database already has them. */
-export async function seedDemo({ database }: Services): Promise<void> {
-  const existingUser = await database
-    .selectFrom('users')
-    .select('id')
-    .where('email', 'like', '%@demo.test')
-    .executeTakeFirst();
-  if (existingUser !== undefined) return;
-
-  const passwordHash = await hashPassword(DEMO_PASSWORD);
-  await database.transaction().execute(async (transaction) => {
-    await insertCompany(transaction, {
-      profile: {
-        name: 'צל ואור פרגולות בע״מ',
-        dealerNumber: '510000000',
-        address: 'המלאכה 12, נתניה',
-        phone: '09-0000000',
-        nextQuoteNo: 1001,
-      },
-      members: [
-        { role: 'owner', email: 'owner@demo.test', name: 'דנה לוי' },
-        { role: 'sales', email: 'sales@demo.test', name: 'יואב מזרחי' },
-        { role: 'production', email: 'production@demo.test', name: 'אמיר חדד' },
-        { role: 'bookkeeper', email: 'bookkeeper@demo.test', name: 'רונית שפירא' },
-      ],
-      passwordHash,
-      isEntitled: true,
-    });
-    await insertCompany(transaction, {
-      profile: { name: 'New Workshop' },
-      members: [{ role: 'owner', email: 'new@demo.test', name: 'Noa Barak' }],
-      passwordHash,
-      isEntitled: false,
-    });
-    await insertUser(transaction, { email: 'nobody@demo.test', name: 'Nobody', passwordHash });
-  });
+/** Creates the demo data once, through a temporary server whose clock can be moved into the past. */
+export async function seedDemo(settings: DevSettings): Promise<void> {
+  let serverTime: Date | null = null;
+  const services = await createDevServices(settings, () => serverTime ?? new Date());
+  if (!(await hasDemoAccounts(services.database))) {
+    const server = await createServer(services);
+    const serverUrl = await server.listen({ host: '127.0.0.1', port: 0 });
+    await seedAccounts(services.database);
+    const ownerApi = await signIn(serverUrl, 'owner@demo.test');
+    await seedLogo(ownerApi);
+    await seedProjects(await signIn(serverUrl, 'sales@demo.test'));
+    await seedQuotes(ownerApi, (time) => (serverTime = time));
+    await server.close();
+  }
+  await closeServices(services);
 }

@@ -1,7 +1,7 @@
 import { createServices, type Services } from '@pergola/server/services';
 import type { Settings } from '@pergola/server/settings';
 
-type DevSettings = Partial<Settings> &
+export type DevSettings = Partial<Settings> &
   Pick<Settings, 'databaseUrl' | 'publicUrl' | 'fileDirectory' | 'smtpUrl'>;
 
 /** The server's services as development, tests and benchmarks run them. */

@@ -28,10 +28,13 @@ export async function createDeployment() {
   const smtpPort = await getPort();
   const killFunctions: (() => Promise<unknown>)[] = [];
 
-  async function startProcess(variables: Record<string, string> = {}) {
+  async function startProcess(variables: Record<string, string> = {}, { isDiskFull = false } = {}) {
     const port = variables.PORT ?? String(await getPort());
     const url = `http://127.0.0.1:${port}`;
-    const child = spawn(process.execPath, [join(directory, 'main.js')], {
+    // With a file size limit of zero, the process can create a file but write nothing to it, as on a full disk.
+    const wrapper = isDiskFull ? ['sh', '-c', 'ulimit -f 0 && exec "$0" "$@"'] : [];
+    const [command, ...args] = [...wrapper, process.execPath, join(directory, 'main.js')];
+    const child = spawn(command as string, args, {
       env: {
         PATH: process.env.PATH,
         HOME: process.env.HOME,
@@ -48,7 +51,7 @@ export async function createDeployment() {
         ...variables,
       },
     });
-    const pendingExit = once(child, 'exit');
+    const pendingExit = once(child, 'close');
     /** Resolves to the exit code. */
     async function kill(signal: NodeJS.Signals = 'SIGKILL') {
       child.kill(signal);

@@ -22,6 +22,7 @@ async function startServer(): Promise<void> {
   const server = await createServer(services);
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err }) => {
     if (err) server.log.fatal({ err }, 'uncaught error');
+    server.log.info('shutting down');
     await server.close();
     await closeServices(services);
   });

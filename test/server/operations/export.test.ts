@@ -2,8 +2,8 @@ import { operationsRoutes } from '@pergola/api/routes/operations';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect } from 'vitest';
 
-import { test } from '../support/server-test';
-import { createTestCompany } from '../support/test-company';
+import { test } from '../../support/server-test';
+import { createTestCompany } from '../../support/test-company';
 
 async function downloadArchive(company) {
   const api = await company.signIn('owner');

@@ -1,7 +1,7 @@
 import { ROUTE_TABLE } from '@pergola/api/routes/table';
 import { expect } from 'vitest';
 
-import { test } from '../support/server-test';
+import { test } from '../../support/server-test';
 
 test('operation ids are unique', () => {
   const names = ROUTE_TABLE.map(({ name }) => name);
