@@ -104,6 +104,16 @@ test('a bulk change that is sent twice at once applies once', async ({ company }
   expect((await getItem(api, 'BM-120')).unitPrice).toBe('55.00');
 });
 
+test('a bulk change skips an excluded item', async ({ company }) => {
+  const api = await company.signIn('owner');
+  const beam = await getItem(api, 'BM-120');
+  const { revision } = await api.call(catalogRoutes.getCatalogStatus);
+  await api.call(catalogRoutes.applyBulkChange, {
+    body: { revision, change: TEN_PERCENT_ON_PROFILES, excludedItemIds: [beam.id] },
+  });
+  expect(await getItem(api, 'BM-120')).toEqual(beam);
+});
+
 test('confirming the prices is visible to every member', async ({ company }) => {
   await (await company.signIn('owner')).call(catalogRoutes.completeSetupStep, { params: { step: 'prices' } });
   const status = await (await company.signIn('sales')).call(catalogRoutes.getCatalogStatus);

@@ -106,7 +106,11 @@ export const catalogRoutes = {
     summary: 'Change many prices at once. 409 unless `revision` is current',
     access: 'boq.pricelist',
     acceptsIdempotencyKey: true,
-    body: s.object({ revision: s.uuid(), change: bulkChangeSchema }),
+    body: s.object({
+      revision: s.uuid(),
+      change: bulkChangeSchema,
+      excludedItemIds: s.optional(s.array(s.uuid(), 1000)),
+    }),
     response: s.object({ changedCount: s.integer() }),
   }),
 

@@ -35,8 +35,8 @@ const texts = defineTexts<ImportProblemCode | 'row'>({
     he: 'לחלק מהפריטים חסר השדה {{field}}, החל משורה {{value}}.',
   },
   'extra-cells': {
-    en: '“{{value}}” is beyond the last heading, so the cells may have shifted.',
-    he: '״{{value}}״ נמצא אחרי הכותרת האחרונה, וייתכן שהתאים זזו.',
+    en: 'There are more cells than headings, so values may have shifted. Check “{{value}}”.',
+    he: 'יש יותר תאים מכותרות, וייתכן שהערכים זזו. בדקו את ״{{value}}״.',
   },
   'missing-value': { en: '“{{field}}” is empty.', he: 'השדה {{field}} ריק.' },
   'invalid-value': {

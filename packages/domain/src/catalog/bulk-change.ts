@@ -32,8 +32,11 @@ export function addPercentage(amount: Big.BigSource, percentage: DecimalString):
   return new Big(percentage).plus(100).times(amount).times('0.01').toFixed(2, Big.roundHalfUp);
 }
 
-export function isAluminiumProfile(item: CatalogItem): boolean {
-  return item.category === 'profiles' && item.section?.shape !== 'sheet';
+/** The kilograms of aluminium in one unit of a profile; null for other items, or when it is unknown. */
+export function getAluminiumKg({ category, unit, unitWeightKg }: CatalogItem): DecimalString | null {
+  if (category !== 'profiles') return null;
+  if (unit === 'kg') return '1';
+  return unit === 'm' ? unitWeightKg : null;
 }
 
 function applyPercentage(item: CostedItem, { category, target, changePct }: PercentageChange): CostedItem {
@@ -47,9 +50,9 @@ function applyPercentage(item: CostedItem, { category, target, changePct }: Perc
 }
 
 function applyAluminiumPrice(item: CostedItem, { costPerKg, markupPct }: AluminiumPriceChange): CostedItem {
-  if (!isAluminiumProfile(item) || item.unitWeightKg === null) return item;
-  const cost = new Big(costPerKg).times(item.unitWeightKg);
-  if (cost.eq(0)) return item;
+  const aluminiumKg = getAluminiumKg(item);
+  if (aluminiumKg === null) return item;
+  const cost = new Big(costPerKg).times(aluminiumKg);
   return { ...item, unitCost: cost.toFixed(2, Big.roundHalfUp), unitPrice: addPercentage(cost, markupPct) };
 }
 

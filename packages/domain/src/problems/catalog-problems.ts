@@ -19,8 +19,8 @@ export const catalogProblems = {
   },
   'profile-required': {
     status: 422,
-    en: 'A series cuts parts from {{code}}, so it needs a section and a unit of metres or m².',
-    he: 'סדרה חותכת חלקים מהפריט {{code}}, ולכן נדרשים לו חתך ויחידה של מטר או מ״ר.',
+    en: 'A series cuts parts from {{code}}, so it needs a section.',
+    he: 'סדרה חותכת חלקים מהפריט {{code}}, ולכן נדרש לו חתך.',
   },
   'last-series': {
     status: 422,

@@ -26,7 +26,9 @@ create table catalog_items (
   is_retired boolean not null,
   primary key (company_id, id)
 );
-create unique index catalog_items_code on catalog_items (company_id, lower(code) collate "C");
+-- The code comes first. Otherwise the planner may use this index to check a foreign key after an import,
+-- and scan all of the company's items.
+create unique index catalog_items_code on catalog_items (lower(code) collate "C", company_id);
 call isolate_by_company('catalog_items');
 
 -- Costs are apart from the items, so that reading an item can never disclose one.

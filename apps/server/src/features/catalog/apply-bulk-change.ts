@@ -7,16 +7,22 @@ import { upsertCostedItems } from './costed-items';
 import { listItemCosts } from './list-item-costs';
 import { loadPriceList } from './load-price-list';
 
-/** `revision` is the one that the user previewed, so a resent percentage is never applied twice. */
+interface BulkChangeRequest {
+  /** The revision that the user previewed, so that a resent percentage is never applied twice. */
+  revision: string;
+  change: BulkChange;
+  excludedItemIds?: string[];
+}
+
 export async function applyBulkChange(
   context: MemberContext,
-  { revision, change }: { revision: string; change: BulkChange },
+  { revision, change, excludedItemIds = [] }: BulkChangeRequest,
 ): Promise<{ changedCount: number }> {
   await lockPriceList(context, revision);
   const { items } = await loadPriceList(context);
-  const changedItems = listBulkChanges(attachCosts(items, await listItemCosts(context)), change).map(
-    ({ after }) => after,
-  );
+  const changedItems = listBulkChanges(attachCosts(items, await listItemCosts(context)), change)
+    .map(({ after }) => after)
+    .filter(({ id }) => !excludedItemIds.includes(id));
   for (const { code, unitPrice, unitCost } of changedItems) {
     if (Math.max(Number(unitPrice), Number(unitCost)) > ITEM_LIMITS.maxUnitPrice) {
       throw new ProblemError('invalid-request', {

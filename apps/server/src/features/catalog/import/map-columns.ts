@@ -8,7 +8,7 @@ import {
 } from '@pergola/domain/catalog';
 
 import { getCellText, type Cell } from './table';
-import { recogniseHeading } from './vocabulary';
+import { recogniseHeading, type HeadingField } from './vocabulary';
 
 type Fields = (ImportField | null)[];
 
@@ -25,16 +25,29 @@ export function isPriceField(field: ImportField | null): boolean {
   return field === 'unitPrice' || field === 'unitCost';
 }
 
+/** The field of a name column whose heading gives no language. It yields to a heading that gives one. */
+function chooseNameField(
+  samples: string[],
+  statedFields: (HeadingField | undefined)[],
+): ImportField | undefined {
+  const fields: ImportField[] = samples.some((sample) => HEBREW_LETTER.test(sample))
+    ? ['nameHe']
+    : ['nameEn', 'nameHe'];
+  return fields.find((field) => !statedFields.includes(field));
+}
+
 /** A field that several columns fit equally is left unmapped, for the user to choose. */
 function recogniseFields(
   headings: string[],
   samples: string[][],
 ): { fields: Fields; problems: ImportProblem[] } {
-  const candidates = headings.flatMap((text, index) => {
-    const heading = recogniseHeading(text);
+  const recognisedHeadings = headings.map(recogniseHeading);
+  const statedFields = recognisedHeadings.map((heading) => heading?.field);
+  const candidates = recognisedHeadings.flatMap((heading, index) => {
     if (heading === null) return [];
-    const nameField = samples[index]?.some((sample) => HEBREW_LETTER.test(sample)) ? 'nameHe' : 'nameEn';
-    return { ...heading, index, text, field: heading.field === 'name' ? nameField : heading.field };
+    const field =
+      heading.field === 'name' ? chooseNameField(samples[index] ?? [], statedFields) : heading.field;
+    return { ...heading, index, text: headings[index], field };
   });
 
   const fields: Fields = headings.map(() => null);

@@ -163,6 +163,15 @@ describe('columns and rows', () => {
     expect(item).toMatchObject({ code: '00120', unitPrice: '61.00' });
   });
 
+  test('a price that a comma splits into an empty last column is reported', async () => {
+    expect(await listProblems('code,price,notes\n00120,1,234.50,')).toEqual([[2, 'extra-cells']]);
+  });
+
+  test('a description column yields to the names in each language', async () => {
+    const item = await readFirstItem('code,description,nameHe,nameEn,price\nA-1,Long text,ציר,Pin,5');
+    expect(item).toMatchObject({ nameHe: 'ציר', nameEn: 'Pin' });
+  });
+
   test('row numbers count titles and empty rows', async () => {
     expect(await listProblems('Prices\n\ncode,price\n\n00120,ask')).toEqual([[5, 'invalid-value']]);
   });

@@ -11,6 +11,7 @@ import { STOCK_LENGTH_LIMITS } from '@pergola/engine';
 import { parseLength } from '@pergola/locale';
 import Big from 'big.js';
 
+import { isPriceField } from './map-columns';
 import { namesOtherCurrency, parseNumber } from './parse-number';
 import { getCellText, type Cell } from './table';
 import { findCategory, findUnit } from './vocabulary';
@@ -18,6 +19,8 @@ import { findCategory, findUnit } from './vocabulary';
 /** What holds for every row of a file. */
 export interface RowFormat {
   fields: (ImportField | null)[];
+  /** With the header row's empty trailing cells, which `fields` omits. */
+  headerCellCount: number;
   currency: string;
   decimalSeparator: DecimalSeparator | undefined;
   /** The unit that the bar length's heading names. */
@@ -33,6 +36,7 @@ type CellReader = (text: string, cell: Cell | undefined, format: RowFormat) => C
 
 const PLACEHOLDER = /^([-–—]+|n\/?a|null|none|nan)$/i;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+const SPLIT_PRICE = /^\D*\d+,\d{1,3}(\.\d+)?$/;
 const BARE_NUMBER = /^[\d.,]+$/;
 const MAX_BARE_METRES = 20;
 const MIN_BARE_MILLIMETRES = 1000;
@@ -101,10 +105,19 @@ const CELL_READERS: Record<ImportField, CellReader> = {
   unitCost: createAmountReader('unitCost'),
 };
 
+/** An unquoted "1,234.50" splits into two cells, and its first half alone is a valid price. */
+function findOverflowText(cells: Cell[], { fields, headerCellCount }: RowFormat): string | undefined {
+  if (cells.length <= fields.length) return undefined;
+  const texts = cells.map(getCellText);
+  const splitPrice = fields
+    .flatMap((field, index) => (isPriceField(field) ? `${texts[index]},${texts[index + 1]}` : []))
+    .find((text) => cells.length > headerCellCount && SPLIT_PRICE.test(text));
+  return splitPrice ?? texts.slice(fields.length).find(Boolean);
+}
+
 export function readRow(cells: Cell[], format: RowFormat): { values: RowValues } | { problem: RowProblem } {
   const { fields, priceBasis } = format;
-  // An unquoted "1,234.50" splits into two cells, and its first half alone is a valid price.
-  const extraText = cells.slice(fields.length).map(getCellText).find(Boolean);
+  const extraText = findOverflowText(cells, format);
   if (extraText !== undefined) return { problem: { code: 'extra-cells', field: null, value: extraText } };
 
   const values: RowValues = { code: '', priceBasis };

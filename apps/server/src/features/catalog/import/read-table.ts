@@ -25,6 +25,12 @@ export interface TableContents extends RowResults {
   priceBasis: PriceBasis;
 }
 
+interface SplitTable {
+  headings: string[];
+  headerCellCount: number;
+  dataRows: NumberedRow[];
+}
+
 function countColumns(cells: Cell[]): number {
   let columnCount = cells.length;
   while (columnCount > 0 && getCellText(cells[columnCount - 1]) === '') columnCount -= 1;
@@ -32,7 +38,7 @@ function countColumns(cells: Cell[]): number {
 }
 
 /** Without a header row, the headings are empty and every row is data. */
-function splitHeader({ rows }: Table): { headings: string[]; dataRows: NumberedRow[] } {
+function splitHeader({ rows }: Table): SplitTable {
   const headerIndex = findHeaderRow(rows) ?? -1;
   const header = rows[headerIndex];
   const dataRows = rows
@@ -48,6 +54,7 @@ function splitHeader({ rows }: Table): { headings: string[]; dataRows: NumberedR
   const headings = Array.from({ length: columnCount }, (_value, index) => getCellText(header?.[index]));
   return {
     headings,
+    headerCellCount: header?.length ?? Infinity,
     // A printed list repeats its header row on every page.
     dataRows: dataRows.filter(({ cells }) =>
       headings.some((text, index) => text !== getCellText(cells[index])),
@@ -85,13 +92,18 @@ function listHeaderProblems({ columns, problems }: ColumnMapping, options: ReadO
   return headerProblems;
 }
 
-function createRowFormat(columns: ImportColumn[], dataRows: NumberedRow[], options: ReadOptions): RowFormat {
+function createRowFormat(
+  columns: ImportColumn[],
+  { dataRows, headerCellCount }: SplitTable,
+  options: ReadOptions,
+): RowFormat {
   const numberCells = columns.flatMap(({ field }, index) =>
     isPriceField(field) || field === 'unitWeightKg' ? dataRows.map(({ cells }) => cells[index]) : [],
   );
   const priceHeading = columns.find(({ field }) => isPriceField(field))?.heading ?? '';
   return {
     fields: columns.map(({ field }) => field),
+    headerCellCount,
     currency: options.currency,
     decimalSeparator: options.decimalSeparator ?? detectDecimalSeparator(numberCells),
     lengthUnit: findLengthUnit(columns.find(({ field }) => field === 'stockLengthMm')?.heading ?? ''),
@@ -101,13 +113,14 @@ function createRowFormat(columns: ImportColumn[], dataRows: NumberedRow[], optio
 }
 
 export function readTable(table: Table, options: ReadOptions): TableContents {
-  const { headings, dataRows } = splitHeader(table);
+  const splitTable = splitHeader(table);
+  const { headings, dataRows } = splitTable;
   const mapping = mapColumns(
     headings,
     dataRows.map(({ cells }) => cells),
     options,
   );
-  const format = createRowFormat(mapping.columns, dataRows, options);
+  const format = createRowFormat(mapping.columns, splitTable, options);
   const emptyContents = { columns: mapping.columns, priceBasis: format.priceBasis, rows: [] };
   if (dataRows.length === 0) {
     return { ...emptyContents, problems: [{ code: 'no-rows', rowNumber: null, field: null, value: '' }] };

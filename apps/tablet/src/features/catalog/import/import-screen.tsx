@@ -2,7 +2,7 @@ import { catalogRoutes } from '@pergola/api/routes/catalog';
 import type { ImportedItem } from '@pergola/domain/catalog';
 import { planImport, type ImportAnswers } from '@pergola/domain/catalog-import';
 import { hasProblemCode } from '@pergola/domain/problems';
-import { isolateText } from '@pergola/locale';
+import { isolateLtr } from '@pergola/locale';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -83,7 +83,7 @@ export function ImportScreen(): ReactNode {
   return (
     <Screen
       title={t('title')}
-      subtitle={isolateText(file.name)}
+      subtitle={isolateLtr(file.name)}
       layout="fill"
       actions={
         <Button

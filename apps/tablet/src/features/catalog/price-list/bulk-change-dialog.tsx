@@ -53,8 +53,12 @@ export function BulkChangeDialog({
     () => (change && costs ? listBulkChanges(attachCosts(items, costs), change) : []),
     [items, costs, change],
   );
+  const [excludedItemIds, setExcludedItemIds] = useState<string[]>([]);
   const applyChange = useCatalogMutation((api, bulkChange: BulkChange) =>
-    api.call(catalogRoutes.applyBulkChange, { body: { revision, change: bulkChange }, idempotencyKey }),
+    api.call(catalogRoutes.applyBulkChange, {
+      body: { revision, change: bulkChange, excludedItemIds },
+      idempotencyKey,
+    }),
   );
 
   const actions = (
@@ -88,7 +92,15 @@ export function BulkChangeDialog({
         <AluminiumPriceFields control={aluminiumForm.control} items={items} />
       )}
       {change && (
-        <QueryView query={costsQuery}>{() => <BulkChangePreview changes={itemChanges} />}</QueryView>
+        <QueryView query={costsQuery}>
+          {() => (
+            <BulkChangePreview
+              changes={itemChanges}
+              excludedItemIds={excludedItemIds}
+              onChange={setExcludedItemIds}
+            />
+          )}
+        </QueryView>
       )}
     </Dialog>
   );

@@ -1,6 +1,6 @@
 import {
   BULK_TARGETS,
-  isAluminiumProfile,
+  getAluminiumKg,
   type AluminiumPriceChange,
   type PercentageChange,
 } from '@pergola/domain/catalog';
@@ -63,7 +63,7 @@ export function AluminiumPriceFields({ control, items }: AluminiumPriceFieldsPro
   const t = useTexts(priceListTexts);
   const { currency } = useSession().company;
   const unweighedCount = items.filter(
-    (item) => isAluminiumProfile(item) && item.unitWeightKg === null,
+    (item) => item.category === 'profiles' && getAluminiumKg(item) === null,
   ).length;
   return (
     <>

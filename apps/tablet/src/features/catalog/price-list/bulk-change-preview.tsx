@@ -2,23 +2,42 @@ import type { ItemChange } from '@pergola/domain/catalog';
 import { getLocalizedName } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
-import { Panel, Row, Stack, Text, useLanguage } from '../../../ui';
+import { Panel, Row, Stack, Text, Toggle, useLanguage } from '../../../ui';
 import { useFormatters } from '../../session';
 import { ValueChange } from '../value-change';
 import { priceListTexts } from './texts';
 
 const MAX_LISTED_CHANGES = 100;
 
-export function BulkChangePreview({ changes }: { changes: ItemChange[] }): ReactNode {
+interface BulkChangePreviewProps {
+  changes: ItemChange[];
+  excludedItemIds: string[];
+  onChange: (excludedItemIds: string[]) => void;
+}
+
+export function BulkChangePreview({ changes, excludedItemIds, onChange }: BulkChangePreviewProps): ReactNode {
   const language = useLanguage();
   const t = priceListTexts[language];
   const { formatMoney } = useFormatters();
   const formatCost = (cost: string | null): string => (cost === null ? '–' : formatMoney(cost));
+  const includedCount = changes.filter(({ before }) => !excludedItemIds.includes(before.id)).length;
+
+  function setIsIncluded(itemId: string, isIncluded: boolean): void {
+    onChange(isIncluded ? excludedItemIds.filter((id) => id !== itemId) : [...excludedItemIds, itemId]);
+  }
+
   return (
-    <Panel title={t('changeCount', { count: changes.length })} isList>
+    <Panel title={t('changeCount', { count: includedCount })} isList>
       {changes.slice(0, MAX_LISTED_CHANGES).map(({ before, after }) => (
         <Row key={before.id} padding="md">
-          <Text grow>{getLocalizedName(before, language)}</Text>
+          <Stack grow>
+            <Toggle
+              role="checkbox"
+              label={getLocalizedName(before, language)}
+              value={!excludedItemIds.includes(before.id)}
+              onChange={(isIncluded) => setIsIncluded(before.id, isIncluded)}
+            />
+          </Stack>
           <Stack gap="none" align="flex-end">
             <ValueChange before={formatMoney(before.unitPrice)} after={formatMoney(after.unitPrice)} />
             {before.unitCost !== after.unitCost && (

@@ -15,12 +15,11 @@ import { ItemFields } from './item-fields';
 import { itemFormSchema, type ItemValues } from './item-form-schema';
 import { priceListTexts } from './texts';
 
-const NEW_ITEM: ItemValues = {
+/** It has no default category or unit: a wrong unit would misprice every quote. */
+const NEW_ITEM: Partial<ItemValues> = {
   code: '',
   nameHe: '',
   nameEn: '',
-  category: 'accessories',
-  unit: 'pc',
   stockLengthMm: null,
   otherStockLengthsMm: [],
   section: null,
@@ -36,7 +35,7 @@ interface ItemDialogProps {
   onClose: () => void;
 }
 
-function getInitialValues(item: PricedItem | null, costs: ItemCost[]): ItemValues {
+function getInitialValues(item: PricedItem | null, costs: ItemCost[]): Partial<ItemValues> {
   if (item === null) return NEW_ITEM;
   const { id, ...fields } = item;
   return { ...fields, unitCost: costs.find(({ itemId }) => itemId === id)?.unitCost ?? null };
@@ -53,7 +52,7 @@ export function ItemDialog({ item, onClose }: ItemDialogProps): ReactNode {
   const costsQuery = useItemCosts(item !== null);
   const form = useSchemaForm(itemFormSchema, NEW_ITEM);
   // Set once, so that a later refetch of the costs cannot replace what was typed.
-  const [initialValues, setInitialValues] = useState<ItemValues>();
+  const [initialValues, setInitialValues] = useState<Partial<ItemValues>>();
   const costs = item === null ? [] : costsQuery.data;
   if (initialValues === undefined && costs !== undefined) setInitialValues(getInitialValues(item, costs));
   useLayoutEffect(() => initialValues && form.reset(initialValues), [form, initialValues]);

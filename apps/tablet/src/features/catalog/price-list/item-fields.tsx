@@ -1,7 +1,7 @@
 import { amountSchema } from '@pergola/api/routes/catalog-schemas';
-import { calculateMarginPct } from '@pergola/domain/catalog';
+import { calculateMarginPct, getWeightUnit } from '@pergola/domain/catalog';
 import { itemFieldTerms } from '@pergola/domain/catalog-import';
-import { CATEGORIES, UNITS } from '@pergola/engine';
+import { CATEGORIES, UNITS, type Unit } from '@pergola/engine';
 import { categoryTerms, getCurrencySymbol, isolateLtr, unitTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -26,11 +26,13 @@ export function ItemFields({ form }: { form: ItemForm }): ReactNode {
   const getLabel = itemFieldTerms[language];
   const { currency } = useSession().company;
   const { control } = form;
-  const [unit, unitPrice, unitCost, isRetired] = useWatch({
+  const [unit, section, unitPrice, unitCost, isRetired] = useWatch({
     control,
-    name: ['unit', 'unitPrice', 'unitCost', 'isRetired'],
+    name: ['unit', 'section', 'unitPrice', 'unitCost', 'isRetired'],
   });
-  const amountUnit = `${getCurrencySymbol(currency)} ${t('perUnit', { unit: unitTerms[language](unit) })}`;
+  // A new item has no unit until the user chooses one.
+  const describePerUnit = (perUnit: Unit | undefined): string => (perUnit ? t(`per-${perUnit}`) : '');
+  const amountUnit = `${getCurrencySymbol(currency)} ${describePerUnit(unit)}`;
   const marginPct =
     isAmount(unitPrice) && isAmount(unitCost) ? calculateMarginPct(unitPrice, unitCost) : null;
   return (
@@ -66,7 +68,8 @@ export function ItemFields({ form }: { form: ItemForm }): ReactNode {
           kind="decimal"
           decimalPlaces={3}
           isNullable
-          label={getLabel('unitWeightKg')}
+          label={t('unitWeight')}
+          unit={describePerUnit(getWeightUnit({ unit, section }))}
         />
       </FieldGrid>
       <FieldGrid>

@@ -1,3 +1,4 @@
+import { getWeightUnit } from '@pergola/domain/catalog';
 import type { Category, DecimalString, PricedItem } from '@pergola/engine';
 import { formatDecimal, getLocalizedName, isolateLtr, unitTerms, type Language } from '@pergola/locale';
 import Bolt from 'lucide-react-native/icons/bolt';
@@ -34,12 +35,15 @@ function describeItem(item: PricedItem, language: Language): string {
   const details = [isolateLtr(item.code)];
   if (item.unitWeightKg !== null) {
     details.push(
-      t('weight', { weight: formatDecimal(item.unitWeightKg), unit: unitTerms[language](item.unit) }),
+      t('weight', {
+        weight: formatDecimal(item.unitWeightKg),
+        unit: unitTerms[language](getWeightUnit(item)),
+      }),
     );
   }
   if (item.stockLengthMm !== null) {
     const lengths = [item.stockLengthMm, ...item.otherStockLengthsMm].map((mm) => formatDecimal(mm / 1000));
-    details.push(t('bars', { lengths: lengths.join(' / ') }));
+    details.push(t('bars', { lengths: lengths.join('\u00a0/\u00a0') }));
   }
   return details.join(' · ');
 }
@@ -62,7 +66,7 @@ export function ItemRow({ item, unitCost, onPress }: ItemRowProps): ReactNode {
       {item.isRetired && <Badge label={t('retired')} />}
       <Text variant="strong">{formatMoney(item.unitPrice)}</Text>
       <Text variant="caption" color="textMuted">
-        {t('perUnit', { unit: unitTerms[language](item.unit) })}
+        {t(`per-${item.unit}`)}
       </Text>
       {unitCost !== undefined && (
         <Text variant="label" color="info">

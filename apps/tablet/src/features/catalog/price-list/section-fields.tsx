@@ -12,6 +12,7 @@ import { priceListTexts } from './texts';
 
 const PICTURE_SIZE = 120;
 const DEFAULT_SIZE = { widthMm: 70, heightMm: 120, wallThicknessMm: '2' };
+const DEFAULT_STOCK_LENGTH_MM = 6000;
 const DEFAULT_WEB_WIDTH_MM = 40;
 
 export function SectionFields({ form }: { form: ItemForm }): ReactNode {
@@ -29,6 +30,10 @@ export function SectionFields({ form }: { form: ItemForm }): ReactNode {
   } as const;
 
   function changeShape(shape: SectionShape | null): void {
+    // Without a bar length, a profile would be billed by its net length and left out of the cut list.
+    if (section === null && shape !== null && shape !== 'sheet' && form.getValues('stockLengthMm') === null) {
+      form.setValue('stockLengthMm', DEFAULT_STOCK_LENGTH_MM, { shouldDirty: true });
+    }
     const webWidthMm = shape === 'double-t' ? (section?.webWidthMm ?? DEFAULT_WEB_WIDTH_MM) : null;
     form.setValue('section', shape && { ...DEFAULT_SIZE, ...section, shape, webWidthMm }, {
       shouldDirty: true,

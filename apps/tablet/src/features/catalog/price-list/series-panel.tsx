@@ -1,5 +1,5 @@
 import { ROOF_TYPES, type PricedSeries } from '@pergola/engine';
-import { commonTexts, getLocalizedName, roofTypeTerms, unitTerms } from '@pergola/locale';
+import { commonTexts, getLocalizedName, roofTypeTerms } from '@pergola/locale';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
@@ -15,7 +15,6 @@ export function SeriesPanel({ series }: { series: PricedSeries }): ReactNode {
   const { formatMoney } = useFormatters();
   const canEdit = usePermission('boq.pricelist');
   const name = getLocalizedName(series, language);
-  const perSquareMetre = t('perUnit', { unit: unitTerms[language]('m2') });
   const action = (
     <>
       {series.isRetired && <Badge label={t('retired')} />}
@@ -38,7 +37,7 @@ export function SeriesPanel({ series }: { series: PricedSeries }): ReactNode {
             <ValueRow
               key={roofType}
               label={roofTypeTerms[language](roofType)}
-              value={rate === null ? t('byMaterials') : `${formatMoney(rate.ratePerM2)} ${perSquareMetre}`}
+              value={rate === null ? t('byMaterials') : `${formatMoney(rate.ratePerM2)} ${t('per-m2')}`}
             />
           );
         })}

@@ -4,7 +4,7 @@ import { roofTypeTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceGroup, LengthField, Notice, Row, Stack, Text, useLanguage } from '../../../ui';
+import { ChoiceGroup, LengthField, Notice, Row, Stack, useLanguage } from '../../../ui';
 import { PlanView } from '../../drawing/plan-view';
 import { createOptions } from '../create-options';
 import { SampleParts } from './sample-parts';
@@ -40,9 +40,6 @@ export function SamplePane({ choices, onChange, saved, edited }: SamplePaneProps
   const assembly = edited?.assemblies[0];
   return (
     <Stack>
-      <Text variant="heading" role="heading" aria-level={2}>
-        {t('sample')}
-      </Text>
       <ChoiceGroup
         label={t('roof')}
         isLabelHidden

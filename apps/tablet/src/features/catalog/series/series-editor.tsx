@@ -6,7 +6,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Screen, useAppNavigation } from '../../../navigation';
-import { Button, Row, Stack, Text, useLanguage, useLayout, useSchemaForm } from '../../../ui';
+import { Button, Dialog, Row, Stack, Text, useLanguage, useLayout, useSchemaForm } from '../../../ui';
 import { useFormatters } from '../../session';
 import { useIsOnline } from '../../sync';
 import { pickChangedFields } from '../pick-changed-fields';
@@ -36,6 +36,7 @@ export function SeriesEditor({
   const { formatMoney } = useFormatters();
   const { isWide, isPhone } = useLayout();
   const isOnline = useIsOnline();
+  const [isSampleOpen, setIsSampleOpen] = useState(false);
   const [isCopying, setIsCopying] = useState(false);
 
   const [initialValues, setInitialValues] = useState(() => createSeriesValues(series));
@@ -83,6 +84,7 @@ export function SeriesEditor({
           />
         </Stack>
       )}
+      {!isWide && <Button label={t('parts')} onPress={() => setIsSampleOpen(true)} />}
       <Button
         label={commonTexts[language](updateSeries.isSuccess && !isDirty ? 'saved' : 'save')}
         variant="primary"
@@ -118,13 +120,20 @@ export function SeriesEditor({
               <Stack padding="lg">{fields}</Stack>
             </ScrollView>
           </Stack>
-          <SidePane>{sample}</SidePane>
+          <SidePane>
+            <Text variant="heading" role="heading" aria-level={2}>
+              {t('sample')}
+            </Text>
+            {sample}
+          </SidePane>
         </Row>
       ) : (
-        <>
-          {fields}
+        fields
+      )}
+      {isSampleOpen && (
+        <Dialog title={t('sample')} onClose={() => setIsSampleOpen(false)}>
           {sample}
-        </>
+        </Dialog>
       )}
       {isCopying && values !== null && (
         <CopySeriesDialog
