@@ -50,7 +50,6 @@ export async function createSyncDevice(serverUrl: string, email: string, disk = 
       refetchQueries: async () => undefined,
     });
     await engine.start(permissions);
-    await engine.loadRemainingProjects();
     const getState = (id: string) => atomStore.get(engine.getProjectAtom(id));
 
     return {

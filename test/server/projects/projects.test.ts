@@ -198,7 +198,7 @@ describe('list', () => {
     await createTestProject(owner, {
       name: 'Roof 100%',
       customerName: 'אַבְרָהָם כֹּהֵן',
-      customerPhone: '050 000 1234',
+      customerPhone: '+972 50 000 1234',
     });
     await createTestProject(owner, { name: 'Other' });
     for (const search of ['ROOF', 'כהן', 'כהנ', 'כהן אברהם', '050-0001234', '%']) {

@@ -60,6 +60,17 @@ describe('saving', () => {
     expect((await getProject(owner, project.id)).name).toBe('Patio');
   });
 
+  test('an app that started on a full disk loads its projects once there is space', async ({
+    device,
+    project,
+  }) => {
+    device.disk.setFull(true);
+    const app = await device.launchApp();
+    device.disk.setFull(false);
+    await app.synchronize();
+    expect(app.listProjects()).toEqual([project]);
+  });
+
   test('an unchanged design keeps its identity through a save and a send', async ({ app, project }) => {
     const { designs } = app.getState(project.id).project!;
     app.editProject(project.id, { name: 'Patio' });

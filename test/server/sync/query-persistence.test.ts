@@ -1,5 +1,5 @@
 import { createQueryPersistence } from '@pergola/tablet/src/sync/query-persistence';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { createMemoryDisk, type MemoryDisk } from '../../support/memory-storage';
@@ -21,7 +21,7 @@ async function launchClient({ signature = 'sales', userId = 'dana' } = {}) {
   const persistence = createQueryPersistence(queryClient, disk.storage, { userId, companyId: 'company' });
   persistence.subscribe(signature);
   await persistence.restore(signature);
-  return queryClient;
+  return Object.assign(queryClient, { removeUnusedQueries: persistence.removeUnusedQueries });
 }
 
 async function fetchAndStore(queryClient: QueryClient, data: unknown, meta?: { persist: boolean }) {
@@ -76,4 +76,18 @@ test('a role change deletes the stored queries', async () => {
 test('another user restores none of the stored queries', async () => {
   await fetchAndStore(await launchClient(), ['slat']);
   expect((await launchClient({ userId: 'yoav' })).getQueryData(queryKey)).toBeUndefined();
+});
+
+test('an old query is kept while it is observed, and deleted afterwards', async () => {
+  await fetchAndStore(await launchClient(), ['slat']);
+  vi.advanceTimersByTime(365 * DAY_MS);
+  const queryClient = await launchClient();
+  const unsubscribe = new QueryObserver(queryClient, { queryKey, staleTime: Infinity }).subscribe(vi.fn());
+
+  queryClient.removeUnusedQueries();
+  expect(queryClient.getQueryData(queryKey)).toEqual(['slat']);
+  unsubscribe();
+  queryClient.removeUnusedQueries();
+  await vi.runAllTimersAsync();
+  expect(disk.values.size).toBe(0);
 });

@@ -7,11 +7,13 @@ import type { KeyValueStorage } from '../services/storage';
 import { createChunkedStorage } from './chunked-storage';
 import { getScopePrefix } from './record-store';
 
-const UNUSED_QUERY_MAX_AGE_MS = 90 * 24 * 60 * 60 * 1000;
+const UNUSED_QUERY_MAX_AGE_MS = 45 * 24 * 60 * 60 * 1000;
 
 export interface QueryPersistence {
   /** Loads the queries that were stored under `signature`, and deletes all others. */
   restore(signature: string): Promise<void>;
+  /** Deletes the old queries that nothing observes. The price list is always observed, whatever its age. */
+  removeUnusedQueries(): void;
   /** Stores each query when its data changes. Returns the unsubscribe function. */
   subscribe(signature: string): () => void;
 }
@@ -57,6 +59,9 @@ export function createQueryPersistence(
     async restore(signature) {
       // An unreadable query is fetched again like one that was never stored.
       await Promise.allSettled((await storage.listKeys(prefix)).map((key) => restoreQuery(key, signature)));
+    },
+
+    removeUnusedQueries() {
       const oldestKeptTime = Date.now() - UNUSED_QUERY_MAX_AGE_MS;
       queryClient.removeQueries({
         predicate: (query) =>

@@ -21,8 +21,8 @@ import { createSyncView, type AtomStore, type SyncView, type UnsentChange } from
 
 export interface SyncStatus {
   isOnline: boolean;
-  /** How much of the device's cache is in memory. */
-  loadedProjects: 'none' | 'recent' | 'all';
+  /** False while only the recent projects have been read from the disk. */
+  isCacheLoaded: boolean;
   /** False until the first pull has fetched every project. */
   isCacheComplete: boolean;
   /** Whether a pull has ended since the app started, with or without success. */
@@ -47,13 +47,12 @@ type ChangeId = Pick<UnsentChange, 'kind' | 'id'>;
 export interface SyncEngine extends ProjectActions, Omit<SyncView, 'publish'> {
   statusAtom: Atom<SyncStatus>;
   files: LocalFileStore;
-  /** Loads the outbox and the recent projects. Other `permissions` than at the last start reset the cache. */
+  /** Loads the outbox and the cache, which is reset if `permissions` have changed. Never rejects. */
   start(permissions: readonly Permission[]): Promise<void>;
   /** No further request is started. */
   stop(): void;
   /** Stops, and deletes all that the device holds for this user in any company, unsent changes included. */
   eraseLocalData(): Promise<void>;
-  loadRemainingProjects(): Promise<void>;
   setOnline(isOnline: boolean): void;
   /** Sends everything that can be sent. Never rejects: see `sendError`. */
   sendChanges(): Promise<void>;
@@ -82,15 +81,15 @@ export function createSyncEngine({
   const { createId } = services;
   const statusAtom = atom<SyncStatus>({
     isOnline: true,
-    loadedProjects: 'none',
+    isCacheLoaded: false,
     isCacheComplete: false,
     hasPulled: false,
     pullError: null,
     sendError: null,
   });
-  let pendingStart = Promise.resolve();
+  let pendingLoad: Promise<void> | null = null;
   let unfollowOtherTabs: (() => void) | null = null;
-  let canViewProjects = false;
+  let permissions: readonly Permission[] = [];
 
   const files = services.openFileStore(`${scope.userId}/${scope.companyId}`);
   const connection = createConnection(api, (isOnline) => setStatus({ isOnline }));
@@ -123,9 +122,12 @@ export function createSyncEngine({
     unfollowOtherTabs = null;
   }
 
+  function isStarted(): boolean {
+    return unfollowOtherTabs !== null;
+  }
+
   function canSend(): boolean {
-    const isStarted = unfollowOtherTabs !== null;
-    return isStarted && connection.isOnline();
+    return isStarted() && connection.isOnline();
   }
 
   async function discardProjectCalls(projectId: string): Promise<void> {
@@ -134,13 +136,23 @@ export function createSyncEngine({
     }
   }
 
-  async function loadRecords(signature: string): Promise<void> {
+  async function loadRecords(): Promise<void> {
     await store.load({
       pendingProjects: await store.listIds('pendingProjects'),
       callQueues: await store.listIds('callQueues'),
     });
-    await cache.open(signature);
-    setStatus({ loadedProjects: 'recent' });
+    await cache.open(getCacheSignature(permissions));
+    await cache.loadRemaining();
+    setStatus({ isCacheLoaded: true });
+  }
+
+  /** A load that fails, as on a full disk, is repeated by the next call. */
+  function ensureLoaded(): Promise<void> {
+    pendingLoad ??= loadRecords().catch((error: unknown) => {
+      pendingLoad = null;
+      throw error;
+    });
+    return pendingLoad;
   }
 
   async function sendCalls(subjectId: string, projectId: string | null): Promise<void> {
@@ -174,7 +186,7 @@ export function createSyncEngine({
     task: () => Promise<void>,
   ): Promise<void> {
     try {
-      await pendingStart;
+      await ensureLoaded();
       await task();
       setStatus({ [statusKey]: null });
     } catch (error) {
@@ -190,18 +202,23 @@ export function createSyncEngine({
     setOnline: connection.setOnline,
     queueCall: callOutbox.add,
     discardChange: (subjectId) => callOutbox.update(subjectId, () => []),
-    sendChanges: () => runAndRecordError('sendError', sendOutbox),
+
+    async sendChanges() {
+      if (isStarted()) await runAndRecordError('sendError', sendOutbox);
+    },
 
     async refreshProjects() {
+      if (!isStarted()) return;
+      const canViewProjects = permissions.includes('project.view');
       await runAndRecordError('pullError', canViewProjects ? cache.pullChanges : connection.ensureOnline);
       setStatus({ hasPulled: true });
     },
 
-    start(permissions) {
-      canViewProjects = permissions.includes('project.view');
+    async start(currentPermissions) {
+      permissions = currentPermissions;
       unfollowOtherTabs ??= store.followOtherTabs();
-      pendingStart = loadRecords(getCacheSignature(permissions));
-      return pendingStart;
+      pendingLoad = null;
+      await runAndRecordError('pullError', ensureLoaded);
     },
 
     stop: stopEngine,
@@ -211,12 +228,6 @@ export function createSyncEngine({
       const keys = await services.storage.listKeys(`${scope.userId}/`);
       await services.storage.updateItems(keys, () => keys.map(() => null));
       await services.openFileStore(scope.userId).clear();
-    },
-
-    async loadRemainingProjects() {
-      await pendingStart;
-      await cache.loadRemaining();
-      setStatus({ loadedProjects: 'all' });
     },
 
     async waitForProject(id) {

@@ -2,6 +2,9 @@ import { foldSearchText } from '@pergola/locale';
 
 import type { DetailKey, ProjectContent } from './records';
 
+/** It is dropped from a query, so that 050-0000000 also matches +972-50-0000000. */
+const PHONE_TRUNK_PREFIX = /^0(?=\d{4})/;
+
 /** The folded text in which searches look. A phone number is reduced to its digits, so any grouping matches. */
 export function getSearchText(details: Pick<ProjectContent, DetailKey>): string {
   const phoneDigits = details.customerPhone?.replace(/\D/g, '');
@@ -12,5 +15,6 @@ export function getSearchText(details: Pick<ProjectContent, DetailKey>): string 
 export function getSearchTerms(query: string): string[] {
   return foldSearchText(query)
     .split(/[ +]/)
+    .map((term) => term.replace(PHONE_TRUNK_PREFIX, ''))
     .filter((term) => term !== '');
 }

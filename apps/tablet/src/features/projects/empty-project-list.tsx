@@ -34,10 +34,10 @@ interface EmptyProjectListProps {
 export function EmptyProjectList({ projects, query, onChangeFilters }: EmptyProjectListProps): ReactNode {
   const t = useTexts(projectListTexts);
   const { refreshProjects } = useSync();
-  const { loadedProjects, isCacheComplete, pullError } = useSyncStatus();
+  const { isCacheLoaded, isCacheComplete, pullError } = useSyncStatus();
   if (!isCacheComplete && pullError !== null)
     return <ErrorState error={pullError} onRetry={refreshProjects} />;
-  if (!isCacheComplete || loadedProjects !== 'all') return <LoadingState />;
+  if (!isCacheComplete || !isCacheLoaded) return <LoadingState />;
   if (projects.length === 0) return <NoProjects />;
 
   const archivedCount = filterProjects(projects, 'archived', query).length;

@@ -3,11 +3,11 @@ import { defineTexts } from '@pergola/locale';
 export const projectListTexts = defineTexts({
   title: { en: 'Projects', he: 'פרויקטים' },
   newProject: { en: 'New project', he: 'פרויקט חדש' },
-  search: { en: 'Search by name, customer, phone or address', he: 'חיפוש לפי שם, לקוח, טלפון או כתובת' },
+  search: { en: 'Search by name, phone or address', he: 'חיפוש לפי שם, לקוח, טלפון או כתובת' },
   status: { en: 'Status', he: 'סטטוס' },
   archived: { en: 'Archived', he: 'ארכיון' },
   pergolaCount: { en: '{{count}} pergolas', he: '{{count}} פרגולות' },
-  unsent: { en: 'Not sent yet', he: 'טרם נשלח' },
+  unsent: { en: 'Not synced', he: 'ממתין לסנכרון' },
   failed: { en: 'Needs attention', he: 'דורש טיפול' },
   empty: { en: 'No projects yet — create your first', he: 'עדיין אין פרויקטים — צרו את הראשון' },
   emptyHint: {

@@ -29,7 +29,7 @@ function summarizeDesigns({ designs }: Project, language: Language): string {
 function Caption({ text }: { text: string | null }): ReactNode {
   return text ? (
     <Text variant="caption" color="textMuted" numberOfLines={1}>
-      {text}
+      {isolateText(text)}
     </Text>
   ) : null;
 }
@@ -40,8 +40,7 @@ function LastUpdate({ project }: { project: Project }): ReactNode {
   const { isPhone } = useLayout();
   const { formatDate, formatDateTime } = useFormatters();
   const { isUnsent, failure } = useProject(project.id);
-  if (!isUnsent)
-    return <Caption text={isolateText((isPhone ? formatDate : formatDateTime)(project.updatedAt))} />;
+  if (!isUnsent) return <Caption text={(isPhone ? formatDate : formatDateTime)(project.updatedAt)} />;
   const color = failure === null ? 'warning' : 'danger';
   return (
     <Row gap="xs">
@@ -68,13 +67,13 @@ export const ProjectRow = memo(function ProjectRow({ project }: { project: Proje
         <ProjectThumbnail design={project.designs[0]} />
         <Stack gap="none" grow>
           <Text variant="strong" numberOfLines={2}>
-            {project.name}
+            {isolateText(project.name)}
           </Text>
           <Caption text={isPhone ? project.customerName : summarizeDesigns(project, language)} />
         </Stack>
         {!isPhone && (
           <Stack gap="none" grow>
-            <Text numberOfLines={1}>{project.customerName}</Text>
+            <Text numberOfLines={1}>{isolateText(project.customerName)}</Text>
             <Caption text={project.siteAddress} />
           </Stack>
         )}

@@ -1,6 +1,7 @@
 import { PROJECT_STATUSES, projectStatusTexts } from '@pergola/domain/projects';
 import { commonTexts } from '@pergola/locale';
 import { FlashList } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
@@ -18,6 +19,7 @@ import {
 } from '../../ui';
 import { SetupChecklist } from '../catalog/setup-checklist';
 import { usePermission } from '../session';
+import { useSync } from '../sync';
 import { EmptyProjectList } from './empty-project-list';
 import { filterProjects, type ProjectFilter } from './filter-projects';
 import { projectListTexts } from './project-list-texts';
@@ -43,6 +45,7 @@ export default function ProjectsScreen(): ReactNode {
   const canCreate = usePermission('project.create');
   const filterOptions = useFilterOptions();
   const projects = useProjectList();
+  const refresh = useMutation({ mutationFn: useSync().refreshProjects });
   const [filter, setFilter] = useState<ProjectFilter>('all');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -83,6 +86,8 @@ export default function ProjectsScreen(): ReactNode {
         data={matchingProjects}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ProjectRow project={item} />}
+        refreshing={refresh.isPending}
+        onRefresh={refresh.mutate}
         keyboardShouldPersistTaps="handled"
         // A new or edited project moves to the top, where it has to be visible.
         maintainVisibleContentPosition={{ disabled: true }}

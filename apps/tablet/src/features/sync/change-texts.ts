@@ -1,7 +1,7 @@
 import { defineTexts } from '@pergola/locale';
 
 export const changeTexts = defineTexts({
-  title: { en: 'Unsent changes', he: 'שינויים שטרם נשלחו' },
+  title: { en: 'Unsent changes', he: 'שינויים שטרם סונכרנו' },
   waitingHint: {
     en: 'These are saved on this device, and are sent automatically as soon as possible.',
     he: 'השינויים האלה שמורים במכשיר, ויישלחו אוטומטית ברגע שיהיה אפשר.',

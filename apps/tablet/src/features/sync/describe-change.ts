@@ -1,4 +1,5 @@
 import { listChangedFields } from '@pergola/domain/projects';
+import { isolateText } from '@pergola/locale';
 
 import { getNextWrite } from '../../sync/pending-project';
 import type { UnsentChange } from '../../sync/sync-view';
@@ -14,12 +15,12 @@ export function describeChange(
   if (change.kind === 'calls') return { title: change.queue.label[context.language] };
 
   const { base, local } = change.entry;
+  const title = isolateText(local.name);
   const writeType = getNextWrite(change.entry)?.type ?? 'update';
-  if (writeType !== 'update')
-    return { title: local.name, subtitle: changeTexts[context.language](writeType) };
+  if (writeType !== 'update') return { title, subtitle: changeTexts[context.language](writeType) };
   const lines = listChangedFields(base, local).map(
     (field) =>
       `${getFieldLabel(field, [local, base], context)}: ${describeFieldValue(field, local, context)}`,
   );
-  return { title: local.name, subtitle: lines.join('\n') };
+  return { title, subtitle: lines.join('\n') };
 }

@@ -1,6 +1,6 @@
 import type { Project } from '@pergola/domain/projects';
 import FolderX from 'lucide-react-native/icons/folder-x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation } from '../../navigation';
 import { Button, EmptyState, ErrorState, LoadingState, useTexts } from '../../ui';
@@ -12,6 +12,8 @@ function MissingProject(): ReactNode {
   const navigation = useAppNavigation();
   const { refreshProjects } = useSync();
   const { pullError } = useSyncStatus();
+  // The project may have been created since the last pull.
+  useEffect(() => void refreshProjects(), [refreshProjects]);
   if (pullError !== null) return <ErrorState error={pullError} onRetry={refreshProjects} />;
   return (
     <EmptyState icon={FolderX} title={t('projectNotFound')}>

@@ -22,11 +22,19 @@ export function QueryProvider({
   const [isRestoring, setIsRestoring] = useState(true);
 
   useEffect(() => {
-    if (signature !== previousSignature.current) void queryClient.resetQueries();
+    const havePermissionsChanged = signature !== previousSignature.current;
     previousSignature.current = signature;
-    void persistence.restore(signature).finally(() => setIsRestoring(false));
+    void persistence.restore(signature).finally(() => {
+      setIsRestoring(false);
+      if (havePermissionsChanged) void queryClient.resetQueries();
+    });
     return persistence.subscribe(signature);
   }, [queryClient, persistence, signature]);
+
+  // Components observe their queries only once restoring has ended.
+  useEffect(() => {
+    if (!isRestoring) persistence.removeUnusedQueries();
+  }, [persistence, isRestoring]);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -99,22 +99,28 @@ function listConflictKeys(changes: UnsentChange[]): string[] {
 export function SyncBanner(): ReactNode {
   const changes = useUnsentChanges();
   const bannerProps = useBannerProps(changes);
-  const [isListOpen, setIsListOpen] = useState(false);
+  // 0 while closed. Each opening remounts the dialog, because iOS ignores one that opens over another dialog.
+  const [dialogKey, setDialogKey] = useState(0);
   const [shownConflictKeys, setShownConflictKeys] = useState<string[]>([]);
 
   const conflictKeys = listConflictKeys(changes);
   if (conflictKeys.some((key) => !shownConflictKeys.includes(key))) {
     setShownConflictKeys(conflictKeys);
-    setIsListOpen(true);
+    setDialogKey(dialogKey + 1);
   }
-  if (isListOpen && changes.length === 0) setIsListOpen(false);
+  if (dialogKey > 0 && changes.length === 0) setDialogKey(0);
 
   return (
     <>
       {bannerProps && (
-        <Banner {...bannerProps} onPress={changes.length > 0 ? () => setIsListOpen(true) : undefined} />
+        <Banner
+          {...bannerProps}
+          onPress={changes.length > 0 ? () => setDialogKey(dialogKey + 1) : undefined}
+        />
       )}
-      {isListOpen && <UnsentChangesDialog changes={changes} onClose={() => setIsListOpen(false)} />}
+      {dialogKey > 0 && (
+        <UnsentChangesDialog key={dialogKey} changes={changes} onClose={() => setDialogKey(0)} />
+      )}
     </>
   );
 }

@@ -32,8 +32,8 @@ export function useUnsentCount(): number {
 
 export function useProject(projectId: string): ProjectState & { isLoading: boolean } {
   const state = useAtomValue(useSync().getProjectAtom(projectId));
-  const { loadedProjects, hasPulled } = useSyncStatus();
-  return { ...state, isLoading: state.project === undefined && (loadedProjects !== 'all' || !hasPulled) };
+  const { isCacheLoaded, hasPulled } = useSyncStatus();
+  return { ...state, isLoading: state.project === undefined && (!isCacheLoaded || !hasPulled) };
 }
 
 export interface PendingCall<R extends Route> {

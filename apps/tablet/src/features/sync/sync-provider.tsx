@@ -64,7 +64,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
 
   // A change of `entitlement` restarts the schedule, which resumes an outbox that a 402 has paused.
   useEffect(() => {
-    void engine.start(role.permissions).then(engine.loadRemainingProjects);
+    void engine.start(role.permissions);
     const stopSchedule = scheduleSync(engine, atomStore, services.network);
     return () => {
       stopSchedule();

@@ -3,17 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../navigation';
-import { getChangeError } from '../../sync/get-change-error';
 import type { UnsentChange } from '../../sync/sync-view';
-import { Button, ErrorNotice, Panel, Row, Text, useTexts } from '../../ui';
+import { Button, ErrorNotice, Row, Stack, useTexts } from '../../ui';
 import { usePermission } from '../session';
 import { changeTexts } from './change-texts';
-import { ConflictTable } from './conflict-table';
-import { describeChange } from './describe-change';
 import { useSync } from './sync-context';
-import { useDescriptionContext } from './use-description-context';
 
-function FailureActions({ change }: { change: UnsentChange }): ReactNode {
+export function FailureActions({ change }: { change: UnsentChange }): ReactNode {
   const t = useTexts(changeTexts);
   const common = useTexts(commonTexts);
   const { keepFailedChange, revertFailedChange, createProject } = useSync();
@@ -32,7 +28,7 @@ function FailureActions({ change }: { change: UnsentChange }): ReactNode {
   }
 
   return (
-    <>
+    <Stack grow>
       <ErrorNotice error={keep.error ?? revert.error} />
       <Row gap="sm" justify="flex-end" wrap>
         <Button
@@ -56,22 +52,6 @@ function FailureActions({ change }: { change: UnsentChange }): ReactNode {
           />
         )}
       </Row>
-    </>
-  );
-}
-
-/** A change that has a conflict, was refused, or did not fit on the disk, with the ways to resolve it. */
-export function FailedChangePanel({ change }: { change: UnsentChange }): ReactNode {
-  const { title, subtitle } = describeChange(change, useDescriptionContext());
-  return (
-    <Panel title={title}>
-      <ErrorNotice error={getChangeError(change)} />
-      {change.kind === 'project' && change.failure?.kind === 'conflict' ? (
-        <ConflictTable entry={change.entry} conflict={change.failure} />
-      ) : (
-        subtitle !== undefined && <Text selectable>{subtitle}</Text>
-      )}
-      {change.failure !== null && <FailureActions change={change} />}
-    </Panel>
+    </Stack>
   );
 }
