@@ -1,9 +1,12 @@
 import { accountRoutes } from '@pergola/api/routes/account';
+import { quoteRoutes } from '@pergola/api/routes/quotes';
 import { teamRoutes } from '@pergola/api/routes/team';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 
 import { createEmail, findMember, getMailLink, postForm, waitForMail } from '../../support/accounts';
+import { createTestProject } from '../../support/projects';
+import { createSentQuote } from '../../support/quotes';
 import { test } from '../../support/server-test';
 import { createTestCompany, TEST_PASSWORD } from '../../support/test-company';
 
@@ -27,6 +30,15 @@ test('deleting an account leaves its email nowhere in the database', async ({ se
   const dump = await dumpDatabase(server.services);
   expect(dump).toContain(company.getEmail('owner'));
   expect(dump).not.toContain(company.getEmail('sales'));
+});
+
+test('a deleted user’s sent quote stays with the company', async ({ company }) => {
+  const api = await company.signIn('sales');
+  const quote = await createSentQuote(api, (await createTestProject(api)).id);
+  await deleteAccount(api);
+
+  const { items } = await (await company.signIn('owner')).call(quoteRoutes.listQuotes, { query: {} });
+  expect(items).toMatchObject([{ id: quote.id, status: 'sent' }]);
 });
 
 test('deletion needs the password', async ({ company }) => {

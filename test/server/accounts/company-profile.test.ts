@@ -1,5 +1,6 @@
 import { authRoutes } from '@pergola/api/routes/auth';
 import { companyRoutes, getLogoHash } from '@pergola/api/routes/company';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 
@@ -47,6 +48,13 @@ test.for([
   await expect(api.call(companyRoutes.updateCompany, { body: { [field]: value } })).rejects.toMatchObject({
     details: { field },
   });
+});
+
+test('PostgreSQL can use every time zone on offer', async ({ server, company }) => {
+  const { items } = await (await company.signIn('owner')).call(companyRoutes.listTimeZones);
+  expect(items).toEqual(expect.arrayContaining(['Asia/Jerusalem', 'Asia/Kolkata', 'UTC']));
+  const query = sql`select now() at time zone name from unnest(${items}::text[]) as name`;
+  expect((await query.execute(server.services.database)).rows).toHaveLength(items.length);
 });
 
 test('a former logo stays available after it is replaced and removed', async ({ company }) => {

@@ -2,14 +2,17 @@ import { companyRoutes } from '@pergola/api/routes/company';
 
 import { handle, handleLongRunning } from '../../http/handle';
 import type { Feature } from '../feature';
+import { listTimeZones } from './list-time-zones';
 import { readLogo, storeLogo } from './logo-files';
-import { TIME_ZONES, updateCompany } from './update-company';
+import { updateCompany } from './update-company';
 
 export const companyFeature: Feature = {
   handlers: [
     handle(companyRoutes.updateCompany, (context) => updateCompany(context, context.body)),
 
-    handle(companyRoutes.listTimeZones, async () => ({ items: TIME_ZONES })),
+    handle(companyRoutes.listTimeZones, async ({ transaction }) => ({
+      items: await listTimeZones(transaction),
+    })),
 
     handleLongRunning(companyRoutes.uploadLogo, async ({ services, member, file, runTransaction }) => {
       const logoUrl = await storeLogo(services.fileStore, member.companyId, file);

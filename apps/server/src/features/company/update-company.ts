@@ -3,12 +3,12 @@ import { ProblemError } from '@pergola/domain/problems';
 
 import type { MemberContext } from '../../http/handle';
 import { recordHistory } from '../history/record-history';
+import { listTimeZones } from './list-time-zones';
 
-export const TIME_ZONES = [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])];
 const CURRENCIES = Intl.supportedValuesOf('currency');
 
-function assertSupported(field: string, value: string | undefined, supportedValues: string[]): void {
-  if (value !== undefined && !supportedValues.includes(value)) {
+function assertSupported(field: string, value: string, supportedValues: string[]): void {
+  if (!supportedValues.includes(value)) {
     throw new ProblemError('invalid-request', { field, reason: `"${field}" has an unsupported value` });
   }
 }
@@ -18,8 +18,9 @@ export async function updateCompany(
   changes: Partial<Omit<Company, 'id'>>,
 ): Promise<Company> {
   const { transaction, member } = context;
-  assertSupported('timeZone', changes.timeZone, TIME_ZONES);
-  assertSupported('currency', changes.currency, CURRENCIES);
+  const { timeZone, currency } = changes;
+  if (timeZone !== undefined) assertSupported('timeZone', timeZone, await listTimeZones(transaction));
+  if (currency !== undefined) assertSupported('currency', currency, CURRENCIES);
 
   // The lock keeps a quote from taking a number between the check and the update.
   const company = await transaction

@@ -26,6 +26,7 @@ export function RegionFields({
   const timeZones = useQuery({
     queryKey: ['company', 'time-zones'],
     queryFn: () => api.call(companyRoutes.listTimeZones),
+    staleTime: Infinity,
   });
   const timeZoneOptions = (timeZones.data?.items ?? [company.timeZone]).map((name) => ({
     value: name,
