@@ -1,4 +1,5 @@
 import {
+  DIMENSION_FIELDS,
   findItem,
   getDimension,
   getWallFlags,
@@ -34,8 +35,8 @@ function createRow(field: DesignField, value: string, language: Language): Speci
   return { label: designFieldTerms[language](field), value };
 }
 
-function formatLengths(language: Language, ...lengthsMm: number[]): string {
-  return specificationTexts[language]('length', { length: formatSize(...lengthsMm) });
+function formatLength(lengthMm: number, language: Language): string {
+  return specificationTexts[language]('length', { length: lengthMm });
 }
 
 function getName({ nameHe, nameEn }: Pick<Series, 'nameHe' | 'nameEn'>, language: Language): string {
@@ -43,20 +44,11 @@ function getName({ nameHe, nameEn }: Pick<Series, 'nameHe' | 'nameEn'>, language
 }
 
 function describeOutline(design: Design, language: Language): SpecificationRow[] {
-  const { widthMm, depthMm, heightMm, outline } = design;
-  const translate = specificationTexts[language];
-  const rows = [{ label: translate('size'), value: formatLengths(language, widthMm, depthMm, heightMm) }];
-  if (outline.shape !== 'rectangle')
-    rows.push(createRow('outline', outlineTerms[language](outline.shape), language));
-  if (outline.shape === 'l' || outline.shape === 'u') {
-    rows.push({
-      label: translate('notch'),
-      value: formatLengths(language, outline.notchWidthMm, outline.notchDepthMm),
-    });
-  }
-  for (const field of ['outline.rightDepthMm', 'outline.frontWidthMm', 'outline.diagonalMm'] as const) {
+  const { shape } = design.outline;
+  const rows = shape === 'rectangle' ? [] : [createRow('outline', outlineTerms[language](shape), language)];
+  for (const field of DIMENSION_FIELDS) {
     const lengthMm = getDimension(design, field);
-    if (lengthMm !== null) rows.push(createRow(field, formatLengths(language, lengthMm), language));
+    if (lengthMm !== null) rows.push(createRow(field, formatLength(lengthMm, language), language));
   }
   return rows;
 }
@@ -91,7 +83,7 @@ function describeRoof(
       createRow('slatPattern', sizes.join(' + '), language),
       createRow(
         'slatGapMm',
-        formatLengths(language, design.slatGapMm ?? series.rules.defaultSlatGapMm),
+        formatLength(design.slatGapMm ?? series.rules.defaultSlatGapMm, language),
         language,
       ),
     );

@@ -25,9 +25,7 @@ export const quantityTexts = defineTexts({
 });
 
 export const specificationTexts = defineTexts({
-  size: { en: 'Width × depth × height', he: 'רוחב × יציאה × גובה' },
   length: { en: '{{length}} mm', he: '{{length}} מ״מ' },
-  notch: { en: 'Notch', he: 'מגרעת' },
   'frame-color': { en: 'Frame colour', he: 'גוון המסגרת' },
   'wall-count': { en: '{{count}} walls', he: '{{count}} קירות' },
 });

@@ -40,10 +40,26 @@ export function getLevel({ z, slope }: Surface, y: Micrometres): Micrometres {
   return slope === 0 ? z : z - removeRatioScale(y * slope);
 }
 
+function findIdenticalPart(
+  parts: Part[],
+  profile: Profile,
+  endAnglesDeg: Part['endAnglesDeg'],
+): Part | undefined {
+  return parts.find(
+    (part) =>
+      part.role === profile.role &&
+      part.scope === profile.scope &&
+      part.itemId === profile.item.id &&
+      part.section.widthMm === profile.section.widthMm &&
+      part.endAnglesDeg[0] === endAnglesDeg[0] &&
+      part.endAnglesDeg[1] === endAnglesDeg[1],
+  );
+}
+
 /** Takes pieces in roof coordinates, and groups identical ones into marked parts in plan coordinates. */
 export class PartCollector {
   readonly parts: Part[] = [];
-  private readonly partsByProfile = new Map<string, Map<string, Part>>();
+  private readonly partsByLengthMm = new Map<number, Part[]>();
   private pieceCount = 0;
 
   constructor(
@@ -118,13 +134,12 @@ export class PartCollector {
       throw new UnbuildableDesignError({ code: 'too-many-pieces', max: MAX_PIECE_COUNT });
     }
 
-    let partsByCut = this.partsByProfile.get(profile.key);
-    if (partsByCut === undefined) {
-      partsByCut = new Map();
-      this.partsByProfile.set(profile.key, partsByCut);
+    let candidates = this.partsByLengthMm.get(lengthMm);
+    if (candidates === undefined) {
+      candidates = [];
+      this.partsByLengthMm.set(lengthMm, candidates);
     }
-    const cutKey = `${lengthMm}:${endAnglesDeg[0]}:${endAnglesDeg[1]}`;
-    const existing = partsByCut.get(cutKey);
+    const existing = findIdenticalPart(candidates, profile, endAnglesDeg);
     if (existing !== undefined) {
       existing.count += placement.count;
       existing.placements.push(placement);
@@ -144,7 +159,7 @@ export class PartCollector {
       count: placement.count,
       placements: [placement],
     };
-    partsByCut.set(cutKey, part);
+    candidates.push(part);
     this.parts.push(part);
     return part;
   }

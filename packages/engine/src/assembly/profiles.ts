@@ -16,8 +16,6 @@ export interface DesignContext {
 
 /** A catalog item as one role of one design uses it. */
 export interface Profile {
-  /** Equal for profiles whose pieces are interchangeable. */
-  key: string;
   role: PartRole;
   scope: PartScope;
   item: CatalogItem;
@@ -87,7 +85,6 @@ export function getProfile(
   const section = orientSection(item.section, role);
   const allowanceMm = series.cutAllowancesMm[profileRole] ?? 0;
   return {
-    key: `${role}:${scope}:${item.id}`,
     role,
     scope,
     item,

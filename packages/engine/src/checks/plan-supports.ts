@@ -2,12 +2,15 @@ import type { BuildContext } from '../assembly/build-context';
 import { UnbuildableDesignError } from '../assembly/unbuildable-design-error';
 import { setPosts } from '../design/edit-posts';
 import { DESIGN_LIMITS } from '../design/limits';
+import { exceedsLength, splitBeam } from '../frame/joints';
 import type { Beam } from '../frame/lay-out-frame';
 import { countFields, getMaxZoneDepth, layOutRoof } from '../frame/lay-out-roof';
 import { listPostOffsets, listPostPositions } from '../frame/place-posts';
 import { divideDown, divideUp, roundToMm, type Micrometres } from '../geometry/fixed-point';
 import { getSize, type Range } from '../geometry/polygon';
+import { getLongRange } from '../geometry/strip';
 import type { Design, PostPosition } from '../model/design';
+import type { SeriesRules } from '../model/series';
 
 /** A stretch of a beam that is longer than `maxLength` allows. */
 export interface OverlongSpan extends Range {
@@ -20,26 +23,47 @@ interface SupportGoal {
   findOverlongSpan: (beam: Beam, beamIndex: number, postOffsets: Micrometres[]) => OverlongSpan | undefined;
 }
 
+interface UnsupportedBeam {
+  beamIndex: number;
+  span: OverlongSpan;
+}
+
 interface SupportPlan {
   addedPostCount: number;
   addedCrossBeamCount: number;
   changes: Pick<Design, 'crossBeamCount' | 'postCount' | 'posts'>;
 }
 
-function findMissingPost(
+/** A piece of the beam that is longer than its bar even when jointed. */
+export function findOversizePiece(
+  beam: Beam,
+  postOffsets: Micrometres[],
+  rules: SeriesRules,
+): OverlongSpan | undefined {
+  const { maxLength } = beam.profile;
+  const range = splitBeam(beam, postOffsets, rules)
+    .map(getLongRange)
+    .find((piece) => exceedsLength(piece, maxLength));
+  return range && { min: range.min, max: range.max, maxLength };
+}
+
+function findUnsupportedBeam(
   goal: SupportGoal,
   beams: Beam[],
   positions: PostPosition[],
-): PostPosition | undefined {
+): UnsupportedBeam | undefined {
   for (const [beamIndex, beam] of beams.entries()) {
-    const span = beam.isWall
-      ? undefined
-      : goal.findOverlongSpan(beam, beamIndex, listPostOffsets(positions, beamIndex));
-    if (span === undefined) continue;
-    const spacing = divideDown(getSize(span), Math.max(2, divideUp(getSize(span), span.maxLength)));
-    return { beamIndex, offsetMm: roundToMm(span.min + spacing), heightMm: null };
+    if (beam.isWall) continue;
+    const span = goal.findOverlongSpan(beam, beamIndex, listPostOffsets(positions, beamIndex));
+    if (span !== undefined) return { beamIndex, span };
   }
   return undefined;
+}
+
+/** The first of the evenly spaced posts that the span needs. */
+function createMissingPost({ beamIndex, span }: UnsupportedBeam): PostPosition {
+  const spacing = divideDown(getSize(span), Math.max(2, divideUp(getSize(span), span.maxLength)));
+  return { beamIndex, offsetMm: roundToMm(span.min + spacing), heightMm: null };
 }
 
 function addCrossBeams(context: BuildContext, { maxDividerLength }: SupportGoal): Design {
@@ -56,8 +80,8 @@ function searchSupports(context: BuildContext, goal: SupportGoal): SupportPlan |
 
   for (let postCount = context.posts.length; postCount <= DESIGN_LIMITS.postCount.max; postCount++) {
     const positions = listPostPositions({ design, series, catalog }, frame, beams);
-    const missingPost = findMissingPost(goal, beams, positions);
-    if (missingPost === undefined) {
+    const unsupported = findUnsupportedBeam(goal, beams, positions);
+    if (unsupported === undefined) {
       return {
         addedPostCount: positions.length - context.posts.length,
         addedCrossBeamCount: beams.length - roof.beams.length,
@@ -67,7 +91,7 @@ function searchSupports(context: BuildContext, goal: SupportGoal): SupportPlan |
     design =
       design.posts === null
         ? { ...design, postCount: postCount + 1 }
-        : setPosts(design, [...positions, missingPost]);
+        : setPosts(design, [...positions, createMissingPost(unsupported)]);
   }
   return null;
 }

@@ -9,7 +9,7 @@ import { getCyclic, getSize, getSquaredDistance, type Range } from '../geometry/
 import type { Part, PartRole } from '../model/assembly';
 import type { Advice, Fix } from '../model/problems';
 import { createCornerPostsFix } from './field-fixes';
-import { planSupports } from './plan-supports';
+import { findOversizePiece, planSupports } from './plan-supports';
 
 /** The longest stretch between a beam's ends, posts and tie rods. */
 function findLongestSpan(
@@ -54,7 +54,11 @@ function listSupportFixes({ context, tieRods }: BuiltAssembly, needsCrossBeam: b
     maxDividerLength: needsCrossBeam ? maxDividerSpanMm * MM : null,
     findOverlongSpan: (beam, beamIndex, postOffsets) => {
       const span = findLongestSpan(beam, beamIndex, postOffsets, tieRods);
-      return exceedsLength(span, maxLength) ? { ...span, maxLength } : undefined;
+      if (exceedsLength(span, maxLength)) return { min: span.min, max: span.max, maxLength };
+      // Automatic posts move when others are added, and must still stand under every joint.
+      return context.design.hasJoints
+        ? findOversizePiece(beam, postOffsets, context.series.rules)
+        : undefined;
     },
   });
   if (plan === null || plan.addedPostCount + plan.addedCrossBeamCount <= 0) return [];

@@ -1,12 +1,10 @@
 import type { BuildContext } from '../assembly/build-context';
 import { getProfile } from '../assembly/profiles';
 import type { Material } from '../cutting/materials';
-import { exceedsLength, splitBeam } from '../frame/joints';
 import { MM, type Micrometres } from '../geometry/fixed-point';
-import { getLongRange } from '../geometry/strip';
 import type { Part, PartRole } from '../model/assembly';
 import type { DesignProblem, Fix } from '../model/problems';
-import { planSupports } from './plan-supports';
+import { findOversizePiece, planSupports } from './plan-supports';
 
 /** Parts that a cross beam shortens. */
 const BAY_ROLES: PartRole[] = ['divider', 'angle'];
@@ -27,13 +25,7 @@ function listJointFixes(context: BuildContext, oversizeParts: Part[]): Fix[] {
   const needsCrossBeam = oversizeParts.some((part) => BAY_ROLES.includes(part.role));
   const plan = planSupports(context, {
     maxDividerLength: needsCrossBeam ? getMaxDividerLength(context) : null,
-    findOverlongSpan: (beam, _beamIndex, postOffsets) => {
-      const { maxLength } = beam.profile;
-      const range = splitBeam(beam, postOffsets, series.rules)
-        .map(getLongRange)
-        .find((candidate) => exceedsLength(candidate, maxLength));
-      return range && { ...range, maxLength };
-    },
+    findOverlongSpan: (beam, _beamIndex, postOffsets) => findOversizePiece(beam, postOffsets, series.rules),
   });
   if (plan === null) return [];
   return [

@@ -1,5 +1,3 @@
-import Big from 'big.js';
-
 import { divideHalfUp } from '../geometry/fixed-point';
 import type { Part } from '../model/assembly';
 import type { CutGroup } from '../model/cut-list';
@@ -16,5 +14,5 @@ export function cutParts(
   const boughtMm = bars.length * stockMm;
   const usedMm = parts.reduce((sum, part) => sum + part.lengthMm * part.count, 0);
   const wastePerMille = boughtMm === 0 ? 0 : divideHalfUp((boughtMm - usedMm) * 1000, boughtMm);
-  return { bars, wastePct: new Big(wastePerMille).times('0.1').toFixed(1) };
+  return { bars, wastePct: (wastePerMille / 10).toFixed(1) };
 }

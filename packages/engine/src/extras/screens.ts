@@ -55,7 +55,7 @@ function addZipScreen(context: BuildContext, { line, range, top }: Opening): voi
   const panels = divideRange(range, divideUp(getSize(range), series.rules.maxZipScreenWidthMm * MM));
   for (const panel of panels) {
     const widthMm = floorToMm(getSize(panel));
-    const sized = { ...profile, key: `${profile.key}:${widthMm}`, section: { ...profile.section, widthMm } };
+    const sized = { ...profile, section: { ...profile.section, widthMm } };
     const centre = getPointAt(line, getMidpoint(panel), profile.height / 2);
     collector.addUpright(sized, { centre, direction: line.direction }, 0, top);
   }

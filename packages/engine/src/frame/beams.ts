@@ -1,11 +1,19 @@
 import type { BuildContext } from '../assembly/build-context';
 import { roundToMm } from '../geometry/fixed-point';
-import { getPointAt, getSize } from '../geometry/polygon';
-import { getLongRange } from '../geometry/strip';
+import { getPointAt, getSideLength, getSize, type Side } from '../geometry/polygon';
+import { getFittingLengthMm, getLongRange, type Strip } from '../geometry/strip';
 import type { BeamLine } from '../model/assembly';
 import { toPlanPoint2 } from '../outline/orientation';
 import { splitBeam } from './joints';
+import type { Beam } from './lay-out-frame';
 import { listPostOffsets } from './place-posts';
+
+/** A frame beam follows its edge, which is rounded half-up. A cross beam must fit, so it rounds down. */
+function getPieceLengthMm(beam: Beam, piece: Strip, edge: Side | undefined): number {
+  if (edge === undefined) return getFittingLengthMm(piece);
+  const edgeRounding = piece.end === beam.strip.end ? beam.length - getSideLength(edge) : 0;
+  return roundToMm(getSize(getLongRange(piece)) + edgeRounding);
+}
 
 export function addBeams({ design, series, frame, roof, posts, collector, basisCounts }: BuildContext): void {
   const positions = posts.map((post) => post.position);
@@ -17,8 +25,7 @@ export function addBeams({ design, series, frame, roof, posts, collector, basisC
       : [strip];
     jointCount += pieces.length - 1;
     for (const piece of pieces) {
-      // An edge rounds half-up; a cross beam must fit between others, so it rounds down.
-      const lengthMm = beamIndex < frame.edges.length ? roundToMm(getSize(getLongRange(piece))) : undefined;
+      const lengthMm = getPieceLengthMm(beam, piece, frame.outline[beamIndex]);
       collector.addStrip(profile, piece, frame.top - profile.height, { lengthMm });
     }
   });

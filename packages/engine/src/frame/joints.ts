@@ -5,8 +5,9 @@ import { getLongRange, splitStrip, type Strip } from '../geometry/strip';
 import type { SeriesRules } from '../model/series';
 import type { Beam } from './lay-out-frame';
 
+/** Whether the range, rounded to millimetres, is longer than `maxLength`. */
 export function exceedsLength(range: Range, maxLength: Micrometres): boolean {
-  return roundToMm(getSize(range)) * MM > maxLength;
+  return range.max - range.min >= maxLength + MM / 2;
 }
 
 /** The fewest equal pieces no longer than `maxLength`, for a strip that is carried all along. */

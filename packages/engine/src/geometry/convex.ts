@@ -1,6 +1,7 @@
 // Operations on convex polygons.
-import { RATIO_ONE, removeRatioScale, type Micrometres } from './fixed-point';
+import { removeRatioScale, type Micrometres } from './fixed-point';
 import {
+  createDirection,
   getExtent,
   POSITIVE_X,
   POSITIVE_Y,
@@ -14,9 +15,8 @@ import type { Strip } from './strip';
 
 /** The other coordinate of the point on `side` whose `axis` coordinate is `position`. */
 function getCrossing({ start, direction }: Side, axis: Axis, position: Micrometres): Micrometres {
-  return axis === 'x'
-    ? start.y + removeRatioScale((position - start.x) * direction.yPerX)
-    : start.x + removeRatioScale((position - start.y) * direction.xPerY);
+  if (axis === 'x') return start.y + removeRatioScale((position - start.x) * direction.yPerX);
+  return start.x + removeRatioScale((position - start.y) * direction.xPerY);
 }
 
 /** The range of the other coordinate where `axis` equals `position`, which must be within the polygon. */
@@ -24,8 +24,8 @@ function getChord(polygon: Polygon, axis: Axis, position: Micrometres): Range {
   let min = Infinity;
   let max = -Infinity;
   for (const side of polygon) {
-    const from = side.start[axis];
-    const to = side.end[axis];
+    const from = axis === 'x' ? side.start.x : side.start.y;
+    const to = axis === 'x' ? side.end.x : side.end.y;
     if (from === to || (from < position && to < position) || (from > position && to > position)) continue;
     const crossing = getCrossing(side, axis, position);
     if (crossing < min) min = crossing;
@@ -49,10 +49,8 @@ export function fitStrip(polygon: Polygon, axis: Axis, range: Range): Strip {
   };
 }
 
-function createAxisAlignedSide(start: Vertex, end: Vertex): Side {
-  const x = Math.sign(end.x - start.x) * RATIO_ONE;
-  const y = Math.sign(end.y - start.y) * RATIO_ONE;
-  return { start, end, direction: { x, y, xPerY: 0, yPerX: 0 }, edgeIndex: null };
+function createSide(start: Vertex, end: Vertex): Side {
+  return { start, end, direction: createDirection(start, end), edgeIndex: null };
 }
 
 /** Keeps the part above `limit` when `sign` is 1, and the part below it when `sign` is -1. */
@@ -78,7 +76,7 @@ function clipAtLimit(polygon: Polygon, axis: Axis, limit: Micrometres, sign: 1 |
       sides.push({ start: point, end, direction, edgeIndex });
     }
   }
-  if (exit && entry) sides.splice(exitIndex, 0, createAxisAlignedSide(exit, entry));
+  if (exit && entry) sides.splice(exitIndex, 0, createSide(exit, entry));
   return sides;
 }
 
@@ -110,9 +108,9 @@ export function createRectangle(x: Range, y: Range): Polygon {
   const frontRight = { x: x.max, y: y.max };
   const frontLeft = { x: x.min, y: y.max };
   return [
-    createAxisAlignedSide(backLeft, backRight),
-    createAxisAlignedSide(backRight, frontRight),
-    createAxisAlignedSide(frontRight, frontLeft),
-    createAxisAlignedSide(frontLeft, backLeft),
+    createSide(backLeft, backRight),
+    createSide(backRight, frontRight),
+    createSide(frontRight, frontLeft),
+    createSide(frontLeft, backLeft),
   ];
 }

@@ -1,5 +1,5 @@
-// Geometry is integer arithmetic. Products stay below 2^53, so they are exact, and every division or root
-// goes through big.js with an explicit rounding mode.
+// Geometry is decimal fixed-point arithmetic on integers. Products stay below 2^53, so they are exact, and
+// every quotient and root has an explicit rounding mode.
 import Big from 'big.js';
 
 /** A whole number of micrometres. Inside the engine, a length without a unit suffix has this unit. */
@@ -20,45 +20,57 @@ const BigRoundedDown = createIntegerConstructor(Big.roundDown);
 const BigRoundedUp = createIntegerConstructor(Big.roundUp);
 const BigRoundedHalfUp = createIntegerConstructor(Big.roundHalfUp);
 
-function divide(Integer: Big.BigConstructor, dividend: number, divisor: number): number {
+function divideIntegers(Integer: Big.BigConstructor, dividend: number, divisor: number): number {
   return dividend % divisor === 0 ? dividend / divisor : new Integer(dividend).div(divisor).toNumber();
 }
 
 export function divideDown(dividend: number, divisor: number): number {
-  return divide(BigRoundedDown, dividend, divisor);
+  return divideIntegers(BigRoundedDown, dividend, divisor);
 }
 
 export function divideUp(dividend: number, divisor: number): number {
-  return divide(BigRoundedUp, dividend, divisor);
-}
-
-export function divideHalfUp(dividend: number, divisor: number): number {
-  return divide(BigRoundedHalfUp, dividend, divisor);
+  return divideIntegers(BigRoundedUp, dividend, divisor);
 }
 
 export function getSquareRoot(value: number): number {
   return new BigRoundedHalfUp(value).sqrt().toNumber();
 }
 
+/**
+ * Exactly what big.js gives when it rounds half-up to a whole number. Removing the remainder first makes the
+ * division exact; big.js is too slow here, because a skewed roof rescales thousands of coordinates.
+ */
+export function divideHalfUp(dividend: number, divisor: number): number {
+  if (divisor < 0) return divideHalfUp(-dividend, -divisor);
+  const remainder = dividend % divisor;
+  const quotient = (dividend - remainder) / divisor;
+  if (2 * remainder >= divisor) return quotient + 1;
+  return 2 * remainder <= -divisor ? quotient - 1 : quotient;
+}
+
+/** The root of a positive `square` within 1, by Newton's method from `upperBound`. For coordinates only. */
+export function estimateSquareRoot(square: number, upperBound: number): number {
+  let estimate = upperBound;
+  for (;;) {
+    const next = divideHalfUp(estimate + divideHalfUp(square, estimate), 2);
+    if (next >= estimate) return estimate;
+    estimate = next;
+  }
+}
+
 export function getRatio(numerator: number, denominator: number): Ratio {
   return divideHalfUp(numerator * RATIO_ONE, denominator);
 }
 
-/** floor(value / unit), computed exactly by removing the remainder first. */
-function countWholeUnits(value: number, unit: number): number {
-  const remainder = value % unit;
-  return (value - remainder) / unit - (remainder < 0 ? 1 : 0);
-}
-
-/** Converts a product with a `Ratio` back to the other factor's unit, rounding half-up. */
+/** Converts a product with a `Ratio` back to the other factor's unit. */
 export function removeRatioScale(product: number): number {
-  return countWholeUnits(product + RATIO_ONE / 2, RATIO_ONE);
+  return product === 0 ? 0 : divideHalfUp(product, RATIO_ONE);
 }
 
 export function floorToMm(length: Micrometres): number {
-  return countWholeUnits(length, MM);
+  return (length - (length % MM)) / MM;
 }
 
 export function roundToMm(length: Micrometres): number {
-  return countWholeUnits(length + MM / 2, MM);
+  return divideHalfUp(length, MM);
 }

@@ -1,4 +1,11 @@
-import { getRatio, RATIO_ONE, removeRatioScale, type Micrometres, type Ratio } from './fixed-point';
+import {
+  estimateSquareRoot,
+  getRatio,
+  RATIO_ONE,
+  removeRatioScale,
+  type Micrometres,
+  type Ratio,
+} from './fixed-point';
 
 export interface Vertex {
   x: Micrometres;
@@ -38,14 +45,18 @@ export type Polygon = Side[];
 export const POSITIVE_X: Direction = { x: RATIO_ONE, y: 0, xPerY: 0, yPerX: 0 };
 export const POSITIVE_Y: Direction = { x: 0, y: RATIO_ONE, xPerY: 0, yPerX: 0 };
 
-export function createDirection(start: Vertex, end: Vertex, length: Micrometres): Direction {
+export function createDirection(start: Vertex, end: Vertex): Direction {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
+  if (deltaX === 0 || deltaY === 0) {
+    return { x: Math.sign(deltaX) * RATIO_ONE, y: Math.sign(deltaY) * RATIO_ONE, xPerY: 0, yPerX: 0 };
+  }
+  const length = estimateSquareRoot(getSquaredDistance(start, end), Math.abs(deltaX) + Math.abs(deltaY));
   return {
     x: getRatio(deltaX, length),
     y: getRatio(deltaY, length),
-    xPerY: deltaY === 0 ? 0 : getRatio(deltaX, deltaY),
-    yPerX: deltaX === 0 ? 0 : getRatio(deltaY, deltaX),
+    xPerY: getRatio(deltaX, deltaY),
+    yPerX: getRatio(deltaY, deltaX),
   };
 }
 
@@ -57,6 +68,8 @@ export function getCyclic<Element>(elements: readonly Element[], index: number):
 }
 
 export function getPointAt({ start, direction }: Line, offset: Micrometres, inset: Micrometres): Vertex {
+  // Every slat, blade and batten runs this way.
+  if (direction === POSITIVE_X) return { x: start.x + offset, y: start.y + inset };
   return {
     x: start.x + removeRatioScale(offset * direction.x - inset * direction.y),
     y: start.y + removeRatioScale(offset * direction.y + inset * direction.x),
@@ -80,7 +93,20 @@ export function getRange(values: Micrometres[]): Range {
 }
 
 export function getExtent(polygon: Polygon, axis: Axis): Range {
-  return getRange(polygon.map((side) => side.start[axis]));
+  let min = Infinity;
+  let max = -Infinity;
+  for (const { start } of polygon) {
+    const value = axis === 'x' ? start.x : start.y;
+    if (value < min) min = value;
+    if (value > max) max = value;
+  }
+  return { min, max };
+}
+
+export function getSideRange({ start, end }: Side, axis: Axis): Range {
+  const from = axis === 'x' ? start.x : start.y;
+  const to = axis === 'x' ? end.x : end.y;
+  return from < to ? { min: from, max: to } : { min: to, max: from };
 }
 
 export function getSize(range: Range): Micrometres {

@@ -36,3 +36,7 @@ export function subtractRanges(range: Range, obstacles: Range[]): Range[] {
   remaining.push({ min, max: range.max });
   return remaining.filter((candidate) => getSize(candidate) > 0);
 }
+
+export function intersectRanges(first: Range, second: Range): Range {
+  return { min: Math.max(first.min, second.min), max: Math.min(first.max, second.max) };
+}

@@ -52,6 +52,7 @@ export function shortenStrip({ line, width, start, end }: Strip, clearance: Micr
 
 /** Cuts the strip square at each of the ascending `offsets`. */
 export function splitStrip(strip: Strip, offsets: Micrometres[]): Strip[] {
+  if (offsets.length === 0) return [strip];
   const cuts = offsets.map(createSquareCut);
   return [strip.start, ...cuts].map((start, index) => ({ ...strip, start, end: cuts[index] ?? strip.end }));
 }

@@ -1,12 +1,17 @@
 import { createRectangle } from './convex';
-import { getCyclic, getOverlap, getRange, type Axis, type Polygon, type Range, type Side } from './polygon';
-
-function getSideRange(side: Side, axis: Axis): Range {
-  return getRange([side.start[axis], side.end[axis]]);
-}
+import {
+  getCyclic,
+  getOverlap,
+  getSideRange,
+  type Axis,
+  type Polygon,
+  type Range,
+  type Side,
+} from './polygon';
 
 function findSharedSide(polygon: Polygon, side: Side): Side | undefined {
-  const [along, across] = side.direction.x === 0 ? (['y', 'x'] as const) : (['x', 'y'] as const);
+  const along = side.direction.x === 0 ? 'y' : 'x';
+  const across = along === 'x' ? 'y' : 'x';
   return polygon.find(
     (candidate) =>
       candidate.start[across] === side.start[across] &&
@@ -31,7 +36,7 @@ export function splitIntoZones(polygon: Polygon, axis: Axis): Polygon[] {
       .map((side) => side.start[otherAxis])
       .sort((first, second) => first - second);
     for (let index = 0; index < crossings.length; index += 2) {
-      const across = getRange(crossings.slice(index, index + 2));
+      const across = { min: getCyclic(crossings, index), max: getCyclic(crossings, index + 1) };
       const continued = zones.find(
         (zone) =>
           zone.along.max === slab.min && zone.across.min === across.min && zone.across.max === across.max,

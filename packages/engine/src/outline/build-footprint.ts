@@ -4,8 +4,14 @@ import { UnbuildableDesignError } from '../assembly/unbuildable-design-error';
 import { getDimension } from '../design/dimensions';
 import { getWallFlags } from '../design/walls';
 import { getTurn } from '../geometry/corners';
-import { getSquareRoot, MM, RATIO_ONE, roundToMm, type Micrometres } from '../geometry/fixed-point';
-import { createDirection, getCyclic, type Polygon, type Vertex } from '../geometry/polygon';
+import { divideHalfUp, getSquareRoot, MM, RATIO_ONE, roundToMm } from '../geometry/fixed-point';
+import {
+  createDirection,
+  getCyclic,
+  getSquaredDistance,
+  type Polygon,
+  type Vertex,
+} from '../geometry/polygon';
 import type { Dimension, Edge } from '../model/assembly';
 import type { Design, DimensionField } from '../model/design';
 import type { DecimalString } from '../model/item';
@@ -25,29 +31,22 @@ export interface Footprint {
 /** A corner between about 20° and 160°; a saw cannot mitre a sharper one. */
 const MIN_CORNER_SINE = RATIO_ONE / 3;
 
-function measureDistance(
-  design: Design,
-  start: Vertex,
-  end: Vertex,
-  field: DimensionField | null,
-): Micrometres {
-  const typedMm = field === null ? null : getDimension(design, field);
-  if (typedMm !== null) return typedMm * MM;
-  const deltaX = Math.abs(end.x - start.x);
-  const deltaY = Math.abs(end.y - start.y);
-  return deltaX === 0 || deltaY === 0 ? deltaX + deltaY : getSquareRoot(deltaX * deltaX + deltaY * deltaY);
+function measureDistanceMm(start: Vertex, end: Vertex): number {
+  if (start.x === end.x) return roundToMm(Math.abs(end.y - start.y));
+  if (start.y === end.y) return roundToMm(Math.abs(end.x - start.x));
+  return getSquareRoot(divideHalfUp(getSquaredDistance(start, end), MM * MM));
 }
 
 function createDimension(
+  design: Design,
   start: Vertex,
   end: Vertex,
-  length: Micrometres,
   field: DimensionField | null,
 ): Dimension {
   return {
     start: { x: start.x / MM + 0, y: start.y / MM },
     end: { x: end.x / MM + 0, y: end.y / MM },
-    lengthMm: roundToMm(length),
+    lengthMm: (field && getDimension(design, field)) ?? measureDistanceMm(start, end),
     field,
   };
 }
@@ -62,7 +61,7 @@ function listDiagonals(design: Design, corners: Corner[]): Dimension[] {
     const end = corners.find((corner) => areOpposite(start, corner));
     if (end === undefined) return [];
     const field = index === 0 && design.outline.shape === 'quadrilateral' ? 'outline.diagonalMm' : null;
-    return [createDimension(start, end, measureDistance(design, start, end, field), field)];
+    return [createDimension(design, start, end, field)];
   });
 }
 
@@ -88,25 +87,21 @@ export function buildFootprint(design: Design): Footprint {
   if (corners === null) throw createImpossibleOutlineError(design);
 
   const wallFlags = getWallFlags(design);
-  const sides = corners.map((start, index) => {
-    const end = getCyclic(corners, index + 1);
-    return { start, end, length: measureDistance(design, start, end, start.field) };
-  });
-  const edges = sides.map(({ start, end, length }, index) => ({
-    ...createDimension(start, end, length, start.field),
-    side: start.side,
+  const edges = corners.map((corner, index) => ({
+    side: corner.side,
     isWall: getCyclic(wallFlags, index),
+    ...createDimension(design, corner, getCyclic(corners, index + 1), corner.field),
   }));
 
   const orientation = chooseOrientation(design, edges);
-  const outline = sides.map((side, edgeIndex) => {
-    const start = toRoofVertex(orientation, side.start);
-    const end = toRoofVertex(orientation, side.end);
-    return { start, end, direction: createDirection(start, end, side.length), edgeIndex };
+  const vertices = corners.map((corner) => toRoofVertex(orientation, corner));
+  const outline = vertices.map((start, edgeIndex) => {
+    const end = getCyclic(vertices, edgeIndex + 1);
+    return { start, end, direction: createDirection(start, end), edgeIndex };
   });
   if (!isBuildable(outline, corners)) throw createImpossibleOutlineError(design);
 
-  const doubleArea = sides.reduce((sum, { start, end }) => sum + start.x * end.y - end.x * start.y, 0);
+  const doubleArea = outline.reduce((sum, { start, end }) => sum + start.x * end.y - end.x * start.y, 0);
   const areaM2 = new Big(doubleArea).times('0.5e-12').round(6).toFixed();
   return { edges, diagonals: listDiagonals(design, corners), areaM2, orientation, outline };
 }

@@ -1,4 +1,4 @@
-import { divideHalfUp, getSquareRoot, MM, type Micrometres } from '../geometry/fixed-point';
+import { divideHalfUp, estimateSquareRoot, MM } from '../geometry/fixed-point';
 import type { Vertex } from '../geometry/polygon';
 import type { EdgeSide } from '../model/assembly';
 import type { Design, DimensionField, Outline } from '../model/design';
@@ -90,12 +90,13 @@ function listUCorners({ widthMm, depthMm }: Design, outline: OutlineOf<'u'>): Co
 /** The apex of a triangle whose base runs along x from the origin; null if the lengths form no triangle. */
 function findApex(baseMm: number, fromStartMm: number, fromEndMm: number): Vertex | null {
   if (baseMm >= fromStartMm + fromEndMm || baseMm <= Math.abs(fromStartMm - fromEndMm)) return null;
-  const fromStart: Micrometres = fromStartMm * MM;
+
   const x = divideHalfUp(
     (baseMm * baseMm + fromStartMm * fromStartMm - fromEndMm * fromEndMm) * MM,
     2 * baseMm,
   );
-  return { x, y: getSquareRoot(fromStart * fromStart - x * x) };
+  const hypotenuse = fromStartMm * MM;
+  return { x, y: estimateSquareRoot(hypotenuse * hypotenuse - x * x, hypotenuse) };
 }
 
 function findQuadrilateralCorners(

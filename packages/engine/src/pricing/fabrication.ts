@@ -49,7 +49,7 @@ export function priceFabrication(
     explanation: { kind: 'fabrication', areaM2, ratePerM2, minimum, ...totals },
   };
   return {
-    line: priceLine(quantity, exceedsRate ? 0 : targetTotal.minus(materialTotal)),
+    line: priceLine(quantity, exceedsRate ? '0' : targetTotal.minus(materialTotal).toFixed(2)),
     advice: exceedsRate ? [{ code: 'materials-exceed-rate', ...totals, designId, fixes: [] }] : [],
   };
 }

@@ -4,14 +4,30 @@ import type { DecimalString } from '../model/item';
 import type { BoqLine, BoqQuantity, LineOverride, OverriddenValue } from '../model/pricing';
 
 /** Two decimal places, or more if the price has more, so that "52.2" and "52.2000" give the same line. */
-function formatUnitPrice(price: Big): DecimalString {
+function formatUnitPrice(unitPrice: DecimalString): DecimalString {
+  if (unitPrice.charAt(unitPrice.length - 3) === '.') return unitPrice;
+  const price = new Big(unitPrice);
   return price.round(2).eq(price) ? price.toFixed(2) : price.toFixed();
 }
 
-export function priceLine(quantity: BoqQuantity, unitPrice: Big.BigSource): BoqLine {
-  const price = new Big(unitPrice);
-  const lineTotal = price.times(quantity.qty).toFixed(2, Big.roundHalfUp);
-  return { ...quantity, unitPrice: formatUnitPrice(price), lineTotal, override: null };
+export function priceLine(quantity: BoqQuantity, unitPrice: DecimalString): BoqLine {
+  return {
+    key: quantity.key,
+    designId: quantity.designId,
+    scope: quantity.scope,
+    itemId: quantity.itemId,
+    itemCode: quantity.itemCode,
+    nameHe: quantity.nameHe,
+    nameEn: quantity.nameEn,
+    category: quantity.category,
+    unit: quantity.unit,
+    coating: quantity.coating,
+    qty: quantity.qty,
+    explanation: quantity.explanation,
+    unitPrice: formatUnitPrice(unitPrice),
+    lineTotal: new Big(unitPrice).times(quantity.qty).toFixed(2, Big.roundHalfUp),
+    override: null,
+  };
 }
 
 function hasChanged(overridden: OverriddenValue | null, calculated: DecimalString): boolean {

@@ -1,21 +1,12 @@
 import type { BuildContext } from '../assembly/build-context';
-import { getProfile, type DesignContext, type Profile } from '../assembly/profiles';
+import { getProfile, type DesignContext } from '../assembly/profiles';
 import { UnbuildableDesignError } from '../assembly/unbuildable-design-error';
 import { clipPolygon, getRowRange } from '../geometry/convex';
-import { getConvexInnerRange } from '../geometry/corners';
-import { MM, type Micrometres } from '../geometry/fixed-point';
-import {
-  getCyclic,
-  getExtent,
-  getOverlap,
-  getSideLength,
-  getSize,
-  type Polygon,
-  type Range,
-} from '../geometry/polygon';
-import { subtractRanges } from '../geometry/ranges';
-import { createSquareStrip, type Strip } from '../geometry/strip';
+import { MM } from '../geometry/fixed-point';
+import { getCyclic, getExtent, getOverlap, type Polygon, type Range } from '../geometry/polygon';
+import { intersectRanges, subtractRanges } from '../geometry/ranges';
 import type { Cassette } from '../model/assembly';
+import { fitAngles, getBearingRange } from './angles';
 import { groupCassettes, type FilledBay } from './cassettes';
 import type { DividedField } from './dividers';
 import { fitRows, type RowRun } from './rows';
@@ -29,23 +20,6 @@ export function getSlatSpacing(context: DesignContext): SlatSpacing {
     gap: (design.slatGapMm ?? series.rules.defaultSlatGapMm) * MM,
     angleClearance: series.rules.angleClearanceMm * MM,
   };
-}
-
-/** An angle goes along every side of the bay on which slats end, which is every side within `slatRange`. */
-function fitAngles(bay: Polygon, slatRange: Range, angle: Profile, clearance: Micrometres): Strip[] {
-  const widths = bay.map(({ start, end }) => {
-    const yRange = { min: Math.min(start.y, end.y), max: Math.max(start.y, end.y) };
-    return getOverlap(yRange, slatRange) > 0 ? angle.width : 0;
-  });
-  return bay.flatMap((side, index) => {
-    if (widths[index] === 0) return [];
-    const { min, max } = getConvexInnerRange(bay, index, widths);
-    const range = {
-      min: Math.max(min, 0) + clearance / 2,
-      max: Math.min(max, getSideLength(side)) - clearance / 2,
-    };
-    return getSize(range) >= angle.width ? [createSquareStrip(side, angle.width, range)] : [];
-  });
 }
 
 function getCoveredRange(fitted: { rows: SlatRows; runs: RowRun[] }[]): Range {
@@ -70,18 +44,24 @@ export function addSlatRoof(context: BuildContext, fields: DividedField[]): Cass
   let slatCount = 0;
 
   function fillBay(polygon: Polygon, rowSeries: SlatRows[]): void {
-    const limits = { yRange: getRowRange(polygon, minRise), clearance, minLength: 3 * angle.width };
+    const rowRange = getRowRange(polygon, minRise);
+    const possibleAngles = fitAngles(polygon, rowRange, angle.width, spacing.angleClearance);
+    const bearing = getBearingRange(possibleAngles);
     const fitted = rowSeries
-      .map((rows) => ({ rows, runs: fitRows(polygon, rows, limits) }))
+      .map((rows) => {
+        const yRange = intersectRanges(rowRange, {
+          min: bearing.min - rows.width / 2,
+          max: bearing.max + rows.width / 2,
+        });
+        return { rows, runs: fitRows(polygon, rows, { yRange, clearance, minLength: 3 * angle.width }) };
+      })
       .filter(({ runs }) => runs.length > 0);
     if (fitted.length === 0) return;
 
-    const angles = fitAngles(polygon, getCoveredRange(fitted), angle, spacing.angleClearance).map(
-      (strip) => ({
-        part: collector.addStrip(angle, strip, slatBottom - angle.height),
-        strip,
-      }),
-    );
+    const covered = getCoveredRange(fitted);
+    const angles = possibleAngles
+      .filter(({ yRange }) => getOverlap(yRange, covered) > 0)
+      .map(({ strip }) => ({ part: collector.addStrip(angle, strip, slatBottom - angle.height), strip }));
     const slats: FilledBay['slats'] = [];
     for (const { rows, runs } of fitted) {
       for (const { strip, count } of runs) {

@@ -108,7 +108,8 @@ export const STARTER_ITEMS = {
   'UP-40': createBox(['Screen upright', 'ניצב למסתור'], [40, 40], '1.5', '0.66'),
   'GT-120': {
     ...createProfile(['Gutter beam 120', 'קורת מרזב 120'], createSection('gutter', 170, 120, '2.2'), '2.6'),
-    // An extra's price includes its labour.
+    // Its price includes labour, so it does not follow the price of aluminium as profiles do.
+    category: 'accessories',
     unitPrice: '300.00',
   },
   'DP-60': createBox(['Downpipe', 'צינור ניקוז'], [60, 60], '1.2', '0.81'),

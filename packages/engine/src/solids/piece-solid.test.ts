@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+
+import { calculateDesign } from '../testing/calculate';
+import { getAssemblyBounds, getPieceSolid } from './piece-solid';
+
+const { assembly } = calculateDesign();
+
+test('the bounds run from the foot brackets to the top of the frame', () => {
+  expect(getAssemblyBounds(assembly)).toEqual({
+    min: { x: expect.closeTo(0), y: expect.closeTo(0), z: 10 },
+    max: { x: expect.closeTo(4000), y: expect.closeTo(3000), z: 2620 },
+  });
+});
+
+test('the solid of a frame beam is mitred at both ends', () => {
+  const beam = assembly.parts.find((part) => part.role === 'wall-beam')!;
+  const { corners } = getPieceSolid(beam, beam.placements[0]!);
+
+  expect(new Set(corners.map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`))).toEqual(
+    new Set(['0,0', '40,40', '3960,40', '4000,0']),
+  );
+});
