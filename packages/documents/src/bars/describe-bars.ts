@@ -19,7 +19,7 @@ export function hasMitre(endAnglesDeg: EndAngles): boolean {
 }
 
 export function formatEndAngles([start, end]: EndAngles): string {
-  return isolateLtr(`${start}°/${end}°`);
+  return isolateLtr(`${start}°/${end}°`.replaceAll('-', '−'));
 }
 
 /** "A1: 2 × 4000 (45°/45°)", which never breaks across lines. */

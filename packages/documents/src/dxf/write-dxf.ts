@@ -30,6 +30,11 @@ const LAYER_COLORS: Record<Layer, number> = {
   marks: Colors.Yellow,
 };
 
+interface DxfContent {
+  assemblies: Assembly[];
+  isReleased: boolean;
+}
+
 type ToModel = (point: Point2) => Point2;
 
 function writeShape(writer: DxfWriter, shape: Shape, toModel: ToModel): void {
@@ -83,7 +88,7 @@ function writeDrawing(writer: DxfWriter, drawing: Drawing, title: string, corner
  * The workshop drawings in millimetres, one row for each pergola. Titles are in English, because CAD
  * programs' default fonts have no Hebrew.
  */
-export function writePlansDxf(assemblies: Assembly[], { isReleased }: { isReleased: boolean }): Uint8Array {
+export function writePlansDxf({ assemblies, isReleased }: DxfContent): Uint8Array {
   const writer = new DxfWriter();
   writer.setUnits(Units.Millimeters);
   writer.addLType(DASHED_LINE_TYPE, '_ _ _', [50, -30]);

@@ -1,7 +1,9 @@
+import { isolateNumbers } from '@pergola/locale';
+
 import { html } from '../html';
 import { createSpace, keepWithNext, layOutGrid, type Block } from './blocks';
 import { CONTENT_WIDTH, TEXT_STYLES, type ColorName, type TextStyleName } from './styles';
-import { detectDirection, isolateNumbers } from './text-direction';
+import { detectDirection } from './text-direction';
 import { wrapText } from './wrap-text';
 
 export interface TextOptions {

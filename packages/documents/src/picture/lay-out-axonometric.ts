@@ -4,6 +4,7 @@ import {
   type Assembly,
   type Part,
   type PartRole,
+  type Placement,
   type Point2,
   type Point3,
 } from '@pergola/engine';
@@ -22,6 +23,7 @@ const YAW = (28 * Math.PI) / 180;
 const PITCH = (24 * Math.PI) / 180;
 /** How far a shadow falls across the plan for each unit of height. */
 const SHADOW_SLOPE = { x: 0.1, y: 0.14 };
+const MIN_VISIBLE_PITCH = 1;
 const FLOOR_MARGIN_MM = 600;
 const WALL_THICKNESS_MM = 160;
 const WALL_RISE_MM = 300;
@@ -80,28 +82,42 @@ function createWalls(assembly: Assembly, camera: Camera): PaintedSolid[] {
   });
 }
 
+/** The corners of each piece, or of one slab for a row whose pieces are too close to tell apart. */
+function listRowCorners(part: Part, placement: Placement, camera: Camera): Point3[][] {
+  const { count, step } = placement;
+  const getCorners = (index: number): Point3[] => getPieceSolid(part, placement, index).corners;
+  const { x, y } = camera.project(step);
+  if (Math.hypot(x, y) >= MIN_VISIBLE_PITCH)
+    return Array.from({ length: count }, (_, index) => getCorners(index));
+
+  const lastCorners = getCorners(count - 1);
+  const centreOffset = getDotProduct3(placement.start, step);
+  const isLeading = (corner: Point3): boolean => getDotProduct3(corner, step) > centreOffset;
+  return [
+    getCorners(0).map((corner, index) => (isLeading(corner) ? (lastCorners[index] ?? corner) : corner)),
+  ];
+}
+
 function createPieces(part: Part, camera: Camera, scale: number): PaintedSolid[] {
   const color = getPartColor(part);
   const style = getPartStyle(part, 'color', scale);
-  style.strokeWidth = Math.min(style.strokeWidth ?? 0, LINE_WIDTHS.hairline) / 2;
-  return part.placements.flatMap((placement) =>
-    Array.from({ length: placement.count }, (_, index) => ({
-      ...projectSolid(getPieceSolid(part, placement, index).corners, camera),
-      color,
-      style,
-    })),
-  );
+  const isTooNarrowToOutline = style.layer === 'roof' && part.section.widthMm * scale < 2 * MIN_VISIBLE_PITCH;
+  style.strokeWidth = isTooNarrowToOutline ? 0 : Math.min(style.strokeWidth ?? 0, LINE_WIDTHS.hairline) / 2;
+  return part.placements
+    .flatMap((placement) => listRowCorners(part, placement, camera))
+    .map((corners) => ({ ...projectSolid(corners, camera), color, style }));
 }
 
 function addFloor(canvas: Canvas, assembly: Assembly, parts: Part[], camera: Camera): void {
   const { min, max } = getAssemblyBounds(assembly);
   const size = { width: max.x - min.x + 2 * FLOOR_MARGIN_MM, height: max.y - min.y + 2 * FLOOR_MARGIN_MM };
   const corners = getBoxCorners(interpolatePoint(min, max, 0.5), size);
-  const floor = createPolygon(corners.map((corner) => camera.project({ ...corner, z: Math.min(min.z, 0) })));
+  const z = Math.min(min.z, 0);
+  const floor = createPolygon(corners.map((corner) => camera.project({ ...corner, z })));
   canvas.addShape({ layer: 'walls', fill: FLOOR_COLOR }, [floor]);
 
   const projectShadow = (point: Point3): Point2 =>
-    camera.project({ ...movePoint(point, SHADOW_SLOPE, point.z), z: 0 });
+    camera.project({ ...movePoint(point, SHADOW_SLOPE, point.z - z), z });
   const shadows = parts
     .filter((part) => part.role !== 'sheet')
     .flatMap((part) => part.placements.map((placement) => projectPlacement(part, placement, projectShadow)));

@@ -35,14 +35,18 @@ export function getJigDatumMm({ angles }: Cassette): number {
   return leftAngle ? Math.min(leftAngle.start.y, leftAngle.end.y) : 0;
 }
 
-/** The tape reading at the near edge of every slat, or of every nth where all would not fit `maxCount`. */
-function listSlatOffsetsMm(cassette: Cassette, maxCount: number): number[] {
+/** All of `items`, or every nth and the last where there are more than `maxCount`. */
+function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
+  const stride = Math.ceil(items.length / maxCount);
+  return items.filter((_, index) => index % stride === 0 || index === items.length - 1);
+}
+
+/** The tape reading at the near edge of every slat. */
+function listSlatOffsetsMm(cassette: Cassette): number[] {
   const datumMm = getJigDatumMm(cassette);
-  const offsetsMm = cassette.slats
+  return cassette.slats
     .flatMap((row) => Array.from({ length: row.count }, (_, index) => row.y + index * row.pitchMm - datumMm))
     .sort((a, b) => a - b);
-  const stride = Math.ceil(offsetsMm.length / maxCount);
-  return offsetsMm.filter((_, index) => index % stride === 0 || index === offsetsMm.length - 1);
 }
 
 function addMarks(canvas: Canvas, { slats, angles }: Cassette): void {
@@ -82,12 +86,13 @@ export function layOutJig(cassette: Cassette, viewport: Viewport): Drawing {
   const topRight = { x: x + width, y };
   addDimension(canvas, { start: { x, y }, end: topRight, lengthMm: Math.floor(width + 0.001), offset });
   addDimension(canvas, { start: topRight, end: { ...topRight, y: y + height }, lengthMm: height, offset });
+  const maxLabelCount = (cassette.lengthMm * scale) / (RUNNING_PITCH_EM * fontSize);
   addRunningDimension(canvas, {
     origin: { x: x * scale - offset, y: getJigDatumMm(cassette) * scale },
     direction: { x: 0, y: 1 },
     side: { x: -1, y: 0 },
-    offsetsMm: listSlatOffsetsMm(cassette, (cassette.lengthMm * scale) / (RUNNING_PITCH_EM * fontSize)),
+    offsetsMm: sampleEvenly(listSlatOffsetsMm(cassette), maxLabelCount),
   });
-  addMarks(canvas, cassette);
+  addMarks(canvas, { ...cassette, slats: sampleEvenly(cassette.slats, maxLabelCount) });
   return canvas.finish();
 }

@@ -1,9 +1,9 @@
-import type { Assembly } from '@pergola/engine';
+import type { Assembly, Edge, Point2 } from '@pergola/engine';
 
 import { LINE_WIDTHS, type Viewport } from '../drawing/canvas';
 import { addDimension } from '../drawing/dimensions';
 import type { Drawing } from '../drawing/drawing';
-import { createPolygon } from '../drawing/polygon';
+import { createPolygon, getBoxCorners } from '../drawing/polygon';
 import { addPlanPosts } from '../plan/add-plan-parts';
 import { addEdgeTag, createPlanCanvas } from '../plan/lay-out-plan';
 import { addPlanDimensions } from './lay-out-frame-plan';
@@ -13,6 +13,15 @@ const MARGIN_EM = { width: 12, height: 12 };
 
 export function getPostName(postIndex: number): string {
   return `P${postIndex + 1}`;
+}
+
+/** The two outermost corners on the back line, from which posts are found with two tapes. */
+export function listDatumCorners(edges: Edge[]): { name: string; point: Point2 }[] {
+  const backXs = edges.filter(({ start }) => start.y === 0).map(({ start }) => start.x);
+  return [Math.min(...backXs), Math.max(...backXs)].map((x, index) => ({
+    name: `R${index + 1}`,
+    point: { x, y: 0 },
+  }));
 }
 
 /** What is marked on site: the outline with its diagonals, the centres of the posts and the wall anchors. */
@@ -39,6 +48,11 @@ export function layOutSettingOut(assembly: Assembly, viewport: Viewport): Drawin
   posts.forEach((post, index) =>
     canvas.addTag({ text: getPostName(index), centre: canvas.fromMm(post.centre) }),
   );
+  for (const { name, point } of posts.length > 0 ? listDatumCorners(edges) : []) {
+    const centre = canvas.fromMm(point);
+    canvas.reserveArea(getBoxCorners(centre, { width: viewport.fontSize, height: viewport.fontSize }));
+    canvas.addTag({ text: name, centre, color: 'accent' });
+  }
   edges.forEach((edge, index) => {
     if (edge.isWall) addEdgeTag(canvas, edge, getWallName(index));
   });

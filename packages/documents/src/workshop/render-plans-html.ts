@@ -39,11 +39,13 @@ export interface ProjectPlans {
   project: ProjectContent;
   assembledProject: AssembledProject;
   company: { name: string; timeZone: string };
+  language: Language;
+  now: Date;
 }
 
 /** The plans of a live project. They are never released: the workshop cuts from a work order's frozen copy. */
-export function renderProjectPlansHtml(plans: ProjectPlans, language: Language, now: Date): string {
-  const { project, assembledProject, company } = plans;
+export function renderProjectPlansHtml(plans: ProjectPlans): string {
+  const { project, assembledProject, company, language, now } = plans;
   const t = workshopTexts[language];
   const facts = [
     { label: t('customer'), value: project.customerName },

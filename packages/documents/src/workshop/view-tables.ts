@@ -4,7 +4,7 @@ import Big from 'big.js';
 
 import type { Table, TableColumn } from '../page';
 import { getJigDatumMm } from '../views/lay-out-jig';
-import { getPostName } from '../views/lay-out-setting-out';
+import { getPostName, listDatumCorners } from '../views/lay-out-setting-out';
 import { workshopTexts } from './texts';
 
 function formatMm(valueMm: number): string {
@@ -20,12 +20,13 @@ function createFigureColumn(heading: string): TableColumn {
   return { heading, align: 'right' };
 }
 
-/** Each post's centre by square offsets, and by two tapes from the ends of the back edge. */
+/** Each post's centre by square offsets, and by two tapes from the datum corners. */
 export function createPostTable({ posts, edges }: Assembly, language: Language): Table {
   const t = workshopTexts[language];
 
-  const backCorners = edges.slice(0, 2).map((edge) => edge.start);
-  const headings = [t('fromLeft'), t('fromBack'), t('fromBackLeft'), t('fromBackRight'), t('groundLevel')];
+  const datumCorners = listDatumCorners(edges);
+  const diagonalHeadings = datumCorners.map(({ name }) => t('diagonalFrom', { name }));
+  const headings = [t('fromLeft'), t('fromBack'), ...diagonalHeadings, t('groundLevel')];
   return {
     columns: [
       { heading: t('post'), width: 44, style: 'strong' },
@@ -33,7 +34,7 @@ export function createPostTable({ posts, edges }: Assembly, language: Language):
       ...headings.map(createFigureColumn),
     ],
     rows: posts.map(({ mark, centre, groundLevelMm }, index) => {
-      const diagonalsMm = backCorners.map((corner) => getDiagonalMm(corner, centre));
+      const diagonalsMm = datumCorners.map(({ point }) => getDiagonalMm(point, centre));
       const figuresMm = [centre.x, centre.y, ...diagonalsMm, groundLevelMm];
       return [getPostName(index), mark, ...figuresMm.map(formatMm)];
     }),

@@ -8,18 +8,17 @@ import { loadProjectPlans } from './load-project-plans';
 
 export const plansFeature: Feature = {
   handlers: [
-    handleLongRunning(
-      planRoutes.getProjectPlansPdf,
-      async ({ runTransaction, params, query, services, now }) => {
-        const plans = await runTransaction((context) => loadProjectPlans(context, params.id));
-        const bytes = await services.pdfRenderer.render(renderProjectPlansHtml(plans, query.language, now));
-        return { bytes, contentType: 'application/pdf', fileName: 'plans.pdf' };
-      },
-    ),
+    handleLongRunning(planRoutes.getProjectPlansPdf, async ({ runTransaction, params, query, services }) => {
+      const plans = await runTransaction((context) => loadProjectPlans(context, params.id));
+      const bytes = await services.pdfRenderer.render(
+        renderProjectPlansHtml({ ...plans, language: query.language }),
+      );
+      return { bytes, contentType: 'application/pdf', fileName: 'plans.pdf' };
+    }),
 
     handleLongRunning(planRoutes.getProjectPlansDxf, async ({ runTransaction, params }) => {
       const { assembledProject } = await runTransaction((context) => loadProjectPlans(context, params.id));
-      const bytes = writePlansDxf(assembledProject.assemblies, { isReleased: false });
+      const bytes = writePlansDxf({ assemblies: assembledProject.assemblies, isReleased: false });
       return { bytes, contentType: DXF_CONTENT_TYPE, fileName: 'plans.dxf' };
     }),
   ],

@@ -7,7 +7,10 @@ import { loadCatalog } from '../catalog/load-price-list';
 import { loadProject } from '../projects/load-project';
 
 /** Refuses a project with design problems, because its cut list would lack parts. */
-export async function loadProjectPlans(context: MemberContext, projectId: string): Promise<ProjectPlans> {
+export async function loadProjectPlans(
+  context: MemberContext,
+  projectId: string,
+): Promise<Omit<ProjectPlans, 'language'>> {
   const project = await loadProject(context, projectId);
   const assembledProject = assembleProject(project.designs, await loadCatalog(context));
   if (assembledProject.problems.length > 0) throw new ProblemError('plans-blocked');
@@ -16,5 +19,5 @@ export async function loadProjectPlans(context: MemberContext, projectId: string
     .select(['name', 'timeZone'])
     .where('id', '=', context.member.companyId)
     .executeTakeFirstOrThrow();
-  return { project, assembledProject, company };
+  return { project, assembledProject, company, now: context.now };
 }

@@ -29,9 +29,9 @@ export function ExportBar({ project, assembledProject }: ExportBarProps): ReactN
 
   async function createPdf(): Promise<Uint8Array> {
     if (printer !== null) {
-      const { renderProjectPlansHtml } = await import('@pergola/documents/workshop');
+      const { renderProjectPlansHtml } = await import('@pergola/documents/templates');
       return printer.printToPdf(
-        renderProjectPlansHtml({ project, assembledProject, company }, language, new Date()),
+        renderProjectPlansHtml({ project, assembledProject, company, language, now: new Date() }),
       );
     }
     await waitForProject(project.id);
@@ -44,8 +44,8 @@ export function ExportBar({ project, assembledProject }: ExportBarProps): ReactN
     const name = `${fileStem}.${format}`;
     if (format === 'pdf')
       return sharing.exportFile({ name, contentType: 'application/pdf', bytes: await createPdf() });
-    const { DXF_CONTENT_TYPE, writePlansDxf } = await import('@pergola/documents/dxf');
-    const bytes = writePlansDxf(assembledProject.assemblies, { isReleased: false });
+    const { DXF_CONTENT_TYPE, writePlansDxf } = await import('@pergola/documents/templates');
+    const bytes = writePlansDxf({ assemblies: assembledProject.assemblies, isReleased: false });
     return sharing.exportFile({ name, contentType: DXF_CONTENT_TYPE, bytes });
   }
 

@@ -25,13 +25,9 @@ function PartRow({ part, children }: { part: Part; children?: ReactNode }): Reac
         {part.mark}
       </Text>
       <Stack gap="none" grow>
-        <Text variant="strong">{roleTerms[language](part.role)}</Text>
+        <Text variant="strong">{`${roleTerms[language](part.role)} ${formatSize(section.widthMm, section.heightMm)}`}</Text>
         <Text variant="caption" color="textMuted">
-          {joinDetails([
-            formatSize(section.widthMm, section.heightMm),
-            coating && describeCoating(coating, language),
-            part.itemCode,
-          ])}
+          {joinDetails([part.itemCode, coating && describeCoating(coating, language)])}
         </Text>
       </Stack>
       <Stack gap="none" align="flex-end">

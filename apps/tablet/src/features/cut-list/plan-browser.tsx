@@ -1,11 +1,12 @@
-import { listWorkshopViews } from '@pergola/documents/views';
 import type { Assembly, Design } from '@pergola/engine';
 import { getPergolaName } from '@pergola/locale';
-import { useMemo, useState, type ReactNode } from 'react';
+import { Suspense, use, useMemo, useState, type ReactNode } from 'react';
 
-import { ChoiceGroup, Stack, Text, useLanguage, useTexts } from '../../ui';
+import { ChoiceGroup, LoadingState, Stack, Text, useLanguage, useTexts } from '../../ui';
 import { DrawingView } from '../drawing/drawing-view';
 import { cutListTexts } from './texts';
+
+const pendingTemplates = import('@pergola/documents/templates');
 
 interface PlanBrowserProps {
   designs: Design[];
@@ -13,14 +14,17 @@ interface PlanBrowserProps {
   assemblies: Assembly[];
 }
 
-/** Fills its parent with one zoomable workshop drawing, and the choice of the others. */
-export function PlanBrowser({ designs, assemblies }: PlanBrowserProps): ReactNode {
+function LoadedPlanBrowser({ designs, assemblies }: PlanBrowserProps): ReactNode {
+  const { listWorkshopViews } = use(pendingTemplates);
   const t = useTexts(cutListTexts);
   const language = useLanguage();
   const [designIndex, setDesignIndex] = useState(0);
   const [viewKey, setViewKey] = useState<string | null>(null);
   const assembly = assemblies[designIndex] ?? assemblies[0];
-  const views = useMemo(() => (assembly ? listWorkshopViews(assembly, language) : []), [assembly, language]);
+  const views = useMemo(
+    () => (assembly ? listWorkshopViews(assembly, language) : []),
+    [assembly, language, listWorkshopViews],
+  );
   const view = views.find(({ key }) => key === viewKey) ?? views[0];
   if (view === undefined) return null;
 
@@ -52,5 +56,14 @@ export function PlanBrowser({ designs, assemblies }: PlanBrowserProps): ReactNod
         {view.note}
       </Text>
     </Stack>
+  );
+}
+
+/** Fills its parent with one zoomable workshop drawing, and the choice of the others. */
+export function PlanBrowser(props: PlanBrowserProps): ReactNode {
+  return (
+    <Suspense fallback={<LoadingState />}>
+      <LoadedPlanBrowser {...props} />
+    </Suspense>
   );
 }

@@ -23,14 +23,14 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     backgroundColor: colors.surface,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.rule,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
   },
   heading: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.text,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
   },
 }));

@@ -1,0 +1,2 @@
+export { writePlansDxf } from '@pergola/documents/dxf';
+export { renderProjectPlansHtml } from '@pergola/documents/workshop';
