@@ -107,3 +107,30 @@ test('a picture is deleted after confirmation', async ({ page, api, project, sig
   await expect(page.getByText('No pictures yet')).toBeVisible();
   await expect.poll(() => listSnapshots(api, project.id)).toEqual([]);
 });
+
+test('a browser without AR has no AR button', async ({ page, project, signIn }) => {
+  await signIn('sales', `/app/projects/${project.id}/ar?yard=off`);
+  await expect(page.getByText('This device does not support AR')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('button', { name: '3D', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'AR', exact: true })).toBeHidden();
+});
+
+test.describe('in a browser on Android', () => {
+  test.use({ userAgent: 'Mozilla/5.0 (Linux; Android 14) Chrome/130.0.0.0 Mobile' });
+
+  test("AR hands the design's GLB to Scene Viewer", async ({ page, project, signIn }) => {
+    await signIn('sales', `/app/projects/${project.id}/ar?yard=off`);
+    await page.evaluate(() => {
+      HTMLAnchorElement.prototype.click = function () {
+        window.openedUrl = this.href;
+      };
+    });
+    await page.getByRole('button', { name: 'Open in AR' }).click();
+
+    const intentUrl = new URL(await page.evaluate(() => window.openedUrl));
+    const response = await fetch(intentUrl.searchParams.get('file'));
+    expect(response.headers.get('content-type')).toBe('model/gltf-binary');
+  });
+});

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { getCrossProduct, getDotProduct, readVector, subtractVectors } from '../format';
-import { assemble, SAMPLE_DESIGNS } from '../testing/assemblies';
+import { assembleDesign, SAMPLE_DESIGNS } from '../testing/assemblies';
 import { buildHighlight } from './build-highlight';
 import { buildScene } from './build-scene';
 import { measureBounds } from './mesh';
@@ -28,7 +28,7 @@ function countInwardTriangles({ positions, normals, indices }) {
 }
 
 describe.for(Object.entries(SAMPLE_DESIGNS))('%s', ([, design]) => {
-  const assembly = assemble(design);
+  const assembly = assembleDesign(design);
   const scene = buildScene(assembly, { surroundings: 'terrace' });
   const profileRows = scene.meshes.flatMap((mesh) => mesh.rows).filter((row) => row.code !== null);
 
@@ -54,24 +54,25 @@ describe.for(Object.entries(SAMPLE_DESIGNS))('%s', ([, design]) => {
 });
 
 test('the number of meshes does not grow with the number of slats', () => {
-  const countMeshes = (design) => buildScene(assemble(design), { surroundings: 'terrace' }).meshes.length;
+  const countMeshes = (design) =>
+    buildScene(assembleDesign(design), { surroundings: 'terrace' }).meshes.length;
   expect(countMeshes({ widthMm: 12_000, depthMm: 12_000, slatGapMm: 0 })).toBe(countMeshes({}));
 });
 
 test("a wall-mounted pergola's origin is the middle of the wall's foot", () => {
-  const { min, max } = buildScene(assemble(), { surroundings: 'none' }).bounds;
+  const { min, max } = buildScene(assembleDesign(), { surroundings: 'none' }).bounds;
   expect([min[0], max[0], min[2], max[2]]).toEqual([-2, 2, 0, 3].map((value) => expect.closeTo(value, 3)));
 });
 
 test('a 40 mm front beam is mitred: its inner face is 80 mm shorter than its outer face', () => {
-  const { row } = findFirstPiece(assemble(), 'front-beam');
+  const { row } = findFirstPiece(assembleDesign(), 'front-beam');
   const getFaceLength = (z) =>
     2 * Math.max(...row.positions.filter((_, index) => index % 3 === 0 && row.positions[index + 2] === z));
   expect([getFaceLength(3), getFaceLength(2.96)]).toEqual([4, 3.92]);
 });
 
 test.for(['post', 'front-beam', 'divider'])('wood grain runs along a %s', (role) => {
-  const { row } = findFirstPiece(assemble({ finish: 'woodgrain', colorCode: 'oak' }), role);
+  const { row } = findFirstPiece(assembleDesign({ finish: 'woodgrain', colorCode: 'oak' }), role);
   // The first two vertices are the ends of one lengthwise edge.
   const [startU, startV, endU, endV] = row.uvs;
   expect(endU - startU).toBeGreaterThan(1);
@@ -79,25 +80,25 @@ test.for(['post', 'front-beam', 'divider'])('wood grain runs along a %s', (role)
 });
 
 test('a 210 × 40 blade that is opened to 90° stands on its edge', () => {
-  const { min, max } = findFirstPiece(assemble({ roofType: 'louvers' }), 'blade', {
+  const { min, max } = findFirstPiece(assembleDesign({ roofType: 'louvers' }), 'blade', {
     bladeAngleDeg: 90,
   }).bounds;
   expect(max[1] - min[1]).toBeCloseTo(0.21, 3);
 });
 
 test('polycarbonate lets the sun through', () => {
-  const { mesh } = findFirstPiece(assemble({ roofType: 'solid' }), 'sheet');
+  const { mesh } = findFirstPiece(assembleDesign({ roofType: 'solid' }), 'sheet');
   expect(mesh.material.opacity).toBeLessThan(1);
   expect(mesh.castsShadow).toBe(false);
 });
 
 test('a highlight surrounds the tapped piece of a row', () => {
-  const { row, bounds } = findFirstPiece(assemble(), 'slat');
+  const { row, bounds } = findFirstPiece(assembleDesign(), 'slat');
   const highlightBounds = measureBounds([buildHighlight(row, 10)]);
   // Ten pitches of a 70 slat and a 20 gap, less the 3 mm shell.
   expect(highlightBounds.min[2] - bounds.min[2]).toBeCloseTo(0.9 - 0.003, 2);
 });
 
 test('a design that cannot be built gives an empty scene', () => {
-  expect(buildScene(assemble({ widthMm: 500 }), { surroundings: 'terrace' }).meshes).toEqual([]);
+  expect(buildScene(assembleDesign({ widthMm: 500 }), { surroundings: 'terrace' }).meshes).toEqual([]);
 });

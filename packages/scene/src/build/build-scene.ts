@@ -1,13 +1,13 @@
-import type { Assembly, EdgeSide } from '@pergola/engine';
+import { getAssemblyBounds, type Assembly, type EdgeSide } from '@pergola/engine';
 
 import { addVectors, MM_PER_METRE, type Bounds, type Scene, type SceneMesh, type Vector3 } from '../format';
 import { buildPartMeshes } from './build-part-meshes';
 import { createPointConverter } from './coordinates';
-import { MATERIALS } from './materials';
+import { getWallMaterial, MATERIALS } from './materials';
 import { createSceneryMesh, measureBounds } from './mesh';
 import type { FootprintEdge } from './scenery/footprint';
 import { buildFurniture } from './scenery/furniture';
-import { buildPlanter, buildTerrace } from './scenery/terrace';
+import { buildFootPlates, buildPlanter, buildTerrace } from './scenery/terrace';
 import { buildWalls } from './scenery/walls';
 import { buildContactShadow } from './shapes/contact-shadow';
 
@@ -42,15 +42,20 @@ function buildFloorShadows({ min, max }: Bounds, postFeet: Vector3[]): SceneMesh
 }
 
 function buildScenery(
+  assembly: Assembly,
   edges: FootprintEdge[],
   postFeet: Vector3[],
   bounds: Bounds,
-  frameHeight: number,
 ): SceneMesh[] {
   const hasWall = (side: EdgeSide): boolean => edges.some((edge) => edge.isWall && edge.side === side);
+  const wallHeights = {
+    frame: assembly.heightMm / MM_PER_METRE,
+    top: bounds.max[1] + WALL_HEIGHT_ABOVE_ROOF,
+  };
   return [
     ...buildTerrace(bounds, postFeet, hasWall('back')),
-    ...buildWalls(edges, { frame: frameHeight, top: bounds.max[1] + WALL_HEIGHT_ABOVE_ROOF }),
+    ...buildWalls(edges, wallHeights, getWallMaterial(assembly)),
+    ...buildFootPlates(assembly, postFeet),
     ...buildFurniture(edges, bounds),
     ...(hasWall('left') ? [] : buildPlanter(bounds)),
   ];
@@ -64,8 +69,9 @@ export function buildScene(
   if (assembly.parts.length === 0) return createScene([]);
   const convertPoint = createPointConverter(assembly);
   const meshes = buildPartMeshes(assembly, bladeAngleDeg, convertPoint);
-  const { min, max } = measureBounds(meshes);
-  const bounds: Bounds = { min: [min[0], Math.min(min[1], 0), min[2]], max };
+  // The assembly's own bounds have the louvers closed, so opening them does not move the camera.
+  const { min, max } = getAssemblyBounds(assembly);
+  const bounds = { min: convertPoint({ ...min, z: Math.min(min.z, 0) }), max: convertPoint(max) };
   const postFeet = assembly.posts.map((post) => convertPoint({ ...post.centre, z: post.groundLevelMm }));
   if (surroundings !== 'none') meshes.push(buildFloorShadows(bounds, postFeet));
   if (surroundings === 'terrace') {
@@ -74,7 +80,7 @@ export function buildScene(
       start: convertPoint(edge.start),
       end: convertPoint(edge.end),
     }));
-    meshes.push(...buildScenery(edges, postFeet, bounds, assembly.heightMm / MM_PER_METRE));
+    meshes.push(...buildScenery(assembly, edges, postFeet, bounds));
   }
   return createScene(meshes, bounds);
 }

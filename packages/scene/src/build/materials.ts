@@ -1,9 +1,10 @@
-import { getCoatingHex, type Part } from '@pergola/engine';
+import { getCoatingHex, type Assembly, type Part } from '@pergola/engine';
 
 import type { SceneMaterial } from '../format';
 
 /** A sheet of this thickness is an insulated panel; a thinner one is polycarbonate. */
 const MIN_PANEL_THICKNESS_MM = 30;
+const MIN_LIGHT_GREEN = 190;
 
 export function createMaterial(color: string, fields: Partial<SceneMaterial> = {}): SceneMaterial {
   return {
@@ -25,15 +26,24 @@ export const MATERIALS = {
   ledDiffuser: createMaterial('#FFF1C9', { roughness: 0.3 }),
   accent: createMaterial('#F2541B', { roughness: 0.6 }),
   contactShadow: createMaterial('#14110D', { opacityTexture: 'shadow' }),
-  lawn: createMaterial('#B3BF9C', { roughness: 1, colorTexture: 'lawn' }),
-  paving: createMaterial('#D5D3CC', { colorTexture: 'paving' }),
-  plaster: createMaterial('#ECEAE3', { colorTexture: 'plaster' }),
+  lawn: createMaterial('#A9B792', { roughness: 1, colorTexture: 'lawn' }),
+  paving: createMaterial('#CCC8C0', { colorTexture: 'paving' }),
+  plaster: createMaterial('#ECE8E1', { colorTexture: 'plaster' }),
+  clayPlaster: createMaterial('#B2ABA3', { colorTexture: 'plaster' }),
   glazing: createMaterial('#FFFFFF', { roughness: 0.08, colorTexture: 'glazing' }),
   darkMetal: createMaterial('#44474A', { roughness: 0.6 }),
   teak: createMaterial('#A98C6E', { roughness: 0.7, colorTexture: 'wood' }),
   upholstery: createMaterial('#EFEBE2'),
   foliage: createMaterial('#647C50', { roughness: 0.7 }),
 };
+
+/** A light frame stands against a darker wall, so that it does not vanish into it. */
+export function getWallMaterial({ parts }: Assembly): SceneMaterial {
+  const coating = parts.find(({ role }) => role === 'wall-beam')?.coating;
+  // Green carries most of a colour's brightness.
+  const green = coating ? Number.parseInt(getCoatingHex(coating).slice(3, 5), 16) : 0;
+  return green >= MIN_LIGHT_GREEN ? MATERIALS.clayPlaster : MATERIALS.plaster;
+}
 
 export function getPartMaterial({ role, coating, section }: Part): SceneMaterial {
   if (role === 'zip-screen') return MATERIALS.screenFabric;

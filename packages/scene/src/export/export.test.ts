@@ -7,11 +7,11 @@ import { USDLoader } from 'three/addons/loaders/USDLoader.js';
 import { describe, expect, test } from 'vitest';
 
 import { buildScene } from '../build';
-import { assemble, SAMPLE_DESIGNS } from '../testing/assemblies';
+import { assembleDesign, SAMPLE_DESIGNS } from '../testing/assemblies';
 import { exportGlb, exportUsdz } from '.';
 
 describe.for(Object.entries(SAMPLE_DESIGNS))('%s', ([, design]) => {
-  const assembly = assemble(design);
+  const assembly = assembleDesign(design);
   const scene = buildScene(assembly, { surroundings: 'none', bladeAngleDeg: 0 });
 
   function getLargestErrorMm(size: number[]) {
@@ -44,7 +44,7 @@ describe.for(Object.entries(SAMPLE_DESIGNS))('%s', ([, design]) => {
 
 test('each file of a USDZ is stored uncompressed at a multiple of 64 bytes', () => {
   const usdz = Buffer.from(
-    exportUsdz(buildScene(assemble(SAMPLE_DESIGNS['wood-grain double-T']), { surroundings: 'none' })),
+    exportUsdz(buildScene(assembleDesign(SAMPLE_DESIGNS.woodDoubleT), { surroundings: 'none' })),
   );
   const alignments = Object.entries(unzipSync(usdz)).map(([path, bytes]) => [path, usdz.indexOf(bytes) % 64]);
   expect(alignments).toEqual([

@@ -7,6 +7,7 @@ import { createMaterialCache } from './material-cache';
 import { createMeshLayer } from './mesh-layer';
 
 const MAX_PIXEL_RATIO = 2;
+const EXPOSURE = 1.14;
 const CAPTURE = { longSidePx: 1600, quality: 0.88 };
 /** Metres behind the pergola over which the ground fades into the background. */
 const FOG_DEPTH = { near: 6, far: 50 };
@@ -39,6 +40,7 @@ export async function createViewer(container: HTMLElement, listeners: ViewerList
   const materials = await createMaterialCache();
   const renderer = new WebGLRenderer({ antialias: true });
   renderer.toneMapping = NeutralToneMapping;
+  renderer.toneMappingExposure = EXPOSURE;
   renderer.shadowMap.enabled = true;
   const canvas = renderer.domElement;
   canvas.style.cssText = 'position: absolute; inset: 0; width: 100%; height: 100%';

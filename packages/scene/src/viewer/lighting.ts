@@ -12,7 +12,7 @@ import type { Bounds, Sunlight } from '../format';
 
 type ColorStop = [offset: number, color: string];
 
-const SUN = { color: '#FFF8EC', intensity: 2.45, distance: 40 };
+const SUN = { color: '#FFF7EE', intensity: 2.45, distance: 40 };
 const SHADOW = { mapSize: 2048, blurRadius: 2, normalBias: 0.006, bias: -0.00004, far: 120 };
 /** From the zenith to the nadir. The lower half is light that bounces off sunlit paving. */
 const SKY_GRADIENT: ColorStop[] = [

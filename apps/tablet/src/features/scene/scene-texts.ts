@@ -14,5 +14,5 @@ export const sceneTexts = defineTexts({
   gallery: { en: 'Gallery', he: 'גלריה' },
   capture: { en: 'Capture', he: 'צילום' },
   captured: { en: 'Saved to the gallery', he: 'התמונה נשמרה בגלריה' },
-  louvers: { en: 'Louver opening', he: 'פתיחת הרפפות' },
+  louvers: { en: 'Louvers', he: 'רפפות' },
 });

@@ -4,6 +4,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { Row, SPACING, StepButton, Text, TOUCH_TARGET, useColors } from '../../ui';
 
+const LABEL_WIDTH = 88;
+
 // Hours, months and angles grow to the right in both languages.
 const LEFT_TO_RIGHT = Platform.OS === 'web' ? { dir: 'ltr' } : { style: { direction: 'ltr' as const } };
 
@@ -21,26 +23,29 @@ interface SliderFieldProps {
 export function SliderField({ valueText, ...stepProps }: SliderFieldProps): ReactNode {
   const { label, value, min, max, step, onChange } = stepProps;
   const colors = useColors();
+  // Slider reads a value of 0 as no value, so it is given step numbers that start at 1.
+  const stepNumber = (value - min) / step + 1;
+  const stepCount = (max - min) / step + 1;
   return (
-    <View>
-      <Row justify="space-between">
-        <Text variant="label" color="textMuted">
+    <Row gap="sm">
+      <View style={styles.label}>
+        <Text variant="caption" color="textMuted">
           {label}
         </Text>
         <Text variant="strong">{valueText}</Text>
-      </Row>
-      <Row gap="none" {...LEFT_TO_RIGHT}>
+      </View>
+      <Row gap="none" grow {...LEFT_TO_RIGHT}>
         <Slider
           aria-label={label}
-          aria-valuenow={value}
-          aria-valuemin={min}
-          aria-valuemax={max}
+          aria-valuenow={stepNumber}
+          aria-valuemin={1}
+          aria-valuemax={stepCount}
           aria-valuetext={valueText}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
-          onValueChange={onChange}
+          value={stepNumber}
+          minimumValue={1}
+          maximumValue={stepCount}
+          step={1}
+          onValueChange={(newStepNumber) => onChange(min + (Math.round(newStepNumber) - 1) * step)}
           thumbTintColor={colors.accent}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.border}
@@ -49,8 +54,11 @@ export function SliderField({ valueText, ...stepProps }: SliderFieldProps): Reac
         <StepButton {...stepProps} direction={-1} />
         <StepButton {...stepProps} direction={1} />
       </Row>
-    </View>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ slider: { flex: 1, height: TOUCH_TARGET, marginEnd: SPACING.md } });
+const styles = StyleSheet.create({
+  label: { minWidth: LABEL_WIDTH },
+  slider: { flex: 1, height: TOUCH_TARGET, marginHorizontal: SPACING.sm },
+});

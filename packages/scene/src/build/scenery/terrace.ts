@@ -1,4 +1,6 @@
-import type { Bounds, SceneMesh, Vector3 } from '../../format';
+import type { Assembly } from '@pergola/engine';
+
+import { MM_PER_METRE, type Bounds, type SceneMesh, type Vector3 } from '../../format';
 import { MATERIALS } from '../materials';
 import { createMesh, createRow, createSceneryMesh, transformGeometry } from '../mesh';
 import { buildBox } from '../shapes/box';
@@ -8,6 +10,7 @@ import { buildShrub } from '../shapes/foliage';
 const TERRACE = { margin: 1.6, thickness: 0.08, textureSize: 2.4 };
 const GROUND_RADIUS = 150;
 const LAWN_TEXTURE_SIZE = 4;
+const FOOT_PLATE = { margin: 0.015, height: 0.01 };
 const PLINTH_HALF_WIDTH = 0.15;
 const PLANTER = {
   distance: 0.85,
@@ -50,6 +53,20 @@ export function buildTerrace({ min, max }: Bounds, postFeet: Vector3[], hasBackW
     createSceneryMesh(MATERIALS.lawn, [ground]),
     createSceneryMesh(MATERIALS.contactShadow, [shadow]),
   ].map((mesh) => ({ ...mesh, castsShadow: false }));
+}
+
+/** The plates of the foot brackets, which fill the gap between the floor and each post. */
+export function buildFootPlates({ parts }: Assembly, postFeet: Vector3[]): SceneMesh[] {
+  const section = parts.find(({ role }) => role === 'post')?.section;
+  if (section === undefined) return [];
+  const half = Math.max(section.widthMm, section.heightMm) / MM_PER_METRE / 2 + FOOT_PLATE.margin;
+  const plate = buildBox([-half, -FOOT_PLATE.height, -half], [half, FOOT_PLATE.height, half]);
+  return [
+    createSceneryMesh(
+      MATERIALS.millFinish,
+      postFeet.map((offset) => transformGeometry(plate, { offset })),
+    ),
+  ];
 }
 
 /** A trough with a low hedge along the pergola's left side. */

@@ -32,7 +32,7 @@ const SHADOW = { blur: 1.1, strength: 0.45, inset: 0.45 };
 
 type Surface = [SceneMaterial, Geometry[]];
 
-export interface WallHeights {
+interface WallHeights {
   /** The underside of the pergola's frame. */
   frame: number;
   top: number;
@@ -98,7 +98,11 @@ function buildRoofShadow(wallLength: number, frameHeight: number, [left, right]:
 }
 
 /** The house: a plastered wall on each wall edge, with a sliding door in the first. */
-export function buildWalls(edges: FootprintEdge[], heights: WallHeights): SceneMesh[] {
+export function buildWalls(
+  edges: FootprintEdge[],
+  heights: WallHeights,
+  wallMaterial: SceneMaterial,
+): SceneMesh[] {
   const [doorEdge, ...otherWalls] = edges.filter((edge) => edge.isWall);
   // A deep wall could run into a notched outline or another wall.
   const depth = edges.length === 4 && otherWalls.length === 0 ? HOUSE_DEPTH : WALL.thickness;
@@ -108,7 +112,7 @@ export function buildWalls(edges: FootprintEdge[], heights: WallHeights): SceneM
     const left = -getOverhang(edges.at(index - 1) as FootprintEdge, edge);
     const right = length + getOverhang(edge, edges[(index + 1) % edges.length] as FootprintEdge);
     const surfaces: Surface[] = [
-      [MATERIALS.plaster, buildMasonry([left, -WALL.footing, -depth], [right, heights.top, 0])],
+      [wallMaterial, buildMasonry([left, -WALL.footing, -depth], [right, heights.top, 0])],
       [MATERIALS.contactShadow, [buildRoofShadow(length, heights.frame, [left, right])]],
       ...(edge === doorEdge ? buildSlidingDoor(length, heights.frame) : []),
     ];

@@ -56,6 +56,7 @@ export function ShadeControls({ study, isSunUp, onChange }: ShadeControlsProps):
         onChange={(month) => onChange({ ...study, month })}
       />
       <Select
+        isInline
         label={t('facing')}
         options={COMPASS_POINTS.map((point, index) => ({
           value: index * DEGREES_PER_POINT,

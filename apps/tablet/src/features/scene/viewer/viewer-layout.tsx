@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { createStyles, Row, SPACING, useLayout } from '../../../ui';
 
-const SIDE_PANEL_WIDTH = 300;
+const SIDE_PANEL_WIDTH = 340;
 
 interface ViewerLayoutProps {
   /** Beside the picture on a tablet, and under it on a phone. */
