@@ -1,4 +1,4 @@
-import { assembleProject } from './assemble-project';
+import { assembleDesigns, combineDesigns } from './assemble-project';
 import { findItem } from './assembly/find-item';
 import type { Calculation, ProjectInput } from './model/calculation';
 import type { PriceList } from './model/catalog';
@@ -16,25 +16,22 @@ function priceQuantity(quantity: BoqQuantity, priceList: PriceList): BoqLine {
 
 /** Assembles and prices a project. For input that the schemas accept it returns problems and never throws. */
 export function calculateProject({ designs, adjustments }: ProjectInput, priceList: PriceList): Calculation {
-  const assembled = assembleProject(designs, priceList);
+  const results = assembleDesigns(designs, priceList);
+  const assembled = combineDesigns(results);
   const problems = [...assembled.problems];
   const advice = [...assembled.advice];
   const calculatedLines: BoqLine[] = [];
 
-  designs.forEach((design, index) => {
-    const assembly = assembled.assemblies[index];
-    if (!assembly?.parts.length) return;
-    const designLines = assembled.quantities
-      .filter((quantity) => quantity.designId === design.id)
-      .map((quantity) => priceQuantity(quantity, priceList));
+  for (const { design, assembly, quantities } of results) {
+    const designLines = quantities.map((quantity) => priceQuantity(quantity, priceList));
     calculatedLines.push(...designLines);
 
     const rate = findRoofRate(design, adjustments, priceList);
-    if (rate === null) return;
+    if (rate === null || assembly.parts.length === 0) continue;
     const fabrication = priceFabrication(assembly, rate, designLines);
     calculatedLines.push(fabrication.line);
     advice.push(...fabrication.advice);
-  });
+  }
 
   for (const service of adjustments.services) {
     const line = priceService(service, priceList);

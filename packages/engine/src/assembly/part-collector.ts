@@ -6,7 +6,8 @@ import {
   type Micrometres,
   type Ratio,
 } from '../geometry/fixed-point';
-import { getPointAt, type Direction, type Vertex } from '../geometry/polygon';
+import { getExtent, getPointAt, type Direction, type Polygon, type Vertex } from '../geometry/polygon';
+import { getMidpoint } from '../geometry/ranges';
 import { getFittingLengthMm, type Strip } from '../geometry/strip';
 import type { Part, Placement } from '../model/assembly';
 import type { Point3 } from '../model/geometry';
@@ -102,6 +103,19 @@ export class PartCollector {
       up: this.getVector(direction, 0, profile.height),
       count: 1,
       step: ZERO_VECTOR,
+    });
+  }
+
+  /** A sheet that runs along y, and covers the convex `polygon`. */
+  addPanel(profile: Profile, polygon: Polygon, underside: Surface, lengthMm: number): Part {
+    const toPoint = (vertex: Vertex): Point3 =>
+      toPlanPoint3(this.orientation, vertex, getLevel(underside, vertex.y));
+    const x = getMidpoint(getExtent(polygon, 'x'));
+    const yRange = getExtent(polygon, 'y');
+    return this.addPiece(profile, lengthMm, {
+      start: toPoint({ x, y: yRange.min }),
+      end: toPoint({ x, y: yRange.max }),
+      panel: polygon.map((side) => toPoint(side.start)),
     });
   }
 

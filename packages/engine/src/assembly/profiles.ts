@@ -1,4 +1,4 @@
-import { MM, type Micrometres } from '../geometry/fixed-point';
+import { floorToMm, MM, type Micrometres } from '../geometry/fixed-point';
 import type { PartRole, PartScope } from '../model/assembly';
 import type { Catalog } from '../model/catalog';
 import type { Coating } from '../model/coating';
@@ -28,8 +28,17 @@ export interface Profile {
   maxLength: Micrometres;
 }
 
-const FLAT_ROLES: PartRole[] = ['slat', 'blade', 'batten', 'led-strip', 'flashing', 'sheet', 'zip-screen'];
-const ROOF_COATED_ROLES: PartRole[] = ['slat', 'blade', 'screen-slat'];
+const FLAT_ROLES: PartRole[] = [
+  'slat',
+  'blade',
+  'infill',
+  'batten',
+  'led-strip',
+  'flashing',
+  'sheet',
+  'zip-screen',
+];
+const ROOF_COATED_ROLES: PartRole[] = ['slat', 'blade', 'infill', 'screen-slat'];
 const UNCOATED_ROLES: PartRole[] = ['sheet', 'flashing', 'tie-rod', 'led-strip', 'zip-screen', 'link-bar'];
 
 const LOUVER_PROFILE_ROLES: Partial<Record<PartRole, ProfileRole>> = {
@@ -102,4 +111,9 @@ export function getSeriesItem({ catalog }: DesignContext, itemId: string): Catal
   const item = findItem(catalog.items, itemId);
   if (item === undefined) throw new UnbuildableDesignError({ code: 'unknown-item' }, 'seriesId');
   return item;
+}
+
+/** A copy of the profile for a piece that is made to `width`, rounded down. */
+export function setProfileWidth(profile: Profile, width: Micrometres): Profile {
+  return { ...profile, width, section: { ...profile.section, widthMm: floorToMm(width) } };
 }

@@ -1,8 +1,8 @@
 import type { BuildContext } from '../assembly/build-context';
-import { getProfile } from '../assembly/profiles';
+import { getProfile, setProfileWidth } from '../assembly/profiles';
 import { listPostObstacles } from '../frame/place-posts';
 import { getClearRange } from '../geometry/corners';
-import { divideDown, divideUp, floorToMm, MM, type Micrometres } from '../geometry/fixed-point';
+import { divideDown, divideUp, MM, type Micrometres } from '../geometry/fixed-point';
 import { getCyclic, getPointAt, getSize, type Line, type Range } from '../geometry/polygon';
 import { divideRange, getMidpoint, subtractRanges } from '../geometry/ranges';
 import { createSquareStrip } from '../geometry/strip';
@@ -54,10 +54,13 @@ function addZipScreen(context: BuildContext, { line, range, top }: Opening): voi
   const profile = getProfile(context, 'zip-screen', 'zip-screen');
   const panels = divideRange(range, divideUp(getSize(range), series.rules.maxZipScreenWidthMm * MM));
   for (const panel of panels) {
-    const widthMm = floorToMm(getSize(panel));
-    const sized = { ...profile, section: { ...profile.section, widthMm } };
     const centre = getPointAt(line, getMidpoint(panel), profile.height / 2);
-    collector.addUpright(sized, { centre, direction: line.direction }, 0, top);
+    collector.addUpright(
+      setProfileWidth(profile, getSize(panel)),
+      { centre, direction: line.direction },
+      0,
+      top,
+    );
   }
   basisCounts.push({ scope: 'zip-screen', basis: 'zip-screen', count: panels.length });
 }

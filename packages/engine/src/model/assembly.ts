@@ -14,6 +14,7 @@ export const PART_ROLES = [
   'slat',
   'blade',
   'link-bar',
+  'infill',
   'batten',
   'riser',
   'sheet',

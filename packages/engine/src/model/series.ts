@@ -16,6 +16,7 @@ export const PROFILE_ROLES = [
   'louver-gutter',
   'blade',
   'link-bar',
+  'infill',
   'batten',
   'riser',
   'sheet',

@@ -24,3 +24,17 @@ test('each of 15 blades takes two caps, pins and bushes and its length of seal',
     'LV-SEAL': '57.6',
   });
 });
+
+test('the skewed end of a trapezoid takes fixed plates, since a blade cannot pivot there', () => {
+  const { assembly } = calculateDesign({
+    roofType: 'louvers',
+    widthMm: 3000,
+    outline: { shape: 'trapezoid', rightDepthMm: 3600 },
+  });
+
+  // The clear width is 2880, over which the front beam moves 576.
+  expect(assembly.parts.filter(({ role }) => role === 'blade' || role === 'infill')).toMatchObject([
+    { role: 'blade', count: 15, lengthMm: 2840, endAnglesDeg: ['0', '0'] },
+    { role: 'infill', count: 1, lengthMm: 576, section: { widthMm: 2880 } },
+  ]);
+});

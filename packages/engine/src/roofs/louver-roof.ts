@@ -3,39 +3,43 @@ import Big from 'big.js';
 import type { BuildContext } from '../assembly/build-context';
 import { getProfile, type Profile } from '../assembly/profiles';
 import { splitEvenly } from '../frame/joints';
-import { getRowRange } from '../geometry/convex';
+import { clipPolygon, getRowRange } from '../geometry/convex';
 import { getConvexInnerRange } from '../geometry/corners';
 import { divideDown, divideUp, MM } from '../geometry/fixed-point';
-import { getPointAt, getSideLength, getSize, type Polygon, type Side } from '../geometry/polygon';
+import { getPointAt, getSideLength, getSize, type Polygon, type Range, type Side } from '../geometry/polygon';
 import { createSquareStrip, getShortRange } from '../geometry/strip';
-import { fitRows } from './rows';
+import { addInfill } from './louver-infill';
+import { fitRows, getCoveredRange } from './rows';
 
-interface BladeTotals {
-  count: number;
-  lengthMm: number;
-}
-
-/** Blades are placed closed, spread evenly over the module so that each laps the next. */
-function addBlades(
-  { series, frame, collector }: BuildContext,
-  module: Polygon,
-  profile: Profile,
-): BladeTotals {
+/**
+ * Blades are placed closed, spread evenly so that each laps the next. They cannot pivot in a side that is more
+ * than 45° from square, so they stop before it. Returns the y range that they cover, or null if none fits.
+ */
+function addBlades(context: BuildContext, module: Polygon, profile: Profile): Range | null {
+  const { series, frame, collector, basisCounts } = context;
   const { bladePitchMm, bladeClearanceMm } = series.rules;
-  const totals = { count: 0, lengthMm: 0 };
-  const yRange = getRowRange(module, bladePitchMm * MM);
-  if (getSize(yRange) < MM) return totals;
+  const yRange = getRowRange(module, Infinity);
+  if (getSize(yRange) < bladePitchMm * MM) return null;
 
   const rowCount = divideUp(getSize(yRange), bladePitchMm * MM);
   const pitch = divideDown(getSize(yRange), rowCount);
   const rows = { firstY: yRange.min, width: Math.min(pitch, profile.width), pitch, count: rowCount };
-  const limits = { yRange, clearance: bladeClearanceMm * MM, minLength: profile.width };
-  for (const { strip, count } of fitRows(module, rows, limits)) {
+  const runs = fitRows(module, rows, { yRange, clearance: bladeClearanceMm * MM, minLength: profile.width });
+  if (runs.length === 0) return null;
+
+  let bladeCount = 0;
+  let totalLengthMm = 0;
+  for (const { strip, count } of runs) {
     const part = collector.addStrip(profile, strip, frame.top - profile.height, { count, stepY: pitch });
-    totals.count += count;
-    totals.lengthMm += count * part.lengthMm;
+    bladeCount += count;
+    totalLengthMm += count * part.lengthMm;
   }
-  return totals;
+  basisCounts.push(
+    { scope: 'structure', basis: 'module', count: 1 },
+    { scope: 'structure', basis: 'blade', count: bladeCount },
+    { scope: 'structure', basis: 'blade-metre', count: new Big(totalLengthMm).times('0.001').toFixed() },
+  );
+  return getCoveredRange(rows, runs);
 }
 
 function getRise({ start, end }: Side): number {
@@ -84,14 +88,9 @@ export function addLouverRoof(context: BuildContext): void {
   const linkBar = getProfile(context, 'link-bar');
   const gutter = getProfile(context, 'gutter');
   for (const { polygon } of context.roof.fields) {
-    const blades = addBlades(context, polygon, blade);
-    if (blades.count === 0) continue;
-    addLinkBar(context, polygon, linkBar, blade);
+    const bladeRange = addBlades(context, polygon, blade);
+    if (bladeRange !== null) addLinkBar(context, clipPolygon(polygon, 'y', bladeRange), linkBar, blade);
+    addInfill(context, polygon, bladeRange === null ? [] : [bladeRange]);
     addGutters(context, polygon, gutter);
-    context.basisCounts.push(
-      { scope: 'structure', basis: 'module', count: 1 },
-      { scope: 'structure', basis: 'blade', count: blades.count },
-      { scope: 'structure', basis: 'blade-metre', count: new Big(blades.lengthMm).times('0.001').toFixed() },
-    );
   }
 }

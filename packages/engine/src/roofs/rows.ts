@@ -1,6 +1,6 @@
 import { fitStrip } from '../geometry/convex';
 import type { Micrometres } from '../geometry/fixed-point';
-import { getSize, type Polygon, type Range } from '../geometry/polygon';
+import { getCyclic, getSize, type Polygon, type Range } from '../geometry/polygon';
 import { getShortRange, shortenStrip, type Strip } from '../geometry/strip';
 
 /** `count` evenly spaced positions in y for pieces that run along x. */
@@ -53,4 +53,13 @@ export function fitRows(
     if (getSize(getShortRange(strip)) >= minLength) runs.push({ strip, count: runCount });
   }
   return runs;
+}
+
+/** The y range from the first piece to the last. `runs` must not be empty. */
+export function getCoveredRange({ pitch, width }: RowSeries, runs: RowRun[]): Range {
+  const last = getCyclic(runs, -1);
+  return {
+    min: getCyclic(runs, 0).strip.line.start.y,
+    max: last.strip.line.start.y + (last.count - 1) * pitch + width,
+  };
 }

@@ -1,18 +1,15 @@
 import type { BuildContext } from '../assembly/build-context';
-import { getLevel, type Surface } from '../assembly/part-collector';
+import type { Surface } from '../assembly/part-collector';
 import { getProfile, type Profile } from '../assembly/profiles';
 import { UnbuildableDesignError } from '../assembly/unbuildable-design-error';
 import { splitEvenly } from '../frame/joints';
 import { clipPolygon } from '../geometry/convex';
 import { createMitredBand, getClearRange, insetPolygon } from '../geometry/corners';
 import { divideUp, MM, PERCENT, removeRatioScale, roundToMm } from '../geometry/fixed-point';
-import { getCyclic, getExtent, getSize, type Polygon, type Vertex } from '../geometry/polygon';
-import { getMidpoint } from '../geometry/ranges';
+import { getCyclic, getExtent, getSize, type Polygon } from '../geometry/polygon';
 import { createSquareCut } from '../geometry/strip';
 import { splitIntoZones } from '../geometry/zones';
 import type { PartScope } from '../model/assembly';
-import type { Point3 } from '../model/geometry';
-import { toPlanPoint3 } from '../outline/orientation';
 import { addBattens } from './battens';
 import type { DividedField } from './dividers';
 
@@ -28,13 +25,11 @@ function addOverhang({ series, frame }: BuildContext, zone: Polygon): Polygon {
 
 /** Each sheet is bought as a full-width rectangle, and trimmed to the outline on site. */
 function addSheets(context: BuildContext, profile: Profile, zone: Polygon, underside: Surface): void {
-  const { series, frame, collector } = context;
+  const { series, collector } = context;
   const lap = series.rules.sheetLapMm * MM;
   const coverWidth = profile.width - lap;
   if (coverWidth <= 0) throw new UnbuildableDesignError({ code: 'part-too-short', role: 'sheet' });
 
-  const toPoint = (vertex: Vertex): Point3 =>
-    toPlanPoint3(frame.orientation, vertex, getLevel(underside, vertex.y));
   const area = addOverhang(context, zone);
   const extent = getExtent(area, 'x');
   const count = Math.max(1, divideUp(getSize(extent) - lap, coverWidth));
@@ -42,12 +37,7 @@ function addSheets(context: BuildContext, profile: Profile, zone: Polygon, under
     const min = extent.min + index * coverWidth;
     const xRange = { min, max: index === count - 1 ? extent.max : min + coverWidth };
     const panel = clipPolygon(area, 'x', xRange);
-    const yRange = getExtent(panel, 'y');
-    collector.addPiece(profile, roundToMm(getSize(yRange)), {
-      start: toPoint({ x: getMidpoint(xRange), y: yRange.min }),
-      end: toPoint({ x: getMidpoint(xRange), y: yRange.max }),
-      panel: panel.map((side) => toPoint(side.start)),
-    });
+    collector.addPanel(profile, panel, underside, roundToMm(getSize(getExtent(panel, 'y'))));
   }
 }
 

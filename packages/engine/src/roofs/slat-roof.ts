@@ -3,13 +3,13 @@ import { getProfile, type DesignContext } from '../assembly/profiles';
 import { UnbuildableDesignError } from '../assembly/unbuildable-design-error';
 import { clipPolygon, getRowRange } from '../geometry/convex';
 import { MM } from '../geometry/fixed-point';
-import { getCyclic, getExtent, getOverlap, type Polygon, type Range } from '../geometry/polygon';
+import { getCyclic, getExtent, getOverlap, type Polygon } from '../geometry/polygon';
 import { intersectRanges, subtractRanges } from '../geometry/ranges';
 import type { Cassette } from '../model/assembly';
 import { fitAngles, getBearingRange } from './angles';
 import { groupCassettes, type FilledBay } from './cassettes';
 import type { DividedField } from './dividers';
-import { fitRows, type RowRun } from './rows';
+import { fitRows, getCoveredRange } from './rows';
 import { layOutSlatRows, type SlatRows, type SlatSpacing } from './slat-rows';
 
 export function getSlatSpacing(context: DesignContext): SlatSpacing {
@@ -20,16 +20,6 @@ export function getSlatSpacing(context: DesignContext): SlatSpacing {
     gap: (design.slatGapMm ?? series.rules.defaultSlatGapMm) * MM,
     angleClearance: series.rules.angleClearanceMm * MM,
   };
-}
-
-function getCoveredRange(fitted: { rows: SlatRows; runs: RowRun[] }[]): Range {
-  const range = { min: Infinity, max: -Infinity };
-  for (const { rows, runs } of fitted) {
-    const last = getCyclic(runs, -1);
-    range.min = Math.min(range.min, getCyclic(runs, 0).strip.line.start.y);
-    range.max = Math.max(range.max, last.strip.line.start.y + (last.count - 1) * rows.pitch + rows.width);
-  }
-  return range;
 }
 
 /** Fills every bay with a cassette: slats that lie on angles, flush with the top of the frame. */
@@ -58,9 +48,9 @@ export function addSlatRoof(context: BuildContext, fields: DividedField[]): Cass
       .filter(({ runs }) => runs.length > 0);
     if (fitted.length === 0) return;
 
-    const covered = getCoveredRange(fitted);
+    const coveredRanges = fitted.map(({ rows, runs }) => getCoveredRange(rows, runs));
     const angles = possibleAngles
-      .filter(({ yRange }) => getOverlap(yRange, covered) > 0)
+      .filter(({ yRange }) => coveredRanges.some((covered) => getOverlap(yRange, covered) > 0))
       .map(({ strip }) => ({ part: collector.addStrip(angle, strip, slatBottom - angle.height), strip }));
     const slats: FilledBay['slats'] = [];
     for (const { rows, runs } of fitted) {

@@ -153,6 +153,10 @@ export const STARTER_ITEMS = {
   'PB-FT': createAccessory(['Post foot bracket', 'בסיס לעמוד'], 'pc', '36'),
   'TR-KIT': createAccessory(['Tie rod brackets', 'ערכת תושבות למותחן'], 'set', '90'),
   'SE-01': createAccessory(['Sealant cartridge', 'שפופרת חומר איטום'], 'pc', '24'),
+  'LV-FILL': createAccessory(['Aluminium infill plate', 'פח השלמה מאלומיניום'], 'm2', '240', {
+    section: createSection('sheet', 3000, 3, '3'),
+    unitWeightKg: '8.1',
+  }),
   'LV-CAP': createAccessory(['Blade end cap', 'פקק לרפפה'], 'pc', '10'),
   'LV-PIN': createAccessory(['Blade pin', 'ציר לרפפה'], 'pc', '6'),
   'LV-BSH': createAccessory(['Blade bush', 'תותב לרפפה'], 'pc', '2'),

@@ -15,6 +15,7 @@ const PROFILES: Record<ProfileRole, StarterItemCode> = {
   'louver-gutter': 'LV-GT',
   blade: 'LV-200',
   'link-bar': 'LV-LB',
+  infill: 'LV-FILL',
   batten: 'BT-40',
   riser: 'BT-40',
   sheet: 'SH-WV',

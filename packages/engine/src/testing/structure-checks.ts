@@ -18,6 +18,7 @@ const CARRIERS: Record<PartRole, { roles: PartRole[]; count: number; gapMm?: num
   slat: { roles: ['angle'], count: 2 },
   // A pin bridges half of the blade clearance.
   blade: { roles: BEAMS, count: 2, gapMm: 20 },
+  infill: { roles: BEAMS, count: 1 },
   'link-bar': { roles: ['blade'], count: 1 },
   // A batten with no risers lies directly on the frame.
   batten: { roles: ['riser', ...MEMBERS], count: 1 },

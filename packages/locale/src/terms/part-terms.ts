@@ -12,6 +12,7 @@ export const roleTerms = defineTexts({
   slat: { en: 'Slat', he: 'שלב' },
   blade: { en: 'Blade', he: 'רפפה' },
   'link-bar': { en: 'Link bar', he: 'מוט הנעה' },
+  infill: { en: 'Fixed infill plate', he: 'פח השלמה' },
   batten: { en: 'Batten', he: 'לייסט' },
   riser: { en: 'Riser', he: 'הגבהה' },
   sheet: { en: 'Sheet', he: 'לוח קירוי' },
