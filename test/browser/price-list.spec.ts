@@ -129,3 +129,19 @@ test('a rep can export the price list but not edit it', async ({ page, signIn })
 
   expect(await readFile(await (await pendingDownload).path(), 'utf8')).toContain('BM-120');
 });
+
+test('the first-run checklist disappears once its steps are done', async ({ page, signIn }) => {
+  await signIn('owner');
+  for (const name of ['Add your logo', 'Check your quote terms', 'Set the next quote number']) {
+    await page.getByRole('checkbox', { name }).click();
+    await expect(page.getByRole('checkbox', { name })).toBeChecked();
+  }
+  await page.getByRole('button', { name: 'Set your rates and prices' }).click();
+  await getButton(page, 'Confirm prices').click();
+  await expect(page.getByText('These are starter prices')).toBeHidden();
+
+  await openSection(page, 'Projects');
+
+  await expect(page.getByRole('heading', { name: 'Projects' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Before your first quote' })).toBeHidden();
+});

@@ -31,8 +31,8 @@ const texts = defineTexts<ImportProblemCode | 'row'>({
     he: 'בכל פעם מיובא גיליון אחד. יש פריטים גם בגיליונות: {{value}}.',
   },
   'incomplete-rows': {
-    en: 'Some items lack “{{field}}”, starting at row {{value}}.',
-    he: 'לחלק מהפריטים חסר השדה {{field}}, החל משורה {{value}}.',
+    en: '“{{field}}” is missing or not recognised for some items, starting at row {{value}}.',
+    he: 'בחלק מהפריטים השדה {{field}} חסר או לא זוהה, החל משורה {{value}}.',
   },
   'extra-cells': {
     en: 'There are more cells than headings, so values may have shifted. Check “{{value}}”.',

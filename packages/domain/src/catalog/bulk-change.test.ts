@@ -5,7 +5,7 @@ import { listBulkChanges } from './bulk-change';
 const beam = {
   code: 'BM',
   category: 'profiles',
-  section: null,
+  unit: 'm',
   unitWeightKg: '1.632',
   unitPrice: '50.05',
   unitCost: '40.00',

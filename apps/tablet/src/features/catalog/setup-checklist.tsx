@@ -2,10 +2,23 @@ import { listCompletedSetupSteps, SETUP_STEPS, type SetupStep } from '@pergola/d
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAppNavigation } from '../../navigation';
-import { Button, ErrorNotice, Icon, ListRow, Panel, Row, Stack, Text, useTexts } from '../../ui';
+import {
+  Checkable,
+  ErrorNotice,
+  Icon,
+  ListRow,
+  Panel,
+  PRESSED_OPACITY,
+  Row,
+  SPACING,
+  Stack,
+  Text,
+  TOUCH_TARGET,
+  useTexts,
+} from '../../ui';
 import { usePermission, useSession } from '../session';
 import { setupTexts } from './setup-texts';
 import { useCatalogStatus } from './use-catalog';
@@ -42,28 +55,31 @@ export function SetupChecklist({ style }: { style?: StyleProp<ViewStyle> }): Rea
       <Panel title={t('title')} action={progress} isList>
         {SETUP_STEPS.map((step) => {
           const isCompleted = completedSteps.includes(step);
+          const openStep = (): void => navigation.navigate(SCREEN_BY_STEP[step]);
           return (
-            <Row key={step} gap="none">
+            <Row key={step} gap="none" style={styles.row}>
+              <Checkable
+                role="checkbox"
+                aria-label={t(step)}
+                isChecked={isCompleted}
+                disabled={isCompleted || completeStep.isPending}
+                // Prices are confirmed on the price list, where the user can see them.
+                onPress={step === 'prices' ? openStep : () => completeStep.mutate(step)}
+                style={({ pressed }) => [styles.checkbox, pressed && styles.pressed]}
+              >
+                <Icon
+                  source={isCompleted ? CircleCheck : Circle}
+                  color={isCompleted ? 'success' : 'border'}
+                  size={26}
+                />
+              </Checkable>
               <Stack grow>
                 <ListRow
                   title={t(step)}
-                  leading={
-                    <Icon
-                      source={isCompleted ? CircleCheck : Circle}
-                      color={isCompleted ? 'success' : 'border'}
-                    />
-                  }
-                  onPress={() => navigation.navigate(SCREEN_BY_STEP[step])}
+                  subtitle={isCompleted ? undefined : t(`${step}-hint`)}
+                  onPress={openStep}
                 />
               </Stack>
-              {!isCompleted && (
-                <Button
-                  label={t(`${step}Done`)}
-                  variant="link"
-                  isBusy={completeStep.isPending && completeStep.variables === step}
-                  onPress={() => completeStep.mutate(step)}
-                />
-              )}
             </Row>
           );
         })}
@@ -72,3 +88,9 @@ export function SetupChecklist({ style }: { style?: StyleProp<ViewStyle> }): Rea
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingStart: SPACING.sm },
+  checkbox: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  pressed: { opacity: PRESSED_OPACITY },
+});

@@ -11,13 +11,14 @@ const CURRENCY_PATTERNS = Object.entries({
 });
 const ANY_CURRENCY = new RegExp(CURRENCY_PATTERNS.map(([, pattern]) => pattern.source).join('|'), 'i');
 
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e[+-]\d\d?$/i;
 const NUMBER_FORMATS = {
   point: {
-    pattern: /^\+?(?=.*\d)(\d*|[1-9]\d{0,2}([, '’]\d{3})+)(\.\d*)?(e[+-]\d\d?)?$/i,
+    pattern: /^\+?(?=.*\d)(\d*|[1-9]\d{0,2}([, '’]\d{3})+)(\.\d*)?$/,
     groupSeparator: /[+, '’]/g,
   },
   comma: {
-    pattern: /^\+?(?=.*\d)(\d*|[1-9]\d{0,2}([. '’]\d{3})+)(,\d*)?(e[+-]\d\d?)?$/i,
+    pattern: /^\+?(?=.*\d)(\d*|[1-9]\d{0,2}([. '’]\d{3})+)(,\d*)?$/,
     groupSeparator: /[+. '’]/g,
   },
 } satisfies Record<DecimalSeparator, object>;
@@ -27,6 +28,7 @@ export function namesOtherCurrency(text: string, companyCurrency: string): boole
 }
 
 function readNumber(text: string, separator: DecimalSeparator): string | null {
+  if (SCIENTIFIC_NOTATION.test(text)) return text.replace(',', '.');
   const { pattern, groupSeparator } = NUMBER_FORMATS[separator];
   return pattern.test(text) ? text.replace(groupSeparator, '').replace(',', '.') : null;
 }

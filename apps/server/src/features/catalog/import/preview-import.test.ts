@@ -98,6 +98,7 @@ describe('numbers', () => {
     ['Length', '650 cm'],
     ['Length (mm)', '6.500'],
     ['Length (mm)', '6500.00'],
+    ['Length (mm)', '6.500E+03'],
     ['אורך (ס"מ)', '650'],
   ])('under "%s", %s is a bar of 6500', async (heading, text) => {
     expect((await readFirstItem(`code;price;${heading}\n00120;50;${text}`)).stockLengthMm).toBe(6500);

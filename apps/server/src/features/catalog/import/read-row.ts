@@ -34,7 +34,7 @@ export type RowProblem = Omit<ImportProblem, 'rowNumber'>;
 type CellResult = Partial<RowValues> | ImportProblemCode;
 type CellReader = (text: string, cell: Cell | undefined, format: RowFormat) => CellResult;
 
-const PLACEHOLDER = /^([-–—]+|n\/?a|null|none|nan)$/i;
+const PLACEHOLDER = /^([-–—]+|n\/?a|null|none)$/i;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 const SPLIT_PRICE = /^\D*\d+,\d{1,3}(\.\d+)?$/;
 const BARE_NUMBER = /^[\d.,]+$/;
@@ -43,7 +43,8 @@ const MIN_BARE_MILLIMETRES = 1000;
 
 /** Null for a length of zero, which means that the item is not cut from bars. */
 function readBarLength(cellText: string, headingUnit: string | undefined): number | null | ImportProblemCode {
-  const text = cellText.replace(/[.,]0{1,2}$/, '').replace(/(?<=\d)['’ ](?=\d{3})/, '');
+  const parsedNumber = parseNumber(cellText, undefined);
+  const text = 'value' in parsedNumber ? new Big(parsedNumber.value).toFixed() : cellText;
   if (text === '0') return null;
 
   let unit = BARE_NUMBER.test(text) ? (headingUnit ?? '') : '';

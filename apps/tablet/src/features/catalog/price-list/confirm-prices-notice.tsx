@@ -17,7 +17,7 @@ export function ConfirmPricesNotice(): ReactNode {
     <>
       <Notice tone="warning" title={t('starterTitle')} message={t('starterMessage')}>
         <Button
-          label={tSetup('pricesDone')}
+          label={tSetup('confirmPrices')}
           isBusy={completeStep.isPending}
           onPress={() => completeStep.mutate('prices')}
         />

@@ -10,7 +10,7 @@ import type { SeriesForm } from './series-form';
 import { seriesTexts } from './texts';
 import type { ItemOptions } from './use-item-options';
 
-const SHEET_ROLES: ProfileRole[] = ['sheet', 'flashing', 'zip-screen'];
+const SHEET_ROLES: ProfileRole[] = ['sheet', 'infill', 'flashing', 'zip-screen'];
 
 export function ProfileFields({ form, options }: { form: SeriesForm; options: ItemOptions }): ReactNode {
   const language = useLanguage();

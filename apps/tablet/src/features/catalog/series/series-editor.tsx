@@ -6,7 +6,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Screen, useAppNavigation } from '../../../navigation';
-import { Button, Dialog, Row, Stack, Text, useLanguage, useLayout, useSchemaForm } from '../../../ui';
+import { Button, Dialog, Row, Stack, Text, useLanguage, useLayout } from '../../../ui';
 import { useFormatters } from '../../session';
 import { useIsOnline } from '../../sync';
 import { pickChangedFields } from '../pick-changed-fields';
@@ -17,7 +17,7 @@ import { useValidValues } from '../use-valid-values';
 import { ValueChange } from '../value-change';
 import { CopySeriesDialog } from './copy-series-dialog';
 import { SamplePane } from './sample-pane';
-import { createSeriesValues, seriesFormSchema, type SeriesValues } from './series-form';
+import { seriesFormSchema, useSeriesForm, type SeriesValues } from './series-form';
 import { SeriesFormFields } from './series-form-fields';
 import { seriesTexts } from './texts';
 import { useItemOptions } from './use-item-options';
@@ -39,9 +39,8 @@ export function SeriesEditor({
   const [isSampleOpen, setIsSampleOpen] = useState(false);
   const [isCopying, setIsCopying] = useState(false);
 
-  const [initialValues, setInitialValues] = useState(() => createSeriesValues(series));
-  const form = useSchemaForm(seriesFormSchema, initialValues);
-  const { isDirty, isSubmitted } = form.formState;
+  const { form, markSaved } = useSeriesForm(series);
+  const { isDirty, isSubmitted, defaultValues = {} } = form.formState;
   const values = useValidValues(form, seriesFormSchema);
   const itemOptions = useItemOptions(priceList.items, series);
 
@@ -55,14 +54,8 @@ export function SeriesEditor({
   );
 
   function saveValues(submittedValues: SeriesValues): void {
-    updateSeries.mutate(pickChangedFields(submittedValues, initialValues), {
-      onSuccess() {
-        // What was typed while the request ran stays in the form, as an unsaved change.
-        const currentValues = form.getValues();
-        setInitialValues(submittedValues);
-        form.reset(submittedValues);
-        form.reset(currentValues, { keepDefaultValues: true });
-      },
+    updateSeries.mutate(pickChangedFields(submittedValues, defaultValues), {
+      onSuccess: () => markSaved(submittedValues),
     });
   }
 
