@@ -9,7 +9,7 @@ import type { CutRun } from './bar-group';
 
 const STROKE_MARGIN = 1;
 
-export interface BarScale {
+interface BarScale {
   /** The width of a bar of `longestStockMm`; shorter bars are drawn to the same scale. */
   width: number;
   height: number;

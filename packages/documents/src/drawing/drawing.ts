@@ -1,11 +1,11 @@
 import type { DimensionField, Point2 } from '@pergola/engine';
 
 /** A colour that the painter resolves, so that one drawing serves paper and both colour schemes. */
-export type PenName = 'ink' | 'muted' | 'accent' | 'paper' | 'shade';
-export type Palette = Record<PenName, string>;
+type PenName = 'ink' | 'muted' | 'accent' | 'paper' | 'shade';
+type Palette = Record<PenName, string>;
 
 export type HexColor = `#${string}`;
-export type Paint = PenName | HexColor;
+type Paint = PenName | HexColor;
 
 export type Layer = 'walls' | 'frame' | 'roof' | 'posts' | 'extras' | 'dimensions' | 'marks';
 

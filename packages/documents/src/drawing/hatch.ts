@@ -7,7 +7,7 @@ import { getDistance, getNormal, getUnitVector, movePoint } from './vector';
 
 const HATCH_PITCH = 6;
 
-export const WALL_THICKNESS_EM = 0.8;
+const WALL_THICKNESS_EM = 0.8;
 
 /** Lines at 45° across the band that lies along `getNormal` of start to end. */
 export function createHatch(start: Point2, end: Point2, thickness: number): Contour[] {

@@ -1,11 +1,9 @@
 import { GLYPH_WIDTHS } from './glyph-widths';
 
-// A glyph that Heebo lacks comes from a system font, and may be as wide as an emoji.
-const FALLBACK_WIDTH_EM = 1.3;
 // Vowel points, combining accents and direction marks.
 const ZERO_WIDTH_CHARACTER = /[\u0300-\u036f\u0591-\u05c7\u200b-\u200f\u202a-\u202e\u2066-\u2069]/;
 
-export interface Font {
+interface Font {
   size: number;
   isBold: boolean;
 }
@@ -22,11 +20,17 @@ function indexWidths(charactersByWidth: Record<string, string>): Map<string, num
 const REGULAR_WIDTHS_EM = indexWidths(GLYPH_WIDTHS.regular);
 const BOLD_WIDTHS_EM = indexWidths(GLYPH_WIDTHS.bold);
 
-export function measureText(text: string, font: Font): number {
+/** A glyph that Heebo lacks comes from a system font. Alphabets lie below U+2000; symbols and emoji above. */
+function estimateWidthEm(character: string): number {
+  if (ZERO_WIDTH_CHARACTER.test(character)) return 0;
+  return character < '\u2000' ? 0.8 : 1.3;
+}
+
+function measureText(text: string, font: Font): number {
   const widthsEm = font.isBold ? BOLD_WIDTHS_EM : REGULAR_WIDTHS_EM;
   let widthEm = 0;
   for (const character of text) {
-    widthEm += widthsEm.get(character) ?? (ZERO_WIDTH_CHARACTER.test(character) ? 0 : FALLBACK_WIDTH_EM);
+    widthEm += widthsEm.get(character) ?? estimateWidthEm(character);
   }
   return widthEm * font.size;
 }

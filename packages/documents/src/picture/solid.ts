@@ -1,6 +1,6 @@
 import type { Point3 } from '@pergola/engine';
 
-export interface Face {
+interface Face {
   points: Point3[];
   /** The outward unit normal. */
   normal: Point3;

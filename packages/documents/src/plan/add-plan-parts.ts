@@ -10,6 +10,7 @@ const PLAN_ROLES: PartRole[] = [
   'gutter',
   'slat',
   'blade',
+  'infill',
   'divider',
   'cross-beam',
   'wall-beam',
@@ -30,6 +31,7 @@ const STYLE_OVERRIDES: Partial<Record<PartRole, Partial<ShapeStyle>>> = {
   // A lighter roof lets a frame of the same colour stand out.
   slat: { fillOpacity: 0.6 },
   blade: { fillOpacity: 0.6 },
+  infill: { fillOpacity: 0.6 },
   'tie-rod': { stroke: 'ink', strokeWidth: LINE_WIDTHS.heavy },
   'led-strip': { stroke: '#f0b429', strokeWidth: LINE_WIDTHS.regular },
   'screen-slat': SCREEN_STYLE,

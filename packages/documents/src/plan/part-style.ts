@@ -17,6 +17,7 @@ const LAYER_BY_ROLE: Partial<Record<PartRole, Layer>> = {
   angle: 'roof',
   slat: 'roof',
   blade: 'roof',
+  infill: 'roof',
   'link-bar': 'roof',
   batten: 'roof',
   riser: 'roof',

@@ -12,7 +12,8 @@ import { getPartLayer } from '../plan/part-style';
 import { addPartMark, selectMarkedParts } from './add-part-marks';
 
 const MARGIN_EM = { width: 9, height: 11 };
-const ROLES_MARKED_ONCE: PartRole[] = ['blade', 'batten', 'sheet', 'flashing', 'gutter', 'tie-rod'];
+const DIMENSIONED_ROLES: PartRole[] = ['divider', 'cross-beam', 'batten'];
+const ROLES_MARKED_ONCE: PartRole[] = ['blade', 'infill', 'batten', 'sheet', 'flashing', 'gutter', 'tie-rod'];
 
 function splitIntoPieces(placement: Placement): Placement[] {
   return Array.from({ length: placement.count }, (_, index) => ({
@@ -79,7 +80,7 @@ export function layOutFramePlan(assembly: Assembly, viewport: Viewport): Drawing
   const canvas = createPlanCanvas(assembly, viewport, MARGIN_EM);
   addPlanParts(canvas, assembly, 'line');
   const members = assembly.parts
-    .filter(({ role }) => role === 'divider' || role === 'cross-beam')
+    .filter(({ role }) => DIMENSIONED_ROLES.includes(role))
     .flatMap((part) => part.placements.flatMap(splitIntoPieces));
   const getPositionsMm = (axis: 'x' | 'y'): number[] =>
     members.filter(({ start, end }) => Math.abs(start[axis] - end[axis]) < 1).map(({ start }) => start[axis]);

@@ -2,6 +2,7 @@ import type { ProjectContent } from '@pergola/domain/projects';
 import type { AssembledProject, Design } from '@pergola/engine';
 import { formatDateTime, getPergolaName, type Language } from '@pergola/locale';
 
+import type { BarGroup } from '../bars';
 import { joinDetails, layOutHeading, layOutTable, PAGE_BREAK } from '../page';
 import { layOutCutList } from './lay-out-cut-list';
 import { layOutViews } from './lay-out-views';
@@ -9,7 +10,8 @@ import { createHardwareTable, createPartTable } from './part-tables';
 import { renderWorkshopDocument, type WorkshopHeader } from './render-workshop-document';
 import { workshopTexts } from './texts';
 
-export interface PlansContent extends Pick<AssembledProject, 'assemblies' | 'cutList' | 'quantities'> {
+export interface PlansContent extends Pick<AssembledProject, 'assemblies' | 'quantities'> {
+  cutList: BarGroup[];
   designs: Design[];
 }
 
