@@ -47,7 +47,8 @@ export async function startFaultProxy(serverUrl: string) {
     const request = {
       method: incoming.method!,
       path: incoming.url!,
-      headers: incoming.headers,
+      // Tests read the recorded responses as text.
+      headers: { ...incoming.headers, 'accept-encoding': 'identity' },
       body: await buffer(incoming),
     };
     const fault = await chooseFault(request);

@@ -39,6 +39,12 @@ test('a reconnection sends and pulls at once', async () => {
   expect(engine.refreshProjects).toHaveBeenCalledOnce();
 });
 
+test('a flapping connection causes only one immediate poll', async () => {
+  const { engine } = await startSchedule();
+  for (const isOnline of [false, true, false, true, false, true]) engine.setOnline(isOnline);
+  expect(engine.sendChanges).toHaveBeenCalledOnce();
+});
+
 test('a burst of keystrokes is sent once', async () => {
   const { engine, atomStore } = await startSchedule();
   for (let index = 0; index < 10; index++) {

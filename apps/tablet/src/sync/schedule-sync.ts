@@ -17,6 +17,7 @@ export function scheduleSync(engine: SyncEngine, atomStore: AtomStore, network: 
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let sendTimer: ReturnType<typeof setTimeout> | undefined;
   let { isOnline } = atomStore.get(engine.statusAtom);
+  let lastReconnectionTime = 0;
   let isStopped = false;
 
   function schedulePoll(): void {
@@ -34,8 +35,13 @@ export function scheduleSync(engine: SyncEngine, atomStore: AtomStore, network: 
   function handleStatusChange(): void {
     if (atomStore.get(engine.statusAtom).isOnline === isOnline) return;
     isOnline = !isOnline;
-    if (isOnline) pollServer();
-    else schedulePoll();
+    // When some requests pass and others fail, the state flips on each response. That must not become a loop.
+    const isFlapping = Date.now() - lastReconnectionTime < OFFLINE_POLL_INTERVAL_MS;
+    if (!isOnline) schedulePoll();
+    else if (!isFlapping) {
+      lastReconnectionTime = Date.now();
+      pollServer();
+    }
   }
 
   function scheduleSend(): void {

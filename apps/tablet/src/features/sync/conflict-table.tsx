@@ -59,7 +59,11 @@ export function ConflictTable({
   }
 
   return (
-    <Stack>
+    // It takes the focus so that a keyboard can scroll it.
+    <Stack tabIndex={0}>
+      <Text variant="caption" color="textMuted">
+        {t('conflictHint')}
+      </Text>
       <Row gap="sm">
         <Text variant="strong" grow>
           {t('localVersion')}
@@ -85,9 +89,6 @@ export function ConflictTable({
           </Row>
         </Stack>
       ))}
-      <Text variant="caption" color="textMuted">
-        {t('conflictHint')}
-      </Text>
     </Stack>
   );
 }

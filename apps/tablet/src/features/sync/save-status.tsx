@@ -11,18 +11,20 @@ const APPEARANCE_BY_STATE = {
   saving: { icon: Ellipsis, color: 'textMuted' },
   saved: { icon: Check, color: 'textMuted' },
   'disk-full': { icon: CircleAlert, color: 'danger' },
+  notSynced: { icon: CircleAlert, color: 'danger' },
 } as const;
 
 /** Says "Saved" only once the project's edits are on the device's disk. */
 export function SaveStatus({ projectId }: { projectId: string }): ReactNode {
   const t = useTexts(syncTexts);
-  const { saveState } = useProject(projectId);
-  const { icon, color } = APPEARANCE_BY_STATE[saveState];
+  const { saveState, failure } = useProject(projectId);
+  const state = saveState === 'saved' && failure !== null ? 'notSynced' : saveState;
+  const { icon, color } = APPEARANCE_BY_STATE[state];
   return (
     <Row gap="xs">
       <Icon source={icon} color={color} size={16} />
       <Text variant="caption" color={color}>
-        {t(saveState)}
+        {t(state)}
       </Text>
     </Row>
   );

@@ -10,6 +10,7 @@ export const syncTexts = defineTexts({
   saving: { en: 'Saving', he: 'בשמירה' },
   saved: { en: 'Saved', he: 'נשמר' },
   'disk-full': { en: 'Not saved', he: 'לא נשמר' },
+  notSynced: { en: 'Not synced', he: 'לא סונכרן' },
   offline: { en: 'Offline', he: 'אין חיבור' },
   sending: { en: 'Sending', he: 'בסנכרון' },
   keepWorking: { en: 'You can keep working', he: 'אפשר להמשיך לעבוד' },
