@@ -61,7 +61,7 @@ async function recordEntry(api: ApiClient, quote: Quote, kind: LedgerEntryKind, 
   });
 }
 
-async function seedSale(
+export async function seedSale(
   api: ApiClient,
   projectId: string,
   { options, answer, paidPct }: DemoSale,

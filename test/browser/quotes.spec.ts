@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { catalogRoutes } from '@pergola/api/routes/catalog';
 import { calculateProject, overrideLine } from '@pergola/engine';
 import type { Page } from '@playwright/test';
@@ -11,6 +13,7 @@ import {
   getQuote,
   listProjectQuotes,
 } from '../support/quotes';
+import { readPdf } from '../support/read-pdf';
 
 function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -78,12 +81,17 @@ test('a price typed offline is kept, a lost reply uses one number, and the PDF s
 }) => {
   const api = await company.signIn('sales');
   const project = await createProjectWithSubtotal(api, '13000');
-  await signIn('sales', `/app/projects/${project.id}/quote`);
+  await signIn('sales', `/app/projects/${project.id}`);
+  await clickButton(page, 'Quote');
   await expect(page.getByTitle('Preview')).toBeVisible();
 
-  await test.step('type offline', async () => {
+  await test.step('type offline, leave at once and return', async () => {
     await context.setOffline(true);
     await page.getByLabel('Final price with VAT').fill('14000');
+    await clickButton(page, 'Back');
+    await expect(page.getByText(/1 change/)).toBeVisible();
+    await clickButton(page, 'Quote');
+    await expect(page.getByTestId('quote-total')).toHaveText('₪14,000.00');
     await expect(page.getByText('Numbering needs a connection.')).toBeVisible();
     await context.setOffline(false);
     await expect.poll(() => listProjectQuotes(api, project.id)).toMatchObject([{ total: '14000.00' }]);
@@ -133,4 +141,25 @@ test('Generate asks about a stale override, then shows what changed on the serve
   await clickButton(page, 'Generate with these');
   await expect(page.getByRole('heading', { name: 'Quote 1' })).toBeVisible();
   expect((await getProject(api, project.id)).adjustments.lineOverrides).toEqual([]);
+});
+
+test.describe('in Hebrew', () => {
+  test.use({ locale: 'he-IL' });
+
+  test('five taps lead from a new project to a shared, numbered PDF', async ({ page, signIn }) => {
+    await signIn('sales');
+
+    await clickButton(page, 'פרויקט חדש');
+    await page.getByLabel('שם הפרויקט').fill('פרגולה לחצר');
+    await page.getByLabel('שם הלקוח').fill('דנה לוי');
+    await clickButton(page, 'יצירת פרויקט');
+    await page.getByRole('textbox', { name: 'רוחב', exact: true }).fill('5000');
+    await clickButton(page, 'הצעת מחיר');
+    await clickButton(page, 'הפקת הצעה');
+    const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'שיתוף')]);
+
+    const [firstPage] = await readPdf(await readFile(await download.path()));
+    expect(firstPage!.text).toContain('הצעת מחיר');
+    expect(firstPage!.text).toContain('5000');
+  });
 });

@@ -2,6 +2,7 @@ import type { ApiClient } from '@pergola/api';
 import { catalogRoutes } from '@pergola/api/routes/catalog';
 import { projectRoutes } from '@pergola/api/routes/projects';
 import { quoteRoutes } from '@pergola/api/routes/quotes';
+import { STARTER_QUOTE_DEFAULTS } from '@pergola/domain/quotes';
 import { runCompanyTransaction } from '@pergola/server/db/database';
 import { acceptQuote as acceptInTransaction } from '@pergola/server/features/quotes/accept-quote';
 import type { QuoteContext } from '@pergola/server/features/quotes/quote-context';
@@ -13,6 +14,7 @@ import { changeDesign, createTestProject, getProject, updateProject } from '../.
 import {
   acceptQuote,
   addLedgerEntry,
+  createDraft,
   createNumberedQuote,
   createOrder,
   createProjectWithSubtotal,
@@ -64,6 +66,16 @@ test('edits after sending share one new draft, with the sent discount', async ({
     { status: 'draft', number: null, discountPct: '5' },
     { status: 'sent' },
   ]);
+});
+
+test("a member's new draft supersedes the one that an edit opened", async ({ company }) => {
+  const api = await company.signIn('sales');
+  const sent = await createSentQuote(api, (await createTestProject(api)).id);
+  await updateProject(api, sent.projectId, changeDesign({ widthMm: 3500 }));
+
+  const draft = await createDraft(api, sent.projectId);
+
+  expect(await listProjectQuotes(api, sent.projectId)).toMatchObject([{ id: draft.id }, { id: sent.id }]);
 });
 
 test('a second quote replaces the first by default', async ({ company }) => {
@@ -194,6 +206,18 @@ test('a change order keeps the agreed prices and states what changed', async ({ 
     total: '10620.00',
     changes: expect.arrayContaining([expect.objectContaining({ before: '₪10,000.00', after: '₪12,000.00' })]),
   });
+});
+
+test('a change order keeps the agreed terms after the defaults have changed', async ({ company }) => {
+  const api = await company.signIn('owner');
+  const order = await createOrder(api, (await createTestProject(api)).id);
+  await api.call(quoteRoutes.saveQuoteDefaults, {
+    body: { ...STARTER_QUOTE_DEFAULTS, deliveryWorkingDays: 90 },
+  });
+
+  const changeOrder = await createNumberedQuote(api, order.projectId);
+
+  expect(changeOrder.copy!.content.terms).toEqual(order.copy!.content.terms);
 });
 
 test('an accepted change order replaces the order and takes over its invoices', async ({ company }) => {

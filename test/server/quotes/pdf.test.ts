@@ -6,7 +6,6 @@ import { companyRoutes } from '@pergola/api/routes/company';
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import { snapshotRoutes } from '@pergola/api/routes/snapshots';
 import sharp from 'sharp';
-import { extractImages } from 'unpdf';
 import { expect } from 'vitest';
 
 import { createTestProject, updateProject } from '../../support/projects';
@@ -36,8 +35,11 @@ function uploadPdf(api: ApiClient, id: string, file: Uint8Array) {
   return api.call(quoteRoutes.uploadQuotePdf, { params: { id }, file });
 }
 
-async function listImageWidths(pdf: Uint8Array) {
-  return (await extractImages(pdf, 1)).map((image) => image.width);
+function listImageWidths(pdf: Uint8Array) {
+  const matches = Buffer.from(pdf)
+    .toString('latin1')
+    .matchAll(/\/Subtype \/Image\s+\/Width (\d+)/g);
+  return [...matches].map(([, width]) => Number(width));
 }
 
 test('a sent quote and its PDF ignore a later price, VAT default, logo and site address', async ({
@@ -58,7 +60,7 @@ test('a sent quote and its PDF ignore a later price, VAT default, logo and site 
   const text = (await readPdf(await getPdf(api, quote.id))).map((page) => page.text).join();
   expect(text).toContain('10,620.00');
   expect(text).toContain('Olive Street');
-  expect(await listImageWidths(await getPdf(api, quote.id))).toEqual([111]);
+  expect(listImageWidths(await getPdf(api, quote.id))).toEqual([111]);
 });
 
 test('a quote keeps its picture after the snapshot is deleted', async ({ company }) => {
@@ -70,7 +72,7 @@ test('a quote keeps its picture after the snapshot is deleted', async ({ company
 
   await api.call(snapshotRoutes.deleteSnapshot, { params });
 
-  expect(await listImageWidths(await getPdf(api, quote.id))).toEqual([77]);
+  expect(listImageWidths(await getPdf(api, quote.id))).toEqual([77]);
 });
 
 test('of several uploads at once, one becomes the PDF and the others leave no file', async ({

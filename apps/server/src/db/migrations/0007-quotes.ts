@@ -12,6 +12,8 @@ create table quotes (
   sequence bigint not null generated always as identity,
   status text not null default 'draft' check (status in ('draft', 'sent', 'accepted', 'rejected', 'invoiced')),
   created_at timestamptz not null,
+  -- True for a draft that an edit of the project opened, until a member changes or numbers it.
+  is_automatic boolean not null default false,
 
   discount_pct numeric not null check (discount_pct between 0 and 100),
   vat_pct numeric not null check (vat_pct between 0 and 30),

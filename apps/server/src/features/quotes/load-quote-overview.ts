@@ -21,9 +21,10 @@ async function loadMonthlyTotals({ transaction, now }: QuoteContext): Promise<Mo
       from companies, generate_series(0, ${MONTH_COUNT - 1}) as month_offset,
         lateral (select date_trunc('month', ${now}::timestamptz at time zone time_zone)
           - make_interval(months => month_offset) as first_day) as first_days
-    ), orders as (
-      select min(accepted_at) as won_at, sum(total) filter (where status = any(${ORDER_STATUSES})) as total
-      from quotes where accepted_at is not null group by project_id
+    ), orders as materialized (
+      select total, (select min(accepted_at) from quotes where project_id = current_order.project_id) as won_at
+      from quotes as current_order
+      where status = any(${ORDER_STATUSES}) and accepted_at >= (select min(start_time) from months)
     )
     select month,
       (select round(coalesce(sum(total), 0), 2) from (

@@ -95,6 +95,7 @@ export async function numberQuote(context: MemberContext, input: NumberingInput)
         subtotal: content.totals.subtotal,
         total: content.totals.total,
         createdAt: context.now.toISOString(),
+        isAutomatic: false,
         validUntil: dates.validUntil,
         expiresAt,
         replacesQuoteId: content.replacedOrder?.quoteId ?? null,

@@ -34,6 +34,7 @@ export async function ensureQuoteDraft(
       id: randomUUID(),
       projectId,
       createdAt: now.toISOString(),
+      isAutomatic: true,
       ...toSettingsColumns(getQuoteSettings(source)),
     })
     .execute();

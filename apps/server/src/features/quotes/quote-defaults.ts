@@ -1,8 +1,9 @@
 import { STARTER_QUOTE_DEFAULTS, type QuoteDefaults } from '@pergola/domain/quotes';
 
 import type { Transaction } from '../../db/database';
+import type { MemberContext } from '../../http/handle';
+import { completeSetupStep } from '../catalog/setup-steps';
 import { recordHistory } from '../history/record-history';
-import type { QuoteContext } from './quote-context';
 
 export async function loadQuoteDefaults(
   transaction: Transaction,
@@ -11,7 +12,7 @@ export async function loadQuoteDefaults(
   return { defaults: row?.defaults ?? STARTER_QUOTE_DEFAULTS, isStarter: row === undefined };
 }
 
-export async function saveQuoteDefaults(context: QuoteContext, defaults: QuoteDefaults): Promise<void> {
+export async function saveQuoteDefaults(context: MemberContext, defaults: QuoteDefaults): Promise<void> {
   const columns = { defaults: JSON.stringify(defaults) };
   await context.transaction
     .insertInto('quoteDefaults')
@@ -19,4 +20,5 @@ export async function saveQuoteDefaults(context: QuoteContext, defaults: QuoteDe
     .onConflict((conflict) => conflict.column('companyId').doUpdateSet(columns))
     .execute();
   await recordHistory(context, { action: 'quote-defaults.updated' });
+  await completeSetupStep(context, 'terms');
 }

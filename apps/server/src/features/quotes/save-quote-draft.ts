@@ -35,7 +35,10 @@ async function updateDraft(
   const settings = { ...currentSettings, ...changes };
   if (isDeepStrictEqual(settings, currentSettings)) return;
   if (draft.number !== null) throw new ProblemError('quote-frozen');
-  await updateQuote(context, draft, { action: 'quote.updated', columns: toSettingsColumns(settings) });
+  await updateQuote(context, draft, {
+    action: 'quote.updated',
+    columns: { ...toSettingsColumns(settings), isAutomatic: false },
+  });
 }
 
 /** Repeating a save changes nothing, even after the draft has been numbered. */
@@ -50,6 +53,12 @@ export async function saveQuoteDraft(
   if (existingDraft !== undefined) return updateDraft(context, existingDraft, changes);
 
   const source = findLatestQuote(quotes) ?? (await loadDefaultSettings(context));
+  // A device that has not heard of the automatic draft starts its own, which supersedes it.
+  await transaction
+    .deleteFrom('quotes')
+    .where('projectId', '=', projectId)
+    .where('isAutomatic', '=', true)
+    .execute();
   await transaction
     .insertInto('quotes')
     .values({

@@ -21,6 +21,7 @@ export interface QuoteTables {
     sequence: Generated<number>;
     status: Generated<QuoteStatus>;
     createdAt: string;
+    isAutomatic: Generated<boolean>;
     termOverrides: JsonColumn<QuoteSettings['termOverrides']>;
     number: number | null;
     copy: JsonColumn<QuoteCopy | null>;

@@ -7,7 +7,7 @@ import { useApi, useSession } from '../session';
 import { getProjectQuotesKey, QUOTES_KEY } from './query-keys';
 
 /** How often an open screen checks whether the customer has opened or answered. */
-export const ANSWER_POLL_INTERVAL_MS = 20_000;
+const ANSWER_POLL_INTERVAL_MS = 20_000;
 const MAX_PROJECT_QUOTE_COUNT = 200;
 
 export function useQuoteDefaults(): UseQueryResult<RouteOutput<typeof quoteRoutes.getQuoteDefaults>> {

@@ -1,3 +1,4 @@
+export { QuoteDocumentScreen } from './details/quote-document-screen';
 export { QuoteScreen } from './details/quote-screen';
 export { QuoteEditorScreen } from './editor/quote-editor-screen';
 export { ProjectHistoryScreen } from './history/project-history-screen';

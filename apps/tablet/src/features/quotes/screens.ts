@@ -3,6 +3,7 @@ import type * as ScreenComponents from './screen-components';
 
 declare module '../../navigation/screen-params' {
   interface ScreenParams {
+    QuoteDocument: { quoteId: string };
     QuoteSigning: { quoteId: string };
   }
 }
@@ -29,6 +30,14 @@ export const quotesScreens: ScreenDefinition[] = [
     section: 'Quotes',
     permission: 'quotes.view',
     load: () => loadScreen('QuoteScreen'),
+  }),
+  defineScreen({
+    name: 'QuoteDocument',
+    path: 'quotes/:quoteId/document',
+    section: 'Quotes',
+    permission: 'quotes.view',
+    getParent: (params) => ({ name: 'Quote', params }),
+    load: () => loadScreen('QuoteDocumentScreen'),
   }),
   defineScreen({
     name: 'QuoteSigning',

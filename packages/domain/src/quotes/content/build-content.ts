@@ -7,11 +7,12 @@ import {
   type PriceList,
   type ProjectInput,
 } from '@pergola/engine';
+import type { Language } from '@pergola/locale';
 
 import type { Company } from '../../accounts';
 import type { ProjectContent } from '../../projects';
 import type { QuoteContent, QuoteCopy } from '../quote-copy';
-import { getDefaultTerms, type QuoteDefaults, type QuoteSettings } from '../quote-settings';
+import { getDefaultTerms, type QuoteDefaults, type QuoteSettings, type QuoteTerms } from '../quote-settings';
 import { describeOrderChanges } from './describe-changes';
 
 /** A project's accepted quote. */
@@ -71,6 +72,13 @@ export function priceQuote(
   };
 }
 
+/** The terms before a quote's overrides: those agreed in the order, if it is in `language`, or else the defaults. */
+export function getBaseTerms(defaults: QuoteDefaults, language: Language, order: Order | null): QuoteTerms {
+  return order?.copy.content.language === language
+    ? order.copy.content.terms
+    : getDefaultTerms(defaults, language);
+}
+
 export function buildQuoteContent(input: ContentInput): QuoteContent {
   const { project, pricing, defaults, order } = input;
   const { termOverrides, ...settings } = input.settings;
@@ -92,7 +100,7 @@ export function buildQuoteContent(input: ContentInput): QuoteContent {
       discountPct: settings.discountPct,
       vatPct: settings.vatPct,
     }),
-    terms: { ...getDefaultTerms(defaults, settings.language), ...termOverrides },
+    terms: { ...getBaseTerms(defaults, settings.language, order), ...termOverrides },
     replacedOrder: null,
   };
   if (order === null) return content;

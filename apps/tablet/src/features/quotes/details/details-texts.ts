@@ -24,6 +24,7 @@ export const detailsTexts = defineTexts({
     he: 'התכנון של ההצעה הזו החליף תכנון אחר בפרויקט.',
   },
   restoreDisplaced: { en: 'Restore the other design', he: 'שחזור התכנון הקודם' },
+  viewDocument: { en: 'View the document', he: 'הצגת המסמך' },
   history: { en: 'Project history', he: 'היסטוריית הפרויקט' },
 
   accept: { en: 'Mark as accepted', he: 'סימון כמאושרת' },

@@ -11,8 +11,8 @@ import { commonTexts, formatDate, getCurrencySymbol, parseCalendarDate } from '@
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../../services';
-import { Button, Dialog, ErrorNotice, FormField, Row, useSchemaForm, useTexts } from '../../../ui';
-import { useFormatters, useSession } from '../../session';
+import { Button, Dialog, ErrorNotice, Field, FormField, Row, useSchemaForm, useTexts } from '../../../ui';
+import { useSession } from '../../session';
 import { useQuoteMutation } from '../use-quote-mutation';
 import { ledgerTexts } from './ledger-texts';
 
@@ -25,7 +25,6 @@ interface LedgerEntryDialogProps {
 export function LedgerEntryDialog({ quote, kind, onClose }: LedgerEntryDialogProps): ReactNode {
   const t = useTexts(ledgerTexts);
   const tCommon = useTexts(commonTexts);
-  const { formatMoney } = useFormatters();
   const { currency, timeZone } = useSession().company;
   const [entryId] = useState(useServices().createId);
   const { control, handleSubmit, setValue, formState } = useSchemaForm(quoteRoutes.addLedgerEntry.body, {
@@ -77,16 +76,17 @@ export function LedgerEntryDialog({ quote, kind, onClose }: LedgerEntryDialogPro
         />
       </Row>
       {stages.length > 1 && (
-        <Row gap="sm" wrap>
-          {stages.map((stage, index) => (
-            <Button
-              key={index}
-              label={`${formatPct(stage.pct)} · ${formatMoney(stage.amount)}`}
-              variant="link"
-              onPress={() => setValue('amount', stage.amount, { shouldValidate: true })}
-            />
-          ))}
-        </Row>
+        <Field label={t('stageAmount')}>
+          <Row gap="sm" wrap>
+            {stages.map((stage, index) => (
+              <Button
+                key={index}
+                label={formatPct(stage.pct)}
+                onPress={() => setValue('amount', stage.amount, { shouldValidate: true })}
+              />
+            ))}
+          </Row>
+        </Field>
       )}
       {isInvoice && (
         <FormField

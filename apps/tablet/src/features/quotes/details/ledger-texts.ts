@@ -14,6 +14,7 @@ export const ledgerTexts = defineTexts({
   note: { en: 'Method or reference (optional)', he: 'אמצעי תשלום או אסמכתה (לא חובה)' },
   date: { en: 'Date', he: 'תאריך' },
   amount: { en: 'Amount with VAT', he: 'סכום כולל מע״מ' },
+  stageAmount: { en: "Use a payment stage's amount", he: 'סכום לפי שלב תשלום' },
   allocationNumber: { en: 'Allocation number (9 digits, optional)', he: 'מספר הקצאה (9 ספרות, לא חובה)' },
   allocation: { en: 'Allocation {{number}}', he: 'הקצאה {{number}}' },
   remove: { en: 'Remove {{name}}', he: 'הסרת {{name}}' },

@@ -1,11 +1,14 @@
+import { hasProblemCode } from '@pergola/domain/problems';
 import {
   getQuoteTitle,
   hasLedger,
+  isOrder,
   isQuoteExpired,
   quoteFieldTexts,
   type QuoteDetails,
 } from '@pergola/domain/quotes';
 import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -43,7 +46,7 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
   const tField = useTexts(quoteFieldTexts);
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const { isWide } = useLayout();
+  const { isWide, isPhone } = useLayout();
   const { formatMoney } = useFormatters();
   const canCreate = usePermission('quotes.create');
   const { projectId, copy } = quote;
@@ -51,19 +54,27 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
   const otherQuotes = projectQuotes.filter(({ id }) => id !== quote.id);
   const Columns = isWide ? Row : Stack;
 
-  const editorButton = canCreate && (
-    <Button
-      label={t(copy ? 'newQuote' : 'continueDraft')}
-      variant="primary"
-      onPress={() => navigation.navigate('QuoteEditor', { projectId }, { pop: true })}
-    />
-  );
+  function renderEditorButton(labelKey: 'continueDraft' | 'newQuote' | 'changeOrder'): ReactNode {
+    return (
+      canCreate && (
+        <Button
+          label={t(labelKey)}
+          variant={labelKey === 'changeOrder' ? 'secondary' : 'primary'}
+          grow={isPhone}
+          onPress={() => navigation.navigate('QuoteEditor', { projectId }, { pop: true })}
+        />
+      )
+    );
+  }
+
   const footer = copy ? (
     <ShareActions quote={quote} projectQuotes={projectQuotes}>
-      {isQuoteExpired(quote, new Date()) ? editorButton : <SignButton quote={quote} />}
+      <SignButton quote={quote} />
+      {isQuoteExpired(quote, new Date()) && renderEditorButton('newQuote')}
+      {isOrder(quote) && renderEditorButton('changeOrder')}
     </ShareActions>
   ) : (
-    editorButton && <Row justify="flex-end">{editorButton}</Row>
+    canCreate && <Row justify="flex-end">{renderEditorButton('continueDraft')}</Row>
   );
   const actions = (
     <>
@@ -99,6 +110,13 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
         <Stack gap="lg" style={isWide && styles.sideColumn}>
           {copy && <ProgressPanel quote={quote} />}
           <Panel isList>
+            {copy && (
+              <ListRow
+                icon={FileText}
+                title={t('viewDocument')}
+                onPress={() => navigation.navigate('QuoteDocument', { quoteId: quote.id })}
+              />
+            )}
             <ListRow
               icon={Folder}
               title={quote.projectName}
@@ -121,7 +139,7 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
 export function QuoteScreen({ quoteId }: ScreenProps<'Quote'>): ReactNode {
   const t = useTexts(detailsTexts);
   const query = useQuote(quoteId);
-  return query.data ? (
+  return query.data && !hasProblemCode(query.error, 'not-found') ? (
     <QuotePage key={quoteId} quote={query.data} />
   ) : (
     <PendingScreen title={t('title')} query={query} />

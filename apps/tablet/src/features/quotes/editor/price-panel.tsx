@@ -20,20 +20,29 @@ interface PricePanelProps {
   content: QuoteContent;
 }
 
+interface TypedPrice {
+  value: string;
+  isValid: boolean;
+  /** The discount before typing began. It applies again while the text is not a price. */
+  previousDiscountPct: string;
+}
+
 function FinalPriceField({ form, content }: PricePanelProps): ReactNode {
   const t = useTexts(editorTexts);
   const { formatMoney } = useFormatters();
-  const [typedPrice, setTypedPrice] = useState<{ value: string; isValid: boolean } | null>(null);
+  const [typedPrice, setTypedPrice] = useState<TypedPrice | null>(null);
   const { subtotal, total } = content.totals;
 
   function changePrice(finalPrice: string, isNumber: boolean): void {
     const isValid = isNumber && new Big(finalPrice).gte(0);
-    setTypedPrice({ value: finalPrice, isValid });
-    if (isValid)
-      form.setValue(
-        'discountPct',
-        findDiscountForFinalPrice({ subtotal, vatPct: content.vatPct, finalPrice }),
-      );
+    const previousDiscountPct = typedPrice?.previousDiscountPct ?? content.discountPct;
+    setTypedPrice({ value: finalPrice, isValid, previousDiscountPct });
+    form.setValue(
+      'discountPct',
+      isValid
+        ? findDiscountForFinalPrice({ subtotal, vatPct: content.vatPct, finalPrice })
+        : previousDiscountPct,
+    );
   }
 
   function getHint(): string {

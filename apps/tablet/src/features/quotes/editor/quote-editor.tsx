@@ -1,15 +1,17 @@
 import { describeProblem } from '@pergola/domain/descriptions';
 import type { Project } from '@pergola/domain/projects';
-import { getDefaultTerms, isQuoteAcceptable, type Quote, type QuoteDefaults } from '@pergola/domain/quotes';
+import { isQuoteAcceptable, type Quote, type QuoteDefaults } from '@pergola/domain/quotes';
 import {
   buildQuoteContent,
   describeQuoteChanges,
+  getBaseTerms,
   hashQuoteContent,
   priceQuote,
   type Order,
 } from '@pergola/domain/quotes/content';
 import type { PriceList } from '@pergola/engine';
 import Eye from 'lucide-react-native/icons/eye';
+import FileX from 'lucide-react-native/icons/file-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -18,6 +20,7 @@ import { Screen, useAppNavigation } from '../../../navigation';
 import {
   Button,
   createStyles,
+  EmptyState,
   ErrorNotice,
   Notice,
   SPACING,
@@ -29,6 +32,7 @@ import { MarginPanel } from '../../catalog/margin-panel';
 import { StarterPricesNotice } from '../../catalog/starter-prices-notice';
 import { useSession } from '../../session';
 import { QuoteListPanel } from '../quote-list-panel';
+import { QuotePreview } from '../quote-preview';
 import { TermsPanel } from '../terms/terms-panel';
 import { DocumentPanel } from './document-panel';
 import { EditorFooter } from './editor-footer';
@@ -36,7 +40,6 @@ import { editorTexts } from './editor-texts';
 import type { BlockingReason } from './generate-actions';
 import { OrderChangesPanel } from './order-changes-panel';
 import { PricePanel } from './price-panel';
-import { QuotePreview } from './quote-preview';
 import { useDraft } from './use-draft';
 
 interface QuoteEditorProps {
@@ -132,7 +135,7 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
           <MarginPanel lines={content.lines} revenue={content.totals.afterDiscount} />
           <DocumentPanel form={form} projectId={project.id} />
           <TermsPanel
-            defaultTerms={getDefaultTerms(defaults, settings.language)}
+            defaultTerms={getBaseTerms(defaults, settings.language, order)}
             overrides={form.getValues('termOverrides')}
             onChange={(overrides) => form.reset({ ...form.getValues(), termOverrides: overrides })}
           />
@@ -144,12 +147,11 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
         </ScrollView>
         {(isWide || isPreviewChosen) && (
           <View style={styles.previewPane}>
-            <QuotePreview
-              projectId={project.id}
-              content={content}
-              numberedQuoteId={numberedQuote?.id}
-              hasProblems={problems.length > 0}
-            />
+            {problems.length > 0 ? (
+              <EmptyState icon={FileX} title={t('noPreview')} />
+            ) : (
+              <QuotePreview projectId={project.id} content={content} numberedQuoteId={numberedQuote?.id} />
+            )}
           </View>
         )}
       </View>

@@ -6,9 +6,18 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen, type ScreenProps } from '../../../navigation';
-import { Divider, EmptyState, ListRow, QueryView, useLanguage, useTexts } from '../../../ui';
+import {
+  CONTENT_MAX_WIDTH,
+  Divider,
+  EmptyState,
+  ListRow,
+  QueryView,
+  useLanguage,
+  useTexts,
+} from '../../../ui';
 import { useApi, useFormatters, useSession } from '../../session';
 import { useProject } from '../../sync';
 import { QUOTES_KEY } from '../query-keys';
@@ -51,18 +60,24 @@ export function ProjectHistoryScreen({ projectId }: ScreenProps<'ProjectHistory'
     <Screen title={t('title')} subtitle={project?.name} layout="fill">
       <QueryView query={history}>
         {(entries) => (
-          <FlashList
-            data={entries}
-            keyExtractor={(entry) => String(entry.id)}
-            renderItem={({ item }) => <HistoryRow entry={item} />}
-            ItemSeparatorComponent={Divider}
-            ListEmptyComponent={<EmptyState icon={Clock} title={t('empty')} />}
-            onEndReached={() => history.hasNextPage && void history.fetchNextPage({ cancelRefetch: false })}
-            maintainVisibleContentPosition={{ disabled: true }}
-            tabIndex={0}
-          />
+          <View style={styles.column}>
+            <FlashList
+              data={entries}
+              keyExtractor={(entry) => String(entry.id)}
+              renderItem={({ item }) => <HistoryRow entry={item} />}
+              ItemSeparatorComponent={Divider}
+              ListEmptyComponent={<EmptyState icon={Clock} title={t('empty')} />}
+              onEndReached={() => history.hasNextPage && void history.fetchNextPage({ cancelRefetch: false })}
+              maintainVisibleContentPosition={{ disabled: true }}
+              tabIndex={0}
+            />
+          </View>
         )}
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: CONTENT_MAX_WIDTH.narrow, alignSelf: 'center' },
+});

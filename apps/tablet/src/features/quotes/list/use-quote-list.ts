@@ -12,7 +12,7 @@ import {
 import { useApi } from '../../session';
 import { QUOTES_KEY } from '../query-keys';
 
-export interface QuoteSelection {
+interface QuoteSelection {
   filter: QuoteFilter | undefined;
   search: string;
 }

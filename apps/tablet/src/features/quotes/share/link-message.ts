@@ -18,7 +18,11 @@ function toInternationalDigits(phone: string): string {
 }
 
 /** In the quote's language. */
-export function buildLinkMessage(quote: Quote, companyName: string, customerPhone: string): LinkMessage {
+export function buildLinkMessage(
+  quote: Pick<Quote, 'number' | 'replacesQuoteId' | 'language' | 'linkUrl'>,
+  companyName: string,
+  customerPhone: string,
+): LinkMessage {
   const t = shareTexts[quote.language];
   const subject = t('subject', { title: getQuoteTitle(quote, quote.language), company: companyName });
   const text = [subject, t('invitation'), quote.linkUrl].join('\n');

@@ -59,9 +59,11 @@ export function ShareActions({ quote, projectQuotes, children }: ShareActionsPro
   const needsMode = isUnsent && sentQuotes.length > 0;
 
   function sendThrough(channel: Channel): void {
+    // Without the question, `option` ensures that no quote unknown to this device is replaced.
+    const sendMode = needsMode ? mode : 'option';
     // The dialog stays open meanwhile, because iOS cannot present a share sheet over a closing modal.
     send.mutate(
-      { channel, mode },
+      { channel, mode: isUnsent ? sendMode : null },
       { onSuccess: (outcome) => outcome !== 'cancelled' && setOfferedChannels(null) },
     );
   }

@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 
 import { useServices } from '../../../services';
 import type { ShareOutcome } from '../../../services/documents';
-import { usePermission, useSession } from '../../session';
+import { useSession } from '../../session';
 import { useSync } from '../../sync';
 import { getQueueOptions } from '../queue-options';
 import { buildLinkMessage } from './link-message';
@@ -15,15 +15,14 @@ import { useQuoteDocuments } from './use-quote-documents';
 export type Channel = 'pdf' | 'whatsapp' | 'email' | 'text' | 'manual';
 type Outcome = ShareOutcome | 'copied';
 
-/** Delivers a numbered quote and, unless the share sheet was cancelled, marks a draft as sent. */
+/** Delivers a numbered quote. With a `mode`, it also marks it as sent, unless the share sheet was cancelled. */
 export function useSendQuote(
   quote: Quote,
-): UseMutationResult<Outcome, Error, { channel: Channel; mode: SendMode }> {
+): UseMutationResult<Outcome, Error, { channel: Channel; mode: SendMode | null }> {
   const { company } = useSession();
   const { sharing } = useServices();
   const sync = useSync();
   const documents = useQuoteDocuments(quote.projectId);
-  const canSend = usePermission('quotes.create');
 
   async function deliverQuote(channel: Channel): Promise<Outcome> {
     if (channel === 'manual') return 'shared';
@@ -49,7 +48,7 @@ export function useSendQuote(
   return useMutation({
     async mutationFn({ channel, mode }) {
       const outcome = await deliverQuote(channel);
-      if (outcome !== 'cancelled' && canSend && quote.status === 'draft') await markAsSent(mode);
+      if (outcome !== 'cancelled' && mode !== null) await markAsSent(mode);
       return outcome;
     },
   });

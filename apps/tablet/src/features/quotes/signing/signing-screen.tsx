@@ -1,8 +1,17 @@
 import { signerSchema } from '@pergola/api/routes/quote-schemas';
 import { quoteRoutes } from '@pergola/api/routes/quotes';
-import { getQuoteTitle, type Quote, type Signer } from '@pergola/domain/quotes';
-import { commonTexts, isolateText } from '@pergola/locale';
+import {
+  getDisplayStatus,
+  getQuoteTitle,
+  isQuoteAcceptable,
+  quoteStatusTexts,
+  type Quote,
+  type QuoteContent,
+  type Signer,
+} from '@pergola/domain/quotes';
+import { commonTexts, formatMoney, isolateText } from '@pergola/locale';
 import Eraser from 'lucide-react-native/icons/eraser';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
@@ -11,6 +20,7 @@ import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation'
 import {
   Button,
   CONTENT_MAX_WIDTH,
+  EmptyState,
   ErrorNotice,
   Field,
   FormField,
@@ -22,7 +32,6 @@ import {
   useSchemaForm,
   useTexts,
 } from '../../../ui';
-import { useFormatters, useSession } from '../../session';
 import { useIsOnline } from '../../sync';
 import { PendingScreen } from '../pending-screen';
 import { useQuote } from '../quote-queries';
@@ -30,14 +39,17 @@ import { useQuoteMutation } from '../use-quote-mutation';
 import { SignaturePad } from './signature-pad';
 import { signingTexts } from './signing-texts';
 
-function SigningForm({ quote }: { quote: Quote }): ReactNode {
+function SigningForm({ quote, company }: { quote: Quote; company: QuoteContent['company'] }): ReactNode {
   const t = useTexts(signingTexts);
   const tCommon = useTexts(commonTexts);
   const navigation = useAppNavigation();
-  const { company } = useSession();
-  const { formatMoney } = useFormatters();
   const isOnline = useIsOnline();
   const title = getQuoteTitle(quote, useLanguage());
+  const statement = signingTexts[quote.language]('statement', {
+    title: getQuoteTitle(quote, quote.language),
+    company: isolateText(company.name),
+    total: formatMoney(quote.total, company.currency),
+  });
   const [isDrawing, setIsDrawing] = useState(false);
   const form = useSchemaForm(signerSchema, { signerName: quote.customerName, signature: [] });
   const {
@@ -81,9 +93,15 @@ function SigningForm({ quote }: { quote: Quote }): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.column}
       >
-        <Text variant="heading">
-          {t('statement', { title, company: isolateText(company.name), total: formatMoney(quote.total) })}
-        </Text>
+        <Text variant="heading">{isolateText(statement)}</Text>
+        <Row>
+          <Button
+            label={t('readQuote')}
+            variant="link"
+            icon={FileText}
+            onPress={() => navigation.navigate('QuoteDocument', { quoteId: quote.id })}
+          />
+        </Row>
         <FormField control={form.control} name="signerName" label={t('signerName')} autoComplete="off" />
         <Field
           label={t('signature')}
@@ -99,8 +117,20 @@ function SigningForm({ quote }: { quote: Quote }): ReactNode {
 
 export function SigningScreen({ quoteId }: ScreenProps<'QuoteSigning'>): ReactNode {
   const t = useTexts(signingTexts);
+  const tStatus = useTexts(quoteStatusTexts);
+  const navigation = useAppNavigation();
   const query = useQuote(quoteId);
-  return query.data ? <SigningForm quote={query.data} /> : <PendingScreen title={t('sign')} query={query} />;
+  const quote = query.data;
+  if (quote === undefined) return <PendingScreen title={t('sign')} query={query} />;
+  if (quote.copy && isQuoteAcceptable(quote, new Date()))
+    return <SigningForm quote={quote} company={quote.copy.content.company} />;
+  return (
+    <Screen title={t('sign')}>
+      <EmptyState icon={FileText} title={tStatus(getDisplayStatus(quote, new Date()))}>
+        <Button label={t('openQuote')} onPress={() => navigation.popTo('Quote', { quoteId })} />
+      </EmptyState>
+    </Screen>
+  );
 }
 
 const styles = StyleSheet.create({

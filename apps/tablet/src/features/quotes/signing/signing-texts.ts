@@ -6,6 +6,8 @@ export const signingTexts = defineTexts({
     en: 'I accept {{title}} from {{company}}, with its specification and terms, for {{total}} including VAT.',
     he: 'אני מאשר/ת את {{title}} של {{company}}, על המפרט והתנאים שבה, בסך {{total}} כולל מע״מ.',
   },
+  readQuote: { en: 'Read the quote', he: 'קריאת ההצעה' },
+  openQuote: { en: 'Open the quote', he: 'מעבר להצעה' },
   signerName: { en: 'Full name', he: 'שם מלא' },
   signature: { en: 'Signature', he: 'חתימה' },
   signatureHint: { en: 'Sign with a finger inside the frame.', he: 'חתמו באצבע בתוך המסגרת.' },
