@@ -2,3 +2,4 @@
 export * from '../features/catalog/worker-tasks';
 export * from '../features/workshop/worker-tasks';
 export * from '../features/models/worker-tasks';
+export * from '../features/plans/worker-tasks';

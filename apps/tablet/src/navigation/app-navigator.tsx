@@ -6,15 +6,15 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
-import { Suspense, useState, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shouldOpenFirstSectionAtom, useSession } from '../features/session';
 import { SyncBanner } from '../features/sync/sync-banner';
-import { ErrorState, LoadingState, useColors, useDirection, useLayout } from '../ui';
-import { ScreenDefinitionContext, type ScreenDefinition, type SectionName } from './screen-definition';
+import { useColors, useDirection, useLayout } from '../ui';
+import type { SectionName } from './screen-definition';
+import { ScreenHost, useScreenPreload } from './screen-host';
 import type { StackParams } from './screen-params';
 import { SCREENS } from './screen-table';
 import { SECTION_NAMES, SectionBar } from './section-bar';
@@ -25,22 +25,6 @@ const LINKING: LinkingOptions<StackParams> = {
   prefixes: ['pergola://'],
   config: { path: 'app', screens: Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])) },
 };
-
-function ScreenHost({ definition, params }: { definition: ScreenDefinition; params?: object }): ReactNode {
-  return (
-    <ScreenDefinitionContext value={definition}>
-      <ErrorBoundary
-        fallbackRender={({ error, resetErrorBoundary }) => (
-          <ErrorState error={error} onRetry={resetErrorBoundary} />
-        )}
-      >
-        <Suspense fallback={<LoadingState />}>
-          <definition.component {...params} />
-        </Suspense>
-      </ErrorBoundary>
-    </ScreenDefinitionContext>
-  );
-}
 
 export function AppNavigator(): ReactNode {
   const { permissions } = useSession().role;
@@ -57,6 +41,7 @@ export function AppNavigator(): ReactNode {
   );
   const sections = SECTION_NAMES.filter((section) => screens.some(({ name }) => name === section));
   const [firstSection = 'Settings'] = sections;
+  useScreenPreload(SCREENS);
 
   function updateCurrentSection(): void {
     setCurrentSection(SCREENS.find(({ name }) => name === navigator.getCurrentRoute()?.name)?.section);

@@ -1,5 +1,5 @@
 import type { Permission } from '@pergola/domain/permissions';
-import { createContext, lazy, type ComponentType } from 'react';
+import { createContext, type ComponentType } from 'react';
 
 import type { ScreenName, ScreenParams, ScreenTarget } from './screen-params';
 
@@ -20,20 +20,18 @@ export interface ScreenDefinition {
   permission?: Permission;
   /** Where Back leads when the screen was opened by its address. The default is the section's first screen. */
   getParent?: (params: never) => ScreenTarget;
-  component: ComponentType<object>;
+  load: () => Promise<{ default: unknown }>;
 }
 
-interface ScreenOptions<Name extends ScreenName> extends Omit<ScreenDefinition, 'component'> {
+interface ScreenOptions<Name extends ScreenName> extends ScreenDefinition {
   name: Name;
   getParent?: (params: ScreenParams[Name]) => ScreenTarget;
   load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>;
 }
 
-export function defineScreen<Name extends ScreenName>({
-  load,
-  ...options
-}: ScreenOptions<Name>): ScreenDefinition {
-  return { ...options, component: lazy(load) as unknown as ComponentType<object> };
+/** Checks a screen's component and parent against its parameters. */
+export function defineScreen<Name extends ScreenName>(options: ScreenOptions<Name>): ScreenDefinition {
+  return options;
 }
 
 export const ScreenDefinitionContext = createContext<ScreenDefinition | null>(null);

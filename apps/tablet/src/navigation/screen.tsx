@@ -8,7 +8,7 @@ import { useAppNavigation } from './screen-params';
 
 interface ScreenFrameProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Buttons at the end of the header. A phone has room for about three icons. */
   actions?: ReactNode;
   /** A bar that stays in sight under the content. */
