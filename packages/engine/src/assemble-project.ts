@@ -5,6 +5,8 @@ import type { Design } from './model/design';
 import { sumDecimals } from './pricing/money';
 import { CALC_VERSION } from './version';
 
+const resultCache = new WeakMap<Design, { catalog: Catalog; index: number; result: AssembledDesign }>();
+
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** A to Z, then AA, AB and so on. */
@@ -15,8 +17,15 @@ function getMarkPrefix(designIndex: number): string {
     : getMarkPrefix(Math.floor(designIndex / ALPHABET.length) - 1) + letter;
 }
 
+/** Results are cached by object identity, so designs, catalogs and results must never be mutated. */
 export function assembleDesigns(designs: Design[], catalog: Catalog): AssembledDesign[] {
-  return designs.map((design, index) => assembleDesign(design, catalog, getMarkPrefix(index)));
+  return designs.map((design, index) => {
+    const cached = resultCache.get(design);
+    if (cached?.catalog === catalog && cached.index === index) return cached.result;
+    const result = assembleDesign(design, catalog, getMarkPrefix(index));
+    resultCache.set(design, { catalog, index, result });
+    return result;
+  });
 }
 
 export function combineDesigns(results: AssembledDesign[]): AssembledProject {

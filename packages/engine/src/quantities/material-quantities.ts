@@ -39,7 +39,8 @@ function getBoughtAmount(material: Material): Amount {
   return { count, lengthMm: count * stockMm, areaMm2: count * stockMm * section.widthMm };
 }
 
-function convertAmount(amount: Amount, item: CatalogItem, unit: Unit): Big {
+/** @throws when `unit` is kg and `item` has no `unitWeightKg`. */
+export function convertAmount(amount: Amount, item: CatalogItem, unit: Unit): Big {
   switch (unit) {
     case 'm':
       return METRES_PER_MM.times(amount.lengthMm);
