@@ -37,9 +37,15 @@ export function getExtent(points: Point2[], axis: Point2): { min: number; max: n
 }
 
 export function getBounds(points: Point2[]): Rect {
-  const xs = getExtent(points, { x: 1, y: 0 });
-  const ys = getExtent(points, { x: 0, y: 1 });
-  return { x: xs.min, y: ys.min, width: xs.max - xs.min, height: ys.max - ys.min };
+  const min = { x: Infinity, y: Infinity };
+  const max = { x: -Infinity, y: -Infinity };
+  for (const { x, y } of points) {
+    if (x < min.x) min.x = x;
+    if (x > max.x) max.x = x;
+    if (y < min.y) min.y = y;
+    if (y > max.y) max.y = y;
+  }
+  return { x: min.x, y: min.y, width: max.x - min.x, height: max.y - min.y };
 }
 
 /** A convex polygon or a line segment, with its bounds for a quick first test. */

@@ -3,7 +3,7 @@ import type { Assembly, Part, PartRole } from '@pergola/engine';
 import { LINE_WIDTHS, type Canvas } from '../drawing/canvas';
 import type { Contour, ShapeStyle } from '../drawing/drawing';
 import { getPartStyle, type Rendering } from './part-style';
-import { projectPlacement } from './project-placement';
+import { projectPlacementOnPlan } from './project-placement';
 
 /** In painting order. Lights and screens hang under the frame, and are drawn over it so that they show. */
 const PLAN_ROLES: PartRole[] = [
@@ -40,7 +40,7 @@ const STYLE_OVERRIDES: Partial<Record<PartRole, Partial<ShapeStyle>>> = {
 
 function projectParts(canvas: Canvas, parts: Part[]): Contour[] {
   return parts.flatMap((part) =>
-    part.placements.map((placement) => projectPlacement(part, placement, (point) => canvas.fromMm(point))),
+    part.placements.map((placement) => projectPlacementOnPlan(part, placement, canvas.scale)),
   );
 }
 

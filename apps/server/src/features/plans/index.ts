@@ -1,6 +1,5 @@
 import { planRoutes } from '@pergola/api/routes/plans';
-import { DXF_CONTENT_TYPE, writePlansDxf } from '@pergola/documents/dxf';
-import { renderProjectPlansHtml } from '@pergola/documents/workshop';
+import { DXF_CONTENT_TYPE } from '@pergola/documents/dxf';
 
 import { handleLongRunning } from '../../http/handle';
 import type { Feature } from '../feature';
@@ -10,15 +9,15 @@ export const plansFeature: Feature = {
   handlers: [
     handleLongRunning(planRoutes.getProjectPlansPdf, async ({ runTransaction, params, query, services }) => {
       const plans = await runTransaction((context) => loadProjectPlans(context, params.id));
-      const bytes = await services.pdfRenderer.render(
-        renderProjectPlansHtml({ ...plans, language: query.language }),
-      );
+      const html = await services.workerPool.run('renderProjectPlansHtml', { ...plans, ...query });
+      const bytes = await services.pdfRenderer.render(html);
       return { bytes, contentType: 'application/pdf', fileName: 'plans.pdf' };
     }),
 
-    handleLongRunning(planRoutes.getProjectPlansDxf, async ({ runTransaction, params }) => {
-      const { assembledProject } = await runTransaction((context) => loadProjectPlans(context, params.id));
-      const bytes = writePlansDxf({ assemblies: assembledProject.assemblies, isReleased: false });
+    handleLongRunning(planRoutes.getProjectPlansDxf, async ({ runTransaction, params, services }) => {
+      const plans = await runTransaction((context) => loadProjectPlans(context, params.id));
+      const { assemblies } = plans.assembledProject;
+      const bytes = await services.workerPool.run('writePlansDxf', { assemblies, isReleased: false });
       return { bytes, contentType: DXF_CONTENT_TYPE, fileName: 'plans.dxf' };
     }),
   ],
