@@ -5,7 +5,7 @@ const MAX_CHUNK_LENGTH = 500_000;
 const CHUNK_SUFFIX = /#\d+$/;
 const ENDS_IN_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
-export type ChunkedStorage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem' | 'listKeys'>;
+type ChunkedStorage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem' | 'listKeys'>;
 
 function splitIntoChunks(text: string): string[] {
   const chunks: string[] = [];

@@ -11,7 +11,7 @@ const STATE_ID = 'projects';
 const RECENT_PROJECT_COUNT = 50;
 const LOAD_BATCH_SIZE = 250;
 
-export interface ProjectCache {
+interface ProjectCache {
   /** Loads the most recent projects. It empties the cache first if that was filled under another `signature`. */
   open(signature: string): Promise<void>;
   /** Loads the other projects in batches, between which edits are saved. */

@@ -13,7 +13,7 @@ const MAX_CONCURRENT_REQUESTS = 3;
 
 type Outcome = { kind: 'saved'; project: Project } | { kind: 'deleted' } | Failure;
 
-export interface ProjectOutbox {
+interface ProjectOutbox {
   /** Replaces the project's entry on disk. An entry with nothing left to send is removed. */
   update(projectId: string, getEntry: (stored?: PendingProject) => PendingProject | undefined): Promise<void>;
   /** Sends until nothing is left or the user has to decide. Rejects with an error that allows a retry. */

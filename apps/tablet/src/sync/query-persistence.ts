@@ -9,7 +9,7 @@ import { getScopePrefix } from './record-store';
 
 const UNUSED_QUERY_MAX_AGE_MS = 45 * 24 * 60 * 60 * 1000;
 
-export interface QueryPersistence {
+interface QueryPersistence {
   /** Loads the queries that were stored under `signature`, and deletes all others. */
   restore(signature: string): Promise<void>;
   /** Deletes the old queries that nothing observes. The price list is always observed, whatever its age. */

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import type { StorageServices, StoredValues } from '../services/storage';
 import type { Records } from './records';
 
-export type Collection = keyof Records;
+type Collection = keyof Records;
 export type RecordIds = Partial<Record<Collection, string[]>>;
 
 // A cache reset removes keys under `cache/` only.

@@ -3,11 +3,11 @@ import { deepEqual } from 'fast-equals';
 
 import { DETAIL_KEYS, type DetailKey, type ProjectContent } from './records';
 
-export const ADJUSTMENT_LISTS = ['services', 'freeLines', 'lineOverrides', 'rateOverrides'] as const;
-export type AdjustmentList = (typeof ADJUSTMENT_LISTS)[number];
+const ADJUSTMENT_LISTS = ['services', 'freeLines', 'lineOverrides', 'rateOverrides'] as const;
+type AdjustmentList = (typeof ADJUSTMENT_LISTS)[number];
 export type Adjustment = PricingAdjustments[AdjustmentList][number];
 
-export type EntryChange = 'added' | 'changed' | 'removed';
+type EntryChange = 'added' | 'changed' | 'removed';
 
 /** The smallest part of a project that is compared, merged and attributed to an editor. */
 export type ChangedField =
