@@ -1,7 +1,7 @@
 import { commonTexts } from '@pergola/locale';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { Platform, Pressable, View } from 'react-native';
 
 import { IconButton } from './button';
 import { Dialog } from './dialog';
@@ -31,19 +31,30 @@ export function ActionMenu({
   const t = useTexts(commonTexts);
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const [pendingAction, setPendingAction] = useState<MenuAction | null>(null);
+  const openMenu = useCallback(() => setIsOpen(true), []);
   const availableActions = actions.filter((action) => action !== false);
   if (availableActions.length === 0) return null;
 
   function runAction(action: MenuAction): void {
     setIsOpen(false);
+    setPendingAction(null);
     action.onPress();
   }
 
+  // iOS cannot present a dialog, picker or share sheet until this menu's dismissal has finished.
+  const chooseAction = Platform.OS === 'ios' ? setPendingAction : runAction;
+
   return (
     <>
-      <IconButton icon={Ellipsis} label={`${t('more')}: ${title}`} onPress={() => setIsOpen(true)} />
+      <IconButton icon={Ellipsis} label={`${t('more')}: ${title}`} onPress={openMenu} />
       {isOpen && (
-        <Dialog title={title} onClose={() => setIsOpen(false)}>
+        <Dialog
+          title={title}
+          isHidden={pendingAction !== null}
+          onHidden={() => pendingAction && runAction(pendingAction)}
+          onClose={() => setIsOpen(false)}
+        >
           <View>
             {availableActions.map((action) => {
               const color = action.isDestructive ? 'danger' : 'text';
@@ -53,7 +64,7 @@ export function ActionMenu({
                   key={action.label}
                   role="button"
                   disabled={isDisabled}
-                  onPress={() => runAction(action)}
+                  onPress={() => chooseAction(action)}
                   style={({ pressed }) => [
                     styles.action,
                     pressed && styles.pressed,

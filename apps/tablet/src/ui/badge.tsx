@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconSource } from './icon';
@@ -6,7 +6,7 @@ import { Row } from './layout';
 import { Text } from './text';
 import { getToneColors, SPACING, useColors, type Tone } from './theme';
 
-export function Badge({
+export const Badge = memo(function Badge({
   label,
   tone = 'neutral',
   icon,
@@ -25,7 +25,7 @@ export function Badge({
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { maxWidth: '100%', paddingHorizontal: SPACING.sm, paddingVertical: 2, borderRadius: SPACING.xs },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { Icon, type IconSource } from './icon';
@@ -36,7 +36,7 @@ export interface ButtonProps {
   grow?: boolean;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   variant = 'secondary',
@@ -75,7 +75,7 @@ export function Button({
       )}
     </Pressable>
   );
-}
+});
 
 export function IconButton(props: ButtonProps & { icon: IconSource }): ReactNode {
   return <Button variant="plain" {...props} isLabelHidden />;

@@ -21,6 +21,9 @@ interface DialogProps {
   /** Closing asks first. */
   hasUnsavedChanges?: boolean;
   isWide?: boolean;
+  /** Hides the dialog while it stays mounted. iOS then calls `onHidden`. */
+  isHidden?: boolean;
+  onHidden?: () => void;
   children: ReactNode;
 }
 
@@ -31,6 +34,8 @@ export function Dialog({
   actions,
   hasUnsavedChanges,
   isWide,
+  isHidden,
+  onHidden,
   children,
 }: DialogProps): ReactNode {
   const t = useTexts(commonTexts);
@@ -47,6 +52,8 @@ export function Dialog({
   return (
     <Modal
       transparent
+      visible={!isHidden}
+      onDismiss={onHidden}
       statusBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}

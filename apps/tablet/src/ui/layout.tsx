@@ -11,7 +11,7 @@ export interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
-export function Stack({
+function renderStack({
   gap = 'md',
   padding,
   align,
@@ -20,24 +20,39 @@ export function Stack({
   style,
   ...viewProps
 }: StackProps): ReactNode {
-  const layout = {
-    gap: SPACING[gap],
-    padding: padding && SPACING[padding],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  return <View {...viewProps} style={[layout, grow && styles.grow, style]} />;
+  const stackStyle = [
+    gaps[gap],
+    padding && paddings[padding],
+    align && { alignItems: align },
+    justify && { justifyContent: justify },
+    grow && styles.grow,
+  ];
+  return <View {...viewProps} style={[stackStyle, style]} />;
+}
+
+export function Stack(props: StackProps): ReactNode {
+  return renderStack(props);
 }
 
 export function Row({ wrap, style, ...stackProps }: StackProps & { wrap?: boolean }): ReactNode {
-  return <Stack align="center" {...stackProps} style={[styles.row, wrap && styles.wrap, style]} />;
+  const rowStyle = [styles.row, stackProps.align === undefined && styles.centred, wrap && styles.wrap, style];
+  return renderStack({ ...stackProps, style: rowStyle });
 }
 
 export function Divider(): ReactNode {
   return <View style={{ height: 1, backgroundColor: useColors().rule }} />;
 }
 
+function createSpacingStyles(property: 'gap' | 'padding'): Record<string, ViewStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(SPACING).map(([name, size]) => [name, { [property]: size }])),
+  );
+}
+
+const gaps = createSpacingStyles('gap');
+const paddings = createSpacingStyles('padding');
 const styles = StyleSheet.create({
+  centred: { alignItems: 'center' },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   grow: { flex: 1 },

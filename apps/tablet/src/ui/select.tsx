@@ -25,6 +25,8 @@ interface OptionDialogProps<Value> {
   value?: Value;
   onSelect: (value: Value) => void;
   onClose: () => void;
+  /** A dialog that opens over this one. */
+  children?: ReactNode;
 }
 
 export function OptionDialog<Value>({
@@ -33,6 +35,7 @@ export function OptionDialog<Value>({
   value,
   onSelect,
   onClose,
+  children,
 }: OptionDialogProps<Value>): ReactNode {
   const t = useTexts(commonTexts);
   const tForm = useTexts(formTexts);
@@ -78,6 +81,7 @@ export function OptionDialog<Value>({
       </View>
       {matches.length === 0 && <Text color="textMuted">{tForm('noMatches')}</Text>}
       {matches.length > MAX_VISIBLE_OPTIONS && <Text color="textMuted">{tForm('moreMatches')}</Text>}
+      {children}
     </Dialog>
   );
 }

@@ -1,11 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Field, type FieldProps } from './field';
 import { formTexts } from './form-texts';
-import { Icon } from './icon';
+import { Icon, type IconSource } from './icon';
 import { useTexts } from './language';
 import { Text } from './text';
 import { createStyles, RADIUS, SPACING, TOUCH_TARGET } from './theme';
@@ -19,6 +20,33 @@ interface StepProps {
   onChange: (value: number) => void;
 }
 
+interface StepPressableProps {
+  label: string;
+  icon: IconSource;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+const StepPressable = memo(function StepPressable({
+  label,
+  icon,
+  disabled,
+  onPress,
+}: StepPressableProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+    >
+      <Icon source={icon} color={disabled ? 'rule' : 'text'} />
+    </Pressable>
+  );
+});
+
 /** Moves `value` to the next multiple of `step` in `direction`, within `min` and `max`. */
 export function StepButton({
   label,
@@ -30,20 +58,18 @@ export function StepButton({
   onChange,
 }: StepProps & { direction: 1 | -1 }): ReactNode {
   const t = useTexts(formTexts);
-  const styles = useStyles();
   const isIncrease = direction === 1;
-  const stepCount = (isIncrease ? Math.floor(value / step) : Math.ceil(value / step)) + direction;
-  const isAtLimit = isIncrease ? value >= max : value <= min;
+  const stepValue = useLatestCallback(() => {
+    const stepCount = (isIncrease ? Math.floor(value / step) : Math.ceil(value / step)) + direction;
+    onChange(Math.min(max, Math.max(min, stepCount * step)));
+  });
   return (
-    <Pressable
-      role="button"
-      aria-label={`${t(isIncrease ? 'increase' : 'decrease')}: ${label}`}
-      disabled={isAtLimit}
-      onPress={() => onChange(Math.min(max, Math.max(min, stepCount * step)))}
-      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-    >
-      <Icon source={isIncrease ? Plus : Minus} color={isAtLimit ? 'rule' : 'text'} />
-    </Pressable>
+    <StepPressable
+      label={`${t(isIncrease ? 'increase' : 'decrease')}: ${label}`}
+      icon={isIncrease ? Plus : Minus}
+      disabled={isIncrease ? value >= max : value <= min}
+      onPress={stepValue}
+    />
   );
 }
 

@@ -1,9 +1,9 @@
 import { isolateNumbers } from '@pergola/locale';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useDirection } from './language';
-import { TYPOGRAPHY, useColors, type ColorName } from './theme';
+import { createStyles, TYPOGRAPHY, type ColorName } from './theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -13,7 +13,7 @@ export interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align = 'start',
@@ -22,7 +22,7 @@ export function Text({
   children,
   ...textProps
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const direction = useDirection();
   // Devices mirror `left` and `right` under a right-to-left layout; browsers do not.
   const alignments = Platform.OS === 'web' && direction === 'rtl' ? mirroredAlignments : plainAlignments;
@@ -35,15 +35,18 @@ export function Text({
         alignments[align],
         styles[direction],
         grow && styles.grow,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
     >
       {typeof children === 'string' ? isolateNumbers(children) : children}
     </NativeText>
   );
-}
+});
 
+const useColorStyles = createStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 const variants = StyleSheet.create(TYPOGRAPHY);
 const plainAlignments = StyleSheet.create({
   start: { textAlign: 'left' },

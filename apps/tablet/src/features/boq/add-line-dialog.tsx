@@ -23,7 +23,6 @@ export function AddLineDialog({
   const { currency } = useSession().company;
   const [freeLineId, setFreeLineId] = useState<string | null>(null);
   const { adjustments, onSave, onClose } = dialogProps;
-  if (freeLineId !== null) return <FreeLineDialog {...dialogProps} lineId={freeLineId} />;
 
   const serviceOptions = priceList.items
     .filter((item) => item.category === 'services' && !item.isRetired)
@@ -49,6 +48,8 @@ export function AddLineDialog({
       ]}
       onSelect={selectOption}
       onClose={onClose}
-    />
+    >
+      {freeLineId !== null && <FreeLineDialog {...dialogProps} lineId={freeLineId} />}
+    </OptionDialog>
   );
 }

@@ -14,7 +14,7 @@ import { useCalculation } from '../catalog/use-calculation';
 import { usePriceList } from '../catalog/use-catalog';
 import { CatalogGate } from '../editor/catalog-gate';
 import { UndoButtons } from '../editor/history/undo-buttons';
-import { useProjectEdits } from '../editor/history/use-project-edits';
+import { useEditProject } from '../editor/history/use-project-edits';
 import { useFormatters, usePermission } from '../session';
 import { ProjectGate } from '../sync';
 import { AddLineDialog } from './add-line-dialog';
@@ -39,7 +39,7 @@ function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
   const canAdd = usePermission('boq.create');
   const canEdit = usePermission('boq.edit');
   const canRemove = usePermission('boq.delete');
-  const { editProject, ...undoControls } = useProjectEdits(project);
+  const editProject = useEditProject(project);
   const [isAdding, setIsAdding] = useState(false);
   const [openLineKey, setOpenLineKey] = useState<string | null>(null);
   const openLine = calculation.lines.find(({ key }) => key === openLineKey);
@@ -90,7 +90,7 @@ function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
       subtitle={project.name}
       actions={
         <>
-          <UndoButtons {...undoControls} />
+          <UndoButtons project={project} />
           <ProjectExportButton project={project} sheet="boq" />
         </>
       }
@@ -122,6 +122,7 @@ function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
       <FlashList
         ref={list}
         tabIndex={0}
+        keyboardShouldPersistTaps="handled"
         data={listRows(calculation.lines)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}

@@ -1,6 +1,6 @@
 import { describeAdvice } from '@pergola/domain/descriptions';
 import type { Advice, Assembly, Fix } from '@pergola/engine';
-import { formatDecimal } from '@pergola/locale';
+import { formatDecimal, unitTerms } from '@pergola/locale';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
@@ -29,14 +29,15 @@ interface AdviceBarProps {
 /** A pergola's area, weight and first piece of advice. Its height is constant, so the picture stays still. */
 export function AdviceBar({ assembly, advice, onFix }: AdviceBarProps): ReactNode {
   const t = useTexts(editorTexts);
+  const tUnit = useTexts(unitTerms);
   const styles = useStyles();
   const language = useLanguage();
   const [isListOpen, setIsListOpen] = useState(false);
   const [firstAdvice] = advice;
   const figures = [
-    t('area', { areaM2: formatDecimal(assembly.areaM2, 2) }),
-    t('weight', { weightKg: formatDecimal(assembly.weightKg, 0) }),
-    assembly.openPct !== null && t('openShare', { openPct: formatDecimal(assembly.openPct, 1) }),
+    `${formatDecimal(assembly.areaM2, 2)} ${tUnit('m2')}`,
+    `${formatDecimal(assembly.weightKg, 0)} ${tUnit('kg')}`,
+    assembly.openPct !== null && `${formatDecimal(assembly.openPct, 1)}% ${t('openShare')}`,
   ];
 
   function applyFix(fix: Fix): void {

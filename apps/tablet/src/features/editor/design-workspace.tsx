@@ -11,7 +11,6 @@ import {
   type PostPosition,
 } from '@pergola/engine';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { useLanguage, useTexts, ValueRow } from '../../ui';
@@ -21,7 +20,7 @@ import { ControlSection } from './design-controls/control-section';
 import { DesignControls } from './design-controls/design-controls';
 import type { DimensionInputs } from './design-controls/size-section';
 import { DesignPicture } from './design-picture';
-import { EditorLayout, useEditorArrangement } from './editor-layout';
+import { EditorLayout, useEditorArrangement, type EditorLayoutHandle } from './editor-layout';
 import { editorTexts } from './texts';
 import { useBuiltAssembly } from './use-built-assembly';
 
@@ -55,13 +54,12 @@ export function DesignWorkspace({
   const { hasTwoControlColumns, isCompact } = useEditorArrangement();
   const builtAssembly = useBuiltAssembly(design, assembly);
   const [focusedField, setFocusedField] = useState<DimensionField>();
-  const scrollView = useRef<ScrollView>(null);
+  const layout = useRef<EditorLayoutHandle>(null);
   const dimensionInputs = useRef<DimensionInputs>(null);
-  const controlsOffsetY = useRef(0);
 
   const focusDimension = useCallback((field: DimensionField) => {
-    scrollView.current?.scrollTo({ y: controlsOffsetY.current, animated: false });
-    dimensionInputs.current?.focusDimension(field);
+    const input = dimensionInputs.current?.getInput(field);
+    if (input) layout.current?.focusInput(input);
   }, []);
   const movePost = useLatestCallback((postIndex: number, position: Omit<PostPosition, 'heightMm'>) =>
     onChange(updatePost(design, builtAssembly, postIndex, position)),
@@ -69,7 +67,7 @@ export function DesignWorkspace({
 
   return (
     <EditorLayout
-      scrollRef={scrollView}
+      ref={layout}
       isPictureOutdated={builtAssembly !== assembly && problems.length > 0}
       picture={
         <DesignPicture
@@ -90,9 +88,7 @@ export function DesignWorkspace({
         )
       }
     >
-      <View onLayout={({ nativeEvent }) => (controlsOffsetY.current = nativeEvent.layout.height)}>
-        {children}
-      </View>
+      {children}
       {canEdit ? (
         <DesignControls
           key={design.id}

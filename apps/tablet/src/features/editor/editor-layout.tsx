@@ -1,11 +1,12 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { ScrollView, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { createStyles, useLayout } from '../../ui';
 
 /** Below this height, as with a phone's keyboard open, a stacked picture gives its space to the controls. */
 const MIN_STACKED_HEIGHT = 400;
 const MIN_TABLET_HEIGHT = 500;
+const FOCUSED_INPUT_MARGIN = 116;
 
 interface EditorArrangement {
   isSideBySide: boolean;
@@ -22,8 +23,13 @@ export function useEditorArrangement(): EditorArrangement {
   return { isSideBySide, hasTwoControlColumns: !isSideBySide && !isPhone, isCompact: isPhone || isShort };
 }
 
+export interface EditorLayoutHandle {
+  /** Focuses one of the controls, and scrolls it clear of the keyboard. */
+  focusInput(input: TextInput): void;
+}
+
 interface EditorLayoutProps {
-  scrollRef: Ref<ScrollView>;
+  ref?: Ref<EditorLayoutHandle>;
   picture: ReactNode;
   /** Dims a picture that no longer matches the fields. */
   isPictureOutdated: boolean;
@@ -34,7 +40,7 @@ interface EditorLayoutProps {
 
 /** Controls beside the picture, or under it. Both panes are keyed, so turning the device keeps their state. */
 export function EditorLayout({
-  scrollRef,
+  ref,
   picture,
   isPictureOutdated,
   status,
@@ -44,6 +50,22 @@ export function EditorLayout({
   const { isSideBySide } = useEditorArrangement();
   const [isTall, setIsTall] = useState(true);
   const isPictureVisible = isSideBySide || isTall;
+
+  const scrollView = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focusInput(input) {
+        input.focus();
+        if (content.current === null) return;
+        input.measureLayout(content.current, (_x, y) =>
+          scrollView.current?.scrollTo({ y: Math.max(0, y - FOCUSED_INPUT_MARGIN) }),
+        );
+      },
+    }),
+    [],
+  );
 
   const picturePane = (
     <View key="picture" style={isSideBySide ? styles.fill : isPictureVisible && styles.topPane}>
@@ -58,8 +80,10 @@ export function EditorLayout({
       key="controls"
       style={[styles.controls, isSideBySide ? styles.sideControls : styles.bottomControls]}
     >
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" tabIndex={0}>
-        {children}
+      <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <View ref={content} collapsable={false}>
+          {children}
+        </View>
       </ScrollView>
     </View>
   );
@@ -77,7 +101,7 @@ const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   topPane: { minHeight: '44%' },
-  picture: { flexGrow: 1, flexBasis: 130, overflow: 'hidden' },
+  picture: { flexGrow: 1, flexBasis: 100, overflow: 'hidden' },
   outdated: { opacity: 0.4 },
   controls: { backgroundColor: colors.surface, borderColor: colors.rule },
   sideControls: { width: 400, maxWidth: '55%', borderEndWidth: 1 },

@@ -38,6 +38,7 @@ export const PergolaTabs = memo(function PergolaTabs({
           <TextField
             isInline
             label={t('pergolaName')}
+            placeholder={t('pergolaNameExample')}
             maxLength={60}
             value={designName}
             onChangeText={onRename}

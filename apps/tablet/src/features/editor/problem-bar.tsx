@@ -2,6 +2,7 @@ import { describeProblem } from '@pergola/domain/descriptions';
 import type { DesignProblem, Fix } from '@pergola/engine';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { useAppNavigation } from '../../navigation';
 import {
@@ -74,7 +75,7 @@ export function ProblemBar({
           {getMessage(firstProblem)}
         </Text>
       </Row>
-      <Row gap="sm" wrap>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.actions}>
         {renderActions(firstProblem)}
         {problems.length > 1 && (
           <Button
@@ -83,7 +84,7 @@ export function ProblemBar({
             onPress={() => setIsListOpen(true)}
           />
         )}
-      </Row>
+      </ScrollView>
       {isListOpen && (
         <Dialog title={t('problems')} onClose={() => setIsListOpen(false)}>
           {problems.map((problem, index) => (
@@ -98,5 +99,6 @@ export function ProblemBar({
 }
 
 const useStyles = createStyles((colors) => ({
+  actions: { gap: SPACING.sm },
   bar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, backgroundColor: colors.dangerSoft },
 }));

@@ -1,49 +1,38 @@
-import { projectStatusTexts, type Project } from '@pergola/domain/projects';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
-import { Screen, useAppNavigation, type ScreenProps } from '../../navigation';
-import { Panel, Stack, useTexts } from '../../ui';
-import { useCalculation } from '../catalog/use-calculation';
-import { ProjectMenu } from '../projects/project-menu';
+import { Screen, type ScreenProps } from '../../navigation';
 import { usePermission } from '../session';
 import { ProjectGate } from '../sync';
 import { CatalogGate } from './catalog-gate';
-import { CustomerSection } from './customer-section';
-import { useProjectEdits } from './history/use-project-edits';
-import { ProjectEditor } from './project-editor';
-import { ProjectLinks } from './project-links';
+import { EditorActions } from './editor-actions';
+import { EditorBody } from './editor-body';
+import { OpenProjectContext } from './open-project';
+import { ProjectDetails } from './project-details';
+import { StatusLine } from './status-line';
 
-/** What a member without `design.view`, such as a bookkeeper, sees of a project. */
-function ProjectDetails({ project }: { project: Project }): ReactNode {
-  const tStatus = useTexts(projectStatusTexts);
-  const navigation = useAppNavigation();
-  const { editProject } = useProjectEdits(project);
+/** A keystroke does not render this frame: its parts read the project from `OpenProjectContext`. */
+const EditorFrame = memo(function EditorFrame({
+  projectId,
+  name,
+}: {
+  projectId: string;
+  name: string;
+}): ReactNode {
   return (
-    <Screen
-      title={project.name}
-      subtitle={tStatus(project.status)}
-      actions={<ProjectMenu project={project} onDeleted={() => navigation.popTo('Projects')} />}
-    >
-      <Panel isList>
-        <Stack gap="none">
-          <CustomerSection {...project} editProject={editProject} />
-          <ProjectLinks projectId={project.id} />
-        </Stack>
-      </Panel>
-    </Screen>
-  );
-}
-
-function CalculatedProject({ project }: { project: Project }): ReactNode {
-  const calculation = useCalculation(project);
-  return (
-    <CatalogGate title={project.name}>
-      {(catalog) =>
-        calculation && <ProjectEditor project={project} catalog={catalog} calculation={calculation} />
-      }
+    <CatalogGate title={name}>
+      {(catalog) => (
+        <Screen
+          layout="fill"
+          title={name}
+          subtitle={<StatusLine projectId={projectId} />}
+          actions={<EditorActions catalog={catalog} />}
+        >
+          <EditorBody catalog={catalog} />
+        </Screen>
+      )}
     </CatalogGate>
   );
-}
+});
 
 export default function ProjectEditorScreen({ projectId }: ScreenProps<'ProjectEditor'>): ReactNode {
   const canViewDesigns = usePermission('design.view');
@@ -51,7 +40,9 @@ export default function ProjectEditorScreen({ projectId }: ScreenProps<'ProjectE
     <ProjectGate projectId={projectId}>
       {(project) =>
         canViewDesigns && project.designs.length > 0 ? (
-          <CalculatedProject project={project} />
+          <OpenProjectContext key={projectId} value={project}>
+            <EditorFrame projectId={projectId} name={project.name} />
+          </OpenProjectContext>
         ) : (
           <ProjectDetails project={project} />
         )

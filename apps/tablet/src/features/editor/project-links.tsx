@@ -16,9 +16,12 @@ import { editorTexts } from './texts';
 /** Buttons to the project's other screens, each shown only with its permission. */
 export const ProjectLinks = memo(function ProjectLinks({
   projectId,
+  designId,
   isInTotalBar,
 }: {
   projectId: string;
+  /** The pergola that 3D and AR open with. */
+  designId?: string;
   isInTotalBar?: boolean;
 }): ReactNode {
   const t = useTexts(editorTexts);
@@ -40,6 +43,13 @@ export const ProjectLinks = memo(function ProjectLinks({
     },
     { screen: 'ProjectHistory', label: t('history'), icon: Clock, isAvailable: true },
   ] as const;
+
+  function openScreen(screen: (typeof links)[number]['screen']): void {
+    if (designId && (screen === 'Viewer' || screen === 'Ar'))
+      navigation.navigate(screen, { projectId, designId });
+    else navigation.navigate(screen, { projectId });
+  }
+
   return (
     <View style={[styles.links, !isInTotalBar && styles.ruled]}>
       {links
@@ -48,7 +58,7 @@ export const ProjectLinks = memo(function ProjectLinks({
           <Pressable
             key={screen}
             role="button"
-            onPress={() => navigation.navigate(screen, { projectId })}
+            onPress={() => openScreen(screen)}
             style={({ pressed }) => [styles.link, isInTotalBar && styles.wideLink, pressed && styles.pressed]}
           >
             <Icon source={icon} color={color} />

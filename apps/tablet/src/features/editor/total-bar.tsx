@@ -3,9 +3,8 @@ import { quoteTotals, type AssembledProject, type Calculation } from '@pergola/e
 import { memo, type ReactNode } from 'react';
 
 import { useAppNavigation } from '../../navigation';
-import { Button, createStyles, Row, SPACING, Stack, Text, useLayout, useTexts } from '../../ui';
+import { Button, createStyles, Row, SPACING, Stack, Text, useTexts } from '../../ui';
 import { useFormatters, usePermission, useSession } from '../session';
-import { ProjectLinks } from './project-links';
 import { editorTexts } from './texts';
 
 function Total({ calculation, align }: { calculation: Calculation; align: 'start' | 'end' }): ReactNode {
@@ -17,7 +16,7 @@ function Total({ calculation, align }: { calculation: Calculation; align: 'start
   const isQuotable = problems.length === 0;
   const { total } = quoteTotals({ lineTotals: [subtotal], discountPct: '0', vatPct: defaultVatPct });
   return (
-    <>
+    <Stack gap="none" grow>
       <Row gap="xs" align="baseline" justify={`flex-${align}`}>
         <Text variant="title" color="onRail" testID="editor-total">
           {isQuotable ? formatMoney(subtotal) : '—'}
@@ -31,7 +30,7 @@ function Total({ calculation, align }: { calculation: Calculation; align: 'start
       <Text variant="caption" color="onRailMuted" align={align}>
         {isQuotable ? `${formatMoney(total)} ${t('withVat')}` : t('noPrice')}
       </Text>
-    </>
+    </Stack>
   );
 }
 
@@ -48,23 +47,21 @@ const QuoteButton = memo(function QuoteButton({ projectId }: { projectId: string
   );
 });
 
-/** The project's price and the Quote button. In a wide window it also holds the project's links. */
-export function TotalBar({
-  projectId,
-  calculation,
-}: {
+interface TotalBarProps {
   projectId: string;
   calculation: AssembledProject;
-}): ReactNode {
+  /** Given where the window has room for them. */
+  links: ReactNode;
+}
+
+/** The project's price, for a member who may see it, and the Quote button. */
+export function TotalBar({ projectId, calculation, links }: TotalBarProps): ReactNode {
   const styles = useStyles();
-  const { isWide } = useLayout();
-  if (!isWide && !isPriced(calculation)) return null;
+  if (!links && !isPriced(calculation)) return null;
   return (
     <Row gap="lg" style={styles.bar}>
-      {isWide && <ProjectLinks projectId={projectId} isInTotalBar />}
-      <Stack gap="none" grow>
-        {isPriced(calculation) && <Total calculation={calculation} align={isWide ? 'end' : 'start'} />}
-      </Stack>
+      {links}
+      {isPriced(calculation) && <Total calculation={calculation} align={links ? 'end' : 'start'} />}
       <QuoteButton projectId={projectId} />
     </Row>
   );

@@ -17,7 +17,7 @@ function ColorControls({ design, standardColorCodes, editDesign }: ColorControls
   const t = useTexts(controlTexts);
   const tField = useTexts(designFieldTerms);
   const frameCoating = { finish: design.finish, colorCode: design.colorCode };
-  const hasCoatedRoof = design.roofType !== 'solid';
+  const offersRoofColor = design.roofType !== 'solid' || design.roofCoating !== null;
   return (
     <ControlSection title={t('color')}>
       <SwatchPicker
@@ -26,14 +26,14 @@ function ColorControls({ design, standardColorCodes, editDesign }: ColorControls
         standardColorCodes={standardColorCodes}
         onChange={editDesign}
       />
-      {hasCoatedRoof && (
+      {offersRoofColor && (
         <Toggle
           label={t('hasRoofColor')}
           value={design.roofCoating !== null}
           onChange={(isSeparate) => editDesign({ roofCoating: isSeparate ? frameCoating : null })}
         />
       )}
-      {hasCoatedRoof && design.roofCoating !== null && (
+      {design.roofCoating !== null && (
         <SwatchPicker
           label={tField('roofCoating')}
           value={design.roofCoating}

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createStyles, Icon, SPACING, Text, TOUCH_TARGET } from '../../../ui';
@@ -13,16 +13,44 @@ interface ControlSectionProps {
 export function ControlSection({ title, children }: ControlSectionProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.section}>
-      <View style={styles.header}>
-        <Text variant="heading" role="heading" aria-level={2}>
-          {title}
-        </Text>
-      </View>
-      <View style={styles.content}>{children}</View>
+    <View style={[styles.section, styles.content, styles.titled]}>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {children}
     </View>
   );
 }
+
+interface SectionToggleProps {
+  title: string;
+  summary: string;
+  isExpanded: boolean;
+  onChange: (isExpanded: boolean) => void;
+}
+
+const SectionToggle = memo(function SectionToggle({
+  title,
+  summary,
+  isExpanded,
+  onChange,
+}: SectionToggleProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-expanded={isExpanded}
+      onPress={() => onChange(!isExpanded)}
+      style={({ pressed }) => [styles.header, pressed && styles.pressed]}
+    >
+      <Text variant="heading">{title}</Text>
+      <Text variant="caption" color="textMuted" align="end" numberOfLines={2} grow>
+        {isExpanded ? '' : summary}
+      </Text>
+      <Icon source={isExpanded ? ChevronUp : ChevronDown} color="textMuted" />
+    </Pressable>
+  );
+});
 
 /** Starts collapsed, with its current settings in `summary`. */
 export function CollapsibleSection({
@@ -34,18 +62,7 @@ export function CollapsibleSection({
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View style={styles.section}>
-      <Pressable
-        role="button"
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        style={({ pressed }) => [styles.header, pressed && styles.pressed]}
-      >
-        <Text variant="heading">{title}</Text>
-        <Text variant="caption" color="textMuted" align="end" numberOfLines={2} grow>
-          {isExpanded ? '' : summary}
-        </Text>
-        <Icon source={isExpanded ? ChevronUp : ChevronDown} color="textMuted" />
-      </Pressable>
+      <SectionToggle title={title} summary={summary} isExpanded={isExpanded} onChange={setIsExpanded} />
       {isExpanded && <View style={styles.content}>{children}</View>}
     </View>
   );
@@ -61,5 +78,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  titled: { paddingTop: SPACING.lg },
   pressed: { backgroundColor: colors.surfaceSunken },
 }));

@@ -120,7 +120,7 @@ const DimensionInput = memo(function DimensionInput({
 });
 
 export interface DimensionInputs {
-  focusDimension(field: DimensionField): void;
+  getInput(field: DimensionField): TextInput | null;
 }
 
 interface SizeSectionProps {
@@ -142,7 +142,7 @@ export function SizeSection({ ref, design, errors, editDesign, onFocusChange }: 
   const registerInput = useCallback((field: DimensionField, input: TextInput | null) => {
     inputs.current[field] = input;
   }, []);
-  useImperativeHandle(ref, () => ({ focusDimension: (field) => inputs.current[field]?.focus() }), []);
+  useImperativeHandle(ref, () => ({ getInput: (field) => inputs.current[field] ?? null }), []);
 
   function getLabel(field: DimensionField): string {
     if (field === 'widthMm' && fields.includes('outline.frontWidthMm')) return t('backWidth');

@@ -1,12 +1,12 @@
-import { PROJECT_EDIT_PERMISSIONS } from '@pergola/domain/projects';
+import { PROJECT_EDIT_PERMISSIONS, type Project } from '@pergola/domain/projects';
 import { defineTexts } from '@pergola/locale';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { IconButton, Row, useTexts } from '../../../ui';
+import { IconButton, useTexts } from '../../../ui';
 import { useSession } from '../../session';
-import type { UndoControls } from './use-project-edits';
+import { useUndoControls } from './use-project-edits';
 
 const undoTexts = defineTexts({
   undo: { en: 'Undo', he: 'ביטול הפעולה' },
@@ -14,19 +14,15 @@ const undoTexts = defineTexts({
 });
 
 /** Renders nothing for a member who can edit nothing. */
-export const UndoButtons = memo(function UndoButtons({
-  canUndo,
-  canRedo,
-  undoEdit,
-  redoEdit,
-}: UndoControls): ReactNode {
+export function UndoButtons({ project }: { project: Project }): ReactNode {
   const t = useTexts(undoTexts);
   const { permissions } = useSession().role;
+  const { canUndo, canRedo, undoEdit, redoEdit } = useUndoControls(project);
   if (!PROJECT_EDIT_PERMISSIONS.some((permission) => permissions.includes(permission))) return null;
   return (
-    <Row gap="none">
+    <>
       <IconButton icon={Undo} isIconDirectional label={t('undo')} disabled={!canUndo} onPress={undoEdit} />
       <IconButton icon={Redo} isIconDirectional label={t('redo')} disabled={!canRedo} onPress={redoEdit} />
-    </Row>
+    </>
   );
-});
+}

@@ -1,18 +1,15 @@
-import { projectStatusTexts, type Project } from '@pergola/domain/projects';
+import { APPROVED_STATUSES } from '@pergola/domain/projects';
 import { applyFix, type AssembledProject, type Catalog, type Design } from '@pergola/engine';
 import { getPergolaName } from '@pergola/locale';
-import { useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { Screen } from '../../navigation';
-import { useLanguage, useLayout, useTexts } from '../../ui';
-import { SaveStatus, useProject } from '../sync';
-import { syncTexts } from '../sync/sync-texts';
+import { Notice, Stack, useLanguage, useLayout, useTexts } from '../../ui';
+import { useCalculation } from '../catalog/use-calculation';
 import { CustomerSection } from './customer-section';
 import { DesignWorkspace } from './design-workspace';
-import { EditorMenu } from './editor-menu';
-import { UndoButtons } from './history/undo-buttons';
-import { useProjectEdits } from './history/use-project-edits';
+import { useEditProject } from './history/use-project-edits';
+import { useOpenProject } from './open-project';
 import { PergolaTabs } from './pergola-tabs';
 import { ProblemBar } from './problem-bar';
 import { ProjectLinks } from './project-links';
@@ -20,32 +17,31 @@ import { editorTexts } from './texts';
 import { TotalBar } from './total-bar';
 import { useSettledProblems } from './use-settled-problems';
 
-interface ProjectEditorProps {
-  project: Project;
+const AcceptedNotice = memo(function AcceptedNotice(): ReactNode {
+  const t = useTexts(editorTexts);
+  return (
+    <Stack padding="sm">
+      <Notice message={t('alreadyAccepted')} />
+    </Stack>
+  );
+});
+
+function CalculatedBody({
+  catalog,
+  calculation,
+}: {
   catalog: Catalog;
   calculation: AssembledProject;
-}
-
-export function ProjectEditor({ project, catalog, calculation }: ProjectEditorProps): ReactNode {
-  const t = useTexts(editorTexts);
-  const tStatus = useTexts(projectStatusTexts);
-  const tSync = useTexts(syncTexts);
-  const { saveState } = useProject(project.id);
+}): ReactNode {
   const language = useLanguage();
-  const { isWide, isPhone } = useLayout();
-  const { editProject, ...undoControls } = useProjectEdits(project);
+  const { isWide } = useLayout();
+  const { project, design, selectDesign } = useOpenProject();
+  const editProject = useEditProject(project);
   const problems = useSettledProblems(calculation.problems);
-  const [selectedDesignId, setSelectedDesignId] = useState<string>();
 
   const { name, customerName, customerPhone, siteAddress, designs } = project;
-  const status = project.archivedAt === null ? tStatus(project.status) : t('archived');
-  const designIndex = Math.max(
-    0,
-    designs.findIndex(({ id }) => id === selectedDesignId),
-  );
-  const design = designs[designIndex];
-  const assembly = calculation.assemblies[designIndex];
-  if (design === undefined || assembly === undefined) throw new Error(`Project ${project.id} has no design`);
+  const assembly = calculation.assemblies.find(({ designId }) => designId === design.id);
+  if (assembly === undefined) throw new Error(`The calculation has no assembly for design ${design.id}`);
 
   function replaceDesign(changedDesign: Design, typedField?: string): void {
     const changedDesigns = designs.map((current) =>
@@ -55,26 +51,15 @@ export function ProjectEditor({ project, catalog, calculation }: ProjectEditorPr
   }
   const renameDesign = useLatestCallback((text: string) => replaceDesign({ ...design, name: text }, 'name'));
 
+  const links = (
+    <ProjectLinks
+      projectId={project.id}
+      designId={designs.length > 1 ? design.id : undefined}
+      isInTotalBar={isWide}
+    />
+  );
   return (
-    <Screen
-      layout="fill"
-      title={name}
-      subtitle={isPhone ? `${status} · ${tSync(saveState)}` : status}
-      actions={
-        <>
-          {!isPhone && <SaveStatus projectId={project.id} />}
-          <UndoButtons {...undoControls} />
-          <EditorMenu
-            project={project}
-            design={design}
-            designName={getPergolaName(designs, design.id, language)}
-            catalog={catalog}
-            editProject={editProject}
-            onSelectDesign={setSelectedDesignId}
-          />
-        </>
-      }
-    >
+    <>
       <DesignWorkspace
         design={design}
         assembly={assembly}
@@ -89,25 +74,31 @@ export function ProjectEditor({ project, catalog, calculation }: ProjectEditorPr
               problems={problems}
               selectedDesignId={design.id}
               getDesignName={(designId) => getPergolaName(designs, designId, language)}
-              onSelectDesign={setSelectedDesignId}
+              onSelectDesign={selectDesign}
               onFix={(fix) => replaceDesign(applyFix(design, fix))}
             />
           )
         }
       >
-        {!isWide && <ProjectLinks projectId={project.id} />}
+        {!isWide && links}
+        {APPROVED_STATUSES.includes(project.status) && <AcceptedNotice />}
         <CustomerSection {...{ name, customerName, customerPhone, siteAddress }} editProject={editProject} />
         {(designs.length > 1 || design.name !== '') && (
           <PergolaTabs
             options={designs.map(({ id }) => ({ value: id, label: getPergolaName(designs, id, language) }))}
             selectedDesignId={design.id}
             designName={design.name}
-            onSelect={setSelectedDesignId}
+            onSelect={selectDesign}
             onRename={renameDesign}
           />
         )}
       </DesignWorkspace>
-      <TotalBar projectId={project.id} calculation={calculation} />
-    </Screen>
+      <TotalBar projectId={project.id} calculation={calculation} links={isWide && links} />
+    </>
   );
+}
+
+export function EditorBody({ catalog }: { catalog: Catalog }): ReactNode {
+  const calculation = useCalculation(useOpenProject().project);
+  return calculation && <CalculatedBody catalog={catalog} calculation={calculation} />;
 }

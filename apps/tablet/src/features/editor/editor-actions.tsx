@@ -3,10 +3,9 @@ import {
   getRequiredPermissions,
   MAX_DESIGN_COUNT,
   PROJECT_TEXT_LIMITS,
-  type Project,
 } from '@pergola/domain/projects';
 import { completeDesign, EMPTY_ADJUSTMENTS, type Catalog, type Design } from '@pergola/engine';
-import { commonTexts, isolateText } from '@pergola/locale';
+import { commonTexts, getPergolaName } from '@pergola/locale';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
@@ -16,33 +15,23 @@ import { useState, type ReactNode } from 'react';
 
 import { useAppNavigation } from '../../navigation';
 import { useServices } from '../../services';
-import { ConfirmDialog, useTexts, type MenuAction } from '../../ui';
+import { ConfirmDialog, useLanguage, useTexts, type MenuAction } from '../../ui';
 import { ProjectMenu } from '../projects/project-menu';
 import { useSession } from '../session';
 import { useIsOnline, useSync } from '../sync';
 import { AddPergolaDialog } from './add-pergola-dialog';
-import type { EditProject } from './history/use-project-edits';
+import { UndoButtons } from './history/undo-buttons';
+import { useEditProject } from './history/use-project-edits';
+import { useOpenProject } from './open-project';
 import { SaveTemplateDialog } from './templates/save-template-dialog';
 import { templateTexts } from './templates/texts';
 import { editorTexts } from './texts';
 
-interface EditorMenuProps {
-  project: Project;
-  design: Design;
-  designName: string;
-  catalog: Catalog;
-  editProject: EditProject;
-  onSelectDesign: (designId: string) => void;
-}
-
-export function EditorMenu({
-  project,
-  design,
-  designName,
-  catalog,
-  editProject,
-  onSelectDesign,
-}: EditorMenuProps): ReactNode {
+/** Undo, redo and the menu of the open project and its selected pergola. */
+export function EditorActions({ catalog }: { catalog: Catalog }): ReactNode {
+  const { project, design, selectDesign } = useOpenProject();
+  const editProject = useEditProject(project);
+  const language = useLanguage();
   const t = useTexts(editorTexts);
   const tCommon = useTexts(commonTexts);
   const tTemplate = useTexts(templateTexts);
@@ -59,7 +48,7 @@ export function EditorMenu({
   function addPergola(fields: Partial<Design>): void {
     const addedDesign = completeDesign({ ...fields, id: createId(), name: '' }, catalog);
     editProject({ designs: [...project.designs, addedDesign] });
-    onSelectDesign(addedDesign.id);
+    selectDesign(addedDesign.id);
     closeDialog();
   }
 
@@ -102,6 +91,7 @@ export function EditorMenu({
   ];
   return (
     <>
+      <UndoButtons project={project} />
       <ProjectMenu project={project} actions={actions} onDeleted={() => navigation.popTo('Projects')} />
       {openDialog === 'add' && (
         <AddPergolaDialog catalog={catalog} onAdd={addPergola} onClose={closeDialog} />
@@ -110,7 +100,7 @@ export function EditorMenu({
       {openDialog === 'remove' && (
         <ConfirmDialog
           title={t('removePergola')}
-          message={t('removePergolaMessage', { name: isolateText(designName) })}
+          message={t('removePergolaMessage', { name: getPergolaName(project.designs, design.id, language) })}
           confirmLabel={tCommon('remove')}
           isDestructive
           onConfirm={removePergola}
