@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { build, type Plugin } from 'esbuild';
 
 import { ROOT_DIRECTORY } from '../dev/server/environment';
+import { writePageAssets } from './build-page-assets';
 
 /** Workspace packages are TypeScript source and are bundled; everything else loads from node_modules. */
 const externalDependencies: Plugin = {
@@ -29,4 +30,5 @@ export async function buildServer(outputDirectory: string): Promise<void> {
     target: 'node20',
     plugins: [externalDependencies],
   });
+  await writePageAssets(join(outputDirectory, 'page-assets'));
 }
