@@ -14,11 +14,6 @@ import { atom, getDefaultStore } from 'jotai';
 import { createMemoryDisk } from '../support/memory-storage';
 import { createQuoteDocument } from '../support/quote-documents';
 
-// Jest cannot run a dynamic import, so the real template is required instead.
-jest.mock('@pergola/tablet/src/features/quotes/share/render-html', () => ({
-  renderHtml: jest.requireActual<{ renderQuoteHtml: unknown }>('@pergola/documents/quote').renderQuoteHtml,
-}));
-
 const { content, issue, linkUrl } = createQuoteDocument();
 const QUOTE = {
   id: 'q1',

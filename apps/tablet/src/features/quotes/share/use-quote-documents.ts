@@ -15,7 +15,6 @@ import { useReadSnapshotImage } from '../../gallery';
 import { useApi } from '../../session';
 import { useSync } from '../../sync';
 import { createQuotePdfStore } from './quote-pdf-store';
-import { renderHtml } from './render-html';
 
 interface QuoteDocuments {
   /** Leaves out a logo or picture that cannot be loaded, as can happen offline. */
@@ -28,6 +27,11 @@ interface QuoteDocuments {
 export function toPdfFile(title: string, customerName: string, bytes: Uint8Array): NamedFile {
   const name = customerName === '' ? title : `${title} - ${customerName}`;
   return { name: `${name}.pdf`, contentType: 'application/pdf', bytes };
+}
+
+async function renderHtml(document: QuoteDocument): Promise<string> {
+  const { renderQuoteHtml } = await import('@pergola/documents/templates');
+  return renderQuoteHtml(document);
 }
 
 export function useQuoteDocuments(projectId: string): QuoteDocuments {
