@@ -32,6 +32,13 @@ interface StripOptions {
   stepZ?: Micrometres;
 }
 
+interface UprightOptions {
+  /** Added to the cut length for the part of the piece that is inside another. */
+  hiddenLengthMm?: number;
+  count?: number;
+  stepX?: Micrometres;
+}
+
 /** Over three times the largest roof of the narrowest common slat. */
 const MAX_PIECE_COUNT = 20_000;
 const UP: Point3 = { x: 0, y: 0, z: 1 };
@@ -89,20 +96,20 @@ export class PartCollector {
     return this.addPlacement(profile, lengthMm, getEndAngles(strip, profile.section), placement);
   }
 
-  /** A vertical piece whose section's width runs along `direction`. */
+  /** A vertical piece, or a row of them, whose section's width runs along `direction`. */
   addUpright(
     profile: Profile,
     { centre, direction }: { centre: Vertex; direction: Direction },
     bottom: Micrometres,
     top: Micrometres,
-    hiddenLengthMm = 0,
+    { hiddenLengthMm = 0, count = 1, stepX = 0 }: UprightOptions = {},
   ): Part {
     return this.addPlacement(profile, floorToMm(top - bottom) + hiddenLengthMm, SQUARE_ENDS, {
       start: toPlanPoint3(this.orientation, centre, bottom),
       end: toPlanPoint3(this.orientation, centre, top),
       up: this.getVector(direction, 0, profile.height),
-      count: 1,
-      step: ZERO_VECTOR,
+      count,
+      step: count === 1 ? ZERO_VECTOR : toPlanPoint3(this.orientation, { x: stepX, y: 0 }, 0),
     });
   }
 

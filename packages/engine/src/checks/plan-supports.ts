@@ -47,17 +47,16 @@ export function findOversizePiece(
   return range && { min: range.min, max: range.max, maxLength };
 }
 
-function findUnsupportedBeam(
+function listUnsupportedBeams(
   goal: SupportGoal,
   beams: Beam[],
   positions: PostPosition[],
-): UnsupportedBeam | undefined {
-  for (const [beamIndex, beam] of beams.entries()) {
-    if (beam.isWall) continue;
+): UnsupportedBeam[] {
+  return beams.flatMap((beam, beamIndex) => {
+    if (beam.isWall) return [];
     const span = goal.findOverlongSpan(beam, beamIndex, listPostOffsets(positions, beamIndex));
-    if (span !== undefined) return { beamIndex, span };
-  }
-  return undefined;
+    return span === undefined ? [] : [{ beamIndex, span }];
+  });
 }
 
 /** The first of the evenly spaced posts that the span needs. */
@@ -78,20 +77,23 @@ function searchSupports(context: BuildContext, goal: SupportGoal): SupportPlan |
   let design = addCrossBeams(context, goal);
   const { beams } = design === context.design ? roof : layOutRoof({ design, series, catalog }, frame);
 
-  for (let postCount = context.posts.length; postCount <= DESIGN_LIMITS.postCount.max; postCount++) {
+  let postCount = context.posts.length;
+  while (postCount <= DESIGN_LIMITS.postCount.max) {
     const positions = listPostPositions({ design, series, catalog }, frame, beams);
-    const unsupported = findUnsupportedBeam(goal, beams, positions);
-    if (unsupported === undefined) {
+    const unsupported = listUnsupportedBeams(goal, beams, positions);
+    if (unsupported.length === 0) {
       return {
         addedPostCount: positions.length - context.posts.length,
         addedCrossBeamCount: beams.length - roof.beams.length,
         changes: { crossBeamCount: design.crossBeamCount, postCount: design.postCount, posts: design.posts },
       };
     }
+    // Each of these beams needs at least one more post.
+    postCount = positions.length + unsupported.length;
     design =
       design.posts === null
-        ? { ...design, postCount: postCount + 1 }
-        : setPosts(design, [...positions, createMissingPost(unsupported)]);
+        ? { ...design, postCount }
+        : setPosts(design, [...positions, ...unsupported.map(createMissingPost)]);
   }
   return null;
 }

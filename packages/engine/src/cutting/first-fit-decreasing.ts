@@ -51,13 +51,15 @@ export function packFirstFit(input: MarkedInput): MarkedBar[] {
     let remainingCount = count;
     while (remainingCount > 0) {
       const bar = (bars[barIndex] ??= openBar(supplies, lengthMm, endTrimMm));
-      if (lengthMm <= bar.offcutMm) {
+      let roomMm = bar.offcutMm;
+      for (; remainingCount > 0 && lengthMm <= roomMm; remainingCount--) {
         bar.cutsMm.push(lengthMm);
         bar.marks.push(mark);
-        bar.offcutMm = Math.max(0, bar.offcutMm - lengthMm - kerfMm);
-        remainingCount--;
-      } else {
-        if (bar.offcutMm > maxSkippedMm) maxSkippedMm = bar.offcutMm;
+        roomMm -= lengthMm + kerfMm;
+      }
+      bar.offcutMm = roomMm > 0 ? roomMm : 0;
+      if (remainingCount > 0) {
+        if (roomMm > maxSkippedMm) maxSkippedMm = roomMm;
         barIndex++;
       }
     }

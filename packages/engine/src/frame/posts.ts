@@ -10,7 +10,7 @@ export function addPosts({ design, series, frame, posts, collector, basisCounts 
     const { profile, position, centre, top } = post;
     const groundLevelMm = design.heightMm - (position.heightMm ?? design.heightMm);
     const bottom = (groundLevelMm + postFootAllowanceMm) * MM;
-    const { mark } = collector.addUpright(profile, post, bottom, top, postInsertionMm);
+    const { mark } = collector.addUpright(profile, post, bottom, top, { hiddenLengthMm: postInsertionMm });
     return { mark, position, centre: toPlanPoint2(frame.orientation, centre), groundLevelMm };
   });
 }

@@ -12,24 +12,17 @@ export const MM: Micrometres = 1000;
 export const RATIO_ONE: Ratio = 50_000_000;
 export const PERCENT: Ratio = RATIO_ONE / 100;
 
-function createIntegerConstructor(roundingMode: Big.RoundingMode): Big.BigConstructor {
-  return Object.assign(Big(), { DP: 0, RM: roundingMode });
-}
-
-const BigRoundedDown = createIntegerConstructor(Big.roundDown);
-const BigRoundedUp = createIntegerConstructor(Big.roundUp);
-const BigRoundedHalfUp = createIntegerConstructor(Big.roundHalfUp);
-
-function divideIntegers(Integer: Big.BigConstructor, dividend: number, divisor: number): number {
-  return dividend % divisor === 0 ? dividend / divisor : new Integer(dividend).div(divisor).toNumber();
-}
+const BigRoundedDown = Object.assign(Big(), { DP: 0, RM: Big.roundDown });
+const BigRoundedHalfUp = Object.assign(Big(), { DP: 0, RM: Big.roundHalfUp });
 
 export function divideDown(dividend: number, divisor: number): number {
-  return divideIntegers(BigRoundedDown, dividend, divisor);
+  return dividend % divisor === 0 ? dividend / divisor : new BigRoundedDown(dividend).div(divisor).toNumber();
 }
 
+/** The count of pieces of `divisor` that cover `dividend`. Removing the remainder makes the division exact. */
 export function divideUp(dividend: number, divisor: number): number {
-  return divideIntegers(BigRoundedUp, dividend, divisor);
+  const remainder = dividend % divisor;
+  return (dividend - remainder) / divisor + (remainder > 0 ? 1 : 0);
 }
 
 export function getSquareRoot(value: number): number {

@@ -68,8 +68,12 @@ export function getCyclic<Element>(elements: readonly Element[], index: number):
 }
 
 export function getPointAt({ start, direction }: Line, offset: Micrometres, inset: Micrometres): Vertex {
-  // Every slat, blade and batten runs this way.
-  if (direction === POSITIVE_X) return { x: start.x + offset, y: start.y + inset };
+  // Most lines are axis-aligned, and need no scaling.
+  if (direction.x === 0 || direction.y === 0) {
+    const unitX = Math.sign(direction.x);
+    const unitY = Math.sign(direction.y);
+    return { x: start.x + offset * unitX - inset * unitY, y: start.y + offset * unitY + inset * unitX };
+  }
   return {
     x: start.x + removeRatioScale(offset * direction.x - inset * direction.y),
     y: start.y + removeRatioScale(offset * direction.y + inset * direction.x),

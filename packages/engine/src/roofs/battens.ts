@@ -14,6 +14,12 @@ interface Carrier {
   yRange: Range;
 }
 
+interface RiserRow {
+  x: Micrometres;
+  count: number;
+  stepX: Micrometres;
+}
+
 /** Evenly spaced square-cut battens. The batten on the edge of a wider zone serves its neighbour too. */
 function fitBattens(zone: Polygon, width: Micrometres, spacing: Micrometres): Strip[] {
   const yRange = getRowRange(zone, spacing);
@@ -48,6 +54,17 @@ function listSupports(batten: Strip, carriers: Carrier[], riserWidth: Micrometre
     previous = x;
   }
   return [...supports, last];
+}
+
+function groupEvenlySpaced(supports: Micrometres[]): RiserRow[] {
+  const rows: RiserRow[] = [];
+  for (const x of supports) {
+    const row = rows[rows.length - 1];
+    if (row?.count === 1) row.stepX = x - row.x;
+    if (row !== undefined && x === row.x + row.count * row.stepX) row.count++;
+    else rows.push({ x, count: 1, stepX: 0 });
+  }
+  return rows;
 }
 
 /** Each member along y carries risers up to the far face of the beams at its ends. */
@@ -90,8 +107,8 @@ export function addBattens(
     for (const piece of splitOverSupports(strip, supports.slice(1, -1), batten.maxLength)) {
       collector.addStrip(batten, piece, bottom);
     }
-    for (const x of hasRisers ? supports : []) {
-      collector.addUpright(riser, { centre: { x, y }, direction: POSITIVE_X }, frame.top, bottom);
+    for (const row of hasRisers ? groupEvenlySpaced(supports) : []) {
+      collector.addUpright(riser, { centre: { x: row.x, y }, direction: POSITIVE_X }, frame.top, bottom, row);
     }
     supportCount += supports.length;
     totalLength += strip.end.near - strip.start.near;
