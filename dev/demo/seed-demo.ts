@@ -7,6 +7,7 @@ import { DEMO_PASSWORD, hasDemoAccounts, seedAccounts } from './seed-accounts';
 import { seedLogo } from './seed-logo';
 import { seedProjects } from './seed-projects';
 import { seedQuotes } from './seed-quotes';
+import { seedWorkshop } from './seed-workshop';
 
 async function signIn(serverUrl: string, email: string): Promise<ApiClient> {
   const api = createHttpClient(serverUrl, createMemoryTokenStore({ usesCookie: false }));
@@ -26,6 +27,7 @@ export async function seedDemo(settings: DevSettings): Promise<void> {
     await seedLogo(ownerApi);
     await seedProjects(await signIn(serverUrl, 'sales@demo.test'));
     await seedQuotes(ownerApi, (time) => (serverTime = time));
+    await seedWorkshop(ownerApi);
     await server.close();
   }
   await closeServices(services);

@@ -10,9 +10,10 @@ import { getLocalizedName } from '@pergola/locale';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { Row, Stack, Text, useLanguage, useTexts } from '../../ui';
+import { Stack, useLanguage, useTexts } from '../../ui';
 import { BarRow } from './bar-row';
 import { BarTicks, type TickOff } from './bar-ticks';
+import { Figure, FigureRow } from './figure';
 import { GroupHeading } from './ruled-row';
 import { cutListTexts } from './texts';
 
@@ -25,22 +26,14 @@ interface ListItem {
 function BarSummary({ groups }: { groups: BarGroup[] }): ReactNode {
   const t = useTexts(cutListTexts);
   const { barCount, cutCount, wastePct } = summarizeBars(groups);
-  const figures = [
-    { label: t('bars'), value: barCount },
-    { label: t('cuts'), value: cutCount },
-    { label: t('waste'), value: `${wastePct}%` },
-  ];
   return (
-    <Row gap="xxl" padding="lg" wrap>
-      {figures.map(({ label, value }) => (
-        <Stack key={label} gap="none" accessible>
-          <Text variant="display">{value}</Text>
-          <Text variant="label" color="textMuted">
-            {label}
-          </Text>
-        </Stack>
-      ))}
-    </Row>
+    <Stack padding="lg">
+      <FigureRow>
+        <Figure label={t('bars')} value={barCount} />
+        <Figure label={t('cuts')} value={cutCount} />
+        <Figure label={t('waste')} value={`${wastePct}%`} />
+      </FigureRow>
+    </Stack>
   );
 }
 

@@ -10,7 +10,7 @@ import { isolateLtr } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Stack, Text, TYPOGRAPHY, useLanguage } from '../../ui';
+import { Row, Stack, Text, TYPOGRAPHY, useLanguage, useLayout } from '../../ui';
 import { DrawingSvg } from '../drawing/drawing-svg';
 import { MeasuredView } from '../drawing/measured-view';
 import { RuledRow } from './ruled-row';
@@ -36,7 +36,8 @@ export function BarRow({
 }: BarRowProps): ReactNode {
   const language = useLanguage();
   const runs = listCutRuns(bar, endAnglesByMark);
-  const { fontSize } = TYPOGRAPHY.caption;
+  const { isPhone } = useLayout();
+  const { fontSize } = isPhone ? TYPOGRAPHY.caption : TYPOGRAPHY.body;
   return (
     <RuledRow>
       <Stack gap="sm" grow>
@@ -55,7 +56,7 @@ export function BarRow({
         </View>
         <Row wrap gap="xl" style={styles.cuts}>
           {runs.map((run, index) => (
-            <Text key={index} variant="strong">
+            <Text key={index} variant={isPhone ? 'heading' : 'title'}>
               {formatCutRun(run)}
             </Text>
           ))}
@@ -66,4 +67,4 @@ export function BarRow({
   );
 }
 
-const styles = StyleSheet.create({ diagram: { height: 34 }, cuts: { rowGap: 0 } });
+const styles = StyleSheet.create({ diagram: { height: 40 }, cuts: { rowGap: 0 } });

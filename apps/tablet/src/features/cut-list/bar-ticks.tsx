@@ -1,18 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-import {
-  Checkable,
-  createStyles,
-  Icon,
-  PRESSED_OPACITY,
-  RADIUS,
-  Row,
-  Text,
-  TOUCH_TARGET,
-  useTexts,
-} from '../../ui';
+import { Checkable, createStyles, Icon, PRESSED_OPACITY, RADIUS, Row, Text, useTexts } from '../../ui';
 import { cutListTexts } from './texts';
+
+/** Larger than other targets, for a gloved finger. */
+const BOX_SIZE = 60;
 
 /** A bar is identified by its group's key and its index in the group's `bars`. */
 export interface TickOff {
@@ -46,7 +39,13 @@ export function BarTicks({ groupKey, groupName, barIndexes, tickOff }: BarTicksP
             onPress={() => tickOff.onChange?.(groupKey, barIndex, !isCut)}
             style={({ pressed }) => [styles.box, isCut && styles.ticked, pressed && styles.pressed]}
           >
-            {isCut ? <Icon source={Check} color="success" /> : <Text color="textMuted">{barIndex + 1}</Text>}
+            {isCut ? (
+              <Icon source={Check} color="success" size={32} />
+            ) : (
+              <Text variant="title" color="textMuted">
+                {barIndex + 1}
+              </Text>
+            )}
           </Checkable>
         );
       })}
@@ -56,8 +55,8 @@ export function BarTicks({ groupKey, groupName, barIndexes, tickOff }: BarTicksP
 
 const useStyles = createStyles((colors) => ({
   box: {
-    minWidth: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
+    minWidth: BOX_SIZE,
+    minHeight: BOX_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

@@ -3,29 +3,19 @@ import type { Project } from '@pergola/domain/projects';
 import type { AssembledProject, Design, DesignProblem } from '@pergola/engine';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../navigation';
-import {
-  Badge,
-  Button,
-  ChoiceGroup,
-  createStyles,
-  EmptyState,
-  QueryView,
-  Row,
-  SPACING,
-  Text,
-  useLanguage,
-  useTexts,
-} from '../../ui';
+import { Badge, Button, EmptyState, QueryView, Text, useLanguage, useTexts } from '../../ui';
 import { useCalculation } from '../catalog/use-calculation';
 import { useCatalog } from '../catalog/use-catalog';
+import { usePermission } from '../session';
 import { ProjectGate } from '../sync';
 import { BarList } from './bar-list';
 import { ExportBar } from './export-bar';
 import { PartList } from './part-list';
 import { PlanBrowser } from './plan-browser';
+import { ReleasedCutList } from './released-cut-list';
+import { TabBar } from './tab-bar';
 import { cutListTexts } from './texts';
 
 const TABS = ['bars', 'parts', 'plans'] as const;
@@ -53,29 +43,17 @@ function CutListTabs({
   assembledProject: AssembledProject;
 }): ReactNode {
   const t = useTexts(cutListTexts);
-  const styles = useStyles();
   const [tab, setTab] = useState<(typeof TABS)[number]>('bars');
   const { assemblies, cutList, quantities } = assembledProject;
   const parts = useMemo(() => assemblies.flatMap((assembly) => assembly.parts), [assemblies]);
   return (
     <>
-      <Row wrap justify="space-between" gap="sm" style={styles.toolbar}>
-        <View style={styles.tabs}>
-          <ChoiceGroup
-            label={t('show')}
-            isLabelHidden
-            options={TABS.map((value) => ({ value, label: t(value) }))}
-            value={tab}
-            onChange={setTab}
-          />
-        </View>
-        <Row gap="sm" style={styles.status}>
-          <Badge tone="warning" label={t('notReleased')} />
-          <Text variant="caption" color="textMuted">
-            {t('notReleasedHint')}
-          </Text>
-        </Row>
-      </Row>
+      <TabBar options={TABS.map((value) => ({ value, label: t(value) }))} value={tab} onChange={setTab}>
+        <Badge tone="warning" label={t('notReleased')} />
+        <Text variant="caption" color="textMuted">
+          {t('notReleasedHint')}
+        </Text>
+      </TabBar>
       {tab === 'bars' && <BarList groups={cutList} parts={parts} />}
       {tab === 'parts' && <PartList parts={parts} quantities={quantities} />}
       {tab === 'plans' && <PlanBrowser designs={designs} assemblies={assemblies} />}
@@ -87,11 +65,16 @@ function ProjectCutList({ project }: { project: Project }): ReactNode {
   const t = useTexts(cutListTexts);
   const { error, refetch } = useCatalog();
   const calculation = useCalculation(project);
+  const navigation = useAppNavigation();
+  const canRelease = usePermission('manufacturing.release') && project.status === 'approved';
+  const actions = canRelease && (
+    <Button label={t('release')} onPress={() => navigation.navigate('Release', { projectId: project.id })} />
+  );
   const footer = calculation?.problems.length === 0 && (
     <ExportBar project={project} assembledProject={calculation} />
   );
   return (
-    <Screen title={t('title')} subtitle={project.name} layout="fill" footer={footer}>
+    <Screen title={t('title')} subtitle={project.name} layout="fill" actions={actions} footer={footer}>
       <QueryView query={{ data: calculation, error, refetch }}>
         {(assembledProject) =>
           assembledProject.problems.length > 0 ? (
@@ -105,17 +88,16 @@ function ProjectCutList({ project }: { project: Project }): ReactNode {
   );
 }
 
-export default function CutListScreen({ projectId }: ScreenProps<'CutList'>): ReactNode {
-  return <ProjectGate projectId={projectId}>{(project) => <ProjectCutList project={project} />}</ProjectGate>;
+export function CutListScreen({ projectId }: ScreenProps<'CutList'>): ReactNode {
+  return (
+    <ProjectGate projectId={projectId}>
+      {(project) =>
+        project.status === 'in_production' || project.status === 'done' ? (
+          <ReleasedCutList projectId={projectId} />
+        ) : (
+          <ProjectCutList project={project} />
+        )
+      }
+    </ProjectGate>
+  );
 }
-
-const useStyles = createStyles((colors) => ({
-  toolbar: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.rule,
-  },
-  tabs: { flexGrow: 1, flexBasis: 280, maxWidth: 420 },
-  status: { flexShrink: 1 },
-}));

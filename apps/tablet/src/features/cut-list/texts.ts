@@ -4,6 +4,7 @@ export const cutListTexts = defineTexts({
   title: { en: 'Cut list and plans', he: 'רשימת חיתוך ותוכניות' },
   notReleased: { en: 'Not released', he: 'טרם שוחרר לייצור' },
   notReleasedHint: { en: 'Cut only from a work order.', he: 'חותכים רק לפי הוראת עבודה.' },
+  release: { en: 'Release', he: 'שחרור לייצור' },
   show: { en: 'Show', he: 'תצוגה' },
   bars: { en: 'Bars', he: 'מוטות' },
   parts: { en: 'Parts', he: 'חלקים' },

@@ -50,3 +50,7 @@ export default function ProjectEditorScreen({ projectId }: ScreenProps<'ProjectE
     </ProjectGate>
   );
 }
+
+// The workshop loads these from this chunk.
+export { SwatchPicker } from './design-controls/swatch-picker';
+export { MeasurementWorkspace } from './measurement-workspace';

@@ -33,6 +33,22 @@ export const ACTION_TEXTS = {
   'quote.invoice-removed': { en: 'Invoice removed', he: 'הוסרה חשבונית' },
   'quote.payment-removed': { en: 'Payment removed', he: 'הוסר תשלום' },
   'quote.refund-removed': { en: 'Refund removed', he: 'הוסר החזר' },
+  'job.scheduled': { en: 'Due and installation dates updated', he: 'עודכנו מועדי האספקה וההתקנה' },
+  'work-order.released': { en: 'Work order {{number}} released', he: 'הוראת עבודה {{number}} שוחררה לייצור' },
+  'work-order.reissued': {
+    en: 'Work order {{number}} reissued as revision {{revision}}',
+    he: 'הופקה מהדורה {{revision}} של הוראת עבודה {{number}}',
+  },
+  'work-order.recut-added': {
+    en: 'Recut of part {{mark}}, quantity {{pieceCount}}',
+    he: 'חיתוך חוזר של חלק {{mark}}, כמות {{pieceCount}}',
+  },
+  'work-order.recuts-cancelled': { en: 'Recuts cancelled', he: 'בוטלו חיתוכים חוזרים' },
+  'work-order.finished': { en: 'Work order {{number}} finished', he: 'הוראת עבודה {{number}} הושלמה' },
+  'work-order.cancelled': { en: 'Work order {{number}} cancelled', he: 'הוראת עבודה {{number}} בוטלה' },
+  'batch.created': { en: 'Added to batch {{number}}', he: 'העבודה שובצה בסבב חיתוך {{number}}' },
+  'batch.finished': { en: 'Batch {{number}} finished', he: 'סבב חיתוך {{number}} הסתיים' },
+  'batch.cancelled': { en: 'Batch {{number}} cancelled', he: 'סבב חיתוך {{number}} בוטל' },
 };
 
 export const historyTexts = defineTexts({

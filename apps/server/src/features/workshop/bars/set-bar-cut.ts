@@ -1,0 +1,33 @@
+import { ProblemError } from '@pergola/domain/problems';
+import { isBarCut } from '@pergola/domain/workshop';
+
+import { recordHistory } from '../../history/record-history';
+import { lockWorkshop, type WorkshopContext } from '../lock-workshop';
+import { selectBars, updateBars } from './bar-rows';
+import { reconcileWorkOrder } from './reconcile-work-order';
+import { IS_LIST_OPEN } from './settle-bars';
+
+/**
+ * A device that was offline can report a bar that has since been withdrawn. Its pieces exist, so the report is
+ * accepted and the same pieces are removed from the bars that replaced it.
+ */
+export async function setBarCut(context: WorkshopContext, barId: string, isCut: boolean): Promise<void> {
+  await lockWorkshop(context);
+  const { isListOpen, ...bar } = await selectBars(context)
+    .select(IS_LIST_OPEN.as('isListOpen'))
+    .where('id', '=', barId)
+    .executeTakeFirstOrThrow(() => new ProblemError('not-found'));
+  if (isBarCut(bar) === isCut) return;
+  if (bar.status === 'settled') throw new ProblemError('bar-settled');
+
+  const uncutStatus = isListOpen ? 'planned' : 'withdrawn';
+  // Reconciliation decides anew whether the pieces of a bar that turns out to be uncut are needed.
+  const pieces = bar.pieces.map((piece) => ({ ...piece, isScrap: false }));
+  await updateBars(context, [{ ...bar, pieces, status: isCut ? 'cut' : uncutStatus }]);
+
+  if (bar.status === 'withdrawn' || !isCut) {
+    for (const number of new Set(pieces.map((piece) => piece.workOrderNumber)))
+      await reconcileWorkOrder(context, number);
+  }
+  await recordHistory(context, { action: isCut ? 'bar.cut' : 'bar.reset', details: { barId } });
+}

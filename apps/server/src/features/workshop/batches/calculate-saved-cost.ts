@@ -1,0 +1,28 @@
+import type { RouteOutput } from '@pergola/api';
+import type { workshopRoutes } from '@pergola/api/routes/workshop';
+import { ProblemError } from '@pergola/domain/problems';
+import Big from 'big.js';
+
+import { assertAccess } from '../../../http/guard';
+import type { MemberContext } from '../../../http/handle';
+import { listItemCosts } from '../../catalog/list-item-costs';
+import { loadBatch } from './load-batch';
+
+/** Calculated on each request, so that no cost is stored with the batch. */
+export async function calculateSavedCost(
+  context: MemberContext,
+  batchId: string,
+): Promise<RouteOutput<typeof workshopRoutes.getBatchSavedCost>> {
+  assertAccess(context.member, 'manufacturing.view');
+  const { result } = await loadBatch(context, batchId);
+  if (result === null) throw new ProblemError('batch-not-ready');
+  const costByItemId = new Map((await listItemCosts(context)).map((cost) => [cost.itemId, cost.unitCost]));
+  const amount = result.savedQuantities.reduce(
+    (sum, { itemId, qty }) => sum.plus(new Big(qty).times(costByItemId.get(itemId) ?? 0)),
+    new Big(0),
+  );
+  return {
+    amount: amount.toFixed(2, Big.roundHalfUp),
+    uncostedItemCount: result.savedQuantities.filter(({ itemId }) => !costByItemId.has(itemId)).length,
+  };
+}

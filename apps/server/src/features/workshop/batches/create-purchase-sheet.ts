@@ -1,0 +1,33 @@
+import { productionTexts } from '@pergola/documents/saw-list';
+import { describeCoating } from '@pergola/domain/descriptions';
+import type { Batch, PurchaseLine } from '@pergola/domain/workshop';
+import { getLocalizedName, stripBidiMarks, unitTerms, type Language } from '@pergola/locale';
+
+import type { Sheet } from '../../../spreadsheets/sheet';
+
+export function createPurchaseSheet(
+  { number }: Batch,
+  rows: PurchaseLine[],
+  language: Language,
+): Sheet<PurchaseLine> {
+  const t = productionTexts[language];
+  return {
+    title: `${t('purchaseList')} - ${t('batch', { number })}`,
+    language,
+    rows,
+    columns: [
+      { heading: t('code'), type: 'text', getValue: (line) => line.code },
+      { heading: t('item'), type: 'text', getValue: (line) => getLocalizedName(line, language) },
+      {
+        heading: t('color'),
+        type: 'text',
+        getValue: ({ coating }) => coating && stripBidiMarks(describeCoating(coating, language)),
+      },
+      { heading: t('lengthMm'), type: 'number', getValue: (line) => line.lengthMm },
+      { heading: t('qty'), type: 'number', getValue: (line) => line.qty },
+      { heading: t('unit'), type: 'text', getValue: (line) => unitTerms[language](line.unit) },
+      { heading: t('weightKg'), type: 'number', getValue: (line) => line.weightKg },
+      { heading: t('kind'), type: 'text', getValue: (line) => t(line.kind) },
+    ],
+  };
+}

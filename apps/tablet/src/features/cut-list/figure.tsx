@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Row, SPACING, Stack, Text, useLayout } from '../../ui';
+
+export function Figure({ label, value }: { label: string; value: string | number }): ReactNode {
+  return (
+    <Stack gap="none" accessible>
+      <Text variant="display">{value}</Text>
+      <Text variant="label" color="textMuted">
+        {label}
+      </Text>
+    </Stack>
+  );
+}
+
+export function FigureRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row gap={useLayout().isPhone ? 'lg' : 'xxl'} wrap style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { rowGap: SPACING.sm } });

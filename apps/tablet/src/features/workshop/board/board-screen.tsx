@@ -1,0 +1,94 @@
+import { joinDetails } from '@pergola/documents/details';
+import { productionTexts } from '@pergola/documents/saw-list';
+import { isBatchOpen, type BatchSummary } from '@pergola/domain/workshop';
+import Factory from 'lucide-react-native/icons/factory';
+import Layers from 'lucide-react-native/icons/layers';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import { useState, type ReactNode } from 'react';
+
+import { Screen, useAppNavigation } from '../../../navigation';
+import {
+  Button,
+  CollapsiblePanel,
+  EmptyState,
+  ListRow,
+  Panel,
+  QueryView,
+  RuledList,
+  useTexts,
+} from '../../../ui';
+import { useFormatters, usePermission } from '../../session';
+import { BatchStatusBadge } from '../batch/batch-status-badge';
+import { useBoard, usePrefetchedLists, type Board } from '../workshop-queries';
+import { JobColumns } from './job-columns';
+import { NewBatchDialog } from './new-batch-dialog';
+import { boardTexts } from './texts';
+
+function BatchRow({ batch }: { batch: BatchSummary }): ReactNode {
+  const t = useTexts(productionTexts);
+  const navigation = useAppNavigation();
+  const { formatDate } = useFormatters();
+  return (
+    <ListRow
+      icon={Layers}
+      title={t('batch', { number: batch.number })}
+      subtitle={joinDetails([formatDate(batch.createdAt), ...batch.jobs.map((job) => job.projectName)])}
+      trailing={<BatchStatusBadge status={batch.status} />}
+      onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
+    />
+  );
+}
+
+function BoardContent({ board }: { board: Board }): ReactNode {
+  const t = useTexts(boardTexts);
+  usePrefetchedLists(board);
+  const openBatches = board.batches.filter(isBatchOpen);
+  const finishedBatches = board.batches.filter((batch) => !isBatchOpen(batch));
+  if (board.jobs.length === 0)
+    return <EmptyState icon={Factory} title={t('empty')} message={t('emptyHint')} />;
+  return (
+    <>
+      {openBatches.length > 0 && (
+        <Panel title={t('openBatches')} isList>
+          {openBatches.map((batch) => (
+            <BatchRow key={batch.id} batch={batch} />
+          ))}
+        </Panel>
+      )}
+      <JobColumns jobs={board.jobs} />
+      {finishedBatches.length > 0 && (
+        <CollapsiblePanel title={t('finishedBatches')}>
+          <RuledList>
+            {finishedBatches.map((batch) => (
+              <BatchRow key={batch.id} batch={batch} />
+            ))}
+          </RuledList>
+        </CollapsiblePanel>
+      )}
+    </>
+  );
+}
+
+export function BoardScreen(): ReactNode {
+  const t = useTexts(boardTexts);
+  const navigation = useAppNavigation();
+  const query = useBoard();
+  const canCreateBatch = usePermission('manufacturing.create');
+  const [isCreatingBatch, setIsCreatingBatch] = useState(false);
+  const actions = (
+    <>
+      <Button icon={Warehouse} label={t('rack')} onPress={() => navigation.navigate('Rack')} />
+      {canCreateBatch && (
+        <Button variant="primary" label={t('cutTogether')} onPress={() => setIsCreatingBatch(true)} />
+      )}
+    </>
+  );
+  return (
+    <Screen title={t('title')} layout="wide" actions={actions}>
+      <QueryView query={query}>{(board) => <BoardContent board={board} />}</QueryView>
+      {isCreatingBatch && query.data && (
+        <NewBatchDialog jobs={query.data.jobs} onClose={() => setIsCreatingBatch(false)} />
+      )}
+    </Screen>
+  );
+}

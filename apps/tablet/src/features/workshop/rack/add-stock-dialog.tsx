@@ -1,0 +1,102 @@
+import { workshopRoutes } from '@pergola/api/routes/workshop';
+import type { RackStock } from '@pergola/domain/workshop';
+import { RAL_SWATCHES } from '@pergola/engine';
+import { commonTexts, getLocalizedName } from '@pergola/locale';
+import { Suspense, useMemo, useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { useServices } from '../../../services';
+import {
+  ChoiceGroup,
+  FormField,
+  LoadingState,
+  Select,
+  Toggle,
+  useLanguage,
+  useSchemaForm,
+  useTexts,
+} from '../../../ui';
+import { RequestDialog } from '../../account/request-dialog';
+import { useCatalog } from '../../catalog/use-catalog';
+import { SwatchPicker } from '../editor-components';
+import { useWorkshopMutation } from '../workshop-queries';
+import { FormLengthField } from './form-length-field';
+import { rackTexts } from './texts';
+
+const DEFAULT_COATING = { finish: RAL_SWATCHES[0].finish, colorCode: RAL_SWATCHES[0].colorCode };
+
+export function AddStockDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const t = useTexts(rackTexts);
+  const tCommon = useTexts(commonTexts);
+  const language = useLanguage();
+  const items = useCatalog().data?.items;
+  const [idempotencyKey] = useState(useServices().createId);
+  const { control, formState, handleSubmit } = useSchemaForm(workshopRoutes.addRackStock.body, {
+    itemId: '',
+    coating: DEFAULT_COATING,
+    lengthMm: undefined,
+    isOffcut: true,
+    count: 1,
+  });
+  const itemId = useController({ control, name: 'itemId' }).field;
+  const coating = useController({ control, name: 'coating' }).field;
+  const isOffcut = useController({ control, name: 'isOffcut' }).field;
+  const add = useWorkshopMutation(
+    (api, body: RackStock) => api.call(workshopRoutes.addRackStock, { body, idempotencyKey }),
+    onClose,
+  );
+  const profileOptions = useMemo(
+    () =>
+      (items ?? [])
+        .filter((item) => item.stockLengthMm !== null)
+        .map((item) => ({ value: item.id, label: getLocalizedName(item, language), description: item.code })),
+    [items, language],
+  );
+  const kindOptions = [
+    { value: true, label: t('offcut') },
+    { value: false, label: t('wholeBar') },
+  ];
+
+  return (
+    <RequestDialog
+      title={t('add')}
+      submitLabel={tCommon('add')}
+      request={add}
+      hasUnsavedChanges={formState.isDirty}
+      onSubmit={handleSubmit((stock) => add.mutate(stock))}
+      onClose={onClose}
+    >
+      <Select
+        label={t('profile')}
+        options={profileOptions}
+        value={itemId.value}
+        error={formState.errors.itemId?.message}
+        onChange={itemId.onChange}
+      />
+      <ChoiceGroup
+        label={t('kind')}
+        isLabelHidden
+        options={kindOptions}
+        value={isOffcut.value}
+        onChange={isOffcut.onChange}
+      />
+      <FormLengthField control={control} name="lengthMm" label={t('length')} />
+      <FormField control={control} name="count" kind="integer" label={t('count')} />
+      <Toggle
+        label={t('isCoated')}
+        value={coating.value !== null}
+        onChange={(isCoated) => coating.onChange(isCoated ? DEFAULT_COATING : null)}
+      />
+      {coating.value && (
+        <Suspense fallback={<LoadingState />}>
+          <SwatchPicker
+            label={t('color')}
+            value={coating.value}
+            standardColorCodes={[coating.value.colorCode]}
+            onChange={coating.onChange}
+          />
+        </Suspense>
+      )}
+    </RequestDialog>
+  );
+}

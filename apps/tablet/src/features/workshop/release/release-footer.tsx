@@ -1,0 +1,54 @@
+import type { ReleaseDraft } from '@pergola/api/routes/workshop-work-orders';
+import { commonTexts } from '@pergola/locale';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Button, ErrorNotice, Row, Stack, Text, useLayout, useTexts } from '../../../ui';
+import { useFormatters } from '../../session';
+import { useIsOnline } from '../../sync';
+import { releaseTexts } from './texts';
+
+interface ReleaseFooterProps {
+  deposit: ReleaseDraft['deposit'];
+  revision: number;
+  isBlocked: boolean;
+  request: { isPending: boolean; error: unknown; mutate: () => void };
+}
+
+export function ReleaseFooter({ deposit, revision, isBlocked, request }: ReleaseFooterProps): ReactNode {
+  const t = useTexts(releaseTexts);
+  const tCommon = useTexts(commonTexts);
+  const { formatMoney } = useFormatters();
+  const { isPhone } = useLayout();
+  const isOnline = useIsOnline();
+
+  function describeDeposit(): string {
+    if (deposit.isPaid) return t('depositPaid');
+    if (deposit.unpaidAmount === null) return t('depositUnpaid');
+    return t('depositUnpaidAmount', { amount: formatMoney(deposit.unpaidAmount) });
+  }
+
+  return (
+    <Stack gap="sm">
+      <ErrorNotice error={request.error} />
+      <Row gap="sm" justify="space-between" wrap>
+        <Row gap="sm" wrap style={styles.status}>
+          <Badge tone={deposit.isPaid ? 'success' : 'warning'} label={describeDeposit()} />
+          <Text variant="label" color="textMuted">
+            {isOnline ? t('priceStays') : tCommon('needsConnection')}
+          </Text>
+        </Row>
+        <Button
+          variant="primary"
+          label={revision === 1 ? t('release') : t('reissue', { revision })}
+          grow={isPhone}
+          disabled={isBlocked || !isOnline}
+          isBusy={request.isPending}
+          onPress={request.mutate}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ status: { flexShrink: 1 } });

@@ -1,0 +1,143 @@
+import { workshopRoutes } from '@pergola/api/routes/workshop';
+import type { ReleaseDraft } from '@pergola/api/routes/workshop-work-orders';
+import { joinDetails } from '@pergola/documents/details';
+import { describeAdvice, describeFix, describeProblem } from '@pergola/domain/descriptions';
+import { getErrorMessage, ProblemError } from '@pergola/domain/problems';
+import { isRemeasurement } from '@pergola/domain/workshop';
+import { applyFix, assembleProject, type Design, type Fix } from '@pergola/engine';
+import { getPergolaName } from '@pergola/locale';
+import { Suspense, useEffect, useMemo, useState, type ReactNode } from 'react';
+
+import { Screen, useAppNavigation } from '../../../navigation';
+import { useServices } from '../../../services';
+import { Button, ChoiceGroup, LoadingState, Notice, Stack, useLanguage, useTexts } from '../../../ui';
+import { useSettledProblems } from '../../editor/use-settled-problems';
+import { MeasurementWorkspace } from '../editor-components';
+import { useWorkshopMutation } from '../workshop-queries';
+import { DifferenceView } from './difference-view';
+import { ReleaseFooter } from './release-footer';
+import { releaseTexts } from './texts';
+
+const STRUCTURAL_ADVICE_CODES = ['post-span', 'divider-span', 'slat-span', 'unsupported-corner'];
+
+export function ReleaseForm({ draft }: { draft: ReleaseDraft }): ReactNode {
+  const t = useTexts(releaseTexts);
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const { projectId, quoteId, catalog, agreedDesigns } = draft;
+  const revision = (draft.workOrder?.revision ?? 0) + 1;
+  const [idempotencyKey] = useState(useServices().createId);
+  const [designs, setDesigns] = useState(draft.designs);
+  const [designIndex, setDesignIndex] = useState(0);
+  const measured = useMemo(() => assembleProject(designs, catalog), [designs, catalog]);
+  const problems = useSettledProblems(measured.problems);
+  const needsChangeOrder = !isRemeasurement(agreedDesigns, designs);
+  const isBlocked = needsChangeOrder || measured.problems.length > 0;
+
+  const release = useWorkshopMutation((api) =>
+    api.call(workshopRoutes.releaseWorkOrder, {
+      params: { id: projectId },
+      body: { quoteId, revision, designs },
+      idempotencyKey,
+    }),
+  );
+  // Runs after the render that clears `hasUnsavedChanges`, so leaving does not ask.
+  useEffect(() => {
+    if (release.data) navigation.popTo('WorkOrder', release.data);
+  }, [navigation, release.data]);
+
+  const design = designs[designIndex];
+  const assembly = measured.assemblies[designIndex];
+  if (design === undefined || assembly === undefined) return null;
+
+  function getFixedDesigns(fix: Fix): Design[] {
+    return designs.map((other) => (other.id === fix.designId ? applyFix(other, fix) : other));
+  }
+
+  function renderFinding(
+    tone: 'danger' | 'warning',
+    message: string,
+    finding: { designId: string | null; fixes: Fix[] },
+  ): ReactNode {
+    const { designId, fixes } = finding;
+    const title =
+      designId !== null && designs.length > 1 ? getPergolaName(designs, designId, language) : undefined;
+    return (
+      <Notice tone={tone} title={title} message={message}>
+        {fixes
+          .filter((fix) => isRemeasurement(agreedDesigns, getFixedDesigns(fix)))
+          .map((fix, index) => (
+            <Button
+              key={index}
+              label={describeFix(fix, language)}
+              onPress={() => setDesigns(getFixedDesigns(fix))}
+            />
+          ))}
+      </Notice>
+    );
+  }
+
+  function renderStatus(): ReactNode {
+    if (needsChangeOrder) {
+      return (
+        <Notice
+          tone="danger"
+          message={getErrorMessage(new ProblemError('release-needs-change-order'), language)}
+        >
+          <Button label={t('reset')} onPress={() => setDesigns(draft.designs)} />
+        </Notice>
+      );
+    }
+    const [problem] = problems;
+    if (problem) return renderFinding('danger', describeProblem(problem, language), problem);
+    const advice = measured.advice.find(({ code }) => STRUCTURAL_ADVICE_CODES.includes(code));
+    return advice && renderFinding('warning', describeAdvice(advice, language), advice);
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={joinDetails([
+        draft.projectName,
+        draft.customerName,
+        t('quote', { number: draft.quoteNumber }),
+      ])}
+      layout="fill"
+      hasUnsavedChanges={designs !== draft.designs && !release.isSuccess}
+      footer={
+        <ReleaseFooter deposit={draft.deposit} revision={revision} isBlocked={isBlocked} request={release} />
+      }
+    >
+      {designs.length > 1 && (
+        <Stack padding="sm">
+          <ChoiceGroup
+            label={t('pergola')}
+            isLabelHidden
+            appearance="chips"
+            options={designs.map(({ id }, index) => ({
+              value: index,
+              label: getPergolaName(designs, id, language),
+            }))}
+            value={designIndex}
+            onChange={setDesignIndex}
+          />
+        </Stack>
+      )}
+      <Suspense fallback={<LoadingState />}>
+        <MeasurementWorkspace
+          key={design.id}
+          design={design}
+          assembly={assembly}
+          catalog={catalog}
+          problems={problems.filter((problem) => problem.designId === design.id)}
+          onChange={(changed) =>
+            setDesigns(designs.map((other) => (other.id === changed.id ? changed : other)))
+          }
+          status={renderStatus()}
+        >
+          {!isBlocked && <DifferenceView draft={draft} designs={designs} measured={measured} />}
+        </MeasurementWorkspace>
+      </Suspense>
+    </Screen>
+  );
+}

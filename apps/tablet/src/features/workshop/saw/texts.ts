@@ -1,0 +1,18 @@
+import { defineTexts } from '@pergola/locale';
+
+export const sawTexts = defineTexts({
+  barsCut: { en: '{{cutCount}} of {{barCount}} bars cut', he: 'נחתכו {{cutCount}} מתוך {{barCount}} מוטות' },
+  pdf: { en: 'PDF', he: 'PDF' },
+  finishMessage: {
+    en: 'Offcuts that are long enough go on the rack. This cannot be undone.',
+    he: 'שאריות ארוכות מספיק ייכנסו למלאי. אי אפשר לבטל את הפעולה.',
+  },
+  unticked: {
+    en: '{{count}} bars are not ticked. Finishing records them as cut.',
+    he: '{{count}} מוטות לא סומנו. הסיום ירשום אותם כחתוכים.',
+  },
+  unticked_one: {
+    en: '1 bar is not ticked. Finishing records it as cut.',
+    he: 'מוט אחד לא סומן. הסיום ירשום אותו כחתוך.',
+  },
+});

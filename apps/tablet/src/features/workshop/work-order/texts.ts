@@ -1,0 +1,35 @@
+import { defineTexts } from '@pergola/locale';
+
+export const workOrderTexts = defineTexts({
+  title: { en: 'Work order', he: 'הוראת עבודה' },
+  changes: { en: 'Changes', he: 'שינויים' },
+  finish: { en: 'Finish job', he: 'סיום העבודה' },
+  dates: { en: 'Due and installation dates', he: 'מועדי אספקה והתקנה' },
+  reissue: { en: 'Reissue', he: 'מהדורה חדשה' },
+  exportDxf: { en: 'Export DXF', he: 'ייצוא DXF' },
+  history: { en: 'History', he: 'היסטוריה' },
+  cancelRecuts: { en: 'Cancel the uncut recuts', he: 'ביטול החיתוכים החוזרים שטרם בוצעו' },
+  cancelled: { en: 'This order was cancelled. Do not cut.', he: 'ההזמנה בוטלה. אין לחתוך.' },
+  changeOrder: {
+    en: 'The customer accepted a change order. Stop cutting until this work order is reissued.',
+    he: 'הלקוח אישר שינוי הזמנה. יש לעצור את החיתוך עד להפקת מהדורה חדשה.',
+  },
+  batchPieces: {
+    en: '{{cutCount}} of {{pieceCount}} pieces cut there. They are not listed here.',
+    he: 'נחתכו בו {{cutCount}} מתוך {{pieceCount}} חלקים. הם אינם מופיעים כאן.',
+  },
+  recutTitle: { en: 'Recut {{mark}}', he: 'חיתוך חוזר של {{mark}}' },
+  recutCount: { en: 'Pieces', he: 'מספר חלקים' },
+  cutFrom: { en: 'Cut from', he: 'חיתוך מתוך' },
+  offcut: { en: 'Offcut {{lengthMm}} on the rack', he: 'שארית {{lengthMm}} מהמלאי' },
+  rackBar: { en: 'Bar {{lengthMm}} on the rack', he: 'מוט {{lengthMm}} מהמלאי' },
+  newBar: { en: 'New bar {{lengthMm}}', he: 'מוט חדש {{lengthMm}}' },
+  nothingOnRack: { en: 'Nothing on the rack fits.', he: 'אין במלאי פריט מתאים.' },
+  addRecut: { en: 'Add to the cut list', he: 'הוספה לרשימת החיתוך' },
+  kept: { en: 'Cut pieces that stay usable', he: 'חלקים חתוכים שנשארים בשימוש' },
+  toAdd: { en: 'To add', he: 'להוספה' },
+  toScrap: { en: 'Already cut: scrap', he: 'כבר נחתכו: לפסילה' },
+  toRelabel: { en: 'Already cut: relabel', he: 'כבר נחתכו: לסימון מחדש' },
+  previousMark: { en: 'Was {{mark}}', he: 'היה {{mark}}' },
+  noPartChanges: { en: 'Nothing to add or scrap.', he: 'אין חלקים להוספה או לפסילה.' },
+});

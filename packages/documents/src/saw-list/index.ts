@@ -1,0 +1,2 @@
+export * from './create-saw-list';
+export * from './texts';

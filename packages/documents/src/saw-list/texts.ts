@@ -1,0 +1,33 @@
+import { defineTexts } from '@pergola/locale';
+
+/** The terms that the workshop's screens and printed documents share. */
+export const productionTexts = defineTexts({
+  workOrder: { en: 'Work order {{number}}', he: 'הוראת עבודה {{number}}' },
+  revision: { en: 'Revision {{revision}}', he: 'מהדורה {{revision}}' },
+  batch: { en: 'Batch {{number}}', he: 'סבב חיתוך {{number}}' },
+  jobCount: { en: '{{count}} jobs', he: '{{count}} עבודות' },
+  jobCount_one: { en: '1 job', he: 'עבודה אחת' },
+  labels: { en: 'Labels', he: 'מדבקות' },
+  quote: { en: 'Quote', he: 'הצעת מחיר' },
+  dueOn: { en: 'Due', he: 'אספקה' },
+  installationOn: { en: 'Installation', he: 'התקנה' },
+  omittedCutBars: { en: 'Bars already cut (not listed)', he: 'מוטות שכבר נחתכו (לא ברשימה)' },
+  omittedBatches: { en: 'Cut in a batch (not listed)', he: 'נחתך בסבב (לא ברשימה)' },
+  recut: { en: 'Recut', he: 'חיתוך חוזר' },
+  scrap: { en: 'Scrap, no longer needed', he: 'לפסילה, אין בו עוד צורך' },
+  'rack-bar': { en: 'Bars from the rack', he: 'מוטות מהמלאי' },
+  'rack-offcut': { en: 'Offcuts from the rack', he: 'שאריות מהמלאי' },
+  purchaseList: { en: 'Purchase list', he: 'רשימת רכש' },
+  bars: { en: 'Whole bars', he: 'מוטות שלמים' },
+  'cut-to-size': { en: 'Sheets and cut-to-size items', he: 'לוחות ופריטים לפי מידה' },
+  hardware: { en: 'Motors and hardware', he: 'מנועים ופרזול' },
+  kind: { en: 'Type', he: 'סוג' },
+  code: { en: 'Code', he: 'מק״ט' },
+  item: { en: 'Item', he: 'פריט' },
+  color: { en: 'Colour', he: 'גוון' },
+  lengthMm: { en: 'Length, mm', he: 'אורך, מ״מ' },
+  qty: { en: 'Qty', he: 'כמות' },
+  unit: { en: 'Unit', he: 'יחידה' },
+  weightKg: { en: 'Weight, kg', he: 'משקל, ק״ג' },
+  barWeightKg: { en: 'Weight of bars, kg', he: 'משקל המוטות, ק״ג' },
+});

@@ -1,0 +1,45 @@
+import type { CatalogItem, DecimalString } from '@pergola/engine';
+
+import type { SawBar } from './saw-bar';
+import type { JobIdentity } from './work-order';
+
+export const MAX_BATCH_JOB_COUNT = 50;
+export const MAX_BATCH_PIECE_COUNT = 30_000;
+
+export type BatchStatus = 'planning' | 'failed' | 'ready' | 'finished' | 'cancelled';
+
+/** Compares the batch's whole bars with those on its work orders' own lists. */
+export interface BatchResult {
+  separateBarCount: number;
+  wholeBarCount: number;
+  savedKg: DecimalString;
+  /** In each item's own unit. */
+  savedQuantities: { itemId: string; qty: DecimalString }[];
+  /** What the optimiser proved minimal: with several bar lengths it minimises length, not the bar count. */
+  provenMinimum: 'bars' | 'length' | null;
+}
+
+export interface BatchJob extends Pick<JobIdentity, 'projectName' | 'customerName'> {
+  workOrderId: string;
+  workOrderNumber: number;
+}
+
+export interface BatchSummary {
+  id: string;
+  number: number;
+  status: BatchStatus;
+  progressPct: number;
+  createdAt: string;
+  jobs: BatchJob[];
+}
+
+export interface Batch extends BatchSummary {
+  /** Null until it is planned, and again once pieces have been removed from its bars. */
+  result: BatchResult | null;
+  bars: SawBar[];
+  items: CatalogItem[];
+}
+
+export function isBatchOpen({ status }: Pick<Batch, 'status'>): boolean {
+  return status !== 'finished' && status !== 'cancelled';
+}

@@ -1,0 +1,27 @@
+import { convertAmount, findItem, KERF_MM, type CatalogItem, type Unit } from '@pergola/engine';
+import Big from 'big.js';
+
+import type { BarPlan, Material } from './saw-bar';
+
+export function getMaterialKey({ itemId, coating }: Material): string {
+  return `${itemId}:${coating?.finish}:${coating?.colorCode}`;
+}
+
+export function getItem(items: CatalogItem[], itemId: string): CatalogItem {
+  const item = findItem(items, itemId);
+  if (item === undefined) throw new Error(`items has no entry for itemId ${itemId}`);
+  return item;
+}
+
+export function getOffcutMm({ stockMm, endTrimMm, pieces }: BarPlan): number {
+  const usedMm = pieces.reduce((sum, piece) => sum + piece.lengthMm + KERF_MM, 2 * endTrimMm);
+  return Math.max(0, stockMm - usedMm);
+}
+
+/** The quantity, in `unit`, of one piece of `item` for each of `lengthsMm`. An unlisted weight counts as zero. */
+export function measureLengths(item: CatalogItem, lengthsMm: number[], unit: Unit): Big {
+  if (unit === 'kg' && item.unitWeightKg === null) return new Big(0);
+  const lengthMm = lengthsMm.reduce((sum, pieceMm) => sum + pieceMm, 0);
+  const areaMm2 = lengthMm * (item.section?.widthMm ?? 0);
+  return convertAmount({ count: lengthsMm.length, lengthMm, areaMm2 }, item, unit);
+}
