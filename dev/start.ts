@@ -14,6 +14,7 @@ import { spawnExpo } from './expo-cli';
 import { createDevServices } from './server/create-dev-services';
 import { createDevDatabaseIfMissing } from './server/databases';
 import { DATABASE_URL, ROOT_DIRECTORY } from './server/environment';
+import { registerLocalStore } from './server/local-store';
 import { startMailbox } from './server/mailbox';
 import { startMailboxPage } from './server/mailbox-page';
 
@@ -49,6 +50,7 @@ async function runDevEnvironment(): Promise<void> {
 
   const services = await createDevServices(settings);
   const server = await createServer(services);
+  registerLocalStore(server);
   server.get('/', (_request, reply) => reply.redirect(appUrl));
   await server.listen({ port: Number(apiPort), host: isLan ? '0.0.0.0' : 'localhost' });
 

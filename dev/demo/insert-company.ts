@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Company } from '@pergola/domain/accounts';
 import type { SystemRoleKey } from '@pergola/domain/permissions';
 import type { Transaction } from '@pergola/server/db/database';
+import { grantEntitlement } from '@pergola/server/features/billing/grant-entitlement';
 import { createCompany, type CreatedCompany } from '@pergola/server/features/company/create-company';
 
 export interface CompanySeed {
@@ -41,18 +42,8 @@ export async function insertCompany(
   }
   if (isEntitled) {
     const expiresAt = new Date(Date.now() + ENTITLEMENT_DURATION_MS).toISOString();
-    await transaction
-      .insertInto('entitlements')
-      .values({
-        companyId,
-        active: true,
-        plan: 'yearly',
-        trial: false,
-        expiresAt,
-        willRenew: false,
-        source: 'operator',
-      })
-      .execute();
+    const context = { transaction, member: { companyId, userId: null }, now: new Date() };
+    await grantEntitlement(context, { plan: 'yearly', expiresAt });
   }
   return { companyId, roleIds };
 }

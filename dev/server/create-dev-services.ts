@@ -1,11 +1,17 @@
 import { createServices, type Services } from '@pergola/server/services';
 import type { Settings } from '@pergola/server/settings';
 
+import { buildPageAssetsOnce } from '../../scripts/build-page-assets';
+import { createLocalStoreSettings } from './local-store';
+
 export type DevSettings = Partial<Settings> &
   Pick<Settings, 'databaseUrl' | 'publicUrl' | 'fileDirectory' | 'smtpUrl'>;
 
 /** The server's services as development, tests and benchmarks run them. */
-export function createDevServices(settings: DevSettings, getCurrentTime?: () => Date): Promise<Services> {
+export async function createDevServices(
+  settings: DevSettings,
+  getCurrentTime?: () => Date,
+): Promise<Services> {
   return createServices(
     {
       corsOrigins: [],
@@ -15,8 +21,9 @@ export function createDevServices(settings: DevSettings, getCurrentTime?: () => 
       mailFrom: 'Pergola <no-reply@demo.test>',
       logLevel: 'error',
       webDirectory: null,
+      ...(await createLocalStoreSettings(settings.publicUrl)),
       ...settings,
     },
-    { workerUrl: new URL('worker.js', import.meta.url), getCurrentTime },
+    { workerUrl: new URL('worker.js', import.meta.url), getCurrentTime, loadPageAssets: buildPageAssetsOnce },
   );
 }

@@ -7,12 +7,13 @@ import { closeServices } from '@pergola/server/services';
 import type { Settings } from '@pergola/server/settings';
 
 import { createDevServices } from '../../dev/server/create-dev-services';
+import { registerLocalStore } from '../../dev/server/local-store';
 import { startMailbox } from '../../dev/server/mailbox';
 import { createTestDatabase } from './template-database';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** The real server on a free loopback port, with its own database, file directory and SMTP mailbox. */
+/** The real server on a free loopback port, with its own database, file directory, mailbox and local store. */
 export async function startTestServer(settings: Partial<Settings> = {}) {
   const database = await createTestDatabase();
   const mailbox = await startMailbox();
@@ -23,6 +24,7 @@ export async function startTestServer(settings: Partial<Settings> = {}) {
     () => fixedTime ?? new Date(),
   );
   const server = await createServer(services);
+  registerLocalStore(server);
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
   services.settings.publicUrl = url;
 

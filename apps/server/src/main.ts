@@ -4,6 +4,7 @@ import closeWithGrace from 'close-with-grace';
 
 import { createServer } from './create-server';
 import { migrateDatabase } from './db/migrate';
+import { readPageAssets } from './pages/page-assets';
 import { findChromium } from './pdf/find-chromium';
 import { closeServices, createServices } from './services';
 import { readSettings } from './settings';
@@ -18,7 +19,11 @@ async function startServer(): Promise<void> {
     throw new Error(`The database at DATABASE_URL could not be migrated: ${error.message || error.code}`);
   });
 
-  const services = await createServices(settings, { workerUrl: new URL('worker.js', import.meta.url) });
+  const pageAssets = await readPageAssets(fileURLToPath(new URL('page-assets', import.meta.url)));
+  const services = await createServices(settings, {
+    workerUrl: new URL('worker.js', import.meta.url),
+    loadPageAssets: async () => pageAssets,
+  });
   const server = await createServer(services);
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err }) => {
     if (err) server.log.fatal({ err }, 'uncaught error');

@@ -1,5 +1,14 @@
 import Joi from 'joi';
 
+/** A variable that is required when `leadingName` is set, and refused when it is not. */
+export function createDependentVariable(leadingName: string): Joi.StringSchema {
+  return Joi.string().when(leadingName, {
+    is: Joi.exist(),
+    then: Joi.required(),
+    otherwise: Joi.forbidden(),
+  });
+}
+
 /** Validates environment variables. The error lists every invalid one, and never quotes a value. */
 export function readEnvironment<Name extends string>(
   schemas: Record<Name, Joi.StringSchema>,

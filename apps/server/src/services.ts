@@ -1,9 +1,11 @@
 import { createTransport, type Transporter } from 'nodemailer';
 
 import { connectDatabase, type Database } from './db/database';
+import { createStores, type Stores } from './features/billing/create-stores';
 import { createDirectoryFileStore } from './files/directory-file-store';
 import type { FileStore } from './files/file-store';
 import { createTokenSigner, type TokenSigner } from './http/token-signer';
+import type { PageAssets } from './pages/page-assets';
 import { createPdfRenderer, type PdfRenderer } from './pdf/pdf-renderer';
 import type { Settings } from './settings';
 import { createWorkerPool, type WorkerPool } from './workers/worker-pool';
@@ -15,15 +17,18 @@ export interface Services {
   fileStore: FileStore;
   pdfRenderer: PdfRenderer;
   mailer: Transporter;
+  stores: Stores;
   tokenSigner: TokenSigner;
   workerPool: WorkerPool;
   getCurrentTime(): Date;
+  loadPageAssets(): Promise<PageAssets>;
 }
 
 interface ServiceOptions {
   /** The module that worker threads load; its default export is that of `workers/run-task`. */
   workerUrl: URL;
   getCurrentTime?: () => Date;
+  loadPageAssets(): Promise<PageAssets>;
 }
 
 async function createFileStore({ s3, fileDirectory }: Settings): Promise<FileStore> {
@@ -33,16 +38,18 @@ async function createFileStore({ s3, fileDirectory }: Settings): Promise<FileSto
 }
 
 export async function createServices(settings: Settings, options: ServiceOptions): Promise<Services> {
-  const { workerUrl, getCurrentTime = (): Date => new Date() } = options;
+  const { workerUrl, loadPageAssets, getCurrentTime = (): Date => new Date() } = options;
   return {
     settings,
     database: connectDatabase(settings.databaseUrl),
     fileStore: await createFileStore(settings),
     pdfRenderer: createPdfRenderer(),
     mailer: createTransport(settings.smtpUrl, { from: settings.mailFrom }),
+    stores: await createStores(settings),
     tokenSigner: await createTokenSigner(settings.tokenSecret, getCurrentTime),
     workerPool: createWorkerPool(workerUrl),
     getCurrentTime,
+    loadPageAssets,
   };
 }
 

@@ -33,3 +33,29 @@ test('a bucket without an endpoint is refused instead of storing files on the lo
 test('the public address loses its trailing slash', () => {
   expect(readSettings(environment, 'web').publicUrl).toBe('https://pergola.example');
 });
+
+test('no store is configured by default', () => {
+  expect(readSettings(environment, 'web')).toMatchObject({
+    apple: null,
+    google: null,
+    sandboxCompanyIds: [],
+  });
+});
+
+test('a store that is partly configured is refused, with each missing setting named', () => {
+  expect(() => readSettings({ ...environment, APPLE_BUNDLE_ID: 'app.pergola.quoting' }, 'web')).toThrow(
+    /APPLE_APP_ID.*APPLE_ROOT_CERTIFICATE_FILE.*TERMS_URL.*PRIVACY_URL/s,
+  );
+});
+
+test.for([
+  ['APPLE_ROOT_CERTIFICATE_FILE', { APPLE_BUNDLE_ID: 'app.pergola.quoting', APPLE_APP_ID: '1' }],
+  ['GOOGLE_SERVICE_ACCOUNT_FILE', { GOOGLE_PACKAGE_NAME: 'app.pergola.quoting' }],
+] as const)('%s is refused when it names a file of another kind', ([name, storeVariables]) => {
+  const links = {
+    TERMS_URL: 'https://pergola.example/terms',
+    PRIVACY_URL: 'https://pergola.example/privacy',
+  };
+  const variables = { ...environment, ...links, ...storeVariables, [name]: 'package.json' };
+  expect(() => readSettings(variables, 'web')).toThrow(`${name} must name`);
+});

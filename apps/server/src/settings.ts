@@ -2,7 +2,8 @@ import { resolve } from 'node:path';
 
 import Joi from 'joi';
 
-import { readEnvironment } from './read-environment';
+import { createDependentVariable, readEnvironment } from './read-environment';
+import { readStoreSettings, STORE_VARIABLES, type StoreSettings } from './store-settings';
 
 export interface S3Settings {
   endpoint: string;
@@ -18,7 +19,7 @@ export interface AdminSettings {
   publicUrl: string;
 }
 
-export interface Settings extends AdminSettings {
+export interface Settings extends AdminSettings, StoreSettings {
   /** Origins other than the server's own from which a browser may call the API. */
   corsOrigins: string[];
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
@@ -43,14 +44,11 @@ const ADMIN_VARIABLES = {
     .required(),
 };
 
-const requiredWithS3 = Joi.string().when('S3_ENDPOINT', {
-  is: Joi.exist(),
-  then: Joi.required(),
-  otherwise: Joi.forbidden(),
-});
+const requiredWithS3 = createDependentVariable('S3_ENDPOINT');
 
 const SERVER_VARIABLES = {
   ...ADMIN_VARIABLES,
+  ...STORE_VARIABLES,
   TOKEN_SECRET: Joi.string().min(32).required(),
   SMTP_URL: Joi.string()
     .pattern(/^smtps?:\/\//, 'smtps://user:password@host:465')
@@ -82,6 +80,7 @@ export function readSettings(
   const variables = readEnvironment(SERVER_VARIABLES, environment);
   return {
     ...readAdminSettings(environment),
+    ...readStoreSettings(variables),
     host: variables.HOST,
     port: Number(variables.PORT),
     corsOrigins: [],

@@ -20,7 +20,13 @@ export const createCompanyCommand = new Command('create-company')
   .action(async (options: OwnerOptions & { name: string }) => {
     const message = await runAdminTransaction(async (context) => {
       const { companyId } = await createCompany(context.transaction, { name: options.name.trim() });
-      return `Created company ${companyId}\n${await inviteOwner(context, companyId, options)}`;
+      return [
+        `Created company ${companyId}`,
+        await inviteOwner(context, companyId, options),
+        '',
+        'The company has no subscription yet. Its owner can buy one in the app, or you can grant access:',
+        `npm run admin -- grant-entitlement --company ${companyId} --until YYYY-MM-DD`,
+      ].join('\n');
     });
     console.log(message);
   });

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 
 import { createCompanyCommand } from './create-company';
+import { endEntitlementCommand, grantEntitlementCommand } from './entitlement-commands';
 import { inviteOwnerCommand } from './invite-owner';
 import { listCompaniesCommand } from './list-companies';
 
@@ -8,6 +9,8 @@ const program = new Command('npm run admin --')
   .description('Operator commands. They need DATABASE_URL and PUBLIC_URL.')
   .addCommand(createCompanyCommand)
   .addCommand(inviteOwnerCommand)
+  .addCommand(grantEntitlementCommand)
+  .addCommand(endEntitlementCommand)
   .addCommand(listCompaniesCommand);
 
 try {

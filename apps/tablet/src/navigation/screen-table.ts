@@ -1,4 +1,3 @@
-import { billingScreens } from '../features/billing/screens';
 import { boqScreens } from '../features/boq/screens';
 import { catalogScreens } from '../features/catalog/screens';
 import { companyScreens } from '../features/company/screens';
@@ -13,7 +12,6 @@ import { workshopScreens } from '../features/workshop/screens';
 import type { ScreenDefinition } from './screen-definition';
 
 export const SCREENS: ScreenDefinition[] = [
-  ...billingScreens,
   ...boqScreens,
   ...catalogScreens,
   ...companyScreens,

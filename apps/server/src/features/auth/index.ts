@@ -48,8 +48,8 @@ export const authFeature: Feature = {
       requestPasswordReset(context, context.body.email),
     ),
 
-    handleUser(authRoutes.getAccount, ({ services, session }) =>
-      loadAccount(services.database, session.userId),
+    handleUser(authRoutes.getAccount, ({ services, session, now }) =>
+      loadAccount(services.database, session.userId, now),
     ),
   ],
   jobs: [sendPasswordResetJob, pruneCredentialsJob],

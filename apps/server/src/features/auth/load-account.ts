@@ -6,6 +6,7 @@ import type { Database } from '../../db/database';
 async function loadMembership(
   database: Database,
   member: { id: string; companyId: string; roleId: string },
+  now: Date,
 ): Promise<Membership> {
   const [company, role, entitlement] = await Promise.all([
     database.selectFrom('companies').selectAll().where('id', '=', member.companyId).executeTakeFirstOrThrow(),
@@ -16,7 +17,10 @@ async function loadMembership(
       .where('companyId', '=', member.companyId)
       .executeTakeFirst(),
   ]);
-  return { memberId: member.id, company, role, entitlement: entitlement ?? null };
+  if (entitlement === undefined) return { memberId: member.id, company, role, entitlement: null };
+  // The stored flag is as old as the last store update. Devices rely on this one to withhold offline grace.
+  const active = entitlement.active && entitlement.expiresAt > now.toISOString();
+  return { memberId: member.id, company, role, entitlement: { ...entitlement, active } };
 }
 
 export function loadUser(database: Database, userId: string): Promise<User> {
@@ -27,7 +31,7 @@ export function loadUser(database: Database, userId: string): Promise<User> {
     .executeTakeFirstOrThrow(() => new ProblemError('unauthenticated'));
 }
 
-export async function loadAccount(database: Database, userId: string): Promise<Account> {
+export async function loadAccount(database: Database, userId: string, now: Date): Promise<Account> {
   const user = await loadUser(database, userId);
   const members = await database
     .selectFrom('members')
@@ -36,5 +40,8 @@ export async function loadAccount(database: Database, userId: string): Promise<A
     .where('status', '=', 'active')
     .orderBy('companyId')
     .execute();
-  return { user, memberships: await Promise.all(members.map((member) => loadMembership(database, member))) };
+  return {
+    user,
+    memberships: await Promise.all(members.map((member) => loadMembership(database, member, now))),
+  };
 }

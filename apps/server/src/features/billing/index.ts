@@ -1,3 +1,28 @@
-import type { Feature } from '../feature';
+import { billingRoutes } from '@pergola/api/routes/billing';
+import { STORES } from '@pergola/domain/billing';
+import { ProblemError } from '@pergola/domain/problems';
 
-export const billingFeature: Feature = { handlers: [] };
+import { handle, handleLongRunning, handlePublic } from '../../http/handle';
+import type { Feature } from '../feature';
+import { applyStoreUpdate } from './apply-store-update';
+import { checkGoogleSubscriptionJob, queueGoogleChecksJob } from './check-google-subscriptions';
+import { verifyPurchase } from './verify-purchase';
+
+export const billingFeature: Feature = {
+  handlers: [
+    handle(billingRoutes.getBillingOptions, async ({ services: { settings, stores } }) => ({
+      stores: STORES.filter((store) => stores[store] !== null),
+      termsUrl: settings.termsUrl,
+      privacyUrl: settings.privacyUrl,
+    })),
+
+    handleLongRunning(billingRoutes.verifyPurchase, (context) => verifyPurchase(context, context.body)),
+
+    handlePublic(billingRoutes.receiveAppleNotification, async ({ services, body }) => {
+      if (services.stores.apple === null) throw new ProblemError('store-not-configured');
+      const purchase = await services.stores.apple.readNotification(body.signedPayload);
+      if (purchase !== null) await applyStoreUpdate(services, purchase);
+    }),
+  ],
+  jobs: [checkGoogleSubscriptionJob, queueGoogleChecksJob],
+};

@@ -1,5 +1,52 @@
-import type { ReactNode } from 'react';
+import { getAccessLevel, type AccessLevel } from '@pergola/domain/billing';
+import { hasProblemCode } from '@pergola/domain/problems';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
 
+import { LoadingState, QueryView } from '../../ui';
+import { useSession } from '../session';
+import { useSyncStatus } from '../sync';
+import { useUnfinishedPurchases } from './use-billing-service';
+
+const CLOCK_INTERVAL_MS = 10_000;
+
+function useAccessLevel(): AccessLevel {
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(new Date()), CLOCK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return getAccessLevel(useSession().entitlement, now);
+}
+
+function LazyLockedApp(props: { isReadOnlyPeriod: boolean; children: ReactNode }): ReactNode {
+  const component = useQuery({
+    queryKey: ['locked-app-component'],
+    queryFn: async () => (await import('../settings/screen-components')).LockedApp,
+    staleTime: Infinity,
+    meta: { persist: false },
+  });
+  return <QueryView query={component}>{(LockedApp) => <LockedApp {...props} />}</QueryView>;
+}
+
+/** Renders the app while the company is entitled, and the subscription gate otherwise. */
 export function EntitlementGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const queryClient = useQueryClient();
+  const accessLevel = useAccessLevel();
+  const { pullError } = useSyncStatus();
+  useUnfinishedPurchases();
+
+  // Fetches what the server refused while the gate was shown, so that it is cached for offline work.
+  useEffect(() => {
+    if (accessLevel !== 'full') return;
+    void queryClient.invalidateQueries({
+      predicate: ({ state }) => hasProblemCode(state.error, 'subscription-required'),
+    });
+  }, [accessLevel, queryClient]);
+
+  if (accessLevel !== 'full') {
+    return <LazyLockedApp isReadOnlyPeriod={accessLevel === 'read-only'}>{children}</LazyLockedApp>;
+  }
+  // Just after an expiry or a purchase, the entitlement and the last pull disagree until one is fetched again.
+  return hasProblemCode(pullError, 'subscription-required') ? <LoadingState /> : children;
 }

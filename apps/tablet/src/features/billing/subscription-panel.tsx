@@ -1,40 +1,59 @@
-import { defineTexts } from '@pergola/locale';
+import { isOwnerRole, type Entitlement } from '@pergola/domain/accounts';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import { useState, type ReactNode } from 'react';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Handshake from 'lucide-react-native/icons/handshake';
+import type { ReactNode } from 'react';
 
-import { Badge, ListRow, Panel, useTexts } from '../../ui';
+import { Badge, ListRow, Panel, Stack, useTexts } from '../../ui';
 import { useFormatters, useSession } from '../session';
+import { billingTexts } from './billing-texts';
+import { LegalLinks } from './legal-links';
+import { openStoreSubscriptions } from './open-store-subscriptions';
 
-const texts = defineTexts({
-  title: { en: 'Subscription', he: 'מנוי' },
-  monthly: { en: 'Monthly plan', he: 'מסלול חודשי' },
-  yearly: { en: 'Yearly plan', he: 'מסלול שנתי' },
-  active: { en: 'Active', he: 'פעיל' },
-  trial: { en: 'Free trial', he: 'תקופת ניסיון' },
-  none: { en: 'No active subscription', he: 'אין מנוי פעיל' },
-  renewsOn: { en: 'Renews on {{date}}', he: 'יתחדש ב־{{date}}' },
-  endsOn: { en: 'Valid until {{date}}', he: 'בתוקף עד {{date}}' },
-});
+function getDateTextKey({
+  active,
+  trial,
+  willRenew,
+}: Entitlement): 'endedOn' | 'validUntil' | 'firstPaymentOn' | 'renewsOn' {
+  if (!active) return 'endedOn';
+  if (!willRenew) return 'validUntil';
+  return trial ? 'firstPaymentOn' : 'renewsOn';
+}
+
+function StatusBadge({ entitlement: { active, trial } }: { entitlement: Entitlement }): ReactNode {
+  const t = useTexts(billingTexts);
+  if (!active) return <Badge tone="warning" label={t('ended')} />;
+  return <Badge tone="success" label={t(trial ? 'trial' : 'active')} />;
+}
 
 export function SubscriptionPanel(): ReactNode {
-  const t = useTexts(texts);
-  const { entitlement } = useSession();
+  const t = useTexts(billingTexts);
+  const { entitlement, role } = useSession();
   const { formatDate } = useFormatters();
-  const [openedAt] = useState(Date.now);
+  if (entitlement === null) return null;
+  const { plan, source, expiresAt } = entitlement;
   return (
-    <Panel title={t('title')} isList>
-      {entitlement?.active && Date.parse(entitlement.expiresAt) > openedAt ? (
+    <Stack gap="none">
+      <Panel title={t('subscription')} isList>
         <ListRow
           icon={CreditCard}
-          title={t(entitlement.plan)}
-          subtitle={t(entitlement.willRenew ? 'renewsOn' : 'endsOn', {
-            date: formatDate(entitlement.expiresAt),
-          })}
-          trailing={<Badge tone="success" label={t(entitlement.trial ? 'trial' : 'active')} />}
+          title={t(`${plan}Plan`)}
+          subtitle={t(getDateTextKey(entitlement), { date: formatDate(expiresAt) })}
+          trailing={<StatusBadge entitlement={entitlement} />}
         />
-      ) : (
-        <ListRow icon={CreditCard} title={t('none')} />
-      )}
-    </Panel>
+        {source === 'operator' && (
+          <ListRow icon={Handshake} title={t('granted')} subtitle={t('grantedExplanation')} />
+        )}
+        {source !== 'operator' && isOwnerRole(role) && (
+          <ListRow
+            icon={ExternalLink}
+            title={t('manage', { storeName: t(source) })}
+            subtitle={t('manageExplanation')}
+            onPress={() => openStoreSubscriptions(source)}
+          />
+        )}
+      </Panel>
+      <LegalLinks />
+    </Stack>
   );
 }

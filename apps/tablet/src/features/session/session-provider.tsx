@@ -1,7 +1,8 @@
 import { bindScope, type AccountScope, type ApiClient } from '@pergola/api';
 import { accountRoutes } from '@pergola/api/routes/account';
 import { authRoutes } from '@pergola/api/routes/auth';
-import type { Membership, User } from '@pergola/domain/accounts';
+import type { Account, Membership, User } from '@pergola/domain/accounts';
+import { deactivateEntitlement } from '@pergola/domain/billing';
 import { hasProblemCode, ProblemError } from '@pergola/domain/problems';
 import { deepEqual } from 'fast-equals';
 import { useStore } from 'jotai';
@@ -35,13 +36,24 @@ function connectAccount(
   function handleApiError(error: unknown): void {
     if (!isStillSignedIn()) return;
     if (hasProblemCode(error, 'unauthenticated')) endSession(error);
-    // The role, membership or entitlement may have changed.
-    else if (error instanceof ProblemError && [402, 403].includes(error.status)) void refreshAccount();
+    // A 402 ends a renewal's offline grace, even if the connection drops before the account is fetched.
+    else if (hasProblemCode(error, 'subscription-required'))
+      void api.call(authRoutes.getAccount).catch(getUnentitledAccount).then(storeAccount);
+    // The role or membership may have changed.
+    else if (error instanceof ProblemError && error.status === 403) void refreshAccount();
+  }
+
+  function getUnentitledAccount(): Account | null {
+    const account = store.get(accountAtom);
+    return account && deactivateEntitlement(account, scope.companyId);
   }
 
   async function refreshAccount(): Promise<void> {
     // With the server unreachable, the stored account stays in force.
-    const account = await api.call(authRoutes.getAccount).catch(() => null);
+    storeAccount(await api.call(authRoutes.getAccount).catch(() => null));
+  }
+
+  function storeAccount(account: Account | null): void {
     if (account === null || !isStillSignedIn()) return;
     if (account.memberships.length === 0) endSession(new ProblemError('no-membership'));
     else if (!deepEqual(account, store.get(accountAtom))) store.set(accountAtom, account);

@@ -5,6 +5,6 @@ export const settingsScreens: ScreenDefinition[] = [
     name: 'Settings',
     path: 'settings',
     section: 'Settings',
-    load: () => import('./settings-screen'),
+    load: async () => ({ default: (await import('./screen-components')).SettingsScreen }),
   }),
 ];

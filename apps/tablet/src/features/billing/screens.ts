@@ -1,3 +1,0 @@
-import type { ScreenDefinition } from '../../navigation';
-
-export const billingScreens: ScreenDefinition[] = [];

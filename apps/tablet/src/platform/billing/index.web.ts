@@ -1,0 +1,3 @@
+import type { BillingServices } from '../../services/billing';
+
+export const billingServices: BillingServices = { createBillingService: null };

@@ -1,0 +1,3 @@
+export * from './access-level';
+export * from './derive-entitlement';
+export * from './products';
