@@ -40,6 +40,13 @@ export function createRow(
   };
 }
 
+export function moveRow(row: SceneRow, offset: Vector3): SceneRow {
+  return {
+    ...row,
+    positions: roundValues(row.positions.map((value, index) => value + (offset[index % 3] as number))),
+  };
+}
+
 export function createMesh(
   material: SceneMaterial,
   rows: SceneRow[],
@@ -86,10 +93,13 @@ export function measureBounds(meshes: SceneMesh[]): Bounds {
   const max: Vector3 = [-Infinity, -Infinity, -Infinity];
   for (const { positions, step, count } of rows) {
     for (const axis of [0, 1, 2] as const) {
-      const values = positions.filter((_value, index) => index % 3 === axis);
       const lastShift = step[axis] * (count - 1);
-      min[axis] = Math.min(min[axis], Math.min(...values) + Math.min(0, lastShift));
-      max[axis] = Math.max(max[axis], Math.max(...values) + Math.max(0, lastShift));
+      const [lowShift, highShift] = [Math.min(0, lastShift), Math.max(0, lastShift)];
+      for (let offset = axis; offset < positions.length; offset += 3) {
+        const value = positions[offset] as number;
+        if (value + lowShift < min[axis]) min[axis] = value + lowShift;
+        if (value + highShift > max[axis]) max[axis] = value + highShift;
+      }
     }
   }
   return { min, max };

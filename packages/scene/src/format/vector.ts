@@ -38,15 +38,16 @@ export function normalizeVector(vector: Vector3): Vector3 {
 }
 
 /** Counter-clockwise when seen from above. */
-export function rotateAboutY([x, y, z]: Vector3, angleRad: number): Vector3 {
+export function rotateAboutY(vector: Vector3, angleRad: number): Vector3 {
   const sine = Math.sin(angleRad);
   const cosine = Math.cos(angleRad);
-  return [x * cosine + z * sine, y, z * cosine - x * sine];
+  return [vector[0] * cosine + vector[2] * sine, vector[1], vector[2] * cosine - vector[0] * sine];
 }
 
 /** Reads vertex `index` of a flat array of positions or normals. */
 export function readVector(values: number[], index: number): Vector3 {
-  return values.slice(index * 3, index * 3 + 3) as Vector3;
+  const offset = index * 3;
+  return [values[offset], values[offset + 1], values[offset + 2]] as Vector3;
 }
 
 /** Applies `transform` to each vector of a flat array of positions or normals. */
@@ -55,7 +56,9 @@ export function mapVectors(
   transform: (vector: Vector3, index: number) => Vector3,
 ): number[] {
   const result: number[] = [];
-  for (let index = 0; index < values.length / 3; index++)
-    result.push(...transform(readVector(values, index), index));
+  for (let index = 0; index < values.length / 3; index++) {
+    const vector = transform(readVector(values, index), index);
+    result.push(vector[0], vector[1], vector[2]);
+  }
   return result;
 }

@@ -1,6 +1,7 @@
 import {
   BufferAttribute,
   BufferGeometry,
+  FrontSide,
   Group,
   Mesh,
   MeshBasicMaterial,
@@ -13,7 +14,11 @@ import { mergeRows } from '../format/merge-rows';
 import type { MaterialCache } from './material-cache';
 
 /** A hidden wall draws nothing, but still casts its shadow. */
-const HIDDEN_MATERIAL = new MeshBasicMaterial({ colorWrite: false, depthWrite: false });
+const HIDDEN_MATERIAL = new MeshBasicMaterial({
+  colorWrite: false,
+  depthWrite: false,
+  shadowSide: FrontSide,
+});
 
 export interface MeshLayer {
   group: Group;

@@ -7,7 +7,7 @@ import {
   type Vector3,
 } from '../../format';
 import { MATERIALS } from '../materials';
-import { createSceneryMesh, transformGeometry } from '../mesh';
+import { createSceneryMesh, moveRow, transformGeometry } from '../mesh';
 import { buildBox } from '../shapes/box';
 import { buildContactShadow } from '../shapes/contact-shadow';
 import { isInsideFootprint, type FootprintEdge } from './footprint';
@@ -61,6 +61,13 @@ const LOUNGE = [
   { furniture: buildSofa(1), x: 1.1, yawRad: -Math.PI / 2 },
 ];
 
+const LOUNGE_MESHES = MATERIAL_NAMES.map((name) => {
+  const geometries = LOUNGE.flatMap(({ furniture, x, yawRad }) =>
+    furniture[name].map((geometry) => transformGeometry(geometry, { offset: [x, 0, 0], yawRad })),
+  );
+  return createSceneryMesh(MATERIALS[name], geometries);
+});
+
 /** The position nearest to the middle at which the whole lounge stands under the roof. */
 function findLoungePosition(edges: FootprintEdge[], { min, max }: Bounds): Vector3 | undefined {
   const shares = [0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8];
@@ -83,12 +90,5 @@ function findLoungePosition(edges: FootprintEdge[], { min, max }: Bounds): Vecto
 export function buildFurniture(edges: FootprintEdge[], bounds: Bounds): SceneMesh[] {
   const position = findLoungePosition(edges, bounds);
   if (position === undefined) return [];
-  return MATERIAL_NAMES.map((name) => {
-    const geometries = LOUNGE.flatMap(({ furniture, x, yawRad }) =>
-      furniture[name].map((geometry) =>
-        transformGeometry(geometry, { offset: addVectors(position, [x, 0, 0]), yawRad }),
-      ),
-    );
-    return createSceneryMesh(MATERIALS[name], geometries);
-  });
+  return LOUNGE_MESHES.map((mesh) => ({ ...mesh, rows: mesh.rows.map((row) => moveRow(row, position)) }));
 }

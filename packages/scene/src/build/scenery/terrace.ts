@@ -1,8 +1,8 @@
 import type { Assembly } from '@pergola/engine';
 
-import { MM_PER_METRE, type Bounds, type SceneMesh, type Vector3 } from '../../format';
+import { MM_PER_METRE, ORIGIN, type Bounds, type SceneMesh, type SceneRow, type Vector3 } from '../../format';
 import { MATERIALS } from '../materials';
-import { createMesh, createRow, createSceneryMesh, transformGeometry } from '../mesh';
+import { createMesh, createRow, createSceneryMesh, moveRow, transformGeometry } from '../mesh';
 import { buildBox } from '../shapes/box';
 import { buildContactShadow } from '../shapes/contact-shadow';
 import { buildShrub } from '../shapes/foliage';
@@ -20,8 +20,10 @@ const PLANTER = {
   shrubRadius: 0.27,
 };
 /** Two interleaved rows of one shrub, which hide its repetition. */
-const SHRUB_SPACINGS = [0.33, 0.53];
-const SHRUB = buildShrub(PLANTER.shrubRadius);
+const SHRUB_ROWS = [0.33, 0.53].map((spacing, index) => ({
+  spacing,
+  row: createRow(transformGeometry(buildShrub(PLANTER.shrubRadius), { offset: ORIGIN, yawRad: index })),
+}));
 
 /** The paved floor and the ground around it. A post that ends above the floor stands on a plinth. */
 export function buildTerrace({ min, max }: Bounds, postFeet: Vector3[], hasBackWall: boolean): SceneMesh[] {
@@ -76,13 +78,10 @@ export function buildPlanter({ min, max }: Bounds): SceneMesh[] {
   const back: Vector3 = [x - halfWidth, 0, min[2] + PLANTER.inset];
   const front: Vector3 = [x + halfWidth, height, max[2] + PLANTER.inset];
   const hedgeLength = front[2] - back[2] - 2 * halfWidth;
-  const shrubRows = SHRUB_SPACINGS.map((spacing, index) => {
+  const firstCentre: Vector3 = [x, height + halfWidth, back[2] + halfWidth];
+  const shrubRows = SHRUB_ROWS.map(({ spacing, row }): SceneRow => {
     const gapCount = Math.ceil(hedgeLength / spacing);
-    const firstShrub = transformGeometry(SHRUB, {
-      offset: [x, height + halfWidth, back[2] + halfWidth],
-      yawRad: index,
-    });
-    return createRow(firstShrub, { count: gapCount + 1, step: [0, 0, hedgeLength / gapCount] });
+    return { ...moveRow(row, firstCentre), count: gapCount + 1, step: [0, 0, hedgeLength / gapCount] };
   });
   return [
     createSceneryMesh(MATERIALS.darkMetal, [buildBox(back, front)]),
