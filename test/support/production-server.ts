@@ -36,6 +36,7 @@ export async function createDeployment() {
     const [command, ...args] = [...wrapper, process.execPath, join(directory, 'main.js')];
     const child = spawn(command as string, args, {
       env: {
+        NODE_ENV: 'production',
         PATH: process.env.PATH,
         HOME: process.env.HOME,
         CHROMIUM_PATH: process.env.CHROMIUM_PATH,

@@ -4,15 +4,16 @@ import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import formBody from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { ProblemError } from '@pergola/domain/problems';
 import fastify, { type FastifyInstance } from 'fastify';
+import { destination } from 'pino';
 
 import { FEATURES } from './features';
-import { LOG_SERIALIZERS } from './http/log-serializers';
+import { logResponse, serializeError } from './http/logging';
 import { registerRoutes } from './http/register-routes';
+import { setSecurityHeaders } from './http/security-headers';
 import { sendProblem } from './http/send-problem';
 import { serveWebApp } from './http/serve-web-app';
 import { startJobRunner } from './jobs/start-job-runner';
@@ -22,31 +23,28 @@ import type { Services } from './services';
 export async function createServer(services: Services): Promise<FastifyInstance> {
   const { settings } = services;
   const server = fastify({
-    logger: { level: settings.logLevel, serializers: LOG_SERIALIZERS },
+    logger: {
+      level: settings.logLevel,
+      serializers: { err: serializeError },
+      stream: destination({ sync: false }),
+    },
+    disableRequestLogging: true,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     genReqId: () => randomUUID(),
     routerOptions: { maxParamLength: 1000 },
   });
 
-  server.addHook('onRequest', async (request, reply) => void reply.header('x-request-id', request.id));
+  server.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
+  server.addHook('onResponse', logResponse);
   server.setErrorHandler(sendProblem);
   server.setNotFoundHandler((request, reply) => sendProblem(new ProblemError('not-found'), request, reply));
   server.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
   );
 
-  await server.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        fontSrc: ["'self'", 'data:'],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        upgradeInsecureRequests: null,
-      },
-    },
-    crossOriginResourcePolicy: { policy: 'same-site' },
-  });
   await server.register(cors, {
     origin: settings.corsOrigins,
     credentials: true,

@@ -2,6 +2,7 @@ import { runCompanyTransaction } from '@pergola/server/db/database';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 
+import { createTestProject } from '../../support/projects';
 import { test } from '../../support/server-test';
 import { createTestCompany } from '../../support/test-company';
 
@@ -60,4 +61,25 @@ test('a company transaction cannot read password hashes', async ({ server, compa
     transaction.selectFrom('users').select('passwordHash').execute(),
   );
   await expect(reading).rejects.toThrow('permission denied');
+});
+
+test("a read that shares the guard's statement cannot see another company's row", async ({
+  server,
+  company,
+}) => {
+  const otherCompany = await createTestCompany(server);
+  const project = await createTestProject(await otherCompany.signIn('owner'));
+  await company.signIn('owner');
+
+  const { rows } = await sql`
+    select membership.company_id, target.id
+    from authorize_member(
+      (select sessions.id from sessions join users on users.id = user_id where email = ${company.getEmail('owner')}),
+      null, now()
+    ) membership
+    left join lateral get_project(
+      case when membership.is_owner then ${otherCompany.companyId}::uuid end, ${project.id}
+    ) target on true`.execute(server.services.database);
+
+  expect(rows).toEqual([{ companyId: company.companyId, id: null }]);
 });

@@ -2,7 +2,7 @@ import { s, type MemberAccess, type Route } from '@pergola/api';
 import type { Permission } from '@pergola/domain/permissions';
 import { ProblemError } from '@pergola/domain/problems';
 import type { FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../db/database';
 import type { Services } from '../services';
@@ -59,27 +59,53 @@ export function assertAccess(member: AuthorizedMember, access: MemberAccess): vo
   if (!hasAccess(member, access)) throw new ProblemError('not-permitted');
 }
 
-/** Checks session, membership, entitlement and permission, and confines `transaction` to the company. */
-export async function authorizeMember(
-  transaction: Database,
-  { request, route, session, now }: { request: FastifyRequest; route: Route; session: Session; now: Date },
-): Promise<AuthorizedMember> {
+interface GuardInput {
+  request: FastifyRequest;
+  route: Route;
+  session: Session;
+  now: Date;
+}
+
+function selectMemberships({ request, session, now }: GuardInput): RawBuilder<MembershipRow> {
   const companyId = request.headers['x-company-id'];
   if (companyIdSchema.validate(companyId).error) throw new ProblemError('company-required');
+  return sql`select * from authorize_member(${session.sessionId}, ${companyId ?? null}, ${now})`;
+}
 
-  const { rows } =
-    await sql<MembershipRow>`select * from authorize_member(${session.sessionId}, ${companyId ?? null}, ${now})`.execute(
-      transaction,
-    );
+function checkMemberships(rows: MembershipRow[], { route, session }: GuardInput): AuthorizedMember {
   const [row] = rows;
   if (row === undefined) throw new ProblemError('unauthenticated');
   if (rows.length > 1) throw new ProblemError('company-required');
 
-  const { memberId, isEntitled, ...membership } = row;
+  const { memberId, companyId, permissions, isOwner, isEntitled } = row;
   if (memberId === null) throw new ProblemError('no-membership');
   if (!isEntitled && !route.isEntitlementExempt) throw new ProblemError('subscription-required');
 
-  const member = { ...membership, memberId, userId: session.userId };
+  const member = { userId: session.userId, memberId, companyId, permissions, isOwner };
   assertAccess(member, route.access as MemberAccess);
   return member;
+}
+
+/** Checks session, membership, entitlement and permission, and confines `transaction` to the company. */
+export async function authorizeMember(transaction: Database, input: GuardInput): Promise<AuthorizedMember> {
+  const { rows } = await selectMemberships(input).execute(transaction);
+  return checkMemberships(rows, input);
+}
+
+/**
+ * Like `authorizeMember`, and reads one row in the same statement. `rowQuery` must select from a PL/pgSQL
+ * function that takes `membership.company_id`: it then runs after the role switch, under row-level security.
+ */
+export async function authorizeMemberAndRead<Row extends { id: string }>(
+  database: Database,
+  input: GuardInput,
+  rowQuery: RawBuilder<Row>,
+): Promise<{ member: AuthorizedMember; row: Row }> {
+  const { rows } = await sql<MembershipRow>`
+    select target.*, membership.* from (${selectMemberships(input)}) membership
+    left join lateral (${rowQuery}) target on true`.execute(database);
+  const member = checkMemberships(rows, input);
+  const { memberId, permissions, isOwner, isEntitled, ...row } = rows[0] as MembershipRow & Row;
+  if (row.id === null) throw new ProblemError('not-found');
+  return { member, row: row as unknown as Row };
 }

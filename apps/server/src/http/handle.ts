@@ -2,12 +2,14 @@ import type { Readable } from 'node:stream';
 
 import type { MemberAccess, Route, RouteInput, RouteOutput } from '@pergola/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { RawBuilder } from 'kysely';
 
 import { runCompanyTransaction, type Transaction } from '../db/database';
 import type { Services } from '../services';
 import {
   assertSessionActive,
   authorizeMember,
+  authorizeMemberAndRead,
   verifyAccessToken,
   type AuthorizedMember,
   type Session,
@@ -70,6 +72,28 @@ export function handle<R extends Route & { access: MemberAccess }>(
   }
   if (route.maxUploadBytes !== undefined)
     throw new Error(`Upload route ${route.path} must use handleLongRunning`);
+  return { route, run };
+}
+
+/** A member's route that returns one row, in one database round trip where `handle` takes four. */
+export function handleRowRead<
+  R extends Route & { access: MemberAccess; method: 'GET' },
+  Row extends { id: string },
+>(
+  route: R,
+  selectRow: (input: NoInfer<RouteInput<R>>) => RawBuilder<Row>,
+  buildResponse: (row: Row, member: AuthorizedMember) => NoInfer<RouteOutput<R>>,
+): RouteHandler {
+  async function run({ request, services, now }: RequestContext): Promise<unknown> {
+    const session = await verifyAccessToken(request, services);
+    const rowQuery = selectRow(await readInput(route, request));
+    const { row, member } = await authorizeMemberAndRead(
+      services.database,
+      { request, route, session, now },
+      rowQuery,
+    );
+    return buildResponse(row, member);
+  }
   return { route, run };
 }
 

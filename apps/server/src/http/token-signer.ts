@@ -1,4 +1,5 @@
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { errors, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { LRUCache } from 'lru-cache';
 
 /** Signs expiring tokens. A token only verifies for the `audience` that it was signed for. */
 export interface TokenSigner {
@@ -15,6 +16,9 @@ export async function createTokenSigner(secret: string, getCurrentTime: () => Da
     false,
     ['sign', 'verify'],
   );
+  // A client sends the same access token many times, and checking its signature is a large share of a read.
+  const verifiedPayloads = new LRUCache<string, JWTPayload>({ max: 5000 });
+
   return {
     sign: (audience, claims, lifetimeSeconds) =>
       new SignJWT({ ...claims })
@@ -24,9 +28,15 @@ export async function createTokenSigner(secret: string, getCurrentTime: () => Da
         .sign(key),
 
     async verify<Claims>(audience: string, token: string): Promise<Claims | null> {
+      const currentDate = getCurrentTime();
+      const cached = verifiedPayloads.get(token);
+      if (cached?.aud === audience && currentDate.getTime() < (cached.exp ?? 0) * 1000)
+        return cached as Claims;
       try {
-        const options = { audience, algorithms: ['HS256'], currentDate: getCurrentTime() };
-        return (await jwtVerify<Claims>(token, key, options)).payload;
+        const options = { audience, algorithms: ['HS256'], currentDate };
+        const { payload } = await jwtVerify<Claims>(token, key, options);
+        verifiedPayloads.set(token, payload);
+        return payload;
       } catch (error) {
         if (error instanceof errors.JOSEError) return null;
         throw error;

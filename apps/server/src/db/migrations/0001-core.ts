@@ -131,7 +131,7 @@ call isolate_by_company('history_entries');
 -- matching membership, and otherwise a row per membership. It enters the company when there is exactly one.
 create function authorize_member(session_id uuid, requested_company_id uuid, request_time timestamptz)
 returns table (member_id uuid, company_id uuid, permissions text[], is_owner boolean, is_entitled boolean)
-language plpgsql as $$
+language plpgsql rows 1 as $$
 declare
   row_count integer := 0;
 begin

@@ -31,6 +31,13 @@ create index on projects using gin (search_text gin_trgm_ops) with (fastupdate =
 alter table projects alter search_text set statistics 1000;
 call isolate_by_company('projects');
 
+-- For the read that shares a statement with the guard. PL/pgSQL plans its query under the role at call time.
+create function get_project(owner_company_id uuid, project_id uuid) returns setof projects
+language plpgsql rows 1 as $$
+begin
+  return query select * from projects where company_id = owner_company_id and id = project_id;
+end $$;
+
 -- designs, boq_lines and cut_bars are derived from a project, and rewritten with it.
 create table designs (
   company_id uuid not null,

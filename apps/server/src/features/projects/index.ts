@@ -1,14 +1,14 @@
 import { projectRoutes } from '@pergola/api/routes/projects';
 import { redactProject } from '@pergola/domain/projects';
 
-import { handle } from '../../http/handle';
+import { handle, handleRowRead } from '../../http/handle';
 import type { Feature } from '../feature';
 import { createProject } from './create-project';
 import { deleteProject } from './delete-project';
 import { listBoqLines, listCutBars } from './list-calculated-rows';
 import { listProjectChanges } from './list-project-changes';
 import { listProjects } from './list-projects';
-import { loadProject } from './load-project';
+import { presentProject, selectProject } from './read-project';
 import { setProjectArchived } from './set-project-archived';
 import { updateProject } from './update-project';
 
@@ -16,9 +16,7 @@ export const projectsFeature: Feature = {
   handlers: [
     handle(projectRoutes.listProjects, (context) => listProjects(context, context.query)),
     handle(projectRoutes.listProjectChanges, (context) => listProjectChanges(context, context.query.since)),
-    handle(projectRoutes.getProject, async (context) =>
-      redactProject(await loadProject(context, context.params.id), context.member.permissions),
-    ),
+    handleRowRead(projectRoutes.getProject, ({ params }) => selectProject(params.id), presentProject),
     handle(projectRoutes.createProject, async (context) =>
       redactProject(await createProject(context, context.body), context.member.permissions),
     ),

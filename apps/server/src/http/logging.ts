@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 
 interface LoggedError {
   [key: string]: unknown;
@@ -8,7 +8,7 @@ interface LoggedError {
 }
 
 /** A message from PostgreSQL, SMTP or a parser can quote customer data, so only the code and stack frames are kept. */
-function serializeError(error: Error & { code?: unknown }): LoggedError {
+export function serializeError(error: Error & { code?: unknown }): LoggedError {
   const frames = String(error.stack)
     .split('\n')
     .filter((line) => line.startsWith('    at '));
@@ -21,8 +21,10 @@ function serializeError(error: Error & { code?: unknown }): LoggedError {
 }
 
 /** An address can hold a link's token or a search for a customer, so the route's pattern is logged instead. */
-function serializeRequest(request: FastifyRequest): { method: string; url: string | undefined } {
-  return { method: request.method, url: request.routeOptions.url };
+export async function logResponse(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  const { method, routeOptions } = request;
+  request.log.info(
+    { method, url: routeOptions.url, status: reply.statusCode, durationMs: Math.round(reply.elapsedTime) },
+    'request',
+  );
 }
-
-export const LOG_SERIALIZERS = { err: serializeError, req: serializeRequest };
