@@ -302,6 +302,26 @@ describe('changes after planning', () => {
 });
 
 describe('documents', () => {
+  test('the second file of labels holds those after the first 960', async ({ company }) => {
+    const owner = await company.signIn('owner');
+    const workOrder = await createWorkOrder(owner, {
+      widthMm: 12_000,
+      depthMm: 5800,
+      slatGapMm: 0,
+      hasJoints: true,
+      postCount: 4,
+    });
+    const { id } = await planBatch(owner, [workOrder]);
+
+    const { bytes } = await owner.call(workshopRoutes.getBatchPdf, {
+      params: { id },
+      query: { document: 'labels', labelFileIndex: 1, language: 'en' },
+    });
+
+    const marks = (await readPdf(bytes)).flatMap((page) => page.text.match(/\b1-A\d+/g) ?? []);
+    expect(marks).toHaveLength(listDrawnPieces(workOrder).length - 960);
+  });
+
   test('the purchase list leaves out the whole bars that the rack has', async ({ company }) => {
     const owner = await company.signIn('owner');
     const workOrder = await createWorkOrder(owner, {

@@ -11,10 +11,9 @@ import { LANGUAGES } from '@pergola/locale';
 import { defineRoute } from '../route';
 import * as s from '../schema';
 import { SPREADSHEET_FORMATS } from './spreadsheet-fields';
-import { sawBarsSchema } from './workshop-work-orders';
+import { printQuerySchema, sawBarsSchema } from './workshop-work-orders';
 
 const params = s.object({ id: s.uuid() });
-const language = s.oneOf(LANGUAGES);
 
 export const batchRoutes = {
   createBatch: defineRoute({
@@ -66,7 +65,7 @@ export const batchRoutes = {
     access: 'manufacturing.view',
     maxRequestsPerMinute: 60,
     params,
-    query: s.object({ document: s.oneOf(['list', 'labels']), language }),
+    query: printQuerySchema,
     response: 'file',
   }),
   listBatchPurchases: defineRoute({
@@ -86,7 +85,7 @@ export const batchRoutes = {
     access: 'manufacturing.create',
     maxRequestsPerMinute: 60,
     params,
-    query: s.object({ format: s.oneOf(['pdf', ...SPREADSHEET_FORMATS]), language }),
+    query: s.object({ format: s.oneOf(['pdf', ...SPREADSHEET_FORMATS]), language: s.oneOf(LANGUAGES) }),
     response: 'file',
   }),
   finishBatch: defineRoute({

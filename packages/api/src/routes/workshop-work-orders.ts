@@ -42,6 +42,12 @@ export const sawBarsSchema = s.array(
   s.described<SawBar>('A bar: `id`, `status`, `source`, `stockMm` and `pieces`'),
 );
 
+export const printQuerySchema = s.object({
+  document: s.oneOf(['list', 'labels']),
+  labelFileIndex: s.optional(s.integer(0, 1000)).description('Labels are split into files of 40 sheets.'),
+  language: s.oneOf(LANGUAGES),
+});
+
 const workOrderSchema = s.record<WorkOrder>({
   ...summaryFields,
   ...jobFields,
@@ -141,7 +147,7 @@ export const workOrderRoutes = {
     access: 'manufacturing.view',
     maxRequestsPerMinute: 60,
     params,
-    query: s.object({ document: s.oneOf(['list', 'labels']), language: s.oneOf(LANGUAGES) }),
+    query: printQuerySchema,
     response: 'file',
   }),
   getWorkOrderDxf: defineRoute({

@@ -3,7 +3,7 @@ import type { CatalogItem } from '@pergola/engine';
 import type { Language } from '@pergola/locale';
 
 import { joinDetails } from '../details';
-import { createSawList, getFullMark, productionTexts, type SawList } from '../saw-list';
+import { createSawList, getFullMark, LABELS_PER_FILE, productionTexts, type SawList } from '../saw-list';
 import type { PartLabel, WorkshopHeader } from '../workshop';
 
 /** The list of open work leaves out the bars that are already cut, so a reprint cannot have them cut again. */
@@ -17,16 +17,17 @@ export function createPrintedList(
   return { ...createSawList(printedBars, items), facts: omittedCount > 0 ? [omission] : [] };
 }
 
-/** One label for each piece that is needed, in the order of cutting. */
+/** One file's labels: one for each piece that is needed, in the order of cutting. */
 export function listLabels(
   bars: SawBar[],
   items: CatalogItem[],
   jobs: Omit<BatchJob, 'workOrderId'>[],
+  fileIndex = 0,
 ): PartLabel[] {
   const jobNames = new Map(
     jobs.map((job) => [job.workOrderNumber, joinDetails([job.customerName, job.projectName])]),
   );
-  return createSawList(bars, items).groups.flatMap(({ sawBars, itemCode, coating }) =>
+  const labels = createSawList(bars, items).groups.flatMap(({ sawBars, itemCode, coating }) =>
     sawBars
       .flatMap((bar) => bar.pieces)
       .filter((piece) => !piece.isScrap)
@@ -35,4 +36,5 @@ export function listLabels(
         jobName: jobNames.get(piece.workOrderNumber) ?? '',
       })),
   );
+  return labels.slice(fileIndex * LABELS_PER_FILE, (fileIndex + 1) * LABELS_PER_FILE);
 }

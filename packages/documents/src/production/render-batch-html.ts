@@ -1,17 +1,18 @@
 import type { Batch } from '@pergola/domain/workshop';
 
 import { joinDetails } from '../details';
-import { productionTexts } from '../saw-list';
+import { productionTexts, type PrintRequest } from '../saw-list';
 import { renderCutListHtml, renderLabelsHtml } from '../workshop';
 import { createHeader, type PrintContext } from './print-context';
 import { createPrintedList, listLabels } from './printed-bars';
 
-export function renderBatchHtml(input: PrintContext & { batch: Batch; document: 'list' | 'labels' }): string {
+export function renderBatchHtml(input: PrintContext & PrintRequest & { batch: Batch }): string {
   const { language } = input;
   const { number, status, bars, items, jobs } = input.batch;
   const t = productionTexts[language];
   const title = t('batch', { number });
-  if (input.document === 'labels') return renderLabelsHtml(listLabels(bars, items, jobs), title, language);
+  if (input.document === 'labels')
+    return renderLabelsHtml(listLabels(bars, items, jobs, input.labelFileIndex), title, language);
 
   const list = createPrintedList({ bars, items, isOpen: status === 'ready' }, language);
   const jobFacts = jobs.map((job) => ({

@@ -3,7 +3,7 @@ import { formatCalendarDate } from '@pergola/locale';
 
 import { joinDetails } from '../details';
 import { writePlansDxf } from '../dxf';
-import { productionTexts } from '../saw-list';
+import { productionTexts, type PrintRequest } from '../saw-list';
 import { renderLabelsHtml, renderPlansHtml } from '../workshop';
 import { workshopTexts } from '../workshop/texts';
 import { createHeader, type PrintContext } from './print-context';
@@ -14,9 +14,7 @@ function isReleased({ status, needsReissue }: WorkOrder): boolean {
 }
 
 /** Both documents cover only the work order's own list. A batch prints its own bars and labels. */
-export function renderWorkOrderHtml(
-  input: PrintContext & { workOrder: WorkOrder; document: 'list' | 'labels' },
-): string {
+export function renderWorkOrderHtml(input: PrintContext & PrintRequest & { workOrder: WorkOrder }): string {
   const { workOrder, language } = input;
   const { number, revision, content, installationOn } = workOrder;
   const t = productionTexts[language];
@@ -25,7 +23,7 @@ export function renderWorkOrderHtml(
   const bars = workOrder.bars.filter((bar) => bar.batchId === null);
   if (input.document === 'labels') {
     return renderLabelsHtml(
-      listLabels(bars, content.items, [{ ...workOrder, workOrderNumber: number }]),
+      listLabels(bars, content.items, [{ ...workOrder, workOrderNumber: number }], input.labelFileIndex),
       title,
       language,
     );

@@ -1,2 +1,3 @@
 export * from './create-saw-list';
+export * from './print-request';
 export * from './texts';

@@ -67,4 +67,8 @@ export function BarRow({
   );
 }
 
-const styles = StyleSheet.create({ diagram: { height: 40 }, cuts: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  // In a right-to-left paragraph, the label "2-A1 · 2490" would read "A1 · 2490-2".
+  diagram: { height: 40, writingDirection: 'ltr' },
+  cuts: { rowGap: 0 },
+});

@@ -20,7 +20,7 @@ import { PostFields } from './design-controls/post-fields';
 import { SizeSection, type DimensionInputs } from './design-controls/size-section';
 import { StructureSection } from './design-controls/structure-section';
 import { DesignPicture } from './design-picture';
-import { EditorLayout, useEditorArrangement } from './editor-layout';
+import { EditorLayout, useEditorArrangement, type EditorLayoutHandle } from './editor-layout';
 import { useBuiltAssembly } from './use-built-assembly';
 
 interface MeasurementWorkspaceProps {
@@ -50,22 +50,33 @@ export function MeasurementWorkspace({
   const { isCompact } = useEditorArrangement();
   const builtAssembly = useBuiltAssembly(design, assembly);
   const [focusedField, setFocusedField] = useState<DimensionField>();
+  const layout = useRef<EditorLayoutHandle>(null);
   const dimensionInputs = useRef<DimensionInputs>(null);
   const errors = getFieldErrors(problems, language);
   const editDesign: EditDesign = (changes) =>
     onChange(typeof changes === 'function' ? changes(design) : { ...design, ...changes });
+
+  function focusDimension(field: DimensionField): void {
+    const input = dimensionInputs.current?.getInput(field);
+    if (input) layout.current?.focusInput(input);
+  }
 
   const picture = (
     <DesignPicture
       assembly={builtAssembly}
       isCompact={isCompact}
       selectedField={focusedField}
-      onDimensionPress={(field) => dimensionInputs.current?.getInput(field)?.focus()}
+      onDimensionPress={focusDimension}
       onPostMove={(postIndex, position) => onChange(updatePost(design, builtAssembly, postIndex, position))}
     />
   );
   return (
-    <EditorLayout picture={picture} isPictureOutdated={builtAssembly !== assembly} status={status}>
+    <EditorLayout
+      ref={layout}
+      picture={picture}
+      isPictureOutdated={builtAssembly !== assembly}
+      status={status}
+    >
       <SizeSection
         ref={dimensionInputs}
         design={design}

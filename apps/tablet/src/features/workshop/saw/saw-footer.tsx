@@ -1,17 +1,27 @@
 import type { FileContent } from '@pergola/api';
 import type { PrintContext } from '@pergola/documents/production';
-import { productionTexts } from '@pergola/documents/saw-list';
+import { listLabelRanges, productionTexts, type PrintRequest } from '@pergola/documents/saw-list';
 import type * as Templates from '@pergola/documents/templates';
 import { isBarCut, type SawBar } from '@pergola/domain/workshop';
 import type { Language } from '@pergola/locale';
 import { useMutation } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import Tags from 'lucide-react-native/icons/tags';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../../services';
-import { Button, ErrorNotice, Row, Stack, Text, useLanguage, useLayout, useTexts } from '../../../ui';
+import {
+  Button,
+  ErrorNotice,
+  OptionDialog,
+  Row,
+  Stack,
+  Text,
+  useLanguage,
+  useLayout,
+  useTexts,
+} from '../../../ui';
 import { cutListTexts } from '../../cut-list/texts';
 import { useSession } from '../../session';
 import { useIsOnline, useSync } from '../../sync';
@@ -19,19 +29,17 @@ import { ProgressBar } from '../progress-bar';
 import { sawTexts } from './texts';
 import { useTickedBars } from './use-ticked-bars';
 
-type PrintedDocument = 'list' | 'labels';
-
 interface SawFooterProps {
   bars: SawBar[];
   fileStem: string;
   /** A device prints by itself, offline too. */
   renderHtml: (
     templates: typeof Templates,
-    input: PrintContext & { document: PrintedDocument },
+    input: PrintContext & PrintRequest,
     tickedBars: SawBar[],
   ) => string;
   /** A browser asks the server. */
-  fetchPdf: (query: { document: PrintedDocument; language: Language }) => Promise<FileContent>;
+  fetchPdf: (query: PrintRequest & { language: Language }) => Promise<FileContent>;
   /** The screen's main button. */
   children?: ReactNode;
 }
@@ -50,38 +58,33 @@ export function SawFooter({ bars, fileStem, renderHtml, fetchPdf, children }: Sa
   const tickedBars = useTickedBars(bars);
   const cutCount = tickedBars.filter(isBarCut).length;
   const progress = t('barsCut', { cutCount, barCount: bars.length });
+  const labelFileNames = listLabelRanges(bars).map((range) => t('labelRange', range));
+  const [isChoosingLabels, setIsChoosingLabels] = useState(false);
 
-  async function createPdf(document: PrintedDocument): Promise<Uint8Array> {
+  async function createPdf(request: PrintRequest): Promise<Uint8Array> {
     if (printer !== null) {
       const templates = await import('@pergola/documents/templates');
       return printer.printToPdf(
-        renderHtml(templates, { company, language, document, now: new Date() }, tickedBars),
+        renderHtml(templates, { ...request, company, language, now: new Date() }, tickedBars),
       );
     }
     await sendChanges();
-    return (await fetchPdf({ document, language })).bytes;
+    return (await fetchPdf({ ...request, language })).bytes;
   }
 
   const print = useMutation({
-    mutationFn: async (document: PrintedDocument) =>
-      sharing.exportFile({
-        name: document === 'list' ? `${fileStem}.pdf` : `${fileStem} - ${tProduction('labels')}.pdf`,
-        contentType: 'application/pdf',
-        bytes: await createPdf(document),
-      }),
+    mutationFn: async ({ name, ...request }: PrintRequest & { name: string }) =>
+      sharing.exportFile({ name, contentType: 'application/pdf', bytes: await createPdf(request) }),
   });
+  const pendingDocument = print.isPending ? print.variables.document : null;
 
-  function renderPrintButton(document: PrintedDocument): ReactNode {
-    const [icon, label] = document === 'list' ? [FileText, t('pdf')] : [Tags, tProduction('labels')];
-    return (
-      <Button
-        icon={isPhone ? undefined : icon}
-        label={label}
-        disabled={!canPrint}
-        isBusy={print.isPending && print.variables === document}
-        onPress={() => print.mutate(document)}
-      />
-    );
+  function printLabels(labelFileIndex: number): void {
+    setIsChoosingLabels(false);
+    print.mutate({
+      document: 'labels',
+      labelFileIndex,
+      name: `${fileStem} - ${labelFileNames[labelFileIndex]}.pdf`,
+    });
   }
 
   return (
@@ -95,11 +98,33 @@ export function SawFooter({ bars, fileStem, renderHtml, fetchPdf, children }: Sa
           </Stack>
         )}
         <Row gap="sm" justify="flex-end" wrap style={styles.buttons}>
-          {renderPrintButton('list')}
-          {bars.length > 0 && renderPrintButton('labels')}
+          <Button
+            icon={isPhone ? undefined : FileText}
+            label={t('pdf')}
+            disabled={!canPrint}
+            isBusy={pendingDocument === 'list'}
+            onPress={() => print.mutate({ document: 'list', name: `${fileStem}.pdf` })}
+          />
+          {labelFileNames.length > 0 && (
+            <Button
+              icon={isPhone ? undefined : Tags}
+              label={tProduction('labels')}
+              disabled={!canPrint}
+              isBusy={pendingDocument === 'labels'}
+              onPress={() => (labelFileNames.length > 1 ? setIsChoosingLabels(true) : printLabels(0))}
+            />
+          )}
           {children}
         </Row>
       </Row>
+      {isChoosingLabels && (
+        <OptionDialog
+          title={tProduction('labels')}
+          options={labelFileNames.map((label, value) => ({ label, value }))}
+          onSelect={printLabels}
+          onClose={() => setIsChoosingLabels(false)}
+        />
+      )}
       {!canPrint && (
         <Text variant="caption" color="textMuted" align="end">
           {tCutList('pdfNeedsConnection')}

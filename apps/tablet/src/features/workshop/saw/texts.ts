@@ -3,6 +3,7 @@ import { defineTexts } from '@pergola/locale';
 export const sawTexts = defineTexts({
   barsCut: { en: '{{cutCount}} of {{barCount}} bars cut', he: 'נחתכו {{cutCount}} מתוך {{barCount}} מוטות' },
   pdf: { en: 'PDF', he: 'PDF' },
+  labelRange: { en: 'Labels {{first}} to {{last}}', he: 'מדבקות {{first}} עד {{last}}' },
   finishMessage: {
     en: 'Offcuts that are long enough go on the rack. This cannot be undone.',
     he: 'שאריות ארוכות מספיק ייכנסו למלאי. אי אפשר לבטל את הפעולה.',
