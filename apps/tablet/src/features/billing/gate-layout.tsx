@@ -11,7 +11,7 @@ import { billingTexts } from './billing-texts';
 
 const BENEFIT_KEYS = ['benefitDesign', 'benefitQuotes', 'benefitWorkshop', 'benefitTeam'] as const;
 
-function Benefits(): ReactNode {
+export function Benefits(): ReactNode {
   const t = useTexts(billingTexts);
   return (
     <Stack gap="sm">
@@ -42,7 +42,6 @@ export function GateLayout({ footer, children }: { footer?: ReactNode; children:
           </Row>
           <Stack gap="lg" style={styles.content}>
             {children}
-            {!isWide && <Benefits />}
           </Stack>
           <View>{footer}</View>
         </ScrollView>

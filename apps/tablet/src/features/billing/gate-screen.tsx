@@ -13,7 +13,7 @@ import { SignOutDialog } from '../account/sign-out-dialogs';
 import { useFormatters, useSession } from '../session';
 import { useIsOnline, useUnsentCount } from '../sync';
 import { billingTexts } from './billing-texts';
-import { GateLayout } from './gate-layout';
+import { Benefits, GateLayout } from './gate-layout';
 import { LegalLinks } from './legal-links';
 import { PurchaseSection } from './purchase-section';
 import { useBillingService } from './use-billing-service';
@@ -61,6 +61,8 @@ export function GateScreen({ children }: { children?: ReactNode }): ReactNode {
   const t = useTexts(billingTexts);
   const tAccount = useTexts(accountTexts);
   const tCommon = useTexts(commonTexts);
+  const { isWide } = useLayout();
+  const { company, entitlement } = useSession();
   const billing = useBillingService();
   const isOnline = useIsOnline();
   const unsentCount = useUnsentCount();
@@ -75,8 +77,12 @@ export function GateScreen({ children }: { children?: ReactNode }): ReactNode {
             variant="plain"
             icon={ArrowLeft}
             isIconDirectional
+            isLabelHidden
             onPress={() => setView('gate')}
           />
+          <Text variant="title" role="heading" aria-level={1} grow>
+            {company.name}
+          </Text>
         </Row>
         <AccountPanel />
       </GateLayout>
@@ -108,6 +114,7 @@ export function GateScreen({ children }: { children?: ReactNode }): ReactNode {
       {!isOnline && <Notice tone="warning" message={t('offline')} />}
       {billing === null ? <WaitingSection /> : <PurchaseSection billing={billing} />}
       <LegalLinks />
+      {!isWide && entitlement === null && <Benefits />}
       {view === 'signOut' && <SignOutDialog onClose={() => setView('gate')} />}
     </GateLayout>
   );

@@ -44,11 +44,10 @@ function PlanForm({ plans, storeName, disabled, isBuying, onBuy }: PlanFormProps
   );
 }
 
-export function PurchaseSection({ billing }: { billing: BillingService }): ReactNode {
+function StoreOffer({ billing }: { billing: BillingService }): ReactNode {
   const t = useTexts(billingTexts);
   const isOnline = useIsOnline();
   const { entitlement, refreshAccount } = useSession();
-  const acceptedStores = useBillingOptions().data?.stores;
   // Prices and trial eligibility belong to the store account, which can change at any time.
   const plans = useQuery({
     queryKey: ['billing', 'plans'],
@@ -62,15 +61,11 @@ export function PurchaseSection({ billing }: { billing: BillingService }): React
     onSuccess: refreshAccount,
   });
 
-  if (acceptedStores?.includes(billing.store) === false) {
-    return <ErrorNotice error={new ProblemError('store-not-configured')} />;
-  }
-
   const storeName = t(billing.store);
   const isRestoring = request.isPending && request.variables === 'restore';
   const isBuying = request.isPending && !isRestoring;
   return (
-    <Stack gap="sm">
+    <Stack>
       <QueryView query={plans}>
         {(loadedPlans) => (
           <PlanForm
@@ -101,5 +96,20 @@ export function PurchaseSection({ billing }: { billing: BillingService }): React
         )}
       </Row>
     </Stack>
+  );
+}
+
+/** Offers a purchase only once the server has said that it can verify one from this store. */
+export function PurchaseSection({ billing }: { billing: BillingService }): ReactNode {
+  return (
+    <QueryView query={useBillingOptions()}>
+      {({ stores }) =>
+        stores.includes(billing.store) ? (
+          <StoreOffer billing={billing} />
+        ) : (
+          <ErrorNotice error={new ProblemError('store-not-configured')} />
+        )
+      }
+    </QueryView>
   );
 }

@@ -4,6 +4,7 @@ import { billingRoutes } from '@pergola/api/routes/billing';
 import { PLANS } from '@pergola/domain/accounts';
 import { PRODUCT_IDS } from '@pergola/domain/billing';
 import { hasProblemCode, ProblemError } from '@pergola/domain/problems';
+import { isolateText } from '@pergola/locale';
 
 import type { StoreBillingModule, StorePurchase } from '../../../modules/store-billing';
 import type { BillingService } from '../../services/billing';
@@ -27,7 +28,7 @@ interface StoreBillingOptions extends Pick<BillingService, 'store' | 'watchPurch
 const SEVEN_DAY_PERIODS = ['P7D', 'P1W'];
 
 function throwStoreRefusal(cause: Error): never {
-  throw new ProblemError('store-refused', { message: cause.message }, { cause });
+  throw new ProblemError('store-refused', { message: isolateText(cause.message) }, { cause });
 }
 
 /** The server stores an expired or refunded purchase before it refuses it. */
