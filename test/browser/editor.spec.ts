@@ -1,3 +1,4 @@
+import { projectRoutes } from '@pergola/api/routes/projects';
 import type { Project } from '@pergola/domain/projects';
 
 import { assignCustomRole } from '../support/accounts';
@@ -75,15 +76,21 @@ test('a pergola that is added from a saved template adds its price', async ({ pa
   await expect(page.getByTestId('editor-total')).toHaveText('₪25,500.00');
 });
 
-test('editing a duplicate leaves the original unchanged', async ({ page, project, signIn }) => {
+test('editing a duplicate leaves the original unchanged', async ({ page, company, project, signIn }) => {
   await signIn('sales', project.path);
 
   await runMenuAction(page, 'Duplicate project');
   await expect(page.getByRole('heading', { name: 'Copy of Garden pergola' })).toBeVisible();
   await getField(page, 'Width').fill('5000');
 
-  await page.goto(project.path);
-  await expect(getField(page, 'Width')).toHaveValue('4000');
+  const api = await company.signIn('owner');
+  await expect
+    .poll(async () => {
+      const { items } = await api.call(projectRoutes.listProjects, { query: {} });
+      const projects = await Promise.all(items.map(({ id }) => getProject(api, id)));
+      return Object.fromEntries(projects.map(({ name, designs }) => [name, designs[0]?.widthMm]));
+    })
+    .toEqual({ 'Garden pergola': 4000, 'Copy of Garden pergola': 5000 });
 });
 
 test('a member who may only view gets no controls and no prices', async ({
@@ -137,4 +144,18 @@ test('a new rate, a service and a free line add up in the subtotal', async ({ pa
   // 12 × 1000 + 1050 + 2 × 450.50
   await expect(page.getByTestId('boq-subtotal')).toHaveText('₪13,951.00');
   await expect(getButton(page, /^Ceiling fan/)).toBeInViewport();
+});
+
+test('without boq.create and boq.edit, the lines and the rate cannot be changed', async ({
+  page,
+  company,
+  project,
+  signIn,
+}) => {
+  await assignCustomRole(company, ['project.view', 'quotes.view', 'boq.view']);
+
+  await signIn('sales', `${project.path}/boq`);
+
+  await expect(page.getByText('Corner cleat')).toBeVisible();
+  await expect(getButton(page, /^(Corner cleat|Rate per m²|Add a line)/)).toHaveCount(0);
 });

@@ -1,4 +1,4 @@
-import { commonTexts, parseLength } from '@pergola/locale';
+import { commonTexts, parseLength, RTL_LETTER } from '@pergola/locale';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
@@ -58,7 +58,7 @@ export function LengthField({
 
   return (
     <TextField
-      isLtr
+      isLtr={!RTL_LETTER.test(text)}
       keyboardType={KEYBOARD_TYPE}
       autoCapitalize="none"
       autoCorrect={false}

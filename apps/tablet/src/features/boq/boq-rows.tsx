@@ -91,7 +91,7 @@ export function LineRow({ line, pergolaName, onPress }: LineRowProps): ReactNode
     >
       <Row align="flex-start">
         <Stack gap="none" grow>
-          <Row gap="sm" wrap>
+          <Row gap="sm" wrap style={styles.name}>
             <Text variant="strong">{getLocalizedName(line, language)}</Text>
             {line.override && (
               <Badge
@@ -131,6 +131,8 @@ const useStyles = createStyles((colors) => ({
     borderBottomColor: colors.rule,
   },
   pressed: { backgroundColor: colors.surfaceSunken },
+  // As tall as a badge, since FlashList does not measure again after a change of one point.
+  name: { minHeight: 24 },
   column: { minWidth: 96, flexShrink: 0 },
   totalColumn: { minWidth: 112, flexShrink: 0 },
 }));

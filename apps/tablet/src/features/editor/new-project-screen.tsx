@@ -29,6 +29,7 @@ function NewProjectForm({ catalog }: { catalog: Catalog }): ReactNode {
   const [projectId, setProjectId] = useState<string | null>(null);
 
   const submitForm = form.handleSubmit((details) => {
+    if (projectId !== null) return;
     const design = completeDesign({ ...template?.design, id: createId() }, catalog);
     setProjectId(createProject({ ...details, designs: [design], adjustments: EMPTY_ADJUSTMENTS }));
   });

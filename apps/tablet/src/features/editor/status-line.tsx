@@ -16,7 +16,7 @@ export function StatusLine({ projectId }: { projectId: string }): ReactNode {
   const tStatus = useTexts(projectStatusTexts);
   const tSync = useTexts(syncTexts);
   const { permissions } = useSession().role;
-  const { project, saveState } = useProject(projectId);
+  const { project, saveState, failure } = useProject(projectId);
   const [shownState, setShownState] = useState(saveState);
   if (saveState !== 'saved' && saveState !== shownState) setShownState(saveState);
   useEffect(() => {
@@ -27,11 +27,12 @@ export function StatusLine({ projectId }: { projectId: string }): ReactNode {
   if (project === undefined) return null;
   const status = project.archivedAt === null ? tStatus(project.status) : t('archived');
   if (!PROJECT_EDIT_PERMISSIONS.some((permission) => permissions.includes(permission))) return status;
+  const isRefused = shownState === 'saved' && failure !== null;
   return (
     <>
       {`${status} · `}
-      <Text variant="caption" color={shownState === 'disk-full' ? 'danger' : 'textMuted'}>
-        {tSync(shownState)}
+      <Text variant="caption" color={shownState === 'disk-full' || isRefused ? 'danger' : 'textMuted'}>
+        {tSync(isRefused ? 'notSynced' : shownState)}
       </Text>
     </>
   );

@@ -1,3 +1,2 @@
 export * from './project-gate';
-export * from './save-status';
 export * from './sync-context';
