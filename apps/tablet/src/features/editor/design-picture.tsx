@@ -95,6 +95,12 @@ const styles = StyleSheet.create({
   compact: { flexDirection: 'row-reverse' },
   plan: { marginHorizontal: SPACING.xxl, marginTop: SPACING.xs, marginBottom: SPACING.lg },
   compactPlan: { marginStart: SPACING.lg, marginEnd: SPACING.sm, marginVertical: SPACING.sm },
-  switch: { zIndex: 1, alignSelf: 'flex-end', marginTop: SPACING.md, marginHorizontal: SPACING.lg },
+  switch: {
+    zIndex: 1,
+    width: 240,
+    alignSelf: 'flex-end',
+    marginTop: SPACING.md,
+    marginHorizontal: SPACING.lg,
+  },
   compactSwitch: { zIndex: 1, alignSelf: 'flex-start', marginTop: SPACING.sm, marginEnd: SPACING.sm },
 });

@@ -88,6 +88,6 @@ const useStyles = createStyles((colors) => ({
     gap: 2,
     paddingHorizontal: SPACING.xs,
   },
-  wideLink: { minWidth: 68 },
+  wideLink: { flexGrow: 0, minWidth: 68 },
   pressed: { opacity: PRESSED_OPACITY },
 }));
