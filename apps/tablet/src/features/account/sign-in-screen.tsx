@@ -1,10 +1,9 @@
-import { commonTexts } from '@pergola/locale';
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { BrandMark, createStyles, Row, SPACING, Stack, Text, useLayout, useTexts } from '../../ui';
-import { LanguageSwitch } from './language-switch';
+import { createStyles, SPACING, Stack, Text, useLayout, useTexts } from '../../ui';
+import { BrandHeader } from './brand-header';
 import { PasswordResetForm } from './sign-in/password-reset-form';
 import { SignInForm } from './sign-in/sign-in-form';
 import { signInTexts } from './sign-in/sign-in-texts';
@@ -12,7 +11,6 @@ import { YardDrawing } from './sign-in/yard-drawing';
 
 export function SignInScreen(): ReactNode {
   const t = useTexts(signInTexts);
-  const tCommon = useTexts(commonTexts);
   const styles = useStyles();
   const { isWide, isPhone } = useLayout();
   const [{ isResetting, email }, setForm] = useState({ isResetting: false, email: '' });
@@ -25,13 +23,7 @@ export function SignInScreen(): ReactNode {
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, isPhone && styles.phoneContent]}
           >
-            <Row>
-              <BrandMark />
-              <Text variant="title" grow>
-                {tCommon('appName')}
-              </Text>
-              <LanguageSwitch isLabelHidden />
-            </Row>
+            <BrandHeader />
             <Stack gap={isPhone ? 'lg' : 'xl'} style={styles.form}>
               {!isWide && (
                 <View style={isPhone ? styles.phoneDrawing : styles.portraitDrawing}>

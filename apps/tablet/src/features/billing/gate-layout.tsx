@@ -1,11 +1,10 @@
-import { commonTexts } from '@pergola/locale';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { BrandMark, createStyles, Icon, Row, SPACING, Stack, Text, useLayout, useTexts } from '../../ui';
-import { LanguageSwitch } from '../account/language-switch';
+import { createStyles, Icon, Row, SPACING, Stack, Text, useLayout, useTexts } from '../../ui';
+import { BrandHeader } from '../account/brand-header';
 import { YardDrawing } from '../account/sign-in/yard-drawing';
 import { billingTexts } from './billing-texts';
 
@@ -26,20 +25,13 @@ export function Benefits(): ReactNode {
 }
 
 export function GateLayout({ footer, children }: { footer?: ReactNode; children: ReactNode }): ReactNode {
-  const tCommon = useTexts(commonTexts);
   const styles = useStyles();
   const { isWide, isPhone } = useLayout();
   return (
     <View role="main" style={[styles.fill, isWide && styles.columns]}>
       <SafeAreaView style={styles.fill}>
         <ScrollView contentContainerStyle={[styles.page, isPhone && styles.phonePage]}>
-          <Row>
-            <BrandMark />
-            <Text variant="title" grow>
-              {tCommon('appName')}
-            </Text>
-            <LanguageSwitch isLabelHidden />
-          </Row>
+          <BrandHeader />
           <Stack gap="lg" style={styles.content}>
             {children}
           </Stack>

@@ -1,0 +1,19 @@
+import { commonTexts } from '@pergola/locale';
+import type { ReactNode } from 'react';
+
+import { BrandMark, Row, Text, useTexts } from '../../ui';
+import { LanguageSwitch } from './language-switch';
+
+/** The top row of a screen that is shown outside the navigator. */
+export function BrandHeader(): ReactNode {
+  const t = useTexts(commonTexts);
+  return (
+    <Row>
+      <BrandMark />
+      <Text variant="title" grow>
+        {t('appName')}
+      </Text>
+      <LanguageSwitch isLabelHidden />
+    </Row>
+  );
+}
