@@ -27,7 +27,7 @@ export function createProjectWithSubtotal(
   content: Parameters<typeof createTestProject>[1] = {},
 ) {
   const designId = randomUUID();
-  const rateOverrides = [{ designId, ratePerM2: new Big(subtotal).div(10).toFixed() }];
+  const rateOverrides = [{ designId, ratePerM2: new Big(subtotal).div(10).toFixed(), replaced: '850.00' }];
   return createTestProject(api, {
     design: { id: designId, widthMm: 4000, depthMm: 2500 },
     adjustments: { ...EMPTY_ADJUSTMENTS, rateOverrides },

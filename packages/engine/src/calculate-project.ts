@@ -4,7 +4,7 @@ import type { Calculation, ProjectInput } from './model/calculation';
 import type { PriceList } from './model/catalog';
 import type { BoqLine, BoqQuantity } from './model/pricing';
 import { priceFreeLine, priceService } from './pricing/added-lines';
-import { findRoofRate, priceFabrication } from './pricing/fabrication';
+import { priceFabrication } from './pricing/fabrication';
 import { sumDecimals } from './pricing/money';
 import { applyOverride, priceLine } from './pricing/price-line';
 
@@ -26,9 +26,8 @@ export function calculateProject({ designs, adjustments }: ProjectInput, priceLi
     const designLines = quantities.map((quantity) => priceQuantity(quantity, priceList));
     calculatedLines.push(...designLines);
 
-    const rate = findRoofRate(design, adjustments, priceList);
-    if (rate === null || assembly.parts.length === 0) continue;
-    const fabrication = priceFabrication(assembly, rate, designLines);
+    const fabrication = priceFabrication({ design, assembly }, designLines, adjustments, priceList);
+    if (fabrication === null) continue;
     calculatedLines.push(fabrication.line);
     advice.push(...fabrication.advice);
   }

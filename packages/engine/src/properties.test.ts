@@ -56,6 +56,30 @@ test('every part is carried, through others, by a wall or the ground', () => {
   });
 });
 
+test('no beam stands out past a four-sided outline', () => {
+  checkDesigns(({ assembly: { edges, parts } }) => {
+    if (edges.length !== 4) return;
+    const corners = parts
+      .filter((part) => part.role.endsWith('-beam'))
+      .flatMap((part) => part.placements.flatMap((placement) => getPieceSolid(part, placement).corners));
+    const insetsMm = edges.flatMap(({ start, end, lengthMm }) =>
+      corners.map(
+        ({ x, y }) => ((y - start.y) * (end.x - start.x) - (x - start.x) * (end.y - start.y)) / lengthMm,
+      ),
+    );
+    expect(Math.min(...insetsMm)).toBeGreaterThan(-0.2);
+  });
+});
+
+test("no slat has a cut steeper than the saw's 60°", () => {
+  checkDesigns(({ assembly }) => {
+    const anglesDeg = assembly.parts
+      .filter((part) => part.role === 'slat')
+      .flatMap((part) => part.endAnglesDeg);
+    expect(anglesDeg.filter((angleDeg) => Math.abs(Number(angleDeg)) > 60)).toEqual([]);
+  });
+});
+
 test('lengths are positive whole millimetres', () => {
   checkDesigns(({ assembly }) => {
     expect(assembly.parts.filter(({ lengthMm }) => !Number.isInteger(lengthMm) || lengthMm <= 0)).toEqual([]);
@@ -70,7 +94,8 @@ test('each profile is cut to the length that it takes up in the model', () => {
         part.placements.some((placement) => {
           const { corners, frame } = getPieceSolid(part, placement);
           const offsets = corners.map((corner) => getDotProduct(corner, frame.axis));
-          return Math.abs(Math.max(...offsets) - Math.min(...offsets) - part.lengthMm) > 1.01;
+          const trimMm = (part.tipTrimsMm ?? []).reduce((sum, lengthMm) => sum + lengthMm, 0);
+          return Math.abs(Math.max(...offsets) - Math.min(...offsets) + trimMm - part.lengthMm) > 1.01;
         }),
     );
     expect(mismatches).toEqual([]);

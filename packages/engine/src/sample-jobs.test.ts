@@ -41,8 +41,8 @@ test('a trapezoid 6 m wide, 3 and 4 m deep, has a front beam of 6083', () => {
   // x = 40 + 1192i to 1192(i + 1). The angles clear each other by 25.41 at a bay's obtuse corner and by
   // 35.41 at its acute one.
   // 43 rows are centred in the greatest clear depth, 3912.78, so row r starts at depth 31.39 + 90r. A row
-  // reaches the left divider in 33, 35, 37, 39 and 41 rows of the five bays. Each later row that fits is
-  // 6 × (clear depth at the bay's right side − its depth) − 10 long.
+  // reaches the left divider in 32, 34, 37, 39 and 41 rows of the five bays. Each later row would need a
+  // cut of over 60°, so it is square, and 6 × (clear depth at the bay's right side − its depth − 70) − 10 long.
   expect(countPieces(calculateDesign(design).assembly)).toEqual({
     post: { 2490: 2 },
     'wall-beam': { 6000: 1 },
@@ -54,7 +54,7 @@ test('a trapezoid 6 m wide, 3 and 4 m deep, has a front beam of 6083', () => {
       ...{ 3067: 1, 3266: 1, 3465: 1, 3663: 1, 3862: 1 },
       1092: 5,
     },
-    slat: { 1142: 33 + 35 + 37 + 39 + 41, 690: 1, 802: 1, 914: 1, 1026: 1, 1138: 1, 598: 1 },
+    slat: { 1142: 32 + 34 + 37 + 39 + 41, 810: 1, 270: 1, 922: 1, 382: 1, 494: 1, 606: 1, 718: 1, 178: 1 },
   });
 });
 

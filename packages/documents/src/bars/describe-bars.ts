@@ -1,5 +1,5 @@
 import { describeCoating } from '@pergola/domain/descriptions';
-import type { MarkedBar } from '@pergola/engine';
+import type { MarkedBar, Part } from '@pergola/engine';
 import { defineTexts, isolateLtr, type Language } from '@pergola/locale';
 
 import { joinDetails } from '../details';
@@ -10,6 +10,7 @@ const texts = defineTexts({
   bars_one: { en: '1 bar', he: 'מוט אחד' },
   waste: { en: 'Waste {{pct}}%', he: 'פחת {{pct}}%' },
   trim: { en: 'End trim {{lengthMm}}', he: 'יישור קצה {{lengthMm}}' },
+  tipTrim: { en: 'Then cut {{lengthMm}} off the tip', he: 'אחרי הניסור: קיטום {{lengthMm}} מהשפיץ' },
   stock: { en: 'Bar {{lengthMm}}', he: 'מוט {{lengthMm}}' },
   offcut: { en: 'Offcut {{lengthMm}}', he: 'שארית {{lengthMm}}' },
 });
@@ -20,6 +21,11 @@ export function hasMitre(endAnglesDeg: EndAngles): boolean {
 
 export function formatEndAngles([start, end]: EndAngles): string {
   return isolateLtr(`${start}°/${end}°`.replaceAll('-', '−'));
+}
+
+/** An instruction for each mitre tip that is cut off after sawing. */
+export function describeTipTrims({ tipTrimsMm = [] }: Part, language: Language): string[] {
+  return tipTrimsMm.map((lengthMm) => texts[language]('tipTrim', { lengthMm }));
 }
 
 /** "A1: 2 × 4000 (45°/45°)", which never breaks across lines. */

@@ -9,7 +9,8 @@ import {
   type Language,
 } from '@pergola/locale';
 
-import { formatEndAngles, listHardware } from '../bars';
+import { describeTipTrims, formatEndAngles, listHardware } from '../bars';
+import { joinDetails } from '../details';
 import type { Table } from '../page';
 import { workshopTexts } from './texts';
 
@@ -31,7 +32,10 @@ export function createPartTable(parts: Part[], language: Language): Table {
       roleTerms[language](part.role),
       part.itemCode,
       formatSize(part.section.widthMm, part.section.heightMm),
-      part.coating ? describeCoating(part.coating, language) : '',
+      joinDetails([
+        part.coating && describeCoating(part.coating, language),
+        ...describeTipTrims(part, language),
+      ]),
       String(part.lengthMm),
       formatEndAngles(part.endAnglesDeg),
       String(part.count),

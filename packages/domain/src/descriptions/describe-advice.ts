@@ -1,5 +1,5 @@
 import type { Advice } from '@pergola/engine';
-import { formatDecimal, scopeTerms, type Language } from '@pergola/locale';
+import { formatDecimal, isolateLtr, roleTerms, scopeTerms, type Language } from '@pergola/locale';
 
 import { adviceTexts } from './problem-texts';
 
@@ -12,6 +12,15 @@ export function describeAdvice(advice: Advice, language: Language): string {
       return translate(advice.code, { spanMm: advice.spanMm, limitMm: advice.limitMm });
     case 'unsupported-corner':
       return translate(advice.code, { limitMm: advice.limitMm });
+    case 'steep-mitre': {
+      const { role, mark, angleDeg, limitDeg } = advice;
+      return translate(advice.code, {
+        role: roleTerms[language](role),
+        mark: isolateLtr(mark),
+        angleDeg,
+        limitDeg,
+      });
+    }
     case 'extra-omitted':
       return translate(advice.code, { extra: scopeTerms[language](advice.extra) });
     case 'permit-area':

@@ -93,8 +93,12 @@ export const adviceTexts = defineTexts({
     he: 'מפתח שלב של {{spanMm}} מ״מ; המרבי בסדרה הוא {{limitMm}}.',
   },
   'unsupported-corner': {
-    en: 'An open corner has no post within {{limitMm}} mm, and no tie rods.',
-    he: 'יש פינה פתוחה בלי עמוד בטווח {{limitMm}} מ״מ ובלי מותחנים.',
+    en: 'An open corner has no post within {{limitMm}} mm, and no tie rod near it.',
+    he: 'יש פינה פתוחה בלי עמוד בטווח {{limitMm}} מ״מ ובלי מותחן לידה.',
+  },
+  'steep-mitre': {
+    en: '{{role}} {{mark}} has a cut of {{angleDeg}}°, and the saw reaches {{limitDeg}}°. It needs a jig or a hand cut.',
+    he: '{{role}} {{mark}}: חיתוך של {{angleDeg}}°, והמסור מגיע עד {{limitDeg}}°. נדרשת שבלונה או חיתוך ידני.',
   },
   'extra-omitted': {
     en: '{{extra}} is left out of the pergola and its price, because it needs an open edge.',

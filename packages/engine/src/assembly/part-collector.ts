@@ -30,6 +30,7 @@ interface StripOptions {
   count?: number;
   stepY?: Micrometres;
   stepZ?: Micrometres;
+  tipTrimMm?: Placement['tipTrimMm'];
 }
 
 interface UprightOptions {
@@ -48,10 +49,15 @@ export function getLevel({ z, slope }: Surface, y: Micrometres): Micrometres {
   return slope === 0 ? z : z - removeRatioScale(y * slope);
 }
 
+function listTipTrimsMm({ start, end }: NonNullable<Placement['tipTrimMm']>): number[] {
+  return [Math.max(start, end), Math.min(start, end)].filter((trimMm) => trimMm > 0);
+}
+
 function findIdenticalPart(
   parts: Part[],
   profile: Profile,
   endAnglesDeg: Part['endAnglesDeg'],
+  tipTrimsMm: Part['tipTrimsMm'],
 ): Part | undefined {
   return parts.find(
     (part) =>
@@ -60,7 +66,8 @@ function findIdenticalPart(
       part.itemId === profile.item.id &&
       part.section.widthMm === profile.section.widthMm &&
       part.endAnglesDeg[0] === endAnglesDeg[0] &&
-      part.endAnglesDeg[1] === endAnglesDeg[1],
+      part.endAnglesDeg[1] === endAnglesDeg[1] &&
+      part.tipTrimsMm?.join() === tipTrimsMm?.join(),
   );
 }
 
@@ -92,6 +99,7 @@ export class PartCollector {
     if (start.near !== start.far)
       placement.startNormal = this.getVector(line.direction, -width, start.far - start.near);
     if (end.near !== end.far) placement.endNormal = this.getVector(line.direction, width, end.near - end.far);
+    if (options.tipTrimMm) placement.tipTrimMm = options.tipTrimMm;
     if (width !== profile.width) placement.coverWidthMm = width / MM;
     return this.addPlacement(profile, lengthMm, getEndAngles(strip, profile.section), placement);
   }
@@ -160,7 +168,8 @@ export class PartCollector {
       candidates = [];
       this.partsByLengthMm.set(lengthMm, candidates);
     }
-    const existing = findIdenticalPart(candidates, profile, endAnglesDeg);
+    const tipTrimsMm = placement.tipTrimMm && listTipTrimsMm(placement.tipTrimMm);
+    const existing = findIdenticalPart(candidates, profile, endAnglesDeg, tipTrimsMm);
     if (existing !== undefined) {
       existing.count += placement.count;
       existing.placements.push(placement);
@@ -180,6 +189,7 @@ export class PartCollector {
       count: placement.count,
       placements: [placement],
     };
+    if (tipTrimsMm) part.tipTrimsMm = tipTrimsMm;
     candidates.push(part);
     this.parts.push(part);
     return part;

@@ -59,3 +59,29 @@ test('an open corner needs a post or tie rods', () => {
   expect(findAdvice({ postCount: 0 }, 'unsupported-corner')).toBeDefined();
   expect(findAdvice({ postCount: 0, hasTieRods: true }, 'unsupported-corner')).toBeUndefined();
 });
+
+test('tie rods do not support a corner that is far from them', () => {
+  const outline = { shape: 'l', notchCorner: 'back-left', notchWidthMm: 2500, notchDepthMm: 2000 } as const;
+
+  expect(
+    findAdvice(
+      { widthMm: 6000, depthMm: 4000, outline, postCount: 0, hasTieRods: true },
+      'unsupported-corner',
+    ),
+  ).toBeDefined();
+});
+
+test('the fix of an open corner keeps the posts that the user positioned', () => {
+  const posts = [{ beamIndex: 2, offsetMm: 300, heightMm: 2700 }];
+
+  expect(findAdvice({ posts }, 'unsupported-corner')?.fixes[0]?.changes.posts).toEqual([
+    ...posts,
+    { beamIndex: 2, offsetMm: 4000, heightMm: null },
+  ]);
+});
+
+test('a 45° corner is advised, because its mitres of 67.5° are beyond the saw', () => {
+  const fields = { widthMm: 2000, outline: { shape: 'trapezoid', rightDepthMm: 5000 } } as const;
+
+  expect(findAdvice(fields, 'steep-mitre')).toMatchObject({ angleDeg: 67.5, limitDeg: 60 });
+});

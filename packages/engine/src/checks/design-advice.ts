@@ -5,6 +5,7 @@ import { DESIGN_LIMITS } from '../design/limits';
 import type { ExtraKind } from '../model/assembly';
 import type { Advice } from '../model/problems';
 import { findGapForOpenShareMm } from '../roofs/open-share';
+import { listCornerAdvice } from './corner-advice';
 import { createValueFix } from './field-fixes';
 import { listSpanAdvice } from './span-advice';
 
@@ -39,6 +40,27 @@ function listOmittedExtras({ assembly, context: { design } }: BuiltAssembly): Ad
     .map((extra) => ({ code: 'extra-omitted', extra, designId: design.id, fixes: [] }));
 }
 
+/** A slat is cut square instead, but a beam or a divider must meet its neighbour. */
+function listSteepMitres({ assembly, context: { design, series } }: BuiltAssembly): Advice[] {
+  const limitDeg = series.rules.maxMitreDeg;
+  let maxAngleDeg = limitDeg;
+  let advice: Advice[] = [];
+  for (const { mark, role, endAnglesDeg } of assembly.parts) {
+    if (role === 'slat') continue;
+    const angleDeg = Math.max(Math.abs(Number(endAnglesDeg[0])), Math.abs(Number(endAnglesDeg[1])));
+    if (angleDeg <= maxAngleDeg) continue;
+    maxAngleDeg = angleDeg;
+    advice = [{ code: 'steep-mitre', mark, role, angleDeg, limitDeg, designId: design.id, fixes: [] }];
+  }
+  return advice;
+}
+
 export function listDesignAdvice(built: BuiltAssembly): Advice[] {
-  return [...listSpanAdvice(built), ...listOmittedExtras(built), ...listPermitAdvice(built)];
+  return [
+    ...listCornerAdvice(built),
+    ...listSpanAdvice(built),
+    ...listSteepMitres(built),
+    ...listOmittedExtras(built),
+    ...listPermitAdvice(built),
+  ];
 }

@@ -1,14 +1,12 @@
 import type { BuiltAssembly } from '../assembly/build-assembly';
-import { listOpenCorners } from '../frame/distribute-posts';
 import { exceedsLength } from '../frame/joints';
 import type { Beam } from '../frame/lay-out-frame';
 import { listPostOffsets } from '../frame/place-posts';
 import type { TieRod } from '../frame/tie-rods';
 import { MM, roundToMm, type Micrometres } from '../geometry/fixed-point';
-import { getCyclic, getSize, getSquaredDistance, type Range } from '../geometry/polygon';
+import { getSize, type Range } from '../geometry/polygon';
 import type { Part, PartRole } from '../model/assembly';
 import type { Advice, Fix } from '../model/problems';
-import { createCornerPostsFix } from './field-fixes';
 import { findOversizePiece, planSupports } from './plan-supports';
 
 /** The longest stretch between a beam's ends, posts and tie rods. */
@@ -65,16 +63,6 @@ function listSupportFixes({ context, tieRods }: BuiltAssembly, needsCrossBeam: b
   return [{ kind: 'add-supports', ...plan, designId: context.design.id }];
 }
 
-function hasUnsupportedCorner({ context: { series, frame, posts }, tieRods }: BuiltAssembly): boolean {
-  if (tieRods.length > 0) return false;
-  return listOpenCorners(frame).outside.some((cornerIndex) =>
-    posts.every(({ centre, profile }) => {
-      const reach = series.rules.maxCantileverMm * MM + profile.width / 2;
-      return getSquaredDistance(centre, getCyclic(frame.outline, cornerIndex).start) > reach * reach;
-    }),
-  );
-}
-
 export function listSpanAdvice(built: BuiltAssembly): Advice[] {
   const { design, series } = built.context;
   const { parts } = built.assembly;
@@ -91,19 +79,9 @@ export function listSpanAdvice(built: BuiltAssembly): Advice[] {
   const needsCrossBeam = exceeded.some(({ code }) => code === 'divider-span');
   const fixes = exceeded.length > 0 ? listSupportFixes(built, needsCrossBeam) : [];
 
-  const advice = exceeded.map((span): Advice => ({
+  return exceeded.map((span): Advice => ({
     ...span,
     designId: design.id,
     fixes: span.code === 'slat-span' ? [] : fixes,
   }));
-  if (hasUnsupportedCorner(built)) {
-    const limitMm = series.rules.maxCantileverMm;
-    advice.push({
-      code: 'unsupported-corner',
-      limitMm,
-      designId: design.id,
-      fixes: [createCornerPostsFix(design)],
-    });
-  }
-  return advice;
 }

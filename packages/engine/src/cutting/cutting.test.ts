@@ -81,3 +81,19 @@ test('two colours of one item never share a bar', () => {
     cutList.filter((group) => group.itemCode === 'BM-120').map((group) => group.coating?.colorCode),
   ).toEqual(['RAL 7016', 'oak']);
 });
+
+test.each([
+  { count: 1, lengthMm: 0, message: /lengthMm .* got 0/ },
+  { count: 1, lengthMm: NaN, message: /lengthMm .* got NaN/ },
+  { count: 1, lengthMm: 940.5, message: /lengthMm .* got 940.5/ },
+  { count: 1.5, lengthMm: 940, message: /count .* got 1.5/ },
+  { count: Infinity, lengthMm: 940, message: /count .* got Infinity/ },
+  { count: undefined, lengthMm: 940, message: /count is required/ },
+  { count: 1e9, lengthMm: 940, message: /at most 1000000 pieces/ },
+])('$count × $lengthMm is refused', ({ count, lengthMm, message }) => {
+  expect(() => cutPieces(count!, lengthMm)).toThrow(message);
+});
+
+test('running out of counted stock is not reported as an oversize part', () => {
+  expect(() => cutPieces(2, 4000, { stock: [{ lengthMm: 6000, count: 1 }] })).toThrow(/^Insufficient stock/);
+});

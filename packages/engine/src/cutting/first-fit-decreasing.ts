@@ -1,5 +1,6 @@
 import type { MarkedBar } from '../model/cut-list';
 import type { CutDemand, CuttingInput, CuttingPlan } from '../model/cutting';
+import { assertValidInput } from './assert-valid-input';
 
 interface MarkedInput extends CuttingInput {
   parts: (CutDemand & { mark: string })[];
@@ -26,8 +27,11 @@ function openBar(supplies: Supply[], lengthMm: number, endTrimMm: number): Marke
     (candidate) => candidate.remainingCount > 0 && candidate.lengthMm - 2 * endTrimMm >= lengthMm,
   );
   if (supply === undefined) {
+    if (supplies.some((candidate) => candidate.lengthMm - 2 * endTrimMm >= lengthMm)) {
+      throw new RangeError(`Insufficient stock: no bar is left for lengthMm ${lengthMm}`);
+    }
     throw new RangeError(
-      `Part exceeds stock bar: no available bar holds lengthMm ${lengthMm} with an end trim of ${endTrimMm}`,
+      `Part exceeds stock bar: no bar holds lengthMm ${lengthMm} with an end trim of ${endTrimMm}`,
     );
   }
   supply.remainingCount--;
@@ -71,9 +75,10 @@ export function packFirstFit(input: MarkedInput): MarkedBar[] {
  * Puts each piece, longest first, on the first bar with room for it. A piece that reaches the end of its bar
  * needs no kerf.
  *
- * @throws RangeError when a piece fits no available bar.
+ * @throws RangeError when a length or count is invalid, or a piece fits no available bar.
  */
 export function firstFitDecreasing(input: CuttingInput): CuttingPlan {
+  assertValidInput(input);
   const parts = input.parts
     .map(({ lengthMm, count }) => ({ lengthMm, count, mark: '' }))
     .sort((first, second) => second.lengthMm - first.lengthMm);

@@ -4,6 +4,7 @@ import { DESIGN_FORMAT_VERSION, type Design } from '../model/design';
 import { countOpenCorners, getDefaultWallEdges } from './walls';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+const RAL_CODE_PATTERN = /^\s*(?:ral)?[\s_-]*(\d{4})\s*$/i;
 
 /** Fills every omitted field with its default: a 4000 × 3000 × 2500 slat roof on a wall, in the first series. */
 export function completeDesign(fields: Partial<Design>, catalog: Catalog): Design {
@@ -39,7 +40,12 @@ export function completeDesign(fields: Partial<Design>, catalog: Catalog): Desig
     extras: { led: 'none', hasGutter: false, screens: [] },
     ...fields,
   };
-  return { ...design, postCount: fields.postCount ?? countOpenCorners(design) };
+  return {
+    ...design,
+    // "9016" and "ral9016" must not be priced as a colour other than "RAL 9016".
+    colorCode: design.colorCode.replace(RAL_CODE_PATTERN, 'RAL $1'),
+    postCount: fields.postCount ?? countOpenCorners(design),
+  };
 }
 
 export function createDesign({ id, catalog }: { id: string; catalog: Catalog }): Design {

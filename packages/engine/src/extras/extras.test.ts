@@ -38,3 +38,10 @@ test('a slatted screen has uprights within the slat span', () => {
   // 2900 from the wall to the post, in two panels of floor(2500 / 90) = 27 slats.
   expect(countPieces(assembly)).toMatchObject({ 'screen-upright': { 2500: 3 }, 'screen-slat': { 1450: 54 } });
 });
+
+test('LED takes a power supply for each 15 m or part of it', () => {
+  // Four dividers of 3920 are 15.68 m.
+  const { lines } = calculateExtras({ led: 'dividers' }, { widthMm: 6000, depthMm: 4000 });
+
+  expect(lines.find(({ itemCode }) => itemCode === 'LED-PS')?.qty).toBe('2');
+});

@@ -3,7 +3,7 @@ import { getProfile } from '../assembly/profiles';
 import { splitEvenly } from '../frame/joints';
 import type { Beam } from '../frame/lay-out-frame';
 import { listPostObstacles } from '../frame/place-posts';
-import { MM } from '../geometry/fixed-point';
+import { divideUp, MM } from '../geometry/fixed-point';
 import { getPointAt, getSize } from '../geometry/polygon';
 import { subtractRanges } from '../geometry/ranges';
 import { createSquareStrip, getShortRange } from '../geometry/strip';
@@ -22,8 +22,9 @@ function listLitMembers(context: BuildContext, fields: DividedField[]): Pick<Bea
 
 /** Runs a strip along the underside of each lit member, stopping at posts. */
 export function addLed(context: BuildContext, fields: DividedField[]): void {
-  const { frame, posts, collector, basisCounts } = context;
+  const { series, frame, posts, collector, basisCounts } = context;
   const led = getProfile(context, 'led-strip', 'led');
+  let totalLengthMm = 0;
   for (const { profile, strip } of listLitMembers(context, fields)) {
     const line = {
       start: getPointAt(strip.line, 0, (strip.width - led.width) / 2),
@@ -35,7 +36,13 @@ export function addLed(context: BuildContext, fields: DividedField[]): void {
     )
       .filter((range) => getSize(range) >= MIN_STRIP_LENGTH)
       .flatMap((range) => splitEvenly(createSquareStrip(line, led.width, range), led.maxLength));
-    for (const piece of pieces) collector.addStrip(led, piece, frame.top - profile.height - led.height);
+    for (const piece of pieces) {
+      totalLengthMm += collector.addStrip(led, piece, frame.top - profile.height - led.height).lengthMm;
+    }
   }
-  basisCounts.push({ scope: 'led', basis: 'led', count: 1 });
+  basisCounts.push({
+    scope: 'led',
+    basis: 'led',
+    count: divideUp(totalLengthMm, series.rules.maxLedCircuitMm),
+  });
 }

@@ -1,8 +1,9 @@
 import type { BuildContext } from '../assembly/build-context';
-import { roundToMm } from '../geometry/fixed-point';
-import { getPointAt, getSideLength, getSize, type Side } from '../geometry/polygon';
+import { getTurn } from '../geometry/corners';
+import { divideUp, MM, removeRatioScale, roundToMm, type Micrometres } from '../geometry/fixed-point';
+import { getPointAt, getSideLength, getSize, type Polygon, type Side } from '../geometry/polygon';
 import { getFittingLengthMm, getLongRange, type Strip } from '../geometry/strip';
-import type { BeamLine } from '../model/assembly';
+import type { BeamLine, Placement } from '../model/assembly';
 import { toPlanPoint2 } from '../outline/orientation';
 import { splitBeam } from './joints';
 import type { Beam } from './lay-out-frame';
@@ -13,6 +14,22 @@ function getPieceLengthMm(beam: Beam, piece: Strip, edge: Side | undefined): num
   if (edge === undefined) return getFittingLengthMm(piece);
   const edgeRounding = piece.end === beam.strip.end ? beam.length - getSideLength(edge) : 0;
   return roundToMm(getSize(getLongRange(piece)) + edgeRounding);
+}
+
+/** Of two unequal beams the wider one's mitre runs past their outside corner, where the wall may be. */
+function getTipTrimMm(outline: Polygon, beamIndex: number, piece: Strip): Placement['tipTrimMm'] {
+  const edge = outline[beamIndex];
+  if (edge === undefined) return undefined;
+
+  function getTrimMm(cornerIndex: number, overrun: Micrometres): number {
+    if (overrun <= 0) return 0;
+    const { sine, cosine } = getTurn(outline, cornerIndex);
+    // At an acute corner the neighbour's outer face leans over the mitre.
+    return sine > 0 ? divideUp(overrun + removeRatioScale(overrun * Math.max(0, -cosine)), MM) : 0;
+  }
+  const start = getTrimMm(beamIndex, -piece.start.near);
+  const end = getTrimMm(beamIndex + 1, piece.end.near - getSideLength(edge));
+  return start + end > 0 ? { start, end } : undefined;
 }
 
 export function addBeams({ design, series, frame, roof, posts, collector, basisCounts }: BuildContext): void {
@@ -26,7 +43,8 @@ export function addBeams({ design, series, frame, roof, posts, collector, basisC
     jointCount += pieces.length - 1;
     for (const piece of pieces) {
       const lengthMm = getPieceLengthMm(beam, piece, frame.outline[beamIndex]);
-      collector.addStrip(profile, piece, frame.top - profile.height, { lengthMm });
+      const tipTrimMm = getTipTrimMm(frame.outline, beamIndex, piece);
+      collector.addStrip(profile, piece, frame.top - profile.height, { lengthMm, tipTrimMm });
     }
   });
   basisCounts.push(

@@ -26,7 +26,7 @@ export function listOpenCorners({ edges, outline }: Frame): { outside: number[];
 }
 
 /** A corner post belongs to the front or back beam. */
-function createCornerPost({ edges }: Frame, cornerIndex: number): PostPosition {
+export function createCornerPost({ edges }: Frame, cornerIndex: number): PostPosition {
   if (runsAlongWidth(getCyclic(edges, cornerIndex)))
     return { beamIndex: cornerIndex, offsetMm: 0, heightMm: null };
   const previous = getCyclic(edges, cornerIndex - 1);

@@ -39,17 +39,6 @@ export function getFittingLengthMm(strip: Strip): number {
   return floorToMm(max - min);
 }
 
-/** Takes half of `clearance` from each end. */
-export function shortenStrip({ line, width, start, end }: Strip, clearance: Micrometres): Strip {
-  const half = clearance / 2;
-  return {
-    line,
-    width,
-    start: { near: start.near + half, far: start.far + half },
-    end: { near: end.near - half, far: end.far - half },
-  };
-}
-
 /** Cuts the strip square at each of the ascending `offsets`. */
 export function splitStrip(strip: Strip, offsets: Micrometres[]): Strip[] {
   if (offsets.length === 0) return [strip];

@@ -45,6 +45,8 @@ export interface Placement {
   /** The outward normal of a cut that is not square. */
   startNormal?: Point3;
   endNormal?: Point3;
+  /** How much of the mitre's tip is cut off square, at the start and at the end. */
+  tipTrimMm?: { start: number; end: number };
   /** The exposed width of a piece that laps its neighbour, as closed blades do. */
   coverWidthMm?: number;
   /** The exposed underside of a sheet after lapping and trimming: a convex polygon. */
@@ -71,6 +73,8 @@ export interface Part {
    * trapezoid; with opposite signs both cuts lean the same way.
    */
   endAnglesDeg: [DecimalString, DecimalString];
+  /** Cut off square after sawing, from each mitre tip that would stand out past its corner. */
+  tipTrimsMm?: number[];
   count: number;
   placements: Placement[];
 }

@@ -34,6 +34,8 @@ export interface LineOverride {
 export interface RateOverride {
   designId: string;
   ratePerM2: DecimalString;
+  /** The series' rate at the time of the override; null where it had none. */
+  replaced: DecimalString | null;
 }
 
 /** A project's changes to its calculated price. They are kept apart from the price-free designs. */
@@ -87,6 +89,8 @@ export interface AppliedOverride {
   calculatedUnitPrice: DecimalString;
   /** Whether a replaced value has changed since the override was made. */
   isStale: boolean;
+  /** On a fabrication line whose rate override is stale: that override as it is stored once it is kept. */
+  keptRate?: RateOverride;
 }
 
 export interface BoqLine extends BoqQuantity {

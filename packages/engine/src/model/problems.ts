@@ -50,6 +50,8 @@ export type DesignProblem = DesignProblemDetails & {
 export type AdviceDetails =
   | { code: 'post-span' | 'divider-span' | 'slat-span'; spanMm: number; limitMm: number }
   | { code: 'unsupported-corner'; limitMm: number }
+  /** The part with the steepest cut, which is measured from square. */
+  | { code: 'steep-mitre'; mark: string; role: PartRole; angleDeg: number; limitDeg: number }
   | { code: 'extra-omitted'; extra: ExtraKind }
   | { code: 'permit-area'; areaM2: DecimalString; limitM2: number }
   /** `passingGapMm` is null when no slat gap would reach `limitPct`. */

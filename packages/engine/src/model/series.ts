@@ -33,13 +33,13 @@ export type ProfileRole = (typeof PROFILE_ROLES)[number];
 
 /** The keys of a series' whole-number rules, by subject. */
 export const SERIES_RULE_GROUPS = {
-  frame: ['maxBayMm', 'postInsertionMm', 'postFootAllowanceMm'],
+  frame: ['maxBayMm', 'maxMitreDeg', 'postInsertionMm', 'postFootAllowanceMm'],
   spans: ['maxPostSpanMm', 'maxDividerSpanMm', 'maxSlatSpanMm', 'maxCantileverMm'],
   walls: ['wallAnchorSpacingMm', 'tieRodSpacingMm', 'tieRodSlopePct'],
   slats: ['defaultSlatGapMm', 'slatClearanceMm', 'angleClearanceMm'],
   louvers: ['bladePitchMm', 'bladeClearanceMm', 'bladeOpeningDeg', 'maxBladeSpanMm', 'maxModuleLengthMm'],
   sheet: ['battenSpacingMm', 'sheetSlopePct', 'sheetOverhangMm', 'sheetLapMm', 'sheetFixingSpacingMm'],
-  extras: ['areaPerDownpipeM2', 'screenSlatGapMm', 'maxZipScreenWidthMm'],
+  extras: ['areaPerDownpipeM2', 'screenSlatGapMm', 'maxZipScreenWidthMm', 'maxLedCircuitMm'],
 } as const;
 export type SeriesRuleGroup = keyof typeof SERIES_RULE_GROUPS;
 export type SeriesRuleKey = (typeof SERIES_RULE_GROUPS)[SeriesRuleGroup][number];

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import { assertValidInput } from '../cutting/assert-valid-input';
 import type { CutBar, CuttingInput, StockSupply } from '../model/cutting';
 import type { DecimalString } from '../model/item';
 import { economiseFreeStock, minimiseCost } from './minimise-cost';
@@ -39,20 +40,6 @@ export interface OptimisedPlan {
 
 /** With one bar length a gap is a whole bar; with several it is usually a fraction that no plan can close. */
 const MAX_NODE_COUNT = { singleStock: 4000, mixedStock: 300 };
-
-function assertValidInput({ parts, stock, kerfMm, endTrimMm = 0 }: OptimiserInput): void {
-  for (const { lengthMm, count = 0 } of [...parts, ...stock]) {
-    if (!Number.isInteger(lengthMm) || lengthMm <= 0)
-      throw new RangeError(`lengthMm must be a positive integer, got ${lengthMm}`);
-    if (!Number.isInteger(count) || count < 0)
-      throw new RangeError(`count must be a non-negative integer, got ${count}`);
-  }
-  if (![kerfMm, endTrimMm].every((value) => Number.isInteger(value) && value >= 0)) {
-    throw new RangeError(
-      `kerfMm and endTrimMm must be non-negative integers, got ${kerfMm} and ${endTrimMm}`,
-    );
-  }
-}
 
 function buildProblem({ parts, stock, kerfMm, endTrimMm = 0 }: OptimiserInput, isPriced: boolean): Problem {
   const demandBySize = new Map<number, number>();

@@ -38,9 +38,10 @@ export function applyOverride(line: BoqLine, { qty, unitPrice }: LineOverride): 
   return {
     ...priceLine({ ...line, qty: qty?.value ?? line.qty }, unitPrice?.value ?? line.unitPrice),
     override: {
+      ...line.override,
       calculatedQty: line.qty,
       calculatedUnitPrice: line.unitPrice,
-      isStale: hasChanged(qty, line.qty) || hasChanged(unitPrice, line.unitPrice),
+      isStale: line.override?.isStale || hasChanged(qty, line.qty) || hasChanged(unitPrice, line.unitPrice),
     },
   };
 }

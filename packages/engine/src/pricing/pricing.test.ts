@@ -44,7 +44,10 @@ test('when materials exceed the rate, fabrication is zero and the user is told',
 
 test('a rate override applies to its own pergola only', () => {
   const { standard, balcony } = createSampleDesigns(PRICE_LIST);
-  const adjustments = { ...EMPTY_ADJUSTMENTS, rateOverrides: [{ designId: balcony.id, ratePerM2: '1000' }] };
+  const adjustments = {
+    ...EMPTY_ADJUSTMENTS,
+    rateOverrides: [{ designId: balcony.id, ratePerM2: '1000', replaced: '850' }],
+  };
 
   // 12 × 850 + 10.5 × 1000
   expect(calculateProject({ designs: [standard, balcony], adjustments }, PRICE_LIST).subtotal).toBe(
@@ -124,3 +127,45 @@ describe('a line override', () => {
     expect(resetOverride(adjustments, slatLine.key)).toEqual(EMPTY_ADJUSTMENTS);
   });
 });
+
+describe('a rate of 800 that replaced the slat rate', () => {
+  const rateOverrides = [{ designId: calculateDesign().design.id, ratePerM2: '800', replaced: '850' }];
+  const adjustments = { ...EMPTY_ADJUSTMENTS, rateOverrides };
+  const listStaleLines = ({ lines }: Calculation) => lines.filter((line) => line.override?.isStale);
+  const staleLines = listStaleLines(calculateDesign({ roofType: 'louvers' }, { adjustments }));
+
+  test('is not stale after a change of size', () => {
+    expect(listStaleLines(calculateDesign({ widthMm: 5000 }, { adjustments }))).toEqual([]);
+  });
+
+  test('is stale under louvers', () => {
+    expect(staleLines).toMatchObject([{ scope: 'fabrication' }]);
+  });
+
+  test('is confirmed against the louver rate when it is kept', () => {
+    expect(keepOverride(adjustments, staleLines[0]!)).toMatchObject({
+      lineOverrides: [],
+      rateOverrides: [{ ratePerM2: '800', replaced: '3400.00' }],
+    });
+  });
+
+  test('is removed when it is reset', () => {
+    expect(resetOverride(adjustments, staleLines[0]!.key)).toEqual(EMPTY_ADJUSTMENTS);
+  });
+});
+
+test("a waived surcharge on the frame's colour does not pass to the roof's", () => {
+  const roofCoating = { finish: 'aluminum', colorCode: 'RAL 5011' } as const;
+  const findFinishLine = ({ lines }: Calculation) => lines.find((line) => line.scope === 'finish')!;
+  const frameLine = findFinishLine(calculateDesign({ colorCode: 'RAL 6005', roofCoating }));
+  const adjustments = overrideLine(EMPTY_ADJUSTMENTS, frameLine, { unitPrice: '0' });
+
+  expect(findFinishLine(calculateDesign({ roofCoating }, { adjustments })).override).toBeNull();
+});
+
+test.each(['9016', 'RAL9016', 'ral-9016', ' ral 9016 '])(
+  'the standard colour written as %j has no surcharge',
+  (colorCode) => {
+    expect(calculateDesign({ colorCode }).subtotal).toBe('10200.00');
+  },
+);

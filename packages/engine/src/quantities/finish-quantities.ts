@@ -34,10 +34,11 @@ export function listFinishQuantities(context: BuildContext, materials: Material[
     const item = getSeriesItem(context, itemId);
     const coated = materials.filter((material) => isSameCoating(material.coating, coating));
     const barCount = coated.reduce((sum, material) => sum + (material.cutGroup?.bars.length ?? 0), 0);
-    const coatingIndex = quantities.filter((quantity) => quantity.itemId === itemId).length;
+    // An override of the frame's finish must never pass to the roof's.
+    const surface = isSameCoating(coating, design) ? 'frame' : 'roof';
     quantities.push(
       createItemQuantity(item, measureFinish(coated, item.unit, frame.areaM2), {
-        key: `${design.id}:finish:${itemId}:${coatingIndex}`,
+        key: `${design.id}:finish:${itemId}:${surface}`,
         designId: design.id,
         scope: 'finish',
         coating,

@@ -1,7 +1,7 @@
 import { fitStrip } from '../geometry/convex';
 import type { Micrometres } from '../geometry/fixed-point';
 import { getCyclic, getSize, type Polygon, type Range } from '../geometry/polygon';
-import { getShortRange, shortenStrip, type Strip } from '../geometry/strip';
+import { createSquareCut, getShortRange, type Cut, type Strip } from '../geometry/strip';
 
 /** `count` evenly spaced positions in y for pieces that run along x. */
 export interface RowSeries {
@@ -22,6 +22,18 @@ interface RowLimits {
   clearance: Micrometres;
   /** The least length between a piece's short points. */
   minLength: Micrometres;
+  /** An end whose long and short points are closer or further apart than this is cut square. */
+  mitreRunRange?: Range;
+}
+
+const ANY_RUN: Range = { min: 0, max: Infinity };
+
+/** Moves `cut` by `inset` into the piece, which lies on its side `sign`. A square cut is at the short point. */
+function finishCut({ near, far }: Cut, sign: 1 | -1, inset: Micrometres, mitreRunRange: Range): Cut {
+  const run = near < far ? far - near : near - far;
+  const shift = sign * inset;
+  if (run >= mitreRunRange.min && run <= mitreRunRange.max) return { near: near + shift, far: far + shift };
+  return createSquareCut((sign * near > sign * far ? near : far) + shift);
 }
 
 /** The y range in which the polygon's left and right sides both run along y. */
@@ -36,7 +48,7 @@ function getParallelRange(polygon: Polygon): Range {
 export function fitRows(
   polygon: Polygon,
   rows: RowSeries,
-  { yRange, clearance, minLength }: RowLimits,
+  { yRange, clearance, minLength, mitreRunRange = ANY_RUN }: RowLimits,
 ): RowRun[] {
   const { firstY, width, pitch, count } = rows;
   const parallel = getParallelRange(polygon);
@@ -45,7 +57,9 @@ export function fitRows(
   const runs: RowRun[] = [];
   for (let y = firstY; y <= lastY; y += pitch) {
     if (y < yRange.min) continue;
-    const strip = shortenStrip(fitStrip(polygon, 'y', { min: y, max: y + width }), clearance);
+    const strip = fitStrip(polygon, 'y', { min: y, max: y + width });
+    strip.start = finishCut(strip.start, 1, clearance / 2, mitreRunRange);
+    strip.end = finishCut(strip.end, -1, clearance / 2, mitreRunRange);
     let runCount = 1;
     if (y >= parallel.min) {
       for (; y + pitch <= lastParallelY; y += pitch) runCount++;

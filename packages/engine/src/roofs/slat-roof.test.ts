@@ -100,3 +100,22 @@ test("the series' clearance and cut allowance change the slat length", () => {
 
   expect(countPieces(calculateDesign({}, { priceList }).assembly).slat).toEqual({ 943: 128 });
 });
+
+test.each([
+  // Across a 70 slat the front recedes by 1.75, which is within the clearance of 5, or by 17.5.
+  { rightDepthMm: 3100, expected: ['0'] },
+  { rightDepthMm: 4000, expected: ['0', '14'] },
+])(
+  'slats that end on a front from 3000 to $rightDepthMm deep are cut at $expected',
+  ({ rightDepthMm, expected }) => {
+    const { assembly } = calculateDesign({
+      slatDirection: 'depth',
+      outline: { shape: 'trapezoid', rightDepthMm },
+    });
+    const anglesDeg = assembly.parts
+      .filter((part) => part.role === 'slat')
+      .flatMap((part) => part.endAnglesDeg);
+
+    expect(new Set(anglesDeg)).toEqual(new Set(expected));
+  },
+);

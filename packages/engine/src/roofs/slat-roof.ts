@@ -10,6 +10,7 @@ import { fitAngles, getBearingRange } from './angles';
 import { groupCassettes, type FilledBay } from './cassettes';
 import type { DividedField } from './dividers';
 import { fitRows, getCoveredRange } from './rows';
+import { getMitreRunRange } from './slat-ends';
 import { layOutSlatRows, type SlatRows, type SlatSpacing } from './slat-rows';
 
 export function getSlatSpacing(context: DesignContext): SlatSpacing {
@@ -43,7 +44,11 @@ export function addSlatRoof(context: BuildContext, fields: DividedField[]): Cass
           min: bearing.min - rows.width / 2,
           max: bearing.max + rows.width / 2,
         });
-        return { rows, runs: fitRows(polygon, rows, { yRange, clearance, minLength: 3 * angle.width }) };
+        const mitreRunRange = getMitreRunRange(rows.profile, series.rules);
+        return {
+          rows,
+          runs: fitRows(polygon, rows, { yRange, clearance, minLength: 3 * angle.width, mitreRunRange }),
+        };
       })
       .filter(({ runs }) => runs.length > 0);
     if (fitted.length === 0) return;

@@ -12,13 +12,14 @@ import type {
 import { createDecimalSchema, createObjectSchema, idSchema, qtySchema, unitPriceSchema } from './values';
 
 const MAX_LINE_COUNT = 500;
+const replacedSchema = createDecimalSchema(15, 4);
 
 function createListSchema(entry: Joi.Schema, uniqueKey: string): Joi.ArraySchema {
   return Joi.array().items(entry).max(MAX_LINE_COUNT).unique(uniqueKey);
 }
 
 function createOverriddenValueSchema(value: Joi.Schema): Joi.Schema {
-  return createObjectSchema<OverriddenValue>({ value, replaced: createDecimalSchema(15, 4) }).allow(null);
+  return createObjectSchema<OverriddenValue>({ value, replaced: replacedSchema }).allow(null);
 }
 
 const service = createObjectSchema<ServiceLine>({ id: idSchema, itemId: idSchema, qty: qtySchema });
@@ -37,7 +38,11 @@ const lineOverride = createObjectSchema<LineOverride>({
   unitPrice: createOverriddenValueSchema(unitPriceSchema),
 });
 
-const rateOverride = createObjectSchema<RateOverride>({ designId: idSchema, ratePerM2: unitPriceSchema });
+const rateOverride = createObjectSchema<RateOverride>({
+  designId: idSchema,
+  ratePerM2: unitPriceSchema,
+  replaced: replacedSchema.allow(null),
+});
 
 export const adjustmentsSchema = createObjectSchema<PricingAdjustments>({
   services: createListSchema(service, 'id'),

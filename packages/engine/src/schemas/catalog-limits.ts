@@ -5,6 +5,7 @@ import type { SeriesRuleKey } from '../model/series';
 /** The lower limits of spacings also bound the number of pieces, and so the calculation time. */
 export const SERIES_RULE_LIMITS: Record<SeriesRuleKey, Limits> = {
   maxBayMm: { min: 400, max: 12_000 },
+  maxMitreDeg: { min: 45, max: 85 },
   postInsertionMm: { min: 0, max: 1000 },
   postFootAllowanceMm: { min: 0, max: 200 },
   maxPostSpanMm: { min: 1000, max: 12_000 },
@@ -30,6 +31,7 @@ export const SERIES_RULE_LIMITS: Record<SeriesRuleKey, Limits> = {
   areaPerDownpipeM2: { min: 5, max: 200 },
   screenSlatGapMm: DESIGN_LIMITS.slatGapMm,
   maxZipScreenWidthMm: { min: 1000, max: 12_000 },
+  maxLedCircuitMm: { min: 1000, max: 200_000 },
 };
 
 export const CUT_ALLOWANCE_LIMITS: Limits = { min: -200, max: 200 };

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { calculateDesign } from '../testing/calculate';
+import { calculateDesign, DOUBLE_T_SERIES } from '../testing/calculate';
 import { getAssemblyBounds, getPieceSolid } from './piece-solid';
 
 const { assembly } = calculateDesign();
@@ -18,5 +18,17 @@ test('the solid of a frame beam is mitred at both ends', () => {
 
   expect(new Set(corners.map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`))).toEqual(
     new Set(['0,0', '40,40', '3960,40', '4000,0']),
+  );
+});
+
+test('a double-T side beam is sawn at 3030, and loses the 30 of its tip that would enter the wall', () => {
+  const beam = calculateDesign({ seriesId: DOUBLE_T_SERIES.id }).assembly.parts.find(
+    (part) => part.role === 'side-beam',
+  )!;
+  const wallEndCorners = getPieceSolid(beam, beam.placements[0]!).corners.filter(({ y }) => y < 100);
+
+  expect(beam).toMatchObject({ lengthMm: 3030, count: 2, tipTrimsMm: [30] });
+  expect(new Set(wallEndCorners.map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`))).toEqual(
+    new Set(['3930,40', '3970,0', '4000,0']),
   );
 });

@@ -1,6 +1,7 @@
 import type { Assembly, Part, Placement } from '../model/assembly';
 import type { Bounds, PieceSolid, Plane, Point2, Point3 } from '../model/geometry';
 import { getSectionOutline } from './section-outline';
+import { trimTips, type Prism } from './trim-tips';
 import { addScaled, getCrossProduct, getDotProduct, normalizeVector } from './vectors';
 
 const ORIGIN: Point3 = { x: 0, y: 0, z: 0 };
@@ -34,16 +35,23 @@ export function getPieceSolid(part: Pick<Part, 'section'>, placement: Placement,
   }
 
   const section = { ...part.section, widthMm: placement.coverWidthMm ?? part.section.widthMm };
-  const outline = getSectionOutline(section);
-  const box = getSectionOutline({ ...section, shape: 'box' });
+  const extrude = (outline: Point2[]): Prism => ({
+    outline,
+    startFace: projectOntoCut(outline, frame, startPlane),
+    endFace: projectOntoCut(outline, frame, endPlane),
+  });
+  const buildPrism = (outline: Point2[]): Prism =>
+    placement.tipTrimMm ? trimTips(outline, extrude, axis, placement.tipTrimMm) : extrude(outline);
+  const { outline, startFace, endFace } = buildPrism(getSectionOutline(section));
+  const hull = buildPrism(getSectionOutline({ ...section, shape: 'box' }));
   return {
     frame,
     startPlane,
     endPlane,
     outline,
-    startFace: projectOntoCut(outline, frame, startPlane),
-    endFace: projectOntoCut(outline, frame, endPlane),
-    corners: [...projectOntoCut(box, frame, startPlane), ...projectOntoCut(box, frame, endPlane)],
+    startFace,
+    endFace,
+    corners: [...hull.startFace, ...hull.endFace],
   };
 }
 

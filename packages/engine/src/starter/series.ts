@@ -31,6 +31,7 @@ const PROFILES: Record<ProfileRole, StarterItemCode> = {
 
 const RULES: SeriesRules = {
   maxBayMm: 1200,
+  maxMitreDeg: 60,
   postInsertionMm: 0,
   postFootAllowanceMm: 10,
   maxPostSpanMm: 4000,
@@ -56,6 +57,7 @@ const RULES: SeriesRules = {
   areaPerDownpipeM2: 20,
   screenSlatGapMm: 20,
   maxZipScreenWidthMm: 5000,
+  maxLedCircuitMm: 15_000,
 };
 
 const HARDWARE: [per: HardwareBasis, qty: number, code: StarterItemCode][] = [

@@ -9,6 +9,7 @@ export const seriesRuleTerms = defineTexts({
   louvers: { en: 'Louvers', he: 'רפפות' },
   sheet: { en: 'Sheet', he: 'קירוי' },
   extras: { en: 'Extras', he: 'תוספות' },
+  maxMitreDeg: { en: 'Steepest saw angle', he: 'זווית ניסור מרבית' },
   maxBayMm: { en: 'Widest bay', he: 'רוחב שדה מרבי' },
   postInsertionMm: { en: 'Post insertion into the frame', he: 'כניסת העמוד למסגרת' },
   postFootAllowanceMm: { en: 'Post foot allowance', he: 'הפחתה לבסיס העמוד' },
@@ -34,6 +35,7 @@ export const seriesRuleTerms = defineTexts({
   sheetFixingSpacingMm: { en: 'Sheet screw spacing', he: 'מרחק בין ברגי הקירוי' },
   areaPerDownpipeM2: { en: 'Roof area per downpipe', he: 'שטח גג לכל צינור ניקוז' },
   screenSlatGapMm: { en: 'Screen slat gap', he: 'מרווח בין שלבי המסתור' },
+  maxLedCircuitMm: { en: 'Longest LED circuit', he: 'אורך מרבי למעגל לד' },
   maxZipScreenWidthMm: { en: 'Widest zip screen', he: 'רוחב מרבי למסך זיפ' },
 });
 
@@ -56,7 +58,7 @@ export const hardwareBasisTerms = defineTexts({
   'sheet-fixing': { en: 'per sheet fixing', he: 'לכל נקודת קיבוע של לוח' },
   flashing: { en: 'per flashing', he: 'לכל פלשונג' },
   downpipe: { en: 'per downpipe', he: 'לכל צינור ניקוז' },
-  led: { en: 'per LED installation', he: 'לכל מערכת לד' },
+  led: { en: 'per LED circuit', he: 'לכל מעגל לד' },
   'screen-upright': { en: 'per screen upright', he: 'לכל ניצב במסתור' },
   'screen-slat': { en: 'per screen slat', he: 'לכל שלב במסתור' },
   'zip-screen': { en: 'per zip screen', he: 'לכל מסך זיפ' },

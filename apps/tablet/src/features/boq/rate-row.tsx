@@ -75,7 +75,10 @@ export function RateRow({ designId, pergolaName, listRate, adjustments, onSave }
 
   function saveRate(ratePerM2: DecimalString | null): void {
     const otherOverrides = adjustments.rateOverrides.filter((override) => override.designId !== designId);
-    const rateOverrides = ratePerM2 === null ? otherOverrides : [...otherOverrides, { designId, ratePerM2 }];
+    const rateOverrides =
+      ratePerM2 === null
+        ? otherOverrides
+        : [...otherOverrides, { designId, ratePerM2, replaced: listRate ?? null }];
     onSave({ ...adjustments, rateOverrides });
     setIsEditing(false);
   }

@@ -1,4 +1,4 @@
-import { formatEndAngles, hasMitre, listHardware } from '@pergola/documents/bars';
+import { describeTipTrims, formatEndAngles, hasMitre, listHardware } from '@pergola/documents/bars';
 import { describeCoating } from '@pergola/domain/descriptions';
 import type { BoqQuantity, Part } from '@pergola/engine';
 import { formatDecimal, formatSize, getLocalizedName, roleTerms, unitTerms } from '@pergola/locale';
@@ -27,7 +27,11 @@ function PartRow({ part, children }: { part: Part; children?: ReactNode }): Reac
       <Stack gap="none" grow>
         <Text variant="strong">{`${roleTerms[language](part.role)} ${formatSize(section.widthMm, section.heightMm)}`}</Text>
         <Text variant="caption" color="textMuted">
-          {joinDetails([part.itemCode, coating && describeCoating(coating, language)])}
+          {joinDetails([
+            part.itemCode,
+            coating && describeCoating(coating, language),
+            ...describeTipTrims(part, language),
+          ])}
         </Text>
       </Stack>
       <Stack gap="none" align="flex-end">

@@ -18,7 +18,13 @@ import { DifferenceView } from './difference-view';
 import { ReleaseFooter } from './release-footer';
 import { releaseTexts } from './texts';
 
-const STRUCTURAL_ADVICE_CODES = ['post-span', 'divider-span', 'slat-span', 'unsupported-corner'];
+const STRUCTURAL_ADVICE_CODES = [
+  'post-span',
+  'divider-span',
+  'slat-span',
+  'unsupported-corner',
+  'steep-mitre',
+];
 
 export function ReleaseForm({ draft }: { draft: ReleaseDraft }): ReactNode {
   const t = useTexts(releaseTexts);
