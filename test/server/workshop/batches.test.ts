@@ -5,6 +5,8 @@ import { enqueueJob } from '@pergola/server/jobs/job';
 import { readSheet } from 'read-excel-file/node';
 import { afterEach, describe, expect, vi } from 'vitest';
 
+import { changeDesign, updateProject } from '../../support/projects';
+import { createOrder } from '../../support/quotes';
 import { readPdf } from '../../support/read-pdf';
 import { test } from '../../support/server-test';
 import type { TestServer } from '../../support/test-server';
@@ -226,6 +228,17 @@ describe('the rack', () => {
 });
 
 describe('changes after planning', () => {
+  test('a batch flags a job whose customer has accepted a change order', async ({ company }) => {
+    const owner = await company.signIn('owner');
+    const workOrder = await createWorkOrder(owner);
+    const { id } = await planBatch(owner, [workOrder]);
+
+    await updateProject(owner, workOrder.projectId, changeDesign({ widthMm: 3500 }));
+    await createOrder(owner, workOrder.projectId);
+
+    expect((await getBatch(owner, id)).jobs).toMatchObject([{ needsReissue: true }]);
+  });
+
   test('cancelling a batch keeps its cut bars and returns the other pieces to the work order', async ({
     company,
   }) => {
@@ -304,22 +317,23 @@ describe('changes after planning', () => {
 describe('documents', () => {
   test('the second file of labels holds those after the first 960', async ({ company }) => {
     const owner = await company.signIn('owner');
-    const workOrder = await createWorkOrder(owner, {
+    const largeJob = await createWorkOrder(owner, {
       widthMm: 12_000,
       depthMm: 5800,
       slatGapMm: 0,
       hasJoints: true,
       postCount: 4,
     });
-    const { id } = await planBatch(owner, [workOrder]);
+    const workOrders = [largeJob, await createWorkOrder(owner)];
+    const { id } = await planBatch(owner, workOrders);
 
     const { bytes } = await owner.call(workshopRoutes.getBatchPdf, {
       params: { id },
       query: { document: 'labels', labelFileIndex: 1, language: 'en' },
     });
 
-    const marks = (await readPdf(bytes)).flatMap((page) => page.text.match(/\b1-A\d+/g) ?? []);
-    expect(marks).toHaveLength(listDrawnPieces(workOrder).length - 960);
+    const marks = (await readPdf(bytes)).flatMap((page) => page.text.match(/\b[12]-A\d+/g) ?? []);
+    expect(marks).toHaveLength(workOrders.flatMap(listDrawnPieces).length - 960);
   });
 
   test('the purchase list leaves out the whole bars that the rack has', async ({ company }) => {
@@ -341,9 +355,34 @@ describe('documents', () => {
 
     const rows = await readSheet(Buffer.from(bytes));
     const weightKg = Number((12 * Number(unitWeightKg)).toFixed(1));
-    expect(rows).toContainEqual([code, nameEn, 'Anthracite RAL 7016', 6000, 2, 'pc', weightKg, 'Whole bars']);
+    expect(rows).toContainEqual([
+      code,
+      nameEn,
+      'Anthracite RAL 7016',
+      6000,
+      null,
+      2,
+      'pc',
+      weightKg,
+      'Whole bars',
+    ]);
     expect(new Set(rows.slice(1).map((row) => row.at(-1)))).toEqual(
       new Set(['Whole bars', 'Sheets and cut-to-size items', 'Motors and hardware']),
+    );
+  });
+
+  test('zip screens of one height and two widths are separate purchase lines', async ({ company }) => {
+    const owner = await company.signIn('owner');
+    const screens = [1, 2].map((edgeIndex) => ({ edgeIndex, kind: 'zip-screen' as const }));
+    const workOrder = await createWorkOrder(owner, { extras: { led: 'none', hasGutter: false, screens } });
+    const { id } = await planBatch(owner, [workOrder]);
+
+    const { items } = await owner.call(workshopRoutes.listBatchPurchases, { params: { id } });
+
+    const drawnScreens = workOrder.content.assemblies[0]!.parts.filter((part) => part.role === 'zip-screen');
+    expect(drawnScreens).toHaveLength(2);
+    expect(items.filter((line) => line.kind === 'cut-to-size')).toMatchObject(
+      drawnScreens.map(({ section }) => ({ widthMm: section.widthMm, qty: '1' })),
     );
   });
 

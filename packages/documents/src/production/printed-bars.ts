@@ -21,7 +21,7 @@ export function createPrintedList(
 export function listLabels(
   bars: SawBar[],
   items: CatalogItem[],
-  jobs: Omit<BatchJob, 'workOrderId'>[],
+  jobs: Pick<BatchJob, 'workOrderNumber' | 'customerName' | 'projectName'>[],
   fileIndex = 0,
 ): PartLabel[] {
   const jobNames = new Map(

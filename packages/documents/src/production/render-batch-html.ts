@@ -19,9 +19,10 @@ export function renderBatchHtml(input: PrintContext & PrintRequest & { batch: Ba
     label: t('workOrder', { number: job.workOrderNumber }),
     value: joinDetails([job.customerName, job.projectName]),
   }));
+  const isReleased = !jobs.some((job) => job.needsReissue);
   const subject = t('jobCount', { count: jobs.length });
   return renderCutListHtml(
-    createHeader(input, { title, subject, facts: [...jobFacts, ...list.facts], isReleased: true }),
+    createHeader(input, { title, subject, facts: [...jobFacts, ...list.facts], isReleased }),
     list,
   );
 }

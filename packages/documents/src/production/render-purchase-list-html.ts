@@ -1,31 +1,34 @@
 import { describeCoating } from '@pergola/domain/descriptions';
-import { PURCHASE_KINDS, sumWeightsKg, type Batch, type PurchaseLine } from '@pergola/domain/workshop';
+import { PURCHASE_KINDS, sumBarWeightsKg, type Batch, type PurchaseLine } from '@pergola/domain/workshop';
 import { formatDecimal, getLocalizedName, unitTerms, type Language } from '@pergola/locale';
 
+import type { TableCell, TableColumn } from '../page';
 import { productionTexts } from '../saw-list';
 import { renderTablesHtml, type TitledTable } from '../workshop';
 import { createHeader, type PrintContext } from './print-context';
 
+const FIGURE = { width: 72, align: 'right', style: 'strong' } as const;
+
 function createTable(title: string, lines: PurchaseLine[], language: Language): TitledTable {
   const t = productionTexts[language];
+  const columns: (TableColumn & { getCell: (line: PurchaseLine) => TableCell })[] = [
+    { heading: t('item'), getCell: (line) => ({ text: getLocalizedName(line, language), note: line.code }) },
+    {
+      heading: t('color'),
+      width: 150,
+      getCell: ({ coating }) => (coating ? describeCoating(coating, language) : ''),
+    },
+    { ...FIGURE, heading: t('lengthMm'), getCell: (line) => String(line.lengthMm ?? '') },
+    { ...FIGURE, heading: t('widthMm'), getCell: (line) => String(line.widthMm ?? '') },
+    { ...FIGURE, heading: t('qty'), width: 48, getCell: (line) => formatDecimal(line.qty) },
+    { heading: t('unit'), width: 40, getCell: (line) => unitTerms[language](line.unit) },
+    { heading: t('weightKg'), width: 68, align: 'right', getCell: (line) => line.weightKg ?? '' },
+  ];
+  const filledColumns = columns.filter((column) => lines.some((line) => column.getCell(line) !== ''));
   return {
     title,
-    columns: [
-      { heading: t('item') },
-      { heading: t('color'), width: 150 },
-      { heading: t('lengthMm'), width: 72, align: 'right', style: 'strong' },
-      { heading: t('qty'), width: 48, align: 'right', style: 'strong' },
-      { heading: t('unit'), width: 40 },
-      { heading: t('weightKg'), width: 68, align: 'right' },
-    ],
-    rows: lines.map((line) => [
-      { text: getLocalizedName(line, language), note: line.code },
-      line.coating ? describeCoating(line.coating, language) : '',
-      String(line.lengthMm ?? ''),
-      formatDecimal(line.qty),
-      unitTerms[language](line.unit),
-      line.weightKg ?? '',
-    ]),
+    columns: filledColumns,
+    rows: lines.map((line) => filledColumns.map((column) => column.getCell(line))),
   };
 }
 
@@ -35,7 +38,7 @@ export function renderPurchaseListHtml(
 ): string {
   const { batch, lines, language } = input;
   const t = productionTexts[language];
-  const barWeightKg = sumWeightsKg(lines.filter((line) => line.kind === 'bars'));
+  const barWeightKg = sumBarWeightsKg(lines);
   const header = createHeader(input, {
     title: t('purchaseList'),
     subject: t('batch', { number: batch.number }),

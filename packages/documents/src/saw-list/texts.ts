@@ -26,6 +26,7 @@ export const productionTexts = defineTexts({
   item: { en: 'Item', he: 'פריט' },
   color: { en: 'Colour', he: 'גוון' },
   lengthMm: { en: 'Length, mm', he: 'אורך, מ״מ' },
+  widthMm: { en: 'Width, mm', he: 'רוחב, מ״מ' },
   qty: { en: 'Qty', he: 'כמות' },
   unit: { en: 'Unit', he: 'יחידה' },
   weightKg: { en: 'Weight, kg', he: 'משקל, ק״ג' },

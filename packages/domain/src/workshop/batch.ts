@@ -22,6 +22,7 @@ export interface BatchResult {
 export interface BatchJob extends Pick<JobIdentity, 'projectName' | 'customerName'> {
   workOrderId: string;
   workOrderNumber: number;
+  needsReissue: boolean;
 }
 
 export interface BatchSummary {

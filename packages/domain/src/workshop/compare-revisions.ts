@@ -2,26 +2,36 @@ import Big from 'big.js';
 
 import { allocatePieces, getShapeKey, type Allocation } from './allocate-pieces';
 import { groupByKey } from './group-by-key';
+import { getPanelWidthMm } from './materials';
 import { isBarCut } from './saw-bar';
-import type { PartCount, RevisionChanges, WorkOrder, WorkOrderContent } from './work-order';
+import type { RevisionChanges, WorkOrder, WorkOrderContent } from './work-order';
 
 type ComparedContent = Pick<WorkOrderContent, 'assemblies' | 'quantities' | 'sawParts'>;
 
-function listParts({ assemblies }: ComparedContent): PartCount[] {
-  return assemblies.flatMap(({ parts }) =>
-    parts.map(({ placements, section, scope, itemCode, ...part }) => part),
-  );
+type ListedParts = RevisionChanges['addedParts'];
+
+function listParts({ assemblies }: ComparedContent): ListedParts {
+  return assemblies
+    .flatMap((assembly) => assembly.parts)
+    .map((part) => {
+      const { placements, section, scope, itemCode, ...partCount } = part;
+      return { ...partCount, widthMm: getPanelWidthMm(part) };
+    });
+}
+
+function getSizeKey(part: ListedParts[number]): string {
+  return `${getShapeKey(part, part)}:${part.widthMm}`;
 }
 
 /** The quantities of `parts` beyond those of the same shapes in `previousParts`. */
-function listAddedParts(previousParts: PartCount[], parts: PartCount[]): PartCount[] {
+function listAddedParts(previousParts: ListedParts, parts: ListedParts): ListedParts {
   const countByShape = new Map<string, number>();
   for (const part of previousParts) {
-    const key = getShapeKey(part, part);
+    const key = getSizeKey(part);
     countByShape.set(key, (countByShape.get(key) ?? 0) + part.count);
   }
   return parts.flatMap((part) => {
-    const key = getShapeKey(part, part);
+    const key = getSizeKey(part);
     const previousCount = countByShape.get(key) ?? 0;
     countByShape.set(key, Math.max(0, previousCount - part.count));
     return part.count > previousCount ? { ...part, count: part.count - previousCount } : [];

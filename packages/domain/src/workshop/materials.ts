@@ -1,4 +1,4 @@
-import { convertAmount, findItem, KERF_MM, type CatalogItem, type Unit } from '@pergola/engine';
+import { convertAmount, findItem, KERF_MM, type CatalogItem, type Part, type Unit } from '@pergola/engine';
 import Big from 'big.js';
 
 import type { BarPlan, Material } from './saw-bar';
@@ -18,10 +18,19 @@ export function getOffcutMm({ stockMm, endTrimMm, pieces }: BarPlan): number {
   return Math.max(0, stockMm - usedMm);
 }
 
+/** The width by which a sheet or a zip screen is ordered; undefined for any other part. */
+export function getPanelWidthMm({ role, section }: Part): number | undefined {
+  return role === 'sheet' || role === 'zip-screen' ? section.widthMm : undefined;
+}
+
 /** The quantity, in `unit`, of one piece of `item` for each of `lengthsMm`. An unlisted weight counts as zero. */
-export function measureLengths(item: CatalogItem, lengthsMm: number[], unit: Unit): Big {
+export function measureLengths(
+  item: CatalogItem,
+  lengthsMm: number[],
+  unit: Unit,
+  widthMm = item.section?.widthMm ?? 0,
+): Big {
   if (unit === 'kg' && item.unitWeightKg === null) return new Big(0);
   const lengthMm = lengthsMm.reduce((sum, pieceMm) => sum + pieceMm, 0);
-  const areaMm2 = lengthMm * (item.section?.widthMm ?? 0);
-  return convertAmount({ count: lengthsMm.length, lengthMm, areaMm2 }, item, unit);
+  return convertAmount({ count: lengthsMm.length, lengthMm, areaMm2: lengthMm * widthMm }, item, unit);
 }

@@ -1,87 +1,86 @@
-import type { BoqQuantity, CatalogItem, Coating, DecimalString, Unit } from '@pergola/engine';
+import type { CatalogItem, Coating, DecimalString, Unit } from '@pergola/engine';
 import Big from 'big.js';
 
+import type { Batch } from './batch';
 import { groupByKey } from './group-by-key';
-import { getItem, getMaterialKey, measureLengths } from './materials';
-import type { BarPlan, Material } from './saw-bar';
+import { getItem, getMaterialKey, getPanelWidthMm, measureLengths } from './materials';
+import type { Material } from './saw-bar';
+import type { WorkOrderContent } from './work-order';
 
 export const PURCHASE_KINDS = ['bars', 'cut-to-size', 'hardware'] as const;
 
 export interface PurchaseLine extends Pick<CatalogItem, 'code' | 'nameHe' | 'nameEn'> {
   kind: (typeof PURCHASE_KINDS)[number];
   coating: Coating | null;
-  /** Null for hardware. */
-  lengthMm: number | null;
+  /** Omitted for hardware. */
+  lengthMm?: number;
+  /** Only sheets and zip screens have one. */
+  widthMm?: number;
   qty: DecimalString;
   unit: Unit;
   /** Null when the price list gives no weight. */
   weightKg: DecimalString | null;
 }
 
-type Requirement = Material & Pick<PurchaseLine, 'kind' | 'lengthMm' | 'qty'>;
+type Requirement = Material & Pick<PurchaseLine, 'kind' | 'lengthMm' | 'widthMm' | 'qty'>;
 
-function listRequirements({ itemId, coating, qty, explanation }: BoqQuantity): Requirement[] {
-  if (itemId === null) return [];
-  if (explanation.kind === 'hardware') return [{ kind: 'hardware', itemId, coating, lengthMm: null, qty }];
-  if (explanation.kind !== 'pieces') return [];
-  return explanation.pieces.map(({ lengthMm, count }) => ({
-    kind: 'cut-to-size',
-    itemId,
-    coating,
-    lengthMm,
-    qty: String(count),
-  }));
+function listJobRequirements({ assemblies, sawParts, quantities }: WorkOrderContent): Requirement[] {
+  const sawnMarks = new Set(sawParts.map((part) => part.mark));
+  const cutToSize = assemblies
+    .flatMap((assembly) => assembly.parts)
+    .filter((part) => !sawnMarks.has(part.mark))
+    .map((part): Requirement => ({
+      ...part,
+      kind: 'cut-to-size',
+      widthMm: getPanelWidthMm(part),
+      qty: String(part.count),
+    }));
+  const hardware = quantities.flatMap(({ itemId, coating, qty, explanation }): Requirement[] =>
+    itemId !== null && explanation.kind === 'hardware' ? [{ kind: 'hardware', itemId, coating, qty }] : [],
+  );
+  return [...cutToSize, ...hardware];
 }
 
 function createLine(requirements: [Requirement, ...Requirement[]], items: CatalogItem[]): PurchaseLine {
-  const [{ kind, itemId, coating, lengthMm }] = requirements;
+  const [{ kind, itemId, coating, lengthMm, widthMm }] = requirements;
   const item = getItem(items, itemId);
   const { code, nameHe, nameEn, unitWeightKg } = item;
   const qty = requirements.reduce((sum, requirement) => sum.plus(requirement.qty), new Big(0));
-  const weightKg =
-    unitWeightKg === null
-      ? null
-      : qty.times(lengthMm === null ? unitWeightKg : measureLengths(item, [lengthMm], 'kg')).toFixed(1);
+  const line = { kind, code, nameHe, nameEn, coating, qty: qty.toFixed() };
+  if (lengthMm === undefined)
+    return { ...line, unit: item.unit, weightKg: unitWeightKg && qty.times(unitWeightKg).toFixed(1) };
+
+  const pieceWeightKg = measureLengths(item, [lengthMm], 'kg', widthMm);
   return {
-    kind,
-    code,
-    nameHe,
-    nameEn,
-    coating,
+    ...line,
     lengthMm,
-    qty: qty.toFixed(),
-    unit: lengthMm === null ? item.unit : 'pc',
-    weightKg,
+    widthMm,
+    unit: 'pc',
+    weightKg: unitWeightKg && qty.times(pieceWeightKg).toFixed(1),
   };
 }
 
-/** The new bars among `bars`, then the cut-to-size items and hardware among `quantities`. */
+/** A batch's new bars, then the cut-to-size items and hardware of `jobs`. */
 export function listPurchases(
-  bars: BarPlan[],
-  quantities: BoqQuantity[],
-  items: CatalogItem[],
+  batch: Pick<Batch, 'bars' | 'items'>,
+  jobs: WorkOrderContent[],
 ): PurchaseLine[] {
-  const barRequirements = bars
+  const items = [...batch.items, ...jobs.flatMap((job) => job.items)];
+  const barRequirements = batch.bars
     .filter((bar) => bar.source === 'new')
-    .map(({ itemId, coating, stockMm }): Requirement => ({
-      kind: 'bars',
-      itemId,
-      coating,
-      lengthMm: stockMm,
-      qty: '1',
-    }));
+    .map((bar): Requirement => ({ ...bar, kind: 'bars', lengthMm: bar.stockMm, qty: '1' }));
   const lines = groupByKey(
-    [...barRequirements, ...quantities.flatMap(listRequirements)],
-    (requirement) => `${requirement.kind}:${getMaterialKey(requirement)}:${requirement.lengthMm}`,
+    [...barRequirements, ...jobs.flatMap(listJobRequirements)],
+    ({ kind, lengthMm, widthMm, ...material }) =>
+      [kind, getMaterialKey(material), lengthMm, widthMm].join(':'),
   ).map((group) => createLine(group, items));
-  return PURCHASE_KINDS.flatMap((kind) =>
-    groupByKey(
-      lines.filter((line) => line.kind === kind),
-      (line) => line.code,
-    ).flat(),
-  );
+  const linesByItem = groupByKey(lines, (line) => line.code).flat();
+  return PURCHASE_KINDS.flatMap((kind) => linesByItem.filter((line) => line.kind === kind));
 }
 
-export function sumWeightsKg(lines: PurchaseLine[]): DecimalString {
-  return lines.reduce((sum, line) => sum.plus(line.weightKg ?? 0), new Big(0)).toFixed(1);
+export function sumBarWeightsKg(lines: PurchaseLine[]): DecimalString {
+  return lines
+    .filter((line) => line.kind === 'bars')
+    .reduce((sum, line) => sum.plus(line.weightKg ?? 0), new Big(0))
+    .toFixed(1);
 }

@@ -40,7 +40,7 @@ export interface WorkOrderContent extends Pick<
 export interface RevisionChanges {
   keptPieceCount: number;
   /** Parts that are bought cut to size, such as sheets, are included. */
-  addedParts: PartCount[];
+  addedParts: (PartCount & { widthMm?: number })[];
   addedHardware: Pick<BoqQuantity, 'nameHe' | 'nameEn' | 'unit' | 'qty'>[];
   scrapParts: PartCount[];
   /** Cut pieces that are kept under another mark. */

@@ -24,6 +24,7 @@ export function createPurchaseSheet(
         getValue: ({ coating }) => coating && stripBidiMarks(describeCoating(coating, language)),
       },
       { heading: t('lengthMm'), type: 'number', getValue: (line) => line.lengthMm },
+      { heading: t('widthMm'), type: 'number', getValue: (line) => line.widthMm },
       { heading: t('qty'), type: 'number', getValue: (line) => line.qty },
       { heading: t('unit'), type: 'text', getValue: (line) => unitTerms[language](line.unit) },
       { heading: t('weightKg'), type: 'number', getValue: (line) => line.weightKg },

@@ -3,18 +3,19 @@ import { sql } from 'kysely';
 
 import type { WorkshopContext } from '../lock-workshop';
 
-interface BatchContent extends Pick<WorkOrderContent, 'items' | 'quantities'> {
+interface BatchContent {
+  content: WorkOrderContent;
   /** Whether an earlier batch, which was not cancelled, also holds the job. */
   hasEarlierBatch: boolean;
 }
 
-/** The items and quantities of the current revision of each of a batch's jobs. */
+/** The current revision of each of a batch's jobs. */
 export async function listBatchContents(
   { transaction }: WorkshopContext,
   batchId: string,
 ): Promise<BatchContent[]> {
   const { rows } = await sql<BatchContent>`
-    select content -> 'items' as items, content -> 'quantities' as quantities,
+    select content,
       exists (
         select from batch_work_orders other
         join batches earlier on earlier.id = other.batch_id

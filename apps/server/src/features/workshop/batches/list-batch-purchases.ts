@@ -13,8 +13,7 @@ export async function listBatchPurchases(context: WorkshopContext, batch: Batch)
   assertBatchPlanned(batch);
   const contents = await listBatchContents(context, batch.id);
   return listPurchases(
-    batch.bars,
-    contents.filter((content) => !content.hasEarlierBatch).flatMap((content) => content.quantities),
-    [...batch.items, ...contents.flatMap((content) => content.items)],
+    batch,
+    contents.filter((job) => !job.hasEarlierBatch).map((job) => job.content),
   );
 }

@@ -5,13 +5,14 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../../../db/tables';
 import { selectBars } from '../bars/bar-rows';
 import type { WorkshopContext } from '../lock-workshop';
+import { NEEDS_REISSUE } from '../work-orders/load-work-order';
 
 const FINISHED_BATCH_COUNT = 10;
 
 const BATCH_JOBS = sql<BatchJob[]>`(
   select coalesce(json_agg(json_build_object(
     'workOrderId', work_orders.id, 'workOrderNumber', work_orders.number,
-    'projectName', projects.name, 'customerName', projects.customer_name
+    'projectName', projects.name, 'customerName', projects.customer_name, 'needsReissue', ${NEEDS_REISSUE}
   ) order by work_orders.number), '[]')
   from batch_work_orders
   join work_orders on work_orders.id = batch_work_orders.work_order_id

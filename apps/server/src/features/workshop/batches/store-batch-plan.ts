@@ -69,7 +69,7 @@ export async function storeBatchPlan(
     plans.flatMap((plan) => plan.bars),
   );
 
-  const jobItems = (await listBatchContents(context, batchId)).flatMap((content) => content.items);
+  const jobItems = (await listBatchContents(context, batchId)).flatMap(({ content }) => content.items);
   const items = [...new Set(separateBars.map((bar) => bar.itemId))].map((itemId) =>
     getItem(jobItems, itemId),
   );

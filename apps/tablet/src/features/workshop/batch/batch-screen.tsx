@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
-import { ListRow, RuledList, useTexts } from '../../../ui';
+import { ListRow, Notice, RuledList, useTexts } from '../../../ui';
 import { TabBar } from '../../cut-list/tab-bar';
 import { PendingScreen } from '../../quotes/pending-screen';
 import { useApi, useFormatters, usePermission } from '../../session';
@@ -89,6 +89,7 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
       </Screen>
     );
   }
+  const heldJobs = jobs.filter((job) => job.needsReissue && status === 'ready');
   const footer =
     tab === 'purchases' ? (
       <PurchaseFooter batch={batch} />
@@ -97,6 +98,13 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
     );
   return (
     <Screen {...header} layout="fill" footer={footer}>
+      {heldJobs.map(({ workOrderNumber }) => (
+        <Notice
+          key={workOrderNumber}
+          tone="warning"
+          message={t('changeOrder', { number: workOrderNumber })}
+        />
+      ))}
       <TabBar options={tabs.map((value) => ({ value, label: t(value) }))} value={tab} onChange={setTab}>
         {status === 'finished' && <BatchStatusBadge status={status} />}
       </TabBar>

@@ -2,7 +2,7 @@ import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { joinDetails } from '@pergola/documents/details';
 import { productionTexts } from '@pergola/documents/saw-list';
 import { describeCoating } from '@pergola/domain/descriptions';
-import { sumWeightsKg, type PurchaseLine } from '@pergola/domain/workshop';
+import { sumBarWeightsKg, type PurchaseLine } from '@pergola/domain/workshop';
 import { formatDecimal, formatSize, getLocalizedName, unitTerms } from '@pergola/locale';
 import { FlashList } from '@shopify/flash-list';
 import PackageCheck from 'lucide-react-native/icons/package-check';
@@ -17,7 +17,7 @@ import { batchTexts } from './texts';
 function PurchaseRow({ line }: { line: PurchaseLine }): ReactNode {
   const t = useTexts(batchTexts);
   const language = useLanguage();
-  const { coating, lengthMm, qty, weightKg } = line;
+  const { coating, lengthMm, widthMm, qty, weightKg } = line;
   return (
     <RuledRow>
       <Stack gap="none" grow>
@@ -30,8 +30,9 @@ function PurchaseRow({ line }: { line: PurchaseLine }): ReactNode {
           ])}
         </Text>
       </Stack>
+      {widthMm !== undefined && <Text variant="strong">{t('width', { widthMm })}</Text>}
       <Text variant="title">
-        {lengthMm === null
+        {lengthMm === undefined
           ? `${formatDecimal(qty)} ${unitTerms[language](line.unit)}`
           : formatSize(qty, lengthMm)}
       </Text>
@@ -42,7 +43,7 @@ function PurchaseRow({ line }: { line: PurchaseLine }): ReactNode {
 function PurchaseLines({ lines }: { lines: PurchaseLine[] }): ReactNode {
   const t = useTexts(batchTexts);
   const tProduction = useTexts(productionTexts);
-  const barWeight = t('kg', { weightKg: sumWeightsKg(lines.filter((line) => line.kind === 'bars')) });
+  const barWeight = t('kg', { weightKg: sumBarWeightsKg(lines) });
   if (lines.length === 0) return <EmptyState icon={PackageCheck} title={t('nothingToBuy')} />;
   return (
     <FlashList

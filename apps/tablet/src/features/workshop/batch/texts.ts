@@ -42,6 +42,11 @@ export const batchTexts = defineTexts({
     en: 'Parts have been removed from this batch since it was planned. Replace any printed list.',
     he: 'מאז התכנון הוסרו חלקים מהסבב. יש להחליף רשימות שכבר הודפסו.',
   },
+  changeOrder: {
+    en: 'Work order {{number}} has a change order. Do not cut its parts until it is reissued.',
+    he: 'להוראת עבודה {{number}} יש שינוי הזמנה. אין לחתוך את חלקיה עד להפקת מהדורה חדשה.',
+  },
+  width: { en: 'Width {{widthMm}}', he: 'רוחב {{widthMm}}' },
   kg: { en: '{{weightKg}} kg', he: '{{weightKg}} ק״ג' },
   purchaseHint: {
     en: "What the rack lacks. A job's sheets and hardware are listed with its first batch.",

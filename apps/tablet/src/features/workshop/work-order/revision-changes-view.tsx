@@ -44,7 +44,9 @@ export function RevisionChangesView({ changes }: { changes: RevisionChanges }): 
 
   const scrapRows = changes.scrapParts.map((part) => describePart(part));
   const addedRows = [
-    ...changes.addedParts.map((part) => describePart(part)),
+    ...changes.addedParts.map(({ widthMm, ...part }) =>
+      describePart(part, widthMm ? t('width', { widthMm }) : undefined),
+    ),
     ...changes.addedHardware.map((item) => ({
       label: getLocalizedName(item, language),
       value: `${formatDecimal(item.qty)} ${unitTerms[language](item.unit)}`,

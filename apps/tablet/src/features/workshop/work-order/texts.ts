@@ -30,6 +30,7 @@ export const workOrderTexts = defineTexts({
   toAdd: { en: 'To add', he: 'להוספה' },
   toScrap: { en: 'Already cut: scrap', he: 'כבר נחתכו: לפסילה' },
   toRelabel: { en: 'Already cut: relabel', he: 'כבר נחתכו: לסימון מחדש' },
+  width: { en: 'Width {{widthMm}}', he: 'רוחב {{widthMm}}' },
   previousMark: { en: 'Was {{mark}}', he: 'היה {{mark}}' },
   noPartChanges: { en: 'Nothing to add or scrap.', he: 'אין חלקים להוספה או לפסילה.' },
 });
