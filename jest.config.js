@@ -4,17 +4,18 @@ export default {
   roots: ['<rootDir>/apps/tablet', '<rootDir>/test'],
   testMatch: ['**/*.test.tsx'],
   testTimeout: 120_000,
+  setupFiles: ['<rootDir>/test/device/hermes-globals.ts', '<rootDir>/test/device/native-modules.ts'],
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',
       {
         presets: ['babel-preset-expo'],
         plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+        caller: { name: 'metro', bundler: 'metro', platform: 'ios', engine: 'hermes' },
       },
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@noble|lucide|uuid|earcut|suncalc|react-error-boundary))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@noble|lucide|jose|uuid|earcut|suncalc|react-error-boundary))',
   ],
 };

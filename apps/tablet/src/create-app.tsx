@@ -16,7 +16,7 @@ import { SessionProvider } from './features/session/session-provider';
 import { SyncProvider } from './features/sync/sync-provider';
 import { AppNavigator } from './navigation/app-navigator';
 import { ServicesContext, type AppServices } from './services';
-import { DarkModeContext, DirectionView, useColors } from './ui';
+import { DarkModeContext, DirectionView, useColors, WindowOverlayContext } from './ui';
 
 function AppContent(): ReactNode {
   const colors = useColors();
@@ -58,7 +58,9 @@ export function createApp(services: AppServices): () => ReactNode {
           <DarkModeContext value={colorScheme === 'dark'}>
             <SafeAreaProvider>
               <StatusBar style="auto" />
-              <AppContent />
+              <WindowOverlayContext value={services.WindowOverlay}>
+                <AppContent />
+              </WindowOverlayContext>
             </SafeAreaProvider>
           </DarkModeContext>
         </Provider>

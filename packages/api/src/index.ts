@@ -1,3 +1,4 @@
+export * from './access';
 export * from './api-client';
 export * from './http-client';
 export * from './route';

@@ -1,4 +1,4 @@
-import { s, type MemberAccess, type Route } from '@pergola/api';
+import { hasAccess, s, type MemberAccess, type Route } from '@pergola/api';
 import type { Permission } from '@pergola/domain/permissions';
 import { ProblemError } from '@pergola/domain/problems';
 import type { FastifyRequest } from 'fastify';
@@ -45,13 +45,6 @@ export async function assertSessionActive(database: Database, session: Session):
     .where('id', '=', session.sessionId)
     .executeTakeFirst();
   if (row === undefined) throw new ProblemError('unauthenticated');
-}
-
-function hasAccess(member: AuthorizedMember, access: MemberAccess): boolean {
-  if (access === 'member') return true;
-  if (access === 'owner') return member.isOwner;
-  const sufficientPermissions = typeof access === 'string' ? [access] : access.anyOf;
-  return sufficientPermissions.some((permission) => member.permissions.includes(permission));
 }
 
 /** Also for handlers whose required permission depends on the request's contents. */

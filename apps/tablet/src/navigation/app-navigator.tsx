@@ -21,6 +21,9 @@ import { SECTION_NAMES, SectionBar } from './section-bar';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// By default, iOS 26 goes back on a swipe anywhere, which would take drags from the 3D view and the plans.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const LINKING: LinkingOptions<StackParams> = {
   prefixes: ['pergola://'],
   config: { path: 'app', screens: Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])) },
@@ -74,7 +77,7 @@ export function AppNavigator(): ReactNode {
           style={[styles.fill, { marginTop: insets.top, marginBottom: isWide ? insets.bottom : 0 }]}
         >
           <SyncBanner />
-          <Stack.Navigator initialRouteName={firstSection} screenOptions={{ headerShown: false }}>
+          <Stack.Navigator initialRouteName={firstSection} screenOptions={SCREEN_OPTIONS}>
             {screens.map((definition) => (
               <Stack.Screen key={definition.name} name={definition.name}>
                 {({ route }) => <ScreenHost definition={definition} params={route.params} />}

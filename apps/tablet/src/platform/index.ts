@@ -11,6 +11,7 @@ import { billingServices } from './billing';
 import { documentServices } from './documents';
 import { sceneServices } from './scene';
 import { storageServices } from './storage';
+import { WindowOverlay } from './window-overlay';
 
 export function createPlatformServices(): AppServices {
   return {
@@ -18,6 +19,7 @@ export function createPlatformServices(): AppServices {
     ...documentServices,
     ...sceneServices,
     ...billingServices,
+    WindowOverlay,
     // The web build leaves the address unset, and calls the server that served it.
     api: createHttpClient(process.env.EXPO_PUBLIC_API_URL ?? '', tokenStore),
     // crypto.randomUUID is missing on a page that is served over plain HTTP.

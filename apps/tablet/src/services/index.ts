@@ -1,6 +1,6 @@
 import type { ApiClient } from '@pergola/api';
 import type { Language } from '@pergola/locale';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
 
 import type { BillingServices } from './billing';
 import type { DocumentServices } from './documents';
@@ -12,6 +12,7 @@ export interface AppServices extends StorageServices, DocumentServices, SceneSer
   api: ApiClient;
   createId(): string;
   deviceLanguage: Language;
+  WindowOverlay: ComponentType<{ children: ReactNode }> | null;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

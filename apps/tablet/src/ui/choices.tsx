@@ -147,7 +147,13 @@ const useStyles = createStyles((colors) => ({
   selected: { backgroundColor: colors.text },
   pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
-  toggle: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  toggle: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   toggleTexts: { flexGrow: 1, flexShrink: 1 },
   checkbox: {
     width: 26,

@@ -1,10 +1,11 @@
 import { commonTexts } from '@pergola/locale';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from './button';
+import { DialogWindow } from './dialog-window';
 import { DirectionView } from './direction-view';
 import { formTexts } from './form-texts';
 import { useTexts } from './language';
@@ -50,19 +51,14 @@ export function Dialog({
   }
 
   return (
-    <Modal
-      transparent
-      visible={!isHidden}
-      onDismiss={onHidden}
-      statusBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={requestClose}
-    >
-      <DirectionView style={styles.scrim}>
+    <DialogWindow visible={!isHidden} onDismiss={onHidden} aria-label={title} onRequestClose={requestClose}>
+      <DirectionView collapsable={false} style={styles.scrim}>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[isPhone ? styles.bottom : styles.centre, { paddingTop: insets.top + SPACING.xl }]}
+          style={[
+            isPhone ? styles.bottom : styles.centre,
+            { paddingTop: insets.top + SPACING.xl, marginHorizontal: Math.max(insets.left, insets.right) },
+          ]}
         >
           <View
             style={StyleSheet.absoluteFill}
@@ -95,7 +91,7 @@ export function Dialog({
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}
-    </Modal>
+    </DialogWindow>
   );
 }
 

@@ -5,6 +5,7 @@ export * from './button';
 export * from './checkable';
 export * from './choices';
 export * from './dialog';
+export { WindowOverlayContext } from './dialog-window';
 export * from './direction-view';
 export * from './field';
 export * from './form';

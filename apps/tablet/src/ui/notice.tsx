@@ -63,6 +63,7 @@ export function ErrorNotice({ error }: { error: unknown }): ReactNode {
 const styles = StyleSheet.create({
   notice: { borderRadius: RADIUS.control },
   // The actions wrap under the text when they would leave it less than this basis.
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 360 },
+  // With flexShrink in place of maxWidth, Yoga would ignore the basis.
+  content: { flexGrow: 1, flexBasis: 360, maxWidth: '100%' },
   actions: { maxWidth: '100%' },
 });

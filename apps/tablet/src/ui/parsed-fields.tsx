@@ -47,6 +47,8 @@ export function DecimalField({
     <TextField
       isLtr
       inputMode={decimalPlaces === 0 ? 'numeric' : 'decimal'}
+      // An iPhone's number pad has no key that closes it unless this is set.
+      returnKeyType="done"
       maxLength={18}
       selectTextOnFocus
       {...fieldProps}

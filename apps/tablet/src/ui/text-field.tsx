@@ -63,6 +63,8 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.textMuted}
+          // iOS keeps a multiline field's caret above the keyboard only if the field itself does not scroll.
+          scrollEnabled={false}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -13,6 +13,9 @@ export interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+// Android ignores `writingDirection`, and takes a paragraph's direction from its first strong character.
+const DIRECTION_MARKS = Platform.OS === 'android' ? { ltr: '\u200e', rtl: '\u200f' } : null;
+
 export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
@@ -39,6 +42,7 @@ export const Text = memo(function Text({
         style,
       ]}
     >
+      {DIRECTION_MARKS?.[direction]}
       {typeof children === 'string' ? isolateNumbers(children) : children}
     </NativeText>
   );

@@ -19,17 +19,6 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
   });
   const submitForm = form.handleSubmit(() => request.mutate());
 
-  if (request.isSuccess) {
-    return (
-      <Dialog
-        title={t('changePassword')}
-        onClose={onClose}
-        actions={<Button label={tCommon('done')} variant="primary" onPress={onClose} />}
-      >
-        <Notice tone="success" title={t('passwordChanged')} message={t('otherDevicesSignedOut')} />
-      </Dialog>
-    );
-  }
   return (
     <RequestDialog
       title={t('changePassword')}
@@ -48,6 +37,15 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
         autoComplete="new-password"
         onSubmitEditing={() => submitForm()}
       />
+      {request.isSuccess && (
+        <Dialog
+          title={t('changePassword')}
+          onClose={onClose}
+          actions={<Button label={tCommon('done')} variant="primary" onPress={onClose} />}
+        >
+          <Notice tone="success" title={t('passwordChanged')} message={t('otherDevicesSignedOut')} />
+        </Dialog>
+      )}
     </RequestDialog>
   );
 }

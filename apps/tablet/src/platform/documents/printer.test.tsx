@@ -3,19 +3,12 @@ import { printToFileAsync } from 'expo-print';
 
 import { printer } from './printer';
 
-const mockFontFile = new File(Paths.cache, 'heebo.ttf');
 const printedFile = new File(Paths.cache, 'printed.pdf');
-
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: mockFontFile.uri }) }) },
-}));
 
 const DOCUMENT_HTML = '<html><head></head><body>הצעת מחיר</body></html>';
 const PDF_BYTES = new Uint8Array([37, 80, 68, 70, 255]);
 
 beforeEach(() => {
-  mockFontFile.write('font');
   printToFileAsync.mockReset().mockImplementation(async () => {
     printedFile.write(PDF_BYTES);
     return { uri: printedFile.uri, numberOfPages: 1 };

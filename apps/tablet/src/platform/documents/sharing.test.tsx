@@ -3,8 +3,6 @@ import Share from 'react-native-share';
 
 import { sharing } from './sharing';
 
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
-
 const pdf = {
   name: 'הצעת מחיר 41.pdf',
   contentType: 'application/pdf',
@@ -32,6 +30,11 @@ test('the attachment has the given name', async () => {
 test('characters that a file system refuses are replaced in the name', async () => {
   await sharing.shareFile({ ...pdf, name: 'Herzl 12/4 בע"מ.pdf' });
   expect(getSharedFileName()).toBe('Herzl 12-4 בע-מ.pdf');
+});
+
+test("brackets, which Android's file URIs refuse, are replaced in the name", async () => {
+  await sharing.shareFile({ ...pdf, name: 'Cohen [north].pdf' });
+  expect(getSharedFileName()).toBe('Cohen -north-.pdf');
 });
 
 test('a long name is shortened and keeps its extension', async () => {

@@ -10,6 +10,8 @@ export function toSafeFileName(name: string): string {
   const stem = stripBidiMarks(name.slice(0, extensionIndex))
     .slice(0, MAX_STEM_LENGTH)
     // Half of a surrogate pair cannot be encoded in a file URI.
-    .replace(/[\ud800-\udbff]$/, '');
+    .replace(/[\ud800-\udbff]$/, '')
+    // expo-file-system leaves these unescaped, and Android's URI parser then refuses the path.
+    .replace(/[[\]^]/g, '-');
   return sanitizeFilename(stem + name.slice(extensionIndex), { replacement: '-' });
 }

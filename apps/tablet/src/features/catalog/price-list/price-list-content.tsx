@@ -58,7 +58,7 @@ export function PriceListContent({ priceList, onEditItem }: PriceListContentProp
       {tab === 'items' ? (
         itemList
       ) : (
-        <ScrollView tabIndex={0}>
+        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
           <Stack padding="md">{seriesPanels}</Stack>
         </ScrollView>
       )}

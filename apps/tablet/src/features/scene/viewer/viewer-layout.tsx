@@ -54,6 +54,7 @@ const useStyles = createStyles((colors) => ({
   bottomPanel: { flexGrow: 0, maxHeight: '48%', backgroundColor: colors.surface },
   panelContent: { padding: SPACING.md },
   toolbar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.rule },
-  group: { minWidth: SIDE_PANEL_WIDTH },
+  // With no definite width, Yoga stretches a group that holds a growing control across the whole toolbar.
+  group: { width: SIDE_PANEL_WIDTH },
   phoneGroup: { width: '100%' },
 }));
