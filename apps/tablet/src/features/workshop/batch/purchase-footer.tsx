@@ -56,4 +56,4 @@ export function PurchaseFooter({ batch: { id, number } }: { batch: Batch }): Rea
   );
 }
 
-const styles = StyleSheet.create({ hint: { flexGrow: 1, flexBasis: 320 } });
+const styles = StyleSheet.create({ hint: { flexGrow: 1, flexShrink: 0, flexBasis: 320, maxWidth: '100%' } });
