@@ -17,7 +17,7 @@ const BUILD_OPTIONS = {
   splitting: true,
   minify: true,
   format: 'esm',
-  target: ['safari15.4', 'chrome100'],
+  target: ['safari16', 'chrome103'],
   loader: { '.woff2': 'file', '.svg': 'dataurl' },
 } satisfies BuildOptions;
 

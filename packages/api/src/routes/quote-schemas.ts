@@ -84,8 +84,10 @@ export const quoteDefaultsSchema = s.record<QuoteDefaults>({
 const { maxStrokeCount, minPointCount, maxPointCount } = SIGNATURE_LIMITS;
 const pointSchema = s.object({ x: s.integer(0, SIGNATURE_BOX.width), y: s.integer(0, SIGNATURE_BOX.height) });
 
+export const MAX_SIGNER_NAME_LENGTH = 120;
+
 const signerFields = {
-  signerName: s.nonBlankText(120),
+  signerName: s.nonBlankText(MAX_SIGNER_NAME_LENGTH),
   signature: s
     .array(s.array(pointSchema, maxPointCount), maxStrokeCount)
     .custom((signature: Signature, helpers) => {

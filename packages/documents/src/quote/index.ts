@@ -1,1 +1,3 @@
+export * from './quote-rows';
 export * from './render-quote-html';
+export * from './texts';

@@ -4,14 +4,7 @@ import {
   type PrintedLine,
   type QuoteContent,
 } from '@pergola/domain/quotes';
-import {
-  formatDecimal,
-  formatMoney,
-  formatUnitPrice,
-  getPergolaName,
-  isolateLtr,
-  unitTerms,
-} from '@pergola/locale';
+import { formatDecimal, formatMoney, formatUnitPrice, getPergolaName, unitTerms } from '@pergola/locale';
 import Big from 'big.js';
 
 import {
@@ -30,6 +23,7 @@ import {
   type TableRow,
   type TextOptions,
 } from '../page';
+import { listChangeRows, listTotalSteps } from './quote-rows';
 import { quoteTexts } from './texts';
 
 const TOTALS_WIDTH = 333;
@@ -92,7 +86,8 @@ function layOutLines(content: QuoteContent): Block[] {
   return layOutTable({ columns, rows });
 }
 
-function layOutTotals({ totals, discountPct, vatPct, language, company }: QuoteContent): Block[] {
+function layOutTotals(content: QuoteContent): Block[] {
+  const { totals, language, company } = content;
   const t = quoteFieldTexts[language];
   function layOutAmount(label: string, amount: string, options: TextOptions & { width: number }): Block {
     const width = TOTALS_WIDTH - 2 * ROW_PADDING.x - options.width;
@@ -104,22 +99,10 @@ function layOutTotals({ totals, discountPct, vatPct, language, company }: QuoteC
     );
   }
 
-  const discountSteps = [
-    { label: t('subtotal'), amount: totals.subtotal },
-    {
-      label: `${t('discount')} ${formatDecimal(discountPct, 2)}%`,
-      amount: new Big(totals.discount).neg().toFixed(),
-    },
-  ];
-  const steps = [
-    ...(new Big(totals.discount).eq(0) ? [] : discountSteps),
-    { label: t('afterDiscount'), amount: totals.afterDiscount },
-    { label: `${t('vat')} ${formatDecimal(vatPct, 2)}%`, amount: totals.vat },
-  ];
   const totalOptions = { style: 'figure', color: 'paper', width: GRAND_TOTAL_WIDTH, align: 'end' } as const;
   const blocks = [
     createSpace(6),
-    ...steps.map(({ label, amount }) =>
+    ...listTotalSteps(content).map(({ label, amount }) =>
       padBlock(layOutAmount(label, amount, { width: AMOUNT_WIDTH, align: 'right' }), {
         ...ROW_PADDING,
         y: 2,
@@ -146,22 +129,16 @@ export function layOutPrices(content: QuoteContent): Block[] {
 }
 
 /** What a change order changes, and the difference in its total. */
-export function layOutChanges({ replacedOrder, totals, language, company }: QuoteContent): Block[] {
+export function layOutChanges(content: QuoteContent): Block[] {
+  const { replacedOrder, language } = content;
   if (replacedOrder === null) return [];
   const t = quoteTexts[language];
   const { number } = replacedOrder;
-  const format = (amount: string): string => formatMoney(amount, company.currency);
-  const difference = new Big(totals.total).minus(replacedOrder.total);
-  const differenceText = format(difference.toFixed(2));
   return [
     ...layOutHeading(t('changes', { number }), t('changesNote', { number })),
     ...layOutTable({
       columns: [{ heading: t('item') }, { heading: t('before') }, { heading: t('after'), style: 'strong' }],
-      rows: [
-        ...replacedOrder.changes.map(({ label, before, after }) => [label, before ?? '—', after ?? '—']),
-        [quoteFieldTexts[language]('total'), format(replacedOrder.total), format(totals.total)],
-        [t('difference'), '', difference.gt(0) ? isolateLtr(`+${differenceText}`) : differenceText],
-      ],
+      rows: listChangeRows(content, replacedOrder),
     }),
   ];
 }

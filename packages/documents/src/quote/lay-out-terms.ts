@@ -12,6 +12,7 @@ import {
   layOutText,
   type Block,
 } from '../page';
+import { listClauses } from './quote-rows';
 import { quoteTexts } from './texts';
 
 const TERM_LABEL_WIDTH = 112;
@@ -33,19 +34,9 @@ export function layOutPaymentStages({ terms, totals, language, company }: QuoteC
   ];
 }
 
-export function layOutTerms({ terms, notes, language }: QuoteContent): Block[] {
-  const t = quoteTexts[language];
-  const getFieldName = quoteFieldTexts[language];
-  const clauses = [
-    {
-      label: t('delivery'),
-      text: terms.deliveryWorkingDays > 0 ? t('deliveryDays', { count: terms.deliveryWorkingDays }) : '',
-    },
-    { label: getFieldName('warranty'), text: terms.warranty },
-    { label: getFieldName('exclusions'), text: terms.exclusions },
-    { label: getFieldName('otherTerms'), text: terms.otherTerms },
-    { label: getFieldName('notes'), text: notes },
-  ].filter(({ text }) => text.trim() !== '');
+export function layOutTerms(content: QuoteContent): Block[] {
+  const t = quoteTexts[content.language];
+  const clauses = listClauses(content);
   if (clauses.length === 0) return [];
 
   const addRule = (lines: Block[]): Block[] => [createRule(), createSpace(5), ...lines, createSpace(5)];

@@ -1,1 +1,5 @@
-export type CustomerLinkTables = object;
+import type { Language } from '@pergola/locale';
+
+export interface CustomerLinkTables {
+  revokedQuoteLinks: { companyId: string; linkToken: string; language: Language };
+}

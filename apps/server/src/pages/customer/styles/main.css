@@ -1,3 +1,7 @@
-* {
-  box-sizing: border-box;
-}
+@import './base.css';
+@import './controls.css';
+@import './layout.css';
+@import './viewer.css';
+@import './sections.css';
+@import './options.css';
+@import './dialogs.css';
