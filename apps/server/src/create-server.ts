@@ -7,7 +7,7 @@ import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { ProblemError } from '@pergola/domain/problems';
-import fastify, { type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
 import { destination } from 'pino';
 
 import { FEATURES } from './features';
@@ -28,7 +28,7 @@ export async function createServer(services: Services): Promise<FastifyInstance>
       serializers: { err: serializeError },
       stream: destination({ sync: false }),
     },
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     genReqId: () => randomUUID(),
     routerOptions: { maxParamLength: 1000 },
