@@ -2,7 +2,16 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { CONTENT_MAX_WIDTH, createStyles, DiscardDialog, Row, SPACING, Text, useLayout } from '../ui';
+import {
+  CONTENT_MAX_WIDTH,
+  createStyles,
+  DiscardDialog,
+  Row,
+  SPACING,
+  SubmitScope,
+  Text,
+  useLayout,
+} from '../ui';
 import { BackButton } from './back-button';
 import { useAppNavigation } from './screen-params';
 
@@ -17,6 +26,8 @@ interface ScreenFrameProps {
   layout?: 'narrow' | 'wide' | 'fill';
   /** Leaving asks first. */
   hasUnsavedChanges?: boolean;
+  /** In a browser, Enter in a field presses the screen's primary button. */
+  submitsOnEnter?: boolean;
   children: ReactNode;
 }
 
@@ -28,6 +39,7 @@ export function Screen({
   footer,
   layout = 'narrow',
   hasUnsavedChanges = false,
+  submitsOnEnter,
   children,
 }: ScreenFrameProps): ReactNode {
   const styles = useStyles();
@@ -37,7 +49,7 @@ export function Screen({
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  return (
+  const frame = (
     <View style={styles.fill}>
       <Row gap={isPhone ? 'xs' : 'sm'} style={[styles.header, isPhone && styles.phoneHeader]}>
         <BackButton />
@@ -76,6 +88,7 @@ export function Screen({
       )}
     </View>
   );
+  return submitsOnEnter ? <SubmitScope>{frame}</SubmitScope> : frame;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 
 import { Icon, type IconSource } from './icon';
+import { useSubmitHandler } from './submit-scope';
 import { Text } from './text';
 import {
   createStyles,
@@ -50,6 +51,7 @@ export const Button = memo(function Button({
   const styles = useStyles();
   const colors = useColors();
   const color = LABEL_COLORS[variant];
+  useSubmitHandler(variant === 'primary' && !disabled && !isBusy ? onPress : null);
   return (
     <Pressable
       role="button"

@@ -11,6 +11,7 @@ import { formTexts } from './form-texts';
 import { useTexts } from './language';
 import { Row } from './layout';
 import { ErrorNotice } from './notice';
+import { SubmitScope } from './submit-scope';
 import { Text } from './text';
 import { createStyles, RADIUS, SPACING, useLayout } from './theme';
 
@@ -77,14 +78,16 @@ export function Dialog({
               </Text>
               <IconButton icon={X} label={t('close')} onPress={requestClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {actions ? (
-              <Row gap="sm" justify="flex-end" padding="lg" wrap style={styles.actions}>
-                {actions}
-              </Row>
-            ) : null}
+            <SubmitScope>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+              {actions ? (
+                <Row gap="sm" justify="flex-end" padding="lg" wrap style={styles.actions}>
+                  {actions}
+                </Row>
+              ) : null}
+            </SubmitScope>
           </View>
         </KeyboardAvoidingView>
       </DirectionView>

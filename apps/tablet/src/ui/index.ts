@@ -20,6 +20,7 @@ export * from './parsed-fields';
 export * from './select';
 export * from './states';
 export * from './stepper';
+export { SubmitScope } from './submit-scope';
 export * from './text';
 export * from './text-field';
 export * from './theme';

@@ -59,6 +59,7 @@ export function OptionDialog<Value>({
             key={String(option.value)}
             role="radio"
             isChecked={option.value === value}
+            selectsOnArrowKey={false}
             onPress={() => onSelect(option.value)}
             style={({ pressed }) => [
               styles.row,

@@ -8,7 +8,9 @@ import { IconButton } from './button';
 import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
 import { useDirection, useTexts } from './language';
+import { useSubmitOnEnter } from './submit-scope';
 import { Text } from './text';
+import { scaleWithBrowserFont } from './text-scale';
 import { createStyles, RADIUS, SPACING, TOUCH_TARGET, TYPOGRAPHY, useColors } from './theme';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -40,6 +42,7 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const direction = useDirection();
+  const submitProps = useSubmitOnEnter();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field
@@ -65,6 +68,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           // iOS keeps a multiline field's caret above the keyboard only if the field itself does not scroll.
           scrollEnabled={false}
+          {...submitProps}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -138,7 +142,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     color: colors.text,
     fontFamily: TYPOGRAPHY.body.fontFamily,
-    fontSize: TYPOGRAPHY.body.fontSize,
+    fontSize: scaleWithBrowserFont(TYPOGRAPHY.body.fontSize),
     fontVariant: ['tabular-nums'],
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useDirection } from './language';
+import { scaleWithBrowserFont } from './text-scale';
 import { createStyles, TYPOGRAPHY, type ColorName } from './theme';
 
 export interface TextProps extends NativeTextProps {
@@ -51,7 +52,14 @@ export const Text = memo(function Text({
 const useColorStyles = createStyles((colors) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );
-const variants = StyleSheet.create(TYPOGRAPHY);
+const variants = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(TYPOGRAPHY).map(([name, { fontFamily, fontSize, lineHeight }]) => [
+      name,
+      { fontFamily, fontSize: scaleWithBrowserFont(fontSize), lineHeight: scaleWithBrowserFont(lineHeight) },
+    ]),
+  ),
+);
 const plainAlignments = StyleSheet.create({
   start: { textAlign: 'left' },
   center: { textAlign: 'center' },

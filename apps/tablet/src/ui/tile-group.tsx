@@ -6,6 +6,7 @@ import type { ChoiceOption, ChoiceProps } from './choices';
 import { Field } from './field';
 import { Row } from './layout';
 import { Text } from './text';
+import { scaleWithBrowserFont } from './text-scale';
 import { createStyles, FONT_FAMILIES, PRESSED_OPACITY, RADIUS, SPACING } from './theme';
 
 const MIN_TILE_WIDTH = 62;
@@ -58,7 +59,7 @@ export function TileGroup<Value>({
             picture={option.picture}
             isChecked={option.value === value}
             onPress={() => option.value !== value && onChange(option.value)}
-            style={{ flexBasis: MIN_TILE_WIDTH * fontScale }}
+            style={{ flexBasis: scaleWithBrowserFont(MIN_TILE_WIDTH * fontScale) }}
           />
         ))}
       </Row>

@@ -43,6 +43,7 @@ export default function CompanyProfileScreen(): ReactNode {
       title={t('title')}
       subtitle={t('subtitle')}
       hasUnsavedChanges={isDirty}
+      submitsOnEnter
       footer={
         <SaveBar
           request={request}

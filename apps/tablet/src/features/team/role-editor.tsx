@@ -62,6 +62,7 @@ export function RoleEditor({ savedRole, initialPermissions }: RoleEditorProps): 
 
   return (
     <Screen
+      submitsOnEnter
       title={savedRole?.name ?? t('newRole')}
       subtitle={t('permissionCount', { granted: permissions.length, total: PERMISSIONS.length })}
       layout="wide"

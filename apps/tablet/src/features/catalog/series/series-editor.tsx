@@ -105,6 +105,7 @@ export function SeriesEditor({
       }
       footer={footer}
       hasUnsavedChanges={isDirty}
+      submitsOnEnter
     >
       {isWide ? (
         <Row gap="none" align="stretch" grow>
