@@ -13,8 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shouldOpenFirstSectionAtom, useSession } from '../features/session';
 import { SyncBanner } from '../features/sync/sync-banner';
 import { useColors, useDirection, useLayout } from '../ui';
+import { useLazyPreload } from './lazy-gate';
 import type { SectionName } from './screen-definition';
-import { ScreenHost, useScreenPreload } from './screen-host';
+import { ScreenHost } from './screen-host';
 import type { StackParams } from './screen-params';
 import { SCREENS } from './screen-table';
 import { SECTION_NAMES, SectionBar } from './section-bar';
@@ -44,7 +45,7 @@ export function AppNavigator(): ReactNode {
   );
   const sections = SECTION_NAMES.filter((section) => screens.some(({ name }) => name === section));
   const [firstSection = 'Settings'] = sections;
-  useScreenPreload(SCREENS);
+  useLazyPreload();
 
   function updateCurrentSection(): void {
     setCurrentSection(SCREENS.find(({ name }) => name === navigator.getCurrentRoute()?.name)?.section);

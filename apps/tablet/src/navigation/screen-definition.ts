@@ -1,5 +1,5 @@
 import type { Permission } from '@pergola/domain/permissions';
-import { createContext, type ComponentType } from 'react';
+import { createContext } from 'react';
 
 import type { ScreenName, ScreenParams, ScreenTarget } from './screen-params';
 
@@ -20,16 +20,14 @@ export interface ScreenDefinition {
   permission?: Permission;
   /** Where Back leads when the screen was opened by its address. The default is the section's first screen. */
   getParent?: (params: never) => ScreenTarget;
-  load: () => Promise<{ default: unknown }>;
 }
 
 interface ScreenOptions<Name extends ScreenName> extends ScreenDefinition {
   name: Name;
   getParent?: (params: ScreenParams[Name]) => ScreenTarget;
-  load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>;
 }
 
-/** Checks a screen's component and parent against its parameters. */
+/** Checks a screen's parent against its parameters. Its component is listed in lazy-components.ts. */
 export function defineScreen<Name extends ScreenName>(options: ScreenOptions<Name>): ScreenDefinition {
   return options;
 }

@@ -1,9 +1,10 @@
 import { getAccessLevel, type AccessLevel } from '@pergola/domain/billing';
 import { hasProblemCode } from '@pergola/domain/problems';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { LoadingState, QueryView } from '../../ui';
+import { LazyGate } from '../../navigation/lazy-gate';
+import { LoadingState } from '../../ui';
 import { useSession } from '../session';
 import { useSyncStatus } from '../sync';
 import { useUnfinishedPurchases } from './use-billing-service';
@@ -17,16 +18,6 @@ function useAccessLevel(): AccessLevel {
     return () => clearInterval(timer);
   }, []);
   return getAccessLevel(useSession().entitlement, now);
-}
-
-function LazyLockedApp(props: { isReadOnlyPeriod: boolean; children: ReactNode }): ReactNode {
-  const component = useQuery({
-    queryKey: ['locked-app-component'],
-    queryFn: async () => (await import('../settings/screen-components')).LockedApp,
-    staleTime: Infinity,
-    meta: { persist: false },
-  });
-  return <QueryView query={component}>{(LockedApp) => <LockedApp {...props} />}</QueryView>;
 }
 
 /** Renders the app while the company is entitled, and the subscription gate otherwise. */
@@ -45,7 +36,11 @@ export function EntitlementGate({ children }: { children: ReactNode }): ReactNod
   }, [accessLevel, queryClient]);
 
   if (accessLevel !== 'full') {
-    return <LazyLockedApp isReadOnlyPeriod={accessLevel === 'read-only'}>{children}</LazyLockedApp>;
+    return (
+      <LazyGate>
+        {({ LockedApp }) => <LockedApp isReadOnlyPeriod={accessLevel === 'read-only'}>{children}</LockedApp>}
+      </LazyGate>
+    );
   }
   // Just after an expiry or a purchase, the entitlement and the last pull disagree until one is fetched again.
   return hasProblemCode(pullError, 'subscription-required') ? <LoadingState /> : children;

@@ -170,6 +170,6 @@ function CalculatedBoq({ project }: { project: Project }): ReactNode {
   );
 }
 
-export default function BoqScreen({ projectId }: ScreenProps<'Boq'>): ReactNode {
+export function BoqScreen({ projectId }: ScreenProps<'Boq'>): ReactNode {
   return <ProjectGate projectId={projectId}>{(project) => <CalculatedBoq project={project} />}</ProjectGate>;
 }

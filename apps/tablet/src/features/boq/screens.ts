@@ -7,6 +7,5 @@ export const boqScreens: ScreenDefinition[] = [
     section: 'Projects',
     permission: 'boq.view',
     getParent: ({ projectId }) => ({ name: 'ProjectEditor', params: { projectId } }),
-    load: () => import('./boq-screen'),
   }),
 ];

@@ -15,7 +15,7 @@ function getProfile({ id, logoUrl, ...profile }: Company): Omit<Company, 'id' | 
   return profile;
 }
 
-export default function CompanyProfileScreen(): ReactNode {
+export function CompanyProfileScreen(): ReactNode {
   const t = useTexts(companyTexts);
   const { api, company, refreshAccount } = useSession();
   const { control, formState, getValues, handleSubmit, reset } = useSchemaForm(

@@ -6,6 +6,5 @@ export const companyScreens: ScreenDefinition[] = [
     path: 'settings/company',
     section: 'Settings',
     permission: 'team.manage',
-    load: () => import('./company-profile-screen'),
   }),
 ];

@@ -1,4 +1,6 @@
 import { planRoutes } from '@pergola/api/routes/plans';
+import { DXF_CONTENT_TYPE, writePlansDxf } from '@pergola/documents/dxf';
+import { renderProjectPlansHtml } from '@pergola/documents/workshop';
 import type { Project } from '@pergola/domain/projects';
 import type { AssembledProject } from '@pergola/engine';
 import { useMutation } from '@tanstack/react-query';
@@ -29,7 +31,6 @@ export function ExportBar({ project, assembledProject }: ExportBarProps): ReactN
 
   async function createPdf(): Promise<Uint8Array> {
     if (printer !== null) {
-      const { renderProjectPlansHtml } = await import('@pergola/documents/templates');
       return printer.printToPdf(
         renderProjectPlansHtml({ project, assembledProject, company, language, now: new Date() }),
       );
@@ -44,7 +45,6 @@ export function ExportBar({ project, assembledProject }: ExportBarProps): ReactN
     const name = `${fileStem}.${format}`;
     if (format === 'pdf')
       return sharing.exportFile({ name, contentType: 'application/pdf', bytes: await createPdf() });
-    const { DXF_CONTENT_TYPE, writePlansDxf } = await import('@pergola/documents/templates');
     const bytes = writePlansDxf({ assemblies: assembledProject.assemblies, isReleased: false });
     return sharing.exportFile({ name, contentType: DXF_CONTENT_TYPE, bytes });
   }

@@ -1,12 +1,11 @@
+import { listWorkshopViews } from '@pergola/documents/views';
 import type { Assembly, Design } from '@pergola/engine';
 import { getPergolaName } from '@pergola/locale';
-import { Suspense, use, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
-import { ChoiceGroup, LoadingState, Stack, Text, useLanguage, useTexts } from '../../ui';
+import { ChoiceGroup, Stack, Text, useLanguage, useTexts } from '../../ui';
 import { DrawingView } from '../drawing/drawing-view';
 import { cutListTexts } from './texts';
-
-const pendingTemplates = import('@pergola/documents/templates');
 
 interface PlanBrowserProps {
   designs: Design[];
@@ -14,17 +13,14 @@ interface PlanBrowserProps {
   assemblies: Assembly[];
 }
 
-function LoadedPlanBrowser({ designs, assemblies }: PlanBrowserProps): ReactNode {
-  const { listWorkshopViews } = use(pendingTemplates);
+/** Fills its parent with one zoomable workshop drawing, and the choice of the others. */
+export function PlanBrowser({ designs, assemblies }: PlanBrowserProps): ReactNode {
   const t = useTexts(cutListTexts);
   const language = useLanguage();
   const [designIndex, setDesignIndex] = useState(0);
   const [viewKey, setViewKey] = useState<string | null>(null);
   const assembly = assemblies[designIndex] ?? assemblies[0];
-  const views = useMemo(
-    () => (assembly ? listWorkshopViews(assembly, language) : []),
-    [assembly, language, listWorkshopViews],
-  );
+  const views = useMemo(() => (assembly ? listWorkshopViews(assembly, language) : []), [assembly, language]);
   const view = views.find(({ key }) => key === viewKey) ?? views[0];
   if (view === undefined) return null;
 
@@ -56,14 +52,5 @@ function LoadedPlanBrowser({ designs, assemblies }: PlanBrowserProps): ReactNode
         {view.note}
       </Text>
     </Stack>
-  );
-}
-
-/** Fills its parent with one zoomable workshop drawing, and the choice of the others. */
-export function PlanBrowser(props: PlanBrowserProps): ReactNode {
-  return (
-    <Suspense fallback={<LoadingState />}>
-      <LoadedPlanBrowser {...props} />
-    </Suspense>
   );
 }

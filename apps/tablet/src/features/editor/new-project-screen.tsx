@@ -81,7 +81,7 @@ function NewProjectForm({ catalog }: { catalog: Catalog }): ReactNode {
   );
 }
 
-export default function NewProjectScreen(): ReactNode {
+export function NewProjectScreen(): ReactNode {
   const t = useTexts(detailTexts);
   return (
     <CatalogGate title={t('newProject')}>{(catalog) => <NewProjectForm catalog={catalog} />}</CatalogGate>

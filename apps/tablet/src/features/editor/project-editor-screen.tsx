@@ -34,7 +34,7 @@ const EditorFrame = memo(function EditorFrame({
   );
 });
 
-export default function ProjectEditorScreen({ projectId }: ScreenProps<'ProjectEditor'>): ReactNode {
+export function ProjectEditorScreen({ projectId }: ScreenProps<'ProjectEditor'>): ReactNode {
   const canViewDesigns = usePermission('design.view');
   return (
     <ProjectGate projectId={projectId}>
@@ -50,7 +50,3 @@ export default function ProjectEditorScreen({ projectId }: ScreenProps<'ProjectE
     </ProjectGate>
   );
 }
-
-// The workshop loads these from this chunk.
-export { SwatchPicker } from './design-controls/swatch-picker';
-export { MeasurementWorkspace } from './measurement-workspace';

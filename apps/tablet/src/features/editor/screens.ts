@@ -6,13 +6,11 @@ export const editorScreens: ScreenDefinition[] = [
     path: 'projects/new',
     section: 'Projects',
     permission: 'project.create',
-    load: () => import('./new-project-screen'),
   }),
   defineScreen({
     name: 'ProjectEditor',
     path: 'projects/:projectId',
     section: 'Projects',
     permission: 'project.view',
-    load: () => import('./project-editor-screen'),
   }),
 ];

@@ -80,6 +80,6 @@ function Gallery({ project }: { project: Project }): ReactNode {
   );
 }
 
-export default function GalleryScreen({ projectId }: ScreenProps<'Gallery'>): ReactNode {
+export function GalleryScreen({ projectId }: ScreenProps<'Gallery'>): ReactNode {
   return <ProjectGate projectId={projectId}>{(project) => <Gallery project={project} />}</ProjectGate>;
 }

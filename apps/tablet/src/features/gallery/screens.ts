@@ -7,6 +7,5 @@ export const galleryScreens: ScreenDefinition[] = [
     section: 'Projects',
     permission: 'design.view',
     getParent: ({ projectId }) => ({ name: 'ProjectEditor', params: { projectId } }),
-    load: () => import('./gallery-screen'),
   }),
 ];

@@ -37,7 +37,7 @@ function useFilterOptions(): ChoiceOption<ProjectFilter>[] {
   ];
 }
 
-export default function ProjectsScreen(): ReactNode {
+export function ProjectsScreen(): ReactNode {
   const t = useTexts(projectListTexts);
   const styles = useStyles();
   const navigation = useAppNavigation();

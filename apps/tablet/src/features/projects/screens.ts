@@ -6,6 +6,5 @@ export const projectsScreens: ScreenDefinition[] = [
     path: 'projects',
     section: 'Projects',
     permission: 'project.view',
-    load: () => import('./projects-screen'),
   }),
 ];

@@ -11,7 +11,6 @@ export const sceneScreens: ScreenDefinition[] = [
     section: 'Projects',
     permission: 'design.view',
     getParent,
-    load: async () => ({ default: (await import('./lazy-components')).ViewerScreen }),
   }),
   defineScreen({
     name: 'Ar',
@@ -19,6 +18,5 @@ export const sceneScreens: ScreenDefinition[] = [
     section: 'Projects',
     permission: 'design.ar',
     getParent,
-    load: async () => ({ default: (await import('./lazy-components')).ArScreen }),
   }),
 ];

@@ -5,6 +5,5 @@ export const settingsScreens: ScreenDefinition[] = [
     name: 'Settings',
     path: 'settings',
     section: 'Settings',
-    load: async () => ({ default: (await import('./screen-components')).SettingsScreen }),
   }),
 ];

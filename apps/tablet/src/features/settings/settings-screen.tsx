@@ -12,7 +12,7 @@ import { CompanyPanel } from './company-panel';
 
 const texts = defineTexts({ title: { en: 'Settings', he: 'הגדרות' } });
 
-export default function SettingsScreen(): ReactNode {
+export function SettingsScreen(): ReactNode {
   const t = useTexts(texts);
   const { isWide } = useLayout();
   const canViewTeam = usePermission('team.view');

@@ -1,3 +1,4 @@
+import { renderQuoteHtml } from '@pergola/documents/quote';
 import {
   getQuoteTitle,
   type Quote,
@@ -29,11 +30,6 @@ export function toPdfFile(title: string, customerName: string, bytes: Uint8Array
   return { name: `${name}.pdf`, contentType: 'application/pdf', bytes };
 }
 
-async function renderHtml(document: QuoteDocument): Promise<string> {
-  const { renderQuoteHtml } = await import('@pergola/documents/templates');
-  return renderQuoteHtml(document);
-}
-
 export function useQuoteDocuments(projectId: string): QuoteDocuments {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -56,7 +52,7 @@ export function useQuoteDocuments(projectId: string): QuoteDocuments {
         logoDataUri: await loadLogo(content).catch(() => null),
         pictureDataUri: await loadPicture(content).catch(() => null),
       };
-      return renderHtml({ content, issue, linkUrl, images });
+      return renderQuoteHtml({ content, issue, linkUrl, images });
     },
 
     async preparePdf(quote) {
@@ -66,7 +62,7 @@ export function useQuoteDocuments(projectId: string): QuoteDocuments {
       }
       const { content, issue } = quote.copy;
       const images = { logoDataUri: await loadLogo(content), pictureDataUri: await loadPicture(content) };
-      const html = await renderHtml({ content, issue, linkUrl: quote.linkUrl, images });
+      const html = renderQuoteHtml({ content, issue, linkUrl: quote.linkUrl, images });
       await pdfStore.upload(quote, await printer.printToPdf(html));
     },
 

@@ -7,9 +7,8 @@ import type { SystemViewerService } from '../../../services/scene';
 import { Button, QueryView, Stack, Text, useTexts } from '../../../ui';
 import { useApi } from '../../session';
 import { useSync } from '../../sync';
-import { AssemblyView } from '../assembly-view';
+import { AssemblyPreview } from '../assembly-preview';
 import type { DesignProps } from '../design-screen';
-import { SceneErrorBoundary } from '../scene-error-boundary';
 import { arTexts } from './ar-texts';
 
 /** Well within the lifetime of the addresses. */
@@ -41,9 +40,7 @@ export function SystemViewerLauncher({
     <QueryView query={linksQuery}>
       {(links) => (
         <>
-          <SceneErrorBoundary>
-            <AssemblyView assembly={assembly} />
-          </SceneErrorBoundary>
+          <AssemblyPreview assembly={assembly} />
           <Stack padding="lg">
             <Text>{t('viewerMessage')}</Text>
             <Button

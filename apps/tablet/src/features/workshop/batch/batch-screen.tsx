@@ -1,5 +1,6 @@
 import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { joinDetails } from '@pergola/documents/details';
+import { renderBatchHtml } from '@pergola/documents/production';
 import { productionTexts } from '@pergola/documents/saw-list';
 import type { Batch } from '@pergola/domain/workshop';
 import { useState, type ReactNode } from 'react';
@@ -51,9 +52,7 @@ function BatchFooter({ batch, title }: { batch: Batch; title: string }): ReactNo
     <SawFooter
       bars={batch.bars}
       fileStem={title}
-      renderHtml={(templates, input, bars) =>
-        templates.renderBatchHtml({ ...input, batch: { ...batch, bars } })
-      }
+      renderHtml={(input, bars) => renderBatchHtml({ ...input, batch: { ...batch, bars } })}
       fetchPdf={(query) => api.call(workshopRoutes.getBatchPdf, { params, query })}
     >
       {batch.status === 'ready' && (

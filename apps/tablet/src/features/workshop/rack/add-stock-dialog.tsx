@@ -2,23 +2,14 @@ import { workshopRoutes } from '@pergola/api/routes/workshop';
 import type { RackStock } from '@pergola/domain/workshop';
 import { RAL_SWATCHES } from '@pergola/engine';
 import { commonTexts, getLocalizedName } from '@pergola/locale';
-import { Suspense, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useServices } from '../../../services';
-import {
-  ChoiceGroup,
-  FormField,
-  LoadingState,
-  Select,
-  Toggle,
-  useLanguage,
-  useSchemaForm,
-  useTexts,
-} from '../../../ui';
+import { ChoiceGroup, FormField, Select, Toggle, useLanguage, useSchemaForm, useTexts } from '../../../ui';
 import { RequestDialog } from '../../account/request-dialog';
 import { useCatalog } from '../../catalog/use-catalog';
-import { SwatchPicker } from '../editor-components';
+import { SwatchPicker } from '../../editor/design-controls/swatch-picker';
 import { useWorkshopMutation } from '../workshop-queries';
 import { FormLengthField } from './form-length-field';
 import { rackTexts } from './texts';
@@ -88,14 +79,12 @@ export function AddStockDialog({ onClose }: { onClose: () => void }): ReactNode 
         onChange={(isCoated) => coating.onChange(isCoated ? DEFAULT_COATING : null)}
       />
       {coating.value && (
-        <Suspense fallback={<LoadingState />}>
-          <SwatchPicker
-            label={t('color')}
-            value={coating.value}
-            standardColorCodes={[coating.value.colorCode]}
-            onChange={coating.onChange}
-          />
-        </Suspense>
+        <SwatchPicker
+          label={t('color')}
+          value={coating.value}
+          standardColorCodes={[coating.value.colorCode]}
+          onChange={coating.onChange}
+        />
       )}
     </RequestDialog>
   );

@@ -6,13 +6,13 @@ import { getErrorMessage, ProblemError } from '@pergola/domain/problems';
 import { isRemeasurement } from '@pergola/domain/workshop';
 import { applyFix, assembleProject, type Design, type Fix } from '@pergola/engine';
 import { getPergolaName } from '@pergola/locale';
-import { Suspense, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation } from '../../../navigation';
 import { useServices } from '../../../services';
-import { Button, ChoiceGroup, LoadingState, Notice, Stack, useLanguage, useTexts } from '../../../ui';
+import { Button, ChoiceGroup, Notice, Stack, useLanguage, useTexts } from '../../../ui';
+import { MeasurementWorkspace } from '../../editor/measurement-workspace';
 import { useSettledProblems } from '../../editor/use-settled-problems';
-import { MeasurementWorkspace } from '../editor-components';
 import { useWorkshopMutation } from '../workshop-queries';
 import { DifferenceView } from './difference-view';
 import { ReleaseFooter } from './release-footer';
@@ -129,21 +129,19 @@ export function ReleaseForm({ draft }: { draft: ReleaseDraft }): ReactNode {
           />
         </Stack>
       )}
-      <Suspense fallback={<LoadingState />}>
-        <MeasurementWorkspace
-          key={design.id}
-          design={design}
-          assembly={assembly}
-          catalog={catalog}
-          problems={problems.filter((problem) => problem.designId === design.id)}
-          onChange={(changed) =>
-            setDesigns(designs.map((other) => (other.id === changed.id ? changed : other)))
-          }
-          status={renderStatus()}
-        >
-          {!isBlocked && <DifferenceView draft={draft} designs={designs} measured={measured} />}
-        </MeasurementWorkspace>
-      </Suspense>
+      <MeasurementWorkspace
+        key={design.id}
+        design={design}
+        assembly={assembly}
+        catalog={catalog}
+        problems={problems.filter((problem) => problem.designId === design.id)}
+        onChange={(changed) =>
+          setDesigns(designs.map((other) => (other.id === changed.id ? changed : other)))
+        }
+        status={renderStatus()}
+      >
+        {!isBlocked && <DifferenceView draft={draft} designs={designs} measured={measured} />}
+      </MeasurementWorkspace>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import type { FileContent } from '@pergola/api';
 import type { PrintContext } from '@pergola/documents/production';
 import { listLabelRanges, productionTexts, type PrintRequest } from '@pergola/documents/saw-list';
-import type * as Templates from '@pergola/documents/templates';
 import { isBarCut, type SawBar } from '@pergola/domain/workshop';
 import type { Language } from '@pergola/locale';
 import { useMutation } from '@tanstack/react-query';
@@ -33,11 +32,7 @@ interface SawFooterProps {
   bars: SawBar[];
   fileStem: string;
   /** A device prints by itself, offline too. */
-  renderHtml: (
-    templates: typeof Templates,
-    input: PrintContext & PrintRequest,
-    tickedBars: SawBar[],
-  ) => string;
+  renderHtml: (input: PrintContext & PrintRequest, tickedBars: SawBar[]) => string;
   /** A browser asks the server. */
   fetchPdf: (query: PrintRequest & { language: Language }) => Promise<FileContent>;
   /** The screen's main button. */
@@ -63,10 +58,7 @@ export function SawFooter({ bars, fileStem, renderHtml, fetchPdf, children }: Sa
 
   async function createPdf(request: PrintRequest): Promise<Uint8Array> {
     if (printer !== null) {
-      const templates = await import('@pergola/documents/templates');
-      return printer.printToPdf(
-        renderHtml(templates, { ...request, company, language, now: new Date() }, tickedBars),
-      );
+      return printer.printToPdf(renderHtml({ ...request, company, language, now: new Date() }, tickedBars));
     }
     await sendChanges();
     return (await fetchPdf({ ...request, language })).bytes;

@@ -1,4 +1,6 @@
 import { workshopRoutes } from '@pergola/api/routes/workshop';
+import { DXF_CONTENT_TYPE } from '@pergola/documents/dxf';
+import { writeWorkOrderDxf } from '@pergola/documents/production';
 import type { WorkOrder } from '@pergola/domain/workshop';
 import { commonTexts } from '@pergola/locale';
 import { useMutation } from '@tanstack/react-query';
@@ -39,7 +41,6 @@ export function WorkOrderMenu({
 
   const exportDxf = useMutation({
     async mutationFn() {
-      const { DXF_CONTENT_TYPE, writeWorkOrderDxf } = await import('@pergola/documents/templates');
       await sharing.exportFile({
         name: `${fileStem}.dxf`,
         contentType: DXF_CONTENT_TYPE,

@@ -1,5 +1,6 @@
 import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { joinDetails } from '@pergola/documents/details';
+import { renderWorkOrderHtml } from '@pergola/documents/production';
 import { productionTexts } from '@pergola/documents/saw-list';
 import type { WorkOrder } from '@pergola/domain/workshop';
 import { useMemo, type ReactNode } from 'react';
@@ -41,9 +42,7 @@ function WorkOrderView({ workOrder }: { workOrder: WorkOrder }): ReactNode {
     <SawFooter
       bars={ownBars}
       fileStem={fileStem}
-      renderHtml={(templates, input, bars) =>
-        templates.renderWorkOrderHtml({ ...input, workOrder: { ...workOrder, bars } })
-      }
+      renderHtml={(input, bars) => renderWorkOrderHtml({ ...input, workOrder: { ...workOrder, bars } })}
       fetchPdf={(query) => api.call(workshopRoutes.getWorkOrderPdf, { params, query })}
     >
       {status === 'in_production' && !needsReissue && (

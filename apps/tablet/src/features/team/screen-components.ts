@@ -1,2 +1,0 @@
-export * from './role-screens';
-export * from './team-screen';
