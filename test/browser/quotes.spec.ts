@@ -7,6 +7,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/browser-test';
 import { changeDesign, createTestProject, getProject, updateProject } from '../support/projects';
 import {
+  createDraft,
   createOrder,
   createProjectWithSubtotal,
   createSentQuote,
@@ -162,4 +163,25 @@ test.describe('in Hebrew', () => {
     expect(firstPage!.text).toContain('הצעת מחיר');
     expect(firstPage!.text).toContain('5000');
   });
+});
+
+test("a discount that conflicts with another device's is reloaded, and editing continues", async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const api = await company.signIn('owner');
+  const { id, projectId } = await createDraft(api, (await createTestProject(api)).id);
+  await signIn('sales', `/app/projects/${projectId}/quote`);
+  const discountField = page.getByRole('textbox', { name: 'Discount' });
+  await expect(discountField).toHaveValue('0');
+  await createDraft(api, projectId, { id, discountPct: '10' });
+
+  await discountField.fill('5');
+  await clickButton(page, 'Review');
+  await clickButton(page, 'Reload');
+  await expect(discountField).toHaveValue('10');
+
+  await discountField.fill('12');
+  await expect.poll(async () => (await getQuote(api, id)).discountPct).toBe('12');
 });

@@ -14,10 +14,13 @@ import { FEATURES } from './features';
 import { logResponse, serializeError } from './http/logging';
 import { registerRoutes } from './http/register-routes';
 import { setSecurityHeaders } from './http/security-headers';
-import { sendProblem } from './http/send-problem';
+import { sendConnectionProblem, sendProblem } from './http/send-problem';
 import { serveWebApp } from './http/serve-web-app';
 import { startJobRunner } from './jobs/start-job-runner';
 import type { Services } from './services';
+
+/** Enough for the largest picture at 200 kbit/s. */
+const REQUEST_RECEIVE_TIMEOUT_MS = 15 * 60_000;
 
 /** Builds the HTTP server and starts its job runner. The caller listens, and closes the services afterwards. */
 export async function createServer(services: Services): Promise<FastifyInstance> {
@@ -32,6 +35,9 @@ export async function createServer(services: Services): Promise<FastifyInstance>
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     genReqId: () => randomUUID(),
     routerOptions: { maxParamLength: 1000 },
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    frameworkErrors: sendProblem,
+    clientErrorHandler: sendConnectionProblem,
   });
 
   server.addHook('onRequest', (request, reply, done) => {
@@ -65,11 +71,13 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   );
   if (settings.webDirectory !== null) await serveWebApp(server, settings.webDirectory);
 
-  const jobRunner = await startJobRunner(
-    FEATURES.flatMap((feature) => feature.jobs ?? []),
-    services,
-    server.log,
-  );
-  server.addHook('onClose', () => jobRunner.stop());
+  const jobs = FEATURES.flatMap((feature) => feature.jobs ?? []);
+  for (const runnerJobs of [
+    jobs.filter((job) => !job.isLongRunning),
+    jobs.filter((job) => job.isLongRunning),
+  ]) {
+    const jobRunner = await startJobRunner(runnerJobs, services, server.log);
+    server.addHook('onClose', () => jobRunner.stop());
+  }
   return server;
 }

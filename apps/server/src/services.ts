@@ -19,7 +19,10 @@ export interface Services {
   mailer: Transporter;
   stores: Stores;
   tokenSigner: TokenSigner;
+  /** For tasks that a request waits for. */
   workerPool: WorkerPool;
+  /** For the tasks of long-running jobs, which must not delay a request. */
+  backgroundWorkerPool: WorkerPool;
   getCurrentTime(): Date;
   loadPageAssets(): Promise<PageAssets>;
 }
@@ -48,6 +51,7 @@ export async function createServices(settings: Settings, options: ServiceOptions
     stores: await createStores(settings),
     tokenSigner: await createTokenSigner(settings.tokenSecret, getCurrentTime),
     workerPool: createWorkerPool(workerUrl),
+    backgroundWorkerPool: createWorkerPool(workerUrl),
     getCurrentTime,
     loadPageAssets,
   };
@@ -55,5 +59,10 @@ export async function createServices(settings: Settings, options: ServiceOptions
 
 export async function closeServices(services: Services): Promise<void> {
   services.mailer.close();
-  await Promise.all([services.pdfRenderer.close(), services.workerPool.close(), services.database.destroy()]);
+  await Promise.all([
+    services.pdfRenderer.close(),
+    services.workerPool.close(),
+    services.backgroundWorkerPool.close(),
+    services.database.destroy(),
+  ]);
 }

@@ -33,8 +33,13 @@ export function nonBlankText(maxLength: number): Schema<string> {
   return fromJoi(Joi.string().max(maxLength).pattern(/\S/, 'nonBlank'));
 }
 
+/** Accepts either case, and gives lower case. */
 export function uuid(): Schema<string> {
-  return fromJoi(Joi.string().pattern(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/));
+  return fromJoi(
+    Joi.string()
+      .pattern(/^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$/)
+      .custom((value: string) => value.toLowerCase()),
+  );
 }
 
 export function integer(min = 0, max = MAX_POSTGRES_INTEGER): Schema<number> {
@@ -61,14 +66,24 @@ export function boolean(): Schema<boolean> {
   return fromJoi(Joi.boolean());
 }
 
+/** `Date` reads 30 February as 2 March. */
+function validateDayOfMonth(value: string, helpers: Joi.CustomHelpers): string | Joi.ErrorReport {
+  const date = String(helpers.original).slice(0, 'YYYY-MM-DD'.length);
+  return new Date(date).toJSON()?.startsWith(date) ? value : helpers.error('string.isoDate');
+}
+
 /** An ISO 8601 instant. */
 export function timestamp(): Schema<string> {
-  return fromJoi(Joi.string().isoDate());
+  return fromJoi(Joi.string().isoDate().custom(validateDayOfMonth));
 }
 
 /** A date as YYYY-MM-DD. */
 export function calendarDate(): Schema<string> {
-  return fromJoi(Joi.string().pattern(/^[12]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/));
+  return fromJoi(
+    Joi.string()
+      .pattern(/^[12]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/)
+      .custom(validateDayOfMonth),
+  );
 }
 
 export function oneOf<const Value extends string | number>(values: readonly Value[]): Schema<Value> {

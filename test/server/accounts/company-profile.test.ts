@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 
+import { createTestProject } from '../../support/projects';
+import { createNumberedQuote } from '../../support/quotes';
 import { test } from '../../support/server-test';
 import { createTestCompany } from '../../support/test-company';
 
@@ -71,4 +73,12 @@ test('another company cannot read the logo', async ({ server, company }) => {
   const logo = await uploadLogo(await company.signIn('owner'), 100);
   const otherApi = await (await createTestCompany(server)).signIn('owner');
   await expect(otherApi.call(companyRoutes.getLogo, logo)).rejects.toMatchObject({ code: 'not-found' });
+});
+
+test('the currency cannot change once a quote is numbered', async ({ company }) => {
+  const owner = await company.signIn('owner');
+  await createNumberedQuote(owner, (await createTestProject(owner)).id);
+  await expect(owner.call(companyRoutes.updateCompany, { body: { currency: 'EUR' } })).rejects.toMatchObject({
+    code: 'currency-in-use',
+  });
 });

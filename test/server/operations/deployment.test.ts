@@ -1,12 +1,22 @@
 import { projectRoutes } from '@pergola/api/routes/projects';
 import { quoteRoutes } from '@pergola/api/routes/quotes';
+import { createDirectoryFileStore } from '@pergola/server/files/directory-file-store';
+import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 
 import { createDatabase, getDatabaseUrl } from '../../../dev/server/databases';
 import { createTestProject } from '../../support/projects';
-import { createDraft } from '../../support/quotes';
+import { createDraft, createNumberedQuote, createPdfBytes } from '../../support/quotes';
 import { createSignedInClient, TEST_PASSWORD } from '../../support/test-company';
 import { interruptWrite, startServerWithOwner, test, WAIT_OPTIONS } from './deployment-test';
+
+async function countBlockedQueries(database) {
+  const { rows } =
+    await sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(
+      database,
+    );
+  return rows.length;
+}
 
 test('two servers that start together on an empty database both become ready', async ({ deployment }) => {
   // The run's teardown drops every database with the template's prefix.
@@ -75,4 +85,36 @@ test('the log holds no token, password or customer detail', async ({ deployment 
 
 test('the server refuses to start without a token secret', async ({ deployment }) => {
   await expect(deployment.startProcess({ TOKEN_SECRET: '' })).rejects.toThrow('TOKEN_SECRET is required');
+});
+
+test('two servers that render and receive a PDF at once keep one file, and both serve it', async ({
+  deployment,
+}) => {
+  const [{ company, api }, secondServer] = await Promise.all([
+    startServerWithOwner(deployment),
+    deployment.startProcess(),
+  ]);
+  const clients = [api, await createSignedInClient(secondServer.url, company.getEmail('sales'))];
+  const { id } = await createNumberedQuote(api, (await createTestProject(api)).id);
+  const params = { id };
+
+  // The row lock holds all four writers after each has stored its own file.
+  const { downloads, uploads } = await deployment.database.transaction().execute(async (transaction) => {
+    await transaction.selectFrom('quotes').select('id').where('id', '=', id).forUpdate().execute();
+    const requests = {
+      downloads: clients.map((client) => client.call(quoteRoutes.getQuotePdf, { params })),
+      uploads: clients.map((client, index) =>
+        client.call(quoteRoutes.uploadQuotePdf, { params, file: createPdfBytes(`Device ${index}`) }),
+      ),
+    };
+    await expect.poll(() => countBlockedQueries(deployment.database), WAIT_OPTIONS).toBe(4);
+    return requests;
+  });
+  const pdfs = await Promise.all(downloads);
+  await Promise.all(uploads);
+
+  const fileStore = createDirectoryFileStore(deployment.fileDirectory);
+  const paths = await fileStore.listPaths(company.companyId);
+  expect(paths).toHaveLength(1);
+  for (const { bytes } of pdfs) expect(Buffer.compare(bytes, await fileStore.read(paths[0]))).toBe(0);
 });

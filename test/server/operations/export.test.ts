@@ -1,7 +1,14 @@
-import { operationsRoutes } from '@pergola/api/routes/operations';
-import { strFromU8, unzipSync } from 'fflate';
-import { expect } from 'vitest';
+import { once } from 'node:events';
 
+import { operationsRoutes } from '@pergola/api/routes/operations';
+import { exportCompanyData } from '@pergola/server/features/operations/export-company-data';
+import { strFromU8, unzipSync } from 'fflate';
+import { sql } from 'kysely';
+import { expect, onTestFinished } from 'vitest';
+
+import { createAppleTransaction, verifyAppleTransaction } from '../../support/billing';
+import { createTestProject } from '../../support/projects';
+import { createNumberedQuote } from '../../support/quotes';
 import { test } from '../../support/server-test';
 import { createTestCompany } from '../../support/test-company';
 
@@ -36,4 +43,37 @@ test('the archive holds nothing of another company, and no password hash', async
 
   expect(archiveText).not.toContain(otherCompany.companyId);
   expect(archiveText).not.toContain('$argon2');
+});
+
+test("the records hold no link token and no store's purchase token", async ({ company }) => {
+  const api = await company.signIn('owner');
+  const { linkUrl } = await createNumberedQuote(api, (await createTestProject(api)).id);
+  const purchase = createAppleTransaction(company.companyId);
+  await verifyAppleTransaction(api, purchase);
+
+  const archiveText = JSON.stringify(await downloadArchive(company));
+
+  expect(archiveText).not.toContain(linkUrl.split('/').at(-1));
+  expect(archiveText).not.toContain(purchase.originalTransactionId);
+});
+
+test('a download that nobody reads releases its database connection', async ({ server, company }) => {
+  const { services } = server;
+  // Far more than the streams between the database and the client can buffer.
+  await sql`
+    insert into history_entries (company_id, action, details)
+    select ${company.companyId}, md5(random()::text) || md5(random()::text), '{}' from generate_series(1, 20000)`.execute(
+    services.database,
+  );
+
+  const { bytes: download } = await exportCompanyData({ services, member: company, now: new Date() });
+  onTestFinished(() => void download.destroy());
+  await once(download, 'readable');
+
+  const openExports = sql`
+    select from pg_locks join pg_database on pg_database.oid = database
+    where datname = current_database() and relation = 'batch_work_orders'::regclass`;
+  await expect
+    .poll(async () => (await openExports.execute(services.database)).rows, { timeout: 20_000 })
+    .toEqual([]);
 });

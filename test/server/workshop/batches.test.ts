@@ -1,4 +1,5 @@
 import { catalogRoutes } from '@pergola/api/routes/catalog';
+import { authRoutes } from '@pergola/api/routes/auth';
 import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { planBatchJob } from '@pergola/server/features/workshop/batches/plan-batch-job';
 import { enqueueJob } from '@pergola/server/jobs/job';
@@ -8,6 +9,8 @@ import { afterEach, describe, expect, vi } from 'vitest';
 import { changeDesign, updateProject } from '../../support/projects';
 import { createOrder } from '../../support/quotes';
 import { readPdf } from '../../support/read-pdf';
+import { waitForMail } from '../../support/accounts';
+import { previewImport } from '../../support/catalog';
 import { test } from '../../support/server-test';
 import type { TestServer } from '../../support/test-server';
 import {
@@ -37,10 +40,10 @@ const THREE_POSTS = { postCount: 3 };
 afterEach(() => vi.restoreAllMocks());
 
 /** Holds the next worker task until `resume` is called. Resolves once that task has been submitted. */
-function pauseNextTask({ services: { workerPool } }: TestServer) {
-  const { run } = workerPool;
+function pauseNextTask({ services: { backgroundWorkerPool } }: TestServer) {
+  const { run } = backgroundWorkerPool;
   return new Promise<{ signal: AbortSignal; resume: () => void }>((resolve) => {
-    vi.spyOn(workerPool, 'run').mockImplementationOnce(async (name, input, signal) => {
+    vi.spyOn(backgroundWorkerPool, 'run').mockImplementationOnce(async (name, input, signal) => {
       await new Promise<void>((resume) => resolve({ signal: signal!, resume }));
       return run(name, input, signal);
     });
@@ -165,13 +168,32 @@ describe('planning', () => {
     expect((await waitForPlan(owner, batchId)).status).toBe('ready');
   });
 
+  test('two batches that are being planned delay neither mail nor an import', async ({ server, company }) => {
+    const owner = await company.signIn('owner');
+    const pausedBatches = [];
+    for (const workOrder of [await createWorkOrder(owner), await createWorkOrder(owner)]) {
+      const pausedTask = pauseNextTask(server);
+      pausedBatches.push({ batchId: await startBatch(owner, [workOrder]), ...(await pausedTask) });
+    }
+
+    const email = company.getEmail('sales');
+    await owner.call(authRoutes.requestPasswordReset, { body: { email } });
+    expect(await waitForMail(server, email)).toBeDefined();
+    expect((await previewImport(owner, 'Code,Name,Unit,Price\nFAN-1,Fan,pc,10')).items).toHaveLength(1);
+
+    for (const { batchId, resume } of pausedBatches) {
+      resume();
+      await waitForPlan(owner, batchId);
+    }
+  });
+
   test('after a worker error the batch is failed and its jobs can be planned again', async ({
     server,
     company,
   }) => {
     const owner = await company.signIn('owner');
     const workOrder = await createWorkOrder(owner);
-    vi.spyOn(server.services.workerPool, 'run').mockRejectedValueOnce(new Error('Worker exited'));
+    vi.spyOn(server.services.backgroundWorkerPool, 'run').mockRejectedValueOnce(new Error('Worker exited'));
     expect((await planBatch(owner, [workOrder])).status).toBe('failed');
     expect((await planBatch(owner, [workOrder])).status).toBe('ready');
   });

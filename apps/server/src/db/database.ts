@@ -20,7 +20,14 @@ function ignoreConnectionError(): void {
 }
 
 export function connectDatabase(connectionString: string): Database {
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 8000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: 10,
+    connectionTimeoutMillis: 8000,
+    // Releases the locks of a server that hangs or loses its network during a write.
+    idle_in_transaction_session_timeout: 120_000,
+  });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return new Kysely<Tables>({

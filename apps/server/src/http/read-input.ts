@@ -30,6 +30,14 @@ function validateValue(schema: Schema<object> | undefined, value: unknown, conve
   });
 }
 
+function readBody(request: FastifyRequest): unknown {
+  // joi would take a Buffer for an object, and an unread multipart body for an omitted one.
+  if (Buffer.isBuffer(request.body) || request.isMultipart()) {
+    throw new ProblemError('invalid-request', { reason: 'The body must be JSON' });
+  }
+  return request.body ?? {};
+}
+
 async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
   if (Buffer.isBuffer(request.body)) return request.body;
   try {
@@ -49,7 +57,7 @@ export async function readInput<R extends Route>(
   return {
     params: validateValue(route.params, request.params, true),
     query: validateValue(route.query, request.query, true),
-    body: validateValue(route.body, request.body, false),
+    body: route.body && validateValue(route.body, readBody(request), false),
     file: route.maxUploadBytes === undefined ? undefined : await readUpload(request, route.maxUploadBytes),
   } as unknown as RouteInput<R> & object;
 }

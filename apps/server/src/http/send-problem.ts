@@ -1,10 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import type { Socket } from 'node:net';
+
 import { getErrorMessage, ProblemError } from '@pergola/domain/problems';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
 const DATA_EXCEPTION_CLASS = '22';
+const HTTP_PARSE_ERROR_PREFIX = 'HPE_';
+const PROBLEM_CONTENT_TYPE = 'application/problem+json';
 const BYTES_PER_MB = 1024 * 1024;
 
 function convertToProblem(error: unknown, request: FastifyRequest): ProblemError {
@@ -29,19 +34,40 @@ function convertToProblem(error: unknown, request: FastifyRequest): ProblemError
     : new ProblemError('internal-error');
 }
 
-/** Answers any error as an RFC 9457 problem. */
+function serializeProblem(problem: ProblemError): string {
+  const { status, code, details } = problem;
+  return JSON.stringify({
+    type: `urn:pergola:problem:${code}`,
+    title: getErrorMessage(problem, 'en'),
+    status,
+    code,
+    details,
+  });
+}
+
+/** Answers any error as an RFC 9457 problem. A routing error runs no hook, so the request id is set here too. */
 export function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const problem = convertToProblem(error, request);
-  const { status, code, details } = problem;
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (problem.status >= 500) request.log.error({ err: error }, 'request failed');
   return reply
-    .status(status)
-    .type('application/problem+json')
-    .send({
-      type: `urn:pergola:problem:${code}`,
-      title: getErrorMessage(problem, 'en'),
-      status,
-      code,
-      details,
-    });
+    .status(problem.status)
+    .header('x-request-id', request.id)
+    .type(PROBLEM_CONTENT_TYPE)
+    .send(serializeProblem(problem));
+}
+
+/** Answers a request that Node cannot parse. After a timeout it only closes `socket`, so that the client retries. */
+export function sendConnectionProblem(error: ConnectionError, socket: Socket): void {
+  if (socket.writable && error.code?.startsWith(HTTP_PARSE_ERROR_PREFIX)) {
+    const body = serializeProblem(new ProblemError('invalid-request', { reason: error.message }));
+    const headerLines = [
+      'HTTP/1.1 400 Bad Request',
+      'connection: close',
+      `content-length: ${Buffer.byteLength(body)}`,
+      `content-type: ${PROBLEM_CONTENT_TYPE}`,
+      `x-request-id: ${randomUUID()}`,
+    ];
+    socket.write([...headerLines, '', body].join('\r\n'));
+  }
+  socket.destroy();
 }

@@ -8,6 +8,8 @@ export interface Job<Payload> {
   name: string;
   /** A crontab time pattern in UTC, for a job that also runs on a schedule. */
   schedule?: string;
+  /** Such jobs have their own runner, so that they do not delay mail. */
+  isLongRunning?: boolean;
   run(payload: Payload, services: Services): Promise<void>;
 }
 

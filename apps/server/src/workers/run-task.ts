@@ -1,7 +1,14 @@
+import { captureResult, type TaskResult } from './task-result';
 import * as tasks from './tasks';
 
 /** The entry point of worker threads. */
-export default function runTask({ name, input }: { name: keyof typeof tasks; input: never }): unknown {
+export default function runTask({
+  name,
+  input,
+}: {
+  name: keyof typeof tasks;
+  input: never;
+}): Promise<TaskResult<unknown>> {
   const task: (taskInput: never) => unknown = tasks[name];
-  return task(input);
+  return captureResult(() => task(input));
 }

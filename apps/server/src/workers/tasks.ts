@@ -3,3 +3,4 @@ export * from '../features/catalog/worker-tasks';
 export * from '../features/workshop/worker-tasks';
 export * from '../features/models/worker-tasks';
 export * from '../features/plans/worker-tasks';
+export * from '../features/quotes/write-quotes-file';

@@ -1,8 +1,14 @@
+import { ProblemError } from '@pergola/domain/problems';
 import { Piscina } from 'piscina';
 
+import { unwrapResult } from './task-result';
 import type * as tasks from './tasks';
 
+/** A queued task holds its input, which can be an uploaded file, in memory. */
+const MAX_QUEUE_LENGTH = 64;
+
 type Tasks = typeof tasks;
+type TaskOutput<Name extends keyof Tasks> = Awaited<ReturnType<Tasks[Name]>>;
 
 /** Runs CPU-bound work off the thread that answers requests. */
 export interface WorkerPool {
@@ -10,14 +16,17 @@ export interface WorkerPool {
     name: Name,
     input: Parameters<Tasks[Name]>[0],
     signal?: AbortSignal,
-  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  ): Promise<TaskOutput<Name>>;
   close(): Promise<void>;
 }
 
 export function createWorkerPool(workerUrl: URL): WorkerPool {
   const pool = new Piscina({ filename: workerUrl.href, minThreads: 0, maxThreads: 2, idleTimeout: 60_000 });
   return {
-    run: (name, input, signal) => pool.run({ name, input }, { signal }),
+    run(name, input, signal) {
+      if (pool.queueSize >= MAX_QUEUE_LENGTH) return Promise.reject(new ProblemError('too-many-requests'));
+      return pool.run({ name, input }, { signal }).then(unwrapResult<TaskOutput<typeof name>>);
+    },
     close: () => pool.destroy(),
   };
 }

@@ -15,7 +15,7 @@ export interface QueueOptions {
   label: CallQueue['label'];
   /** The calls wait until the server has this project. */
   projectId?: string;
-  /** The queries to refetch after the call succeeds and before its pending mark clears. */
+  /** The queries to refetch after the server answers the call and before its pending mark clears. */
   queryKeys?: QueuedCall['queryKeys'];
 }
 
@@ -35,6 +35,13 @@ interface CallOutboxOptions {
   createId(): string;
   canSend(): boolean;
   refetchQueries(queryKeys: QueuedCall['queryKeys']): Promise<unknown>;
+}
+
+/** Overwrite for a conflict; Try again for any other refusal. */
+export function keepRefusedCall(call: QueuedCall): QueuedCall {
+  const { input, refusal } = call;
+  const body = refusal?.code === 'edit-conflict' ? { ...input.body, overwrite: true } : input.body;
+  return { ...call, input: { ...input, body }, refusal: null };
 }
 
 export function createCallOutbox({
@@ -97,12 +104,12 @@ export function createCallOutbox({
 
   async function sendCall(subjectId: string, sentCall: QueuedCall): Promise<void> {
     const refusal = await (sentCall.fileName === null ? runCall : runUpload)(attemptCall, sentCall);
+    await refetchQueries(sentCall.queryKeys);
     if (refusal !== null) {
       return updateCalls(subjectId, (calls) =>
         calls.map((call) => (call.id === sentCall.id ? { ...call, refusal } : call)),
       );
     }
-    await refetchQueries(sentCall.queryKeys);
     await updateCalls(subjectId, (calls) => calls.filter(({ id }) => id !== sentCall.id));
   }
 

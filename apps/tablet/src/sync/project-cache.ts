@@ -32,13 +32,13 @@ export function compareByRecency(
   return first.updatedAt < second.updatedAt ? 1 : -1;
 }
 
-/** The records that `putRevisions` reads and writes. */
+/** The records that are read and written to store revisions. */
 export function getCacheIds(projectIds: string[]): RecordIds {
   return { cachedProjects: projectIds, cacheStates: [STATE_ID] };
 }
 
 /** Responses can arrive out of order, so a revision never replaces a newer one. */
-export function putRevisions(records: Records, revisions: ProjectRevision[]): void {
+function putRevisions(records: Records, revisions: ProjectRevision[]): void {
   const state = getCacheState(records);
   if (state === undefined) return;
   const recentById = new Map(state.recentProjects.map((recent) => [recent.id, recent]));
@@ -53,7 +53,38 @@ export function putRevisions(records: Records, revisions: ProjectRevision[]): vo
   state.recentProjects = [...recentById.values()].sort(compareByRecency).slice(0, RECENT_PROJECT_COUNT);
 }
 
-export function createProjectCache(store: RecordStore, connection: Connection): ProjectCache {
+/** Stores the response to a write. */
+export function putUnconfirmedRevision(records: Records, revision: ProjectRevision): void {
+  const state = getCacheState(records);
+  const cached = records.cachedProjects.get(revision.id);
+  const isNewDeletion = revision.project === null && Boolean(cached?.project);
+  if (state !== undefined && (isNewDeletion || revision.version > (cached?.version ?? 0))) {
+    state.unconfirmedVersions[revision.id] = revision.version;
+  }
+  putRevisions(records, [revision]);
+}
+
+function confirmRevisions(state: CacheState, revisions: ProjectRevision[]): void {
+  const pulledVersions = new Map(revisions.map(({ id, version }) => [id, version]));
+  state.unconfirmedVersions = Object.fromEntries(
+    Object.entries(state.unconfirmedVersions).filter(
+      ([id, version]) => version > (pulledVersions.get(id) ?? 0),
+    ),
+  );
+}
+
+/** A complete pull returns every write that preceded it, unless the database was restored from a backup. */
+function hasLostWrite(beforePull: CacheState, afterPull: CacheState | undefined): boolean {
+  return Object.entries(beforePull.unconfirmedVersions).some(
+    ([id, version]) => afterPull?.unconfirmedVersions[id] === version,
+  );
+}
+
+export function createProjectCache(
+  store: RecordStore,
+  connection: Connection,
+  removeProjectFiles: (projectId: string) => Promise<void>,
+): ProjectCache {
   const runOnePull = pLimit(1);
 
   async function resetCache(signature: string): Promise<void> {
@@ -63,7 +94,13 @@ export function createProjectCache(store: RecordStore, connection: Connection): 
       cachedProjects.clear(),
     );
     await store.update(getCacheIds([]), ({ cacheStates }) => {
-      cacheStates.set(STATE_ID, { signature, cursor: 0, isComplete: false, recentProjects: [] });
+      cacheStates.set(STATE_ID, {
+        signature,
+        cursor: 0,
+        isComplete: false,
+        unconfirmedVersions: {},
+        recentProjects: [],
+      });
     });
   }
 
@@ -73,11 +110,16 @@ export function createProjectCache(store: RecordStore, connection: Connection): 
       query: { since },
     });
     if (items.length === 0 && isComplete) return false;
+    // Before the cursor moves, so that an interrupted removal is repeated.
+    await Promise.allSettled(
+      items.filter(({ project }) => project === null).map(({ id }) => removeProjectFiles(id)),
+    );
     await store.update(getCacheIds(items.map(({ id }) => id)), (records) => {
       const state = getCacheState(records);
       const wasReset = state?.signature !== signature || state.cursor < since;
       if (wasReset) return;
       putRevisions(records, items);
+      confirmRevisions(state, items);
       state.cursor = Math.max(state.cursor, cursor);
       state.isComplete ||= !hasMore;
     });
@@ -91,11 +133,12 @@ export function createProjectCache(store: RecordStore, connection: Connection): 
       state = getCacheState(store.records)
     ) {
       try {
-        if (!(await pullPage(state))) return;
+        if (await pullPage(state)) continue;
+        if (!hasLostWrite(state, getCacheState(store.records))) return;
       } catch (error) {
         if (!hasProblemCode(error, 'change-cursor-expired')) throw error;
-        await resetCache(state.signature);
       }
+      await resetCache(state.signature);
     }
   }
 

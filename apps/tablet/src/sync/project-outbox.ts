@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 
 import { convertToRefusal, type Connection } from './connection';
 import { applyFailure, applyResponse, getNextWrite, hasUnsentWork } from './pending-project';
-import { getCacheIds, putRevisions } from './project-cache';
+import { getCacheIds, putUnconfirmedRevision } from './project-cache';
 import type { RecordStore } from './record-store';
 import type { Failure, PendingProject, ProjectRequest, Records } from './records';
 import { shareRuns } from './share-runs';
@@ -74,12 +74,12 @@ function recordOutcome(records: Records, id: string, request: ProjectRequest, ou
 
   if (outcome.kind === 'deleted') {
     const version = records.cachedProjects.get(id)?.version ?? entry.base.version;
-    putRevisions(records, [{ id, version, project: null }]);
+    putUnconfirmedRevision(records, { id, version, project: null });
     records.pendingProjects.delete(id);
     return;
   }
   if (outcome.kind !== 'refusal')
-    putRevisions(records, [{ id, version: outcome.project.version, project: outcome.project }]);
+    putUnconfirmedRevision(records, { id, version: outcome.project.version, project: outcome.project });
   putEntry(
     records,
     id,

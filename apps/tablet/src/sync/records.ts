@@ -54,7 +54,7 @@ export interface QueuedCall<Input = { params?: object; query?: object; body?: ob
   input: Input;
   /** The upload's name in the local file store. */
   fileName: string | null;
-  /** The queries that are refetched after the call succeeds. */
+  /** The queries that are refetched after the server answers the call. */
   queryKeys: readonly (readonly unknown[])[];
   refusal: Refusal | null;
 }
@@ -73,6 +73,8 @@ export interface CacheState {
   cursor: number;
   /** Whether a pull has ever reached the end of the server's changes. */
   isComplete: boolean;
+  /** The project versions that came in responses to writes, by project id, until a pull returns them too. */
+  unconfirmedVersions: Record<string, number>;
   /** The top of the list, which start-up loads before the other projects. */
   recentProjects: Pick<Project, 'id' | 'updatedAt'>[];
 }

@@ -5,15 +5,16 @@ import type { Project } from '@pergola/domain/projects';
 import { shallowEqual } from 'fast-equals';
 import { atom, type Atom } from 'jotai/vanilla';
 
-import type { LocalFileStore, StorageServices } from '../services/storage';
+import type { StorageServices } from '../services/storage';
 import { getCacheSignature } from './cache-signature';
-import { createCallOutbox, type CallOutbox } from './call-outbox';
+import { createCallOutbox, keepRefusedCall, type CallOutbox } from './call-outbox';
 import { createConnection } from './connection';
 import { createEditBuffer } from './edit-buffer';
 import { getChangeError } from './get-change-error';
 import { applyEdit, isOnServer, keepLocalChanges, revertFailedWrite } from './pending-project';
 import { createProjectActions, type ProjectActions } from './project-actions';
 import { createProjectCache, getCacheState } from './project-cache';
+import { createProjectFiles, type ProjectFiles } from './project-files';
 import { createProjectOutbox } from './project-outbox';
 import { createRecordStore } from './record-store';
 import type { QueuedCall } from './records';
@@ -44,9 +45,9 @@ export interface SyncEngineOptions {
 type ChangeId = Pick<UnsentChange, 'kind' | 'id'>;
 
 /** The cached projects and the outbox of one user in one company. */
-export interface SyncEngine extends ProjectActions, Omit<SyncView, 'publish'> {
+export interface SyncEngine
+  extends ProjectActions, Pick<ProjectFiles, 'getProjectFiles'>, Omit<SyncView, 'publish'> {
   statusAtom: Atom<SyncStatus>;
-  files: LocalFileStore;
   /** Loads the outbox and the cache, which is reset if `permissions` have changed. Never rejects. */
   start(permissions: readonly Permission[]): Promise<void>;
   /** No further request is started. */
@@ -91,20 +92,22 @@ export function createSyncEngine({
   let unfollowOtherTabs: (() => void) | null = null;
   let permissions: readonly Permission[] = [];
 
-  const files = services.openFileStore(`${scope.userId}/${scope.companyId}`);
+  const scopeDirectory = `${scope.userId}/${scope.companyId}`;
+  const files = services.openFileStore(scopeDirectory);
+  const { getProjectFiles, removeProjectFiles } = createProjectFiles(services, scopeDirectory);
   const connection = createConnection(api, (isOnline) => setStatus({ isOnline }));
   const store = createRecordStore(services, scope, (ids) => {
     view.publish(ids);
     setStatus({ isCacheComplete: getCacheState(store.records)?.isComplete ?? false });
   });
-  const cache = createProjectCache(store, connection);
+  const cache = createProjectCache(store, connection, removeProjectFiles);
   const callOutbox = createCallOutbox({ store, api, files, createId, canSend, refetchQueries });
   const projectOutbox = createProjectOutbox({
     store,
     connection,
     createId,
     canSend,
-    onProjectDeleted: discardProjectCalls,
+    onProjectDeleted: discardProjectData,
   });
   const editBuffer = createEditBuffer(
     (edit) => projectOutbox.update(edit.after.id, (stored) => applyEdit(stored, edit)),
@@ -130,10 +133,11 @@ export function createSyncEngine({
     return isStarted() && connection.isOnline();
   }
 
-  async function discardProjectCalls(projectId: string): Promise<void> {
+  async function discardProjectData(projectId: string): Promise<void> {
     for (const [subjectId, queue] of [...store.records.callQueues]) {
       if (queue.projectId === projectId) await callOutbox.update(subjectId, () => []);
     }
+    await removeProjectFiles(projectId);
   }
 
   async function loadRecords(): Promise<void> {
@@ -198,7 +202,7 @@ export function createSyncEngine({
     ...view,
     ...createProjectActions({ scope, editBuffer, createId, getProject: view.getProject }),
     statusAtom,
-    files,
+    getProjectFiles,
     setOnline: connection.setOnline,
     queueCall: callOutbox.add,
     discardChange: (subjectId) => callOutbox.update(subjectId, () => []),
@@ -256,7 +260,7 @@ export function createSyncEngine({
     keepFailedChange: ({ kind, id }) =>
       kind === 'project'
         ? projectOutbox.update(id, (entry) => entry && keepLocalChanges(entry))
-        : callOutbox.update(id, (calls) => calls.map((call) => ({ ...call, refusal: null }))),
+        : callOutbox.update(id, (calls) => calls.map(keepRefusedCall)),
 
     revertFailedChange: ({ kind, id }) =>
       kind === 'project'

@@ -29,6 +29,7 @@ export const companyRoutes = {
     summary: 'Replace the company logo with a JPEG, PNG or WebP image',
     access: 'team.manage',
     maxUploadBytes: 15 * 1024 * 1024,
+    maxRequestsPerMinute: 30,
     response: companySchema,
   }),
   removeLogo: defineRoute({

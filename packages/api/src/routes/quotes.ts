@@ -1,4 +1,4 @@
-import { QUOTE_FILTERS, SEND_MODES, type QuoteSettings } from '@pergola/domain/quotes';
+import { QUOTE_FILTERS, SEND_MODES, type QuoteSettingsEdit } from '@pergola/domain/quotes';
 import { LANGUAGES } from '@pergola/locale';
 
 import { defineRoute } from '../route';
@@ -10,6 +10,7 @@ import {
   quoteDetailsSchema,
   quoteSchema,
   quoteSettingsFields,
+  quoteSettingsSchema,
   sha256Schema,
   signerSchema,
 } from './quote-schemas';
@@ -17,9 +18,19 @@ import {
 const params = s.object({ id: s.uuid() });
 const cursorSchema = s.integer(1, Number.MAX_SAFE_INTEGER);
 
-const draftSchema = s.fromJoi<{ id: string; projectId: string } & Partial<QuoteSettings>>(
+const draftSchema = s.fromJoi<{ id: string; projectId: string } & QuoteSettingsEdit>(
   s
-    .partial({ id: s.uuid(), projectId: s.uuid(), ...quoteSettingsFields })
+    .partial({
+      id: s.uuid(),
+      projectId: s.uuid(),
+      ...quoteSettingsFields,
+      base: quoteSettingsSchema.description(
+        'The settings that were edited. Only fields that differ from them are written.',
+      ),
+      overwrite: s
+        .boolean()
+        .description('Write a field that has changed since `base`, instead of answering 409.'),
+    })
     .fork(['id', 'projectId'], (field) => field.required()),
 );
 
@@ -91,6 +102,7 @@ export const quoteRoutes = {
     path: '/quotes/export',
     summary: 'The matching quotes as an xlsx workbook',
     access: 'quotes.view',
+    maxRequestsPerMinute: 30,
     query: s.object({ ...selectionFields, language: s.oneOf(LANGUAGES) }),
     response: 'file',
   }),
@@ -153,7 +165,10 @@ export const quoteRoutes = {
     summary: "Mark a quote as sent, replacing the project's sent quotes (the default) or as another option",
     access: 'quotes.create',
     params,
-    body: s.object({ mode: s.optional(s.oneOf(SEND_MODES)) }),
+    body: s.object({
+      mode: s.optional(s.oneOf(SEND_MODES)),
+      lastKnownNumber: s.optional(s.integer(1)).description('Quotes with a higher number are not replaced.'),
+    }),
   }),
   acceptQuote: defineRoute({
     method: 'POST',

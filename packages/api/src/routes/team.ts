@@ -42,6 +42,7 @@ export const teamRoutes = {
     path: '/team/invites/:memberId/resend',
     summary: 'Mail a new invitation link, which replaces the earlier one',
     access: 'team.create',
+    acceptsIdempotencyKey: true,
     maxRequestsPerMinute: 20,
     params: memberParams,
     response: memberSchema,

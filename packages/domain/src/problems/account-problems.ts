@@ -62,6 +62,11 @@ export const accountProblems = {
     en: 'A built-in role cannot be changed. Duplicate it instead.',
     he: 'אי אפשר לשנות תפקיד מובנה. אפשר לשכפל אותו.',
   },
+  'currency-in-use': {
+    status: 409,
+    en: 'The currency cannot change, because quotes have been generated in {{currency}}.',
+    he: 'אי אפשר לשנות את המטבע, כי כבר הופקו הצעות מחיר ב־{{currency}}.',
+  },
   'quote-number-too-low': {
     status: 422,
     en: 'The next quote number can only go up. It is now {{nextQuoteNo}}.',

@@ -21,6 +21,12 @@ export const commonProblems = {
     he: 'הפריט לא נמצא. ייתכן שנמחק.',
   },
   'already-exists': { status: 409, en: 'This already exists.', he: 'הפריט כבר קיים.' },
+  /** The same body with `overwrite: true` is accepted. */
+  'edit-conflict': {
+    status: 409,
+    en: 'The same details were changed on another device. Reload to take those changes, or overwrite them with yours.',
+    he: 'אותם פרטים שונו במכשיר אחר. טענו מחדש כדי לקבל את השינויים משם, או שמרו את השינויים שלכם במקומם.',
+  },
   'idempotency-key-reused': {
     status: 422,
     en: 'This change was already sent with other contents.',

@@ -1,5 +1,6 @@
 export * from './balance';
 export * from './discount';
+export * from './merge-settings';
 export * from './payment-stages';
 export * from './printed-lines';
 export * from './quote';

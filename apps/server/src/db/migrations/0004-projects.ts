@@ -102,6 +102,15 @@ create table project_changes (
 );
 call isolate_by_company('project_changes');
 
+-- Every cursor that a device may hold. The numbers follow the clock, in microseconds, so a database that is
+-- restored from a backup never issues a lost number again.
+create table issued_change_numbers (
+  company_id uuid not null references companies on delete cascade,
+  change_number bigint not null,
+  primary key (company_id, change_number)
+);
+call isolate_by_company('issued_change_numbers');
+
 -- Runs at commit, under a lock that is held until the commit ends. Change numbers therefore become visible
 -- in order, and a cursor cannot pass a transaction that is still open.
 create function record_project_change() returns trigger language plpgsql as $$
@@ -109,12 +118,18 @@ declare
   changed_company_id uuid := coalesce(new.company_id, old.company_id);
 begin
   perform pg_advisory_xact_lock(hashtext('project_changes'), hashtext(changed_company_id::text));
+  with issued as (
+    insert into issued_change_numbers (company_id, change_number)
+    select companies.id, greatest(
+      (extract(epoch from clock_timestamp()) * 1000000)::bigint,
+      (select max(change_number) + 1 from project_changes where company_id = changed_company_id)
+    )
+    -- No row is inserted when the company itself was deleted.
+    from companies where companies.id = changed_company_id
+    returning company_id, change_number
+  )
   insert into project_changes (company_id, project_id, change_number, version)
-  select companies.id, coalesce(new.id, old.id),
-    (select coalesce(max(change_number), 0) + 1 from project_changes where company_id = changed_company_id),
-    coalesce(new.version, old.version + 1)
-  -- No row is inserted when the company itself was deleted.
-  from companies where companies.id = changed_company_id
+  select company_id, coalesce(new.id, old.id), change_number, coalesce(new.version, old.version + 1) from issued
   on conflict (company_id, project_id)
     do update set change_number = excluded.change_number, version = excluded.version;
   return null;

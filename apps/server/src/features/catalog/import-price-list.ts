@@ -7,7 +7,6 @@ import { lockPriceList, recordPriceListChange } from './change-price-list';
 import { selectCostedItemsJson, upsertCostedItems } from './costed-items';
 import type { PriceListSnapshot } from './import/stored-items';
 import { loadPriceList } from './load-price-list';
-import { unwrapResult } from './task-result';
 
 async function loadSnapshot(context: MemberContext): Promise<PriceListSnapshot> {
   const { revision, itemsJson } = await selectCostedItemsJson(context);
@@ -27,9 +26,7 @@ export async function previewPriceListImport(
       .select(['currency', 'defaultVatPct'])
       .executeTakeFirstOrThrow(),
   }));
-  return unwrapResult(
-    await services.workerPool.run('readImportFile', { file, snapshot, options: { ...options, ...company } }),
-  );
+  return services.workerPool.run('previewImport', { file, snapshot, options: { ...options, ...company } });
 }
 
 export async function applyPriceListImport(
@@ -39,9 +36,7 @@ export async function applyPriceListImport(
 ): Promise<{ addedCount: number; changedCount: number }> {
   const snapshot = await runTransaction(loadSnapshot);
   if (snapshot.revision !== revision) throw new ProblemError('price-list-changed');
-  const { itemsJson, ...counts } = unwrapResult(
-    await services.workerPool.run('mergeImportFile', { file, snapshot }),
-  );
+  const { itemsJson, ...counts } = await services.workerPool.run('mergeImportedItems', { file, snapshot });
   await runTransaction(async (context) => {
     await lockPriceList(context, revision);
     await upsertCostedItems(context, itemsJson);

@@ -13,6 +13,17 @@ function assertSupported(field: string, value: string, supportedValues: string[]
   }
 }
 
+/** Totals, ledgers and change orders add up the amounts of different quotes, so all quotes share one currency. */
+async function assertCurrencyUnused({ transaction }: MemberContext, currency: string): Promise<void> {
+  const quote = await transaction
+    .selectFrom('quotes')
+    .select('id')
+    .where('number', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  if (quote !== undefined) throw new ProblemError('currency-in-use', { currency });
+}
+
 export async function updateCompany(
   context: MemberContext,
   changes: Partial<Omit<Company, 'id'>>,
@@ -32,6 +43,9 @@ export async function updateCompany(
   if (changes.nextQuoteNo !== undefined && changes.nextQuoteNo < company.nextQuoteNo) {
     throw new ProblemError('quote-number-too-low', { nextQuoteNo: company.nextQuoteNo });
   }
+
+  if (currency !== undefined && currency !== company.currency)
+    await assertCurrencyUnused(context, company.currency);
 
   await recordHistory(context, { action: 'company.updated', details: changes });
   return transaction

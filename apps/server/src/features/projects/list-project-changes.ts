@@ -9,12 +9,12 @@ import { selectVisibleProjects } from './load-project';
 const PAGE_SIZE = 200;
 
 async function assertCursorIssued({ transaction, member }: MemberContext, cursor: number): Promise<void> {
-  const { lastNumber } = await transaction
-    .selectFrom('projectChanges')
-    .select(({ fn }) => fn.max<number | null>('changeNumber').as('lastNumber'))
+  await transaction
+    .selectFrom('issuedChangeNumbers')
+    .select('changeNumber')
     .where('companyId', '=', member.companyId)
-    .executeTakeFirstOrThrow();
-  if (cursor > (lastNumber ?? 0)) throw new ProblemError('change-cursor-expired');
+    .where('changeNumber', '=', cursor)
+    .executeTakeFirstOrThrow(() => new ProblemError('change-cursor-expired'));
 }
 
 export async function listProjectChanges(
@@ -22,6 +22,7 @@ export async function listProjectChanges(
   since = 0,
 ): Promise<RouteOutput<typeof projectRoutes.listProjectChanges>> {
   const { transaction, member } = context;
+  if (since !== 0) await assertCursorIssued(context, since);
   const changes = await transaction
     .selectFrom('projectChanges')
     .select(['projectId', 'changeNumber', 'version'])
@@ -31,10 +32,7 @@ export async function listProjectChanges(
     .limit(PAGE_SIZE)
     .execute();
   const lastChange = changes.at(-1);
-  if (lastChange === undefined) {
-    await assertCursorIssued(context, since);
-    return { items: [], cursor: since, hasMore: false };
-  }
+  if (lastChange === undefined) return { items: [], cursor: since, hasMore: false };
 
   const changedIds = changes.map(({ projectId }) => projectId);
   const projects = await selectVisibleProjects(context).where('id', 'in', changedIds).execute();

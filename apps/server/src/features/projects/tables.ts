@@ -38,5 +38,6 @@ export interface ProjectTables {
       calcVersion: string;
     };
   cutBars: ProjectReference & CutBar & { barIndex: number; lineKey: string; itemId: string };
+  issuedChangeNumbers: { companyId: string; changeNumber: number };
   projectChanges: ProjectReference & { changeNumber: number; version: number };
 }

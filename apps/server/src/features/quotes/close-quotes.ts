@@ -17,12 +17,16 @@ export async function closeOrder(context: QuoteContext, order: QuoteRow, end: Or
 export async function closeOtherQuotes(
   context: QuoteContext,
   quote: QuoteRow,
-  { statuses, reason }: { statuses: QuoteStatus[]; reason: OrderEnd['reason'] },
+  {
+    statuses,
+    reason,
+    maxNumber,
+  }: { statuses: QuoteStatus[]; reason: OrderEnd['reason']; maxNumber?: number },
 ): Promise<void> {
   const otherQuotes = await selectQuoteRows(context.transaction)
     .where('projectId', '=', quote.projectId)
     .where('id', '!=', quote.id)
-    .where('number', 'is not', null)
+    .where((eb) => (maxNumber === undefined ? eb('number', 'is not', null) : eb('number', '<=', maxNumber)))
     .where('status', 'in', statuses)
     .execute();
   for (const otherQuote of otherQuotes) await markQuoteRejected(context, otherQuote, reason);

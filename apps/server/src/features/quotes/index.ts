@@ -31,7 +31,7 @@ export const quotesFeature: Feature = {
 
     handle(quoteRoutes.listQuotes, (context) => listQuotes(context, context.query)),
     handle(quoteRoutes.getQuoteOverview, loadQuoteOverview),
-    handle(quoteRoutes.exportQuotes, (context) => exportQuotes(context, context.query)),
+    handleLongRunning(quoteRoutes.exportQuotes, (context) => exportQuotes(context, context.query)),
     handle(quoteRoutes.getQuote, (context) => loadQuoteDetails(context, context.params.id)),
     handle(quoteRoutes.listProjectHistory, (context) =>
       listProjectHistory(context, context.params.id, context.query.cursor),
@@ -59,12 +59,14 @@ export const quotesFeature: Feature = {
       };
     }),
     handleLongRunning(quoteRoutes.uploadQuotePdf, async ({ services, member, params, file }) => ({
-      isStored: await storeUploadedPdf(services, { companyId: member.companyId, quoteId: params.id }, file),
+      isStored: await storeUploadedPdf(
+        services,
+        { companyId: member.companyId, quoteId: params.id },
+        { bytes: file, userId: member.userId },
+      ),
     })),
 
-    handle(quoteRoutes.sendQuote, (context) =>
-      sendQuote(context, context.params.id, context.body.mode ?? 'replace'),
-    ),
+    handle(quoteRoutes.sendQuote, (context) => sendQuote(context, context.params.id, context.body)),
     handleLongRunning(quoteRoutes.acceptQuote, async ({ services, member, params, body, runTransaction }) => {
       if (body.signer) await ensureQuotePdf(services, { companyId: member.companyId, quoteId: params.id });
       await runTransaction((context) => acceptQuote(context, params.id, body.signer));

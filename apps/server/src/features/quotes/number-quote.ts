@@ -37,7 +37,12 @@ async function buildQuotableContent(
   if (problems.length > 0) throw new ProblemError('project-not-quotable', { problems });
   if (lines.some((line) => line.override?.isStale)) throw new ProblemError('quote-overrides-stale');
 
-  const company = await context.transaction.selectFrom('companies').selectAll().executeTakeFirstOrThrow();
+  // The lock keeps the currency from changing before this quote commits.
+  const company = await context.transaction
+    .selectFrom('companies')
+    .selectAll()
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
   const { defaults } = await loadQuoteDefaults(context.transaction);
   return buildQuoteContent({ project, pricing, company, defaults, settings, order });
 }

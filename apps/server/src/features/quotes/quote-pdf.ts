@@ -9,12 +9,19 @@ import { getCompanyFilePath } from '../../files/file-store';
 import type { Job } from '../../jobs/job';
 import type { Services } from '../../services';
 import { readLogoDataUri } from '../company/logo-files';
+import { recordHistory } from '../history/record-history';
 import { getLinkUrl } from './quote-links';
 import { loadQuoteRow, type QuoteRow } from './quote-rows';
 
 interface QuoteKey {
   companyId: string;
   quoteId: string;
+}
+
+interface NewPdf {
+  bytes: Uint8Array;
+  /** Who uploaded it; null when the server rendered it. */
+  userId: string | null;
 }
 
 const PDF_HEADER = '%PDF-';
@@ -64,17 +71,22 @@ async function loadQuoteDocument(
  * Makes `bytes` the quote's PDF unless it has one, and returns whether its PDF is now `bytes`.
  * The path holds the content's hash, so a writer that loses a race never touches the winner's file.
  */
-async function storePdfOnce(services: Services, key: QuoteKey, bytes: Uint8Array): Promise<boolean> {
+async function storePdfOnce(services: Services, key: QuoteKey, { bytes, userId }: NewPdf): Promise<boolean> {
   const pdfSha256 = hash('sha256', bytes);
   const pdfPath = getCompanyFilePath(key.companyId, 'quotes', `${key.quoteId}-${pdfSha256}.pdf`);
   await services.fileStore.write(pdfPath, bytes);
   const stored = await runCompanyTransaction(services.database, key.companyId, async (transaction) => {
-    await transaction
+    const updatedQuote = await transaction
       .updateTable('quotes')
       .set({ pdfPath, pdfSha256 })
       .where('id', '=', key.quoteId)
       .where('pdfPath', 'is', null)
-      .execute();
+      .returning(['id as quoteId', 'number', 'pdfSha256'])
+      .executeTakeFirst();
+    if (updatedQuote !== undefined) {
+      const member = { companyId: key.companyId, userId };
+      await recordHistory({ transaction, member }, { action: 'quote.pdf-stored', details: updatedQuote });
+    }
     return transaction
       .selectFrom('quotes')
       .select('pdfPath')
@@ -86,13 +98,9 @@ async function storePdfOnce(services: Services, key: QuoteKey, bytes: Uint8Array
   return isStored;
 }
 
-export async function storeUploadedPdf(
-  services: Services,
-  key: QuoteKey,
-  upload: Uint8Array,
-): Promise<boolean> {
-  const header = Buffer.from(upload.subarray(0, PDF_HEADER.length)).toString('latin1');
-  const trailer = Buffer.from(upload.subarray(-PDF_TRAILER_MAX_BYTES)).toString('latin1');
+export async function storeUploadedPdf(services: Services, key: QuoteKey, upload: NewPdf): Promise<boolean> {
+  const header = Buffer.from(upload.bytes.subarray(0, PDF_HEADER.length)).toString('latin1');
+  const trailer = Buffer.from(upload.bytes.subarray(-PDF_TRAILER_MAX_BYTES)).toString('latin1');
   if (header !== PDF_HEADER || !PDF_TRAILER.test(trailer)) throw new ProblemError('invalid-pdf');
   await loadNumberedQuote(services, key);
   return storePdfOnce(services, key, upload);
@@ -107,7 +115,8 @@ export async function ensureQuotePdf(
   if (quote.pdfPath !== null) return { bytes: await readStoredFile(services, quote.pdfPath), quote };
 
   const document = await loadQuoteDocument(services, key.companyId, quote);
-  await storePdfOnce(services, key, await services.pdfRenderer.render(renderQuoteHtml(document)));
+  const bytes = await services.pdfRenderer.render(renderQuoteHtml(document));
+  await storePdfOnce(services, key, { bytes, userId: null });
   return ensureQuotePdf(services, key);
 }
 

@@ -5,7 +5,9 @@ import {
   createQuoteSettings,
   findLatestQuote,
   getQuoteSettings,
+  mergeQuoteSettings,
   type QuoteSettings,
+  type QuoteSettingsEdit,
 } from '@pergola/domain/quotes';
 
 import type { MemberContext } from '../../http/handle';
@@ -14,7 +16,7 @@ import { loadQuoteDefaults } from './quote-defaults';
 import { selectQuoteRows, toSettingsColumns, type QuoteRow } from './quote-rows';
 import { recordQuoteHistory, updateQuote } from './update-quote';
 
-type DraftInput = { id: string; projectId: string } & Partial<QuoteSettings>;
+type DraftInput = { id: string; projectId: string } & QuoteSettingsEdit;
 
 async function loadDefaultSettings({ transaction, member }: MemberContext): Promise<QuoteSettings> {
   const { defaults } = await loadQuoteDefaults(transaction);
@@ -26,15 +28,13 @@ async function loadDefaultSettings({ transaction, member }: MemberContext): Prom
   return createQuoteSettings(defaults, defaultVatPct, language);
 }
 
-async function updateDraft(
-  context: MemberContext,
-  draft: QuoteRow,
-  changes: Partial<QuoteSettings>,
-): Promise<void> {
+async function updateDraft(context: MemberContext, draft: QuoteRow, edit: QuoteSettingsEdit): Promise<void> {
+  // A frozen quote cannot be overwritten, so it reports no conflict.
+  const isFrozen = draft.number !== null;
   const currentSettings = getQuoteSettings(draft);
-  const settings = { ...currentSettings, ...changes };
+  const settings = mergeQuoteSettings(currentSettings, { ...edit, overwrite: edit.overwrite || isFrozen });
   if (isDeepStrictEqual(settings, currentSettings)) return;
-  if (draft.number !== null) throw new ProblemError('quote-frozen');
+  if (isFrozen) throw new ProblemError('quote-frozen');
   await updateQuote(context, draft, {
     action: 'quote.updated',
     columns: { ...toSettingsColumns(settings), isAutomatic: false },
@@ -44,13 +44,14 @@ async function updateDraft(
 /** Repeating a save changes nothing, even after the draft has been numbered. */
 export async function saveQuoteDraft(
   context: MemberContext,
-  { id, projectId, ...changes }: DraftInput,
+  { id, projectId, base, overwrite, ...changes }: DraftInput,
 ): Promise<void> {
   const { transaction, member, now } = context;
   await lockProject(context, projectId);
   const quotes = await selectQuoteRows(transaction).where('projectId', '=', projectId).execute();
   const existingDraft = quotes.find((quote) => quote.id === id);
-  if (existingDraft !== undefined) return updateDraft(context, existingDraft, changes);
+  if (existingDraft !== undefined)
+    return updateDraft(context, existingDraft, { ...changes, base, overwrite });
 
   const source = findLatestQuote(quotes) ?? (await loadDefaultSettings(context));
   // A device that has not heard of the automatic draft starts its own, which supersedes it.

@@ -24,8 +24,8 @@ export const companyTexts = defineTexts({
   nextQuoteNoHint: { en: 'It can only go up.', he: 'אפשר רק להגדיל אותו.' },
   currency: { en: 'Currency', he: 'מטבע' },
   currencyWarning: {
-    en: 'Prices are not converted: the price list keeps its figures, in the new currency.',
-    he: 'המחירים אינם מומרים: הסכומים במחירון יישארו כפי שהם, במטבע החדש.',
+    en: 'Prices are not converted: the price list keeps its figures, in the new currency. The currency can change only until the first quote is generated.',
+    he: 'המחירים אינם מומרים: הסכומים במחירון יישארו כפי שהם, במטבע החדש. אפשר לשנות מטבע רק עד להפקת ההצעה הראשונה.',
   },
   timeZone: { en: 'Time zone', he: 'אזור זמן' },
   timeZoneHint: {

@@ -55,8 +55,12 @@ export async function loadSnapshotUri(
 /** Returns a function that reads a picture's full-size JPEG, from the device when it is there. */
 export function useReadSnapshotImage(): (snapshot: SnapshotReference) => Promise<Uint8Array> {
   const api = useApi();
-  const { files } = useSync();
-  return async (snapshot) =>
-    (await files.read(getSnapshotFileName(snapshot.id, 'full'))) ??
-    downloadImage({ api, files }, snapshot, 'full');
+  const { getProjectFiles } = useSync();
+  return async (snapshot) => {
+    const files = getProjectFiles(snapshot.projectId);
+    return (
+      (await files.read(getSnapshotFileName(snapshot.id, 'full'))) ??
+      downloadImage({ api, files }, snapshot, 'full')
+    );
+  };
 }

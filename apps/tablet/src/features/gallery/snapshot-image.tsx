@@ -15,7 +15,7 @@ export function SnapshotImage({ snapshot, size }: { snapshot: Snapshot; size: Sn
   const t = useTexts(snapshotTexts);
   const styles = useStyles();
   const api = useApi();
-  const { files } = useSync();
+  const files = useSync().getProjectFiles(snapshot.projectId);
   const { data: uri, isError } = useQuery({
     queryKey: ['snapshot-uri', snapshot.id, size],
     queryFn: () => loadSnapshotUri({ api, files }, snapshot, size),

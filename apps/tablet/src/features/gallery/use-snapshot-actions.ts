@@ -24,7 +24,8 @@ interface SnapshotActions {
 
 export function useSnapshotActions({ id: projectId, name }: Project): SnapshotActions {
   const { createId } = useServices();
-  const { files, queueCall, discardChange } = useSync();
+  const { getProjectFiles, queueCall, discardChange } = useSync();
+  const files = getProjectFiles(projectId);
 
   function getQueueOptions(snapshotId: string, labelKey: 'addedChange' | 'deletedChange'): QueueOptions {
     const values = { project: isolateText(name) };

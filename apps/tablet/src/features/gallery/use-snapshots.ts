@@ -21,7 +21,7 @@ export function getSnapshotsQueryKey(projectId: string): string[] {
 
 function useUploadedSnapshots(projectId: string): UseQueryResult<Snapshot[]> {
   const api = useApi();
-  const { files } = useSync();
+  const files = useSync().getProjectFiles(projectId);
   return useQuery({
     queryKey: getSnapshotsQueryKey(projectId),
     refetchInterval: POLL_INTERVAL_MS,

@@ -17,7 +17,7 @@ export function FailureActions({ change }: { change: UnsentChange }): ReactNode 
   const canCreate = usePermission('project.create');
   const keep = useMutation({ mutationFn: () => keepFailedChange(change) });
   const revert = useMutation({ mutationFn: () => revertFailedChange(change) });
-  const isConflict = change.failure?.kind === 'conflict';
+  const isConflict = change.failure?.kind === 'conflict' || change.failure?.code === 'edit-conflict';
   const isProjectDeleted = change.failure?.kind === 'refusal' && change.failure.code === 'project-deleted';
 
   function saveAsNewProject(): void {

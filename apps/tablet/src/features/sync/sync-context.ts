@@ -39,8 +39,6 @@ export function useProject(projectId: string): ProjectState & { isLoading: boole
 export interface PendingCall<R extends Route> {
   id: string;
   input: Omit<RouteInput<R>, 'file'>;
-  /** The upload's name in `useSync().files`, until it has been sent. */
-  fileName: string | null;
   isRefused: boolean;
 }
 
@@ -52,10 +50,9 @@ export function useQueuedCalls<R extends Route>({ method, path }: R): PendingCal
       queues
         .flatMap(({ calls }) => calls)
         .filter(({ route }) => route.method === method && route.path === path)
-        .map(({ id, input, fileName, refusal }) => ({
+        .map(({ id, input, refusal }) => ({
           id,
           input: input as PendingCall<R>['input'],
-          fileName,
           isRefused: refusal !== null,
         })),
     [queues, method, path],

@@ -53,7 +53,9 @@ export async function optimiseBatch(
     const plans: MaterialPlan[] = [];
     for (const [index, task] of tasks.entries()) {
       const progress = fractions.subarray(index, index + 1);
-      plans.push(await services.workerPool.run('optimiseMaterial', { task, progress }, controller.signal));
+      plans.push(
+        await services.backgroundWorkerPool.run('optimiseMaterial', { task, progress }, controller.signal),
+      );
       progress.fill(1);
     }
     return plans;

@@ -10,7 +10,7 @@ import {
 } from '@pergola/domain/quotes';
 import { useMutation } from '@tanstack/react-query';
 import { deepEqual } from 'fast-equals';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useDebouncedCallback } from 'use-debounce';
 
@@ -70,22 +70,41 @@ export function useDraft(projectId: string, quotes: Quote[], defaults: QuoteDefa
   const { trigger: validateFields } = form;
   useEffect(() => void validateFields(), [validateFields, values]);
 
+  // The settings that were last loaded or queued. The server writes only the fields that differ from them.
+  const baseRef = useRef(initialSettings);
   const save = useMutation({
-    mutationFn: () =>
-      sync.queueCall(
+    scope: { id: `quote-draft-${projectId}` },
+    async mutationFn(savedSettings: QuoteSettings) {
+      await sync.queueCall(
         quoteRoutes.saveQuoteDraft,
-        { body: { id, projectId, ...settings } },
+        { body: { id, projectId, ...savedSettings, base: baseRef.current } },
         getQueueOptions({ id, projectId, number: null, replacesQuoteId: null }),
-      ),
+      );
+      baseRef.current = savedSettings;
+    },
   });
-  const scheduleSave = useDebouncedCallback(() => save.mutate(), SAVE_DELAY_MS, { flushOnExit: true });
+
+  // Shows another device's changes, once this one has none that are unsaved or unsent.
+  const loadedDraftRef = useRef(queuedDraft === undefined ? storedDraft : undefined);
+  useEffect(() => {
+    if (storedDraft === undefined || storedDraft === loadedDraftRef.current) return;
+    if (queuedDraft !== undefined || !deepEqual(form.getValues(), baseRef.current)) return;
+    loadedDraftRef.current = storedDraft;
+    baseRef.current = getQuoteSettings(storedDraft);
+    if (!deepEqual(form.getValues(), baseRef.current)) form.reset(baseRef.current);
+  }, [storedDraft, queuedDraft, form]);
+
+  function saveChanges(): void {
+    if (save.isPending || !deepEqual(settings, baseRef.current)) save.mutate(settings);
+  }
+  const scheduleSave = useDebouncedCallback(saveChanges, SAVE_DELAY_MS, { flushOnExit: true });
   useEffect(() => {
     if (settings !== initialSettings) scheduleSave();
   }, [settings, initialSettings, scheduleSave]);
 
   function saveNow(): Promise<void> {
     scheduleSave.cancel();
-    return save.mutateAsync();
+    return save.mutateAsync(settings);
   }
   return { id, form, settings, isValid, saveError: save.error, save: saveNow };
 }

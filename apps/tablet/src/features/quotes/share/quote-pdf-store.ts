@@ -15,15 +15,16 @@ interface QuotePdfStore {
 
 export function createQuotePdfStore(
   api: ApiClient,
-  sync: Pick<SyncEngine, 'files' | 'queueCall'>,
+  sync: Pick<SyncEngine, 'getProjectFiles' | 'queueCall'>,
 ): QuotePdfStore {
   function getFileName(quote: Quote): string {
-    return `quote-${quote.id}.pdf`;
+    // After a database restore, the same draft can be numbered again.
+    return `quote-${quote.id}-${Date.parse(quote.createdAt)}.pdf`;
   }
 
   async function cachePdf(quote: Quote, bytes: Uint8Array): Promise<void> {
     // Full storage must not stop a share: the server has the PDF too.
-    await Promise.allSettled([sync.files.write(getFileName(quote), bytes)]);
+    await Promise.allSettled([sync.getProjectFiles(quote.projectId).write(getFileName(quote), bytes)]);
   }
 
   async function downloadPdf(quote: Quote): Promise<Uint8Array> {
@@ -33,7 +34,8 @@ export function createQuotePdfStore(
   }
 
   return {
-    load: async (quote) => (await sync.files.read(getFileName(quote))) ?? downloadPdf(quote),
+    load: async (quote) =>
+      (await sync.getProjectFiles(quote.projectId).read(getFileName(quote))) ?? downloadPdf(quote),
 
     async upload(quote, file) {
       const input = { params: { id: quote.id }, file };

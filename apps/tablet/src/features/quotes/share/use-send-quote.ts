@@ -1,12 +1,13 @@
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import type { Quote, SendMode } from '@pergola/domain/quotes';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 
 import { useServices } from '../../../services';
 import type { ShareOutcome } from '../../../services/documents';
 import { useSession } from '../../session';
 import { useSync } from '../../sync';
+import { getProjectQuotesKey } from '../query-keys';
 import { getQueueOptions } from '../queue-options';
 import { buildLinkMessage } from './link-message';
 import { useQuoteDocuments } from './use-quote-documents';
@@ -22,6 +23,7 @@ export function useSendQuote(
   const { company } = useSession();
   const { sharing } = useServices();
   const sync = useSync();
+  const queryClient = useQueryClient();
   const documents = useQuoteDocuments(quote.projectId);
 
   async function deliverQuote(channel: Channel): Promise<Outcome> {
@@ -39,8 +41,15 @@ export function useSendQuote(
   }
 
   async function markAsSent(mode: SendMode): Promise<void> {
-    const input = { params: { id: quote.id }, body: { mode } };
-    await sync.queueCall(quoteRoutes.sendQuote, input, getQueueOptions(quote));
+    const knownQuotes = [
+      quote,
+      ...(queryClient.getQueryData<Quote[]>(getProjectQuotesKey(quote.projectId)) ?? []),
+    ];
+    const lastKnownNumber = Math.max(...knownQuotes.map(({ number }) => number ?? 0));
+    const input = { params: { id: quote.id }, body: { mode, lastKnownNumber } };
+    // One send can replace another, so those of a project share a queue.
+    const subjectId = `sent-quotes-${quote.projectId}`;
+    await sync.queueCall(quoteRoutes.sendQuote, input, { ...getQueueOptions(quote), subjectId });
     // The project's status follows on the server.
     void sync.sendChanges().then(sync.refreshProjects);
   }
