@@ -24,7 +24,7 @@ export const customerTexts = defineTexts({
   corner: { en: 'Corner', he: 'פינה' },
   front: { en: 'Front', he: 'חזית' },
   top: { en: 'Above', he: 'מלמעלה' },
-  under: { en: 'Underneath', he: 'מתחת' },
+  under: { en: 'Under', he: 'מתחת' },
   showInYard: { en: 'See it in your yard', he: 'הצגה בחצר שלכם' },
   showAtRealSize: { en: 'See it in your yard, at real size', he: 'הצגה בחצר שלכם, בגודל אמיתי' },
   scanForAr: {

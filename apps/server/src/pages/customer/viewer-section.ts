@@ -34,7 +34,7 @@ async function renderQrDialog(quote: CustomerQuote, publicUrl: string): Promise<
   return renderDialog('qr-dialog', t('showInYard'), language, content);
 }
 
-/** Shows a drawing until the script has loaded the 3D view, and for good where WebGL is unavailable. */
+/** Shows a drawing until the script has loaded the 3D view, and permanently where WebGL is unavailable. */
 export async function renderViewer(quote: CustomerQuote, publicUrl: string): Promise<Markup> {
   const { designs, language } = quote.copy.content;
   const t = customerTexts[language];

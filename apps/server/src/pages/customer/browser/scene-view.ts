@@ -3,6 +3,7 @@ import type { Scene } from '@pergola/scene/format';
 import { STUDIO_SUNLIGHT } from '@pergola/scene/sun';
 import { createViewer } from '@pergola/scene/viewer';
 
+import { preserveScrolling } from './preserve-scrolling';
 import { queryElement } from './query-element';
 
 async function fetchScene(scenePath: string): Promise<Scene> {
@@ -35,14 +36,7 @@ export async function startSceneView(form: HTMLFormElement, getScenePath: () => 
     form.classList.add('has-scene');
   }
 
-  // The wheel scrolls the page. A pinch on a trackpad arrives with ctrlKey, and still zooms.
-  surface.addEventListener(
-    'wheel',
-    (event) => {
-      if (!event.ctrlKey) event.stopPropagation();
-    },
-    { capture: true, passive: true },
-  );
+  preserveScrolling(surface);
   // `click` rather than `change`, so that choosing the current preset again resets the camera.
   queryElement('.viewer-presets', form).addEventListener('click', drawSelectedPreset);
   queryElement('select', form).addEventListener('change', () => loadSelectedScene().catch(console.warn));

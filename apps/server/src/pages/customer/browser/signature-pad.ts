@@ -12,7 +12,6 @@ function toBoxUnits(fraction: number, boxSize: number): number {
   return Math.round(Math.min(Math.max(fraction, 0), 1) * boxSize);
 }
 
-/** Like a form field, the pad dispatches `input` when a stroke starts. */
 export function createSignaturePad(container: HTMLElement): { getSignature(): Signature } {
   const surface = queryElement<SVGSVGElement>('svg', container);
   const path = queryElement<SVGPathElement>('path', surface);
@@ -40,7 +39,6 @@ export function createSignaturePad(container: HTMLElement): { getSignature(): Si
     surface.setPointerCapture(event.pointerId);
     signature.push([]);
     addPoint(event);
-    container.dispatchEvent(new Event('input', { bubbles: true }));
   });
   surface.addEventListener('pointermove', addPoint);
   // Despite `touch-action`, Chromium treats a fast stroke as a fling and discards the tap that follows it.

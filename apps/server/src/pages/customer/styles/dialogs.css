@@ -132,6 +132,11 @@ fieldset {
   cursor: crosshair;
 }
 
+/* The message keeps its space, so that the pad does not move under the finger. */
+.signature-pad:has(path[d^='M']) + .error {
+  visibility: hidden;
+}
+
 .qr-code {
   width: 240px;
   margin: 16px auto 0;

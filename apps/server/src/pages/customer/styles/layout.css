@@ -85,6 +85,10 @@
   line-height: 1.2;
 }
 
+.action-bar .button {
+  padding-inline: var(--gutter);
+}
+
 .action-bar :focus-visible {
   outline-color: var(--surface);
 }
@@ -150,6 +154,12 @@
   stroke-width: 1.5;
   stroke-linecap: round;
   stroke-linejoin: round;
+}
+
+@media (max-width: 350px) {
+  :root {
+    --gutter: 12px;
+  }
 }
 
 @media (min-width: 600px) {

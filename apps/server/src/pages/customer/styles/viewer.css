@@ -52,6 +52,7 @@
   color: inherit;
   font: inherit;
   font-weight: 500;
+  text-overflow: ellipsis;
   appearance: none;
 }
 
@@ -74,6 +75,7 @@
 
 .viewer-presets {
   display: flex;
+  flex-wrap: wrap;
   place-self: end center;
   margin: 12px;
   border-radius: var(--control-radius);
