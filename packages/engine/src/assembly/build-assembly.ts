@@ -31,7 +31,8 @@ function layOutDesign(designContext: DesignContext, markPrefix: string): BuildCo
   const roof = layOutRoof(designContext, frame);
   const posts = placePosts(designContext, frame, roof.beams);
   const collector = new PartCollector(markPrefix, frame.orientation);
-  return { ...designContext, frame, roof, posts, collector, basisCounts: [] };
+  const { design, series, catalog } = designContext;
+  return { design, series, catalog, frame, roof, posts, collector, basisCounts: [] };
 }
 
 /** Builds a design whose fields are within their limits. */

@@ -14,9 +14,9 @@ function getTenthsOfDegree(run: Micrometres, width: Micrometres): number {
 
 /** A symmetric section can be turned over, so its larger angle is listed first and is never negative. */
 export function getEndAngles({ start, end, width }: Strip, section: Section): Part['endAnglesDeg'] {
+  if (start.near === start.far && end.near === end.far) return SQUARE_ENDS;
   const startTenths = getTenthsOfDegree(start.far - start.near, width);
   const endTenths = getTenthsOfDegree(end.near - end.far, width);
-  if (startTenths === 0 && endTenths === 0) return SQUARE_ENDS;
 
   const isSymmetric = section.shape === 'box' || section.shape === 'double-t';
   const isReversed = isSymmetric && Math.abs(endTenths) > Math.abs(startTenths);

@@ -86,12 +86,12 @@ export class PartCollector {
   addStrip(profile: Profile, strip: Strip, bottom: Micrometres, options: StripOptions = {}): Part {
     const { lengthMm = getFittingLengthMm(strip), slope = 0, count = 1, stepY = 0, stepZ = 0 } = options;
     const { line, width, start, end } = strip;
-    const centrePlane = { z: bottom + profile.height / 2, slope };
+    const centreZ = bottom + profile.height / 2;
     const startCentre = getPointAt(line, (start.near + start.far) / 2, width / 2);
     const endCentre = getPointAt(line, (end.near + end.far) / 2, width / 2);
     const placement: Placement = {
-      start: toPlanPoint3(this.orientation, startCentre, getLevel(centrePlane, startCentre.y)),
-      end: toPlanPoint3(this.orientation, endCentre, getLevel(centrePlane, endCentre.y)),
+      start: toPlanPoint3(this.orientation, startCentre, centreZ - removeRatioScale(startCentre.y * slope)),
+      end: toPlanPoint3(this.orientation, endCentre, centreZ - removeRatioScale(endCentre.y * slope)),
       up: slope === 0 ? UP : toPlanPoint3(this.orientation, { x: 0, y: slope }, RATIO_ONE),
       count,
       step: count === 1 ? ZERO_VECTOR : toPlanPoint3(this.orientation, { x: 0, y: stepY }, stepZ),
@@ -135,13 +135,14 @@ export class PartCollector {
   }
 
   /** A square-cut piece that is already in plan coordinates. */
-  addPiece(profile: Profile, lengthMm: number, position: Pick<Placement, 'start' | 'end' | 'panel'>): Part {
-    return this.addPlacement(profile, lengthMm, SQUARE_ENDS, {
-      ...position,
-      up: UP,
-      count: 1,
-      step: ZERO_VECTOR,
-    });
+  addPiece(
+    profile: Profile,
+    lengthMm: number,
+    { start, end, panel }: Pick<Placement, 'start' | 'end' | 'panel'>,
+  ): Part {
+    const placement: Placement = { start, end, up: UP, count: 1, step: ZERO_VECTOR };
+    if (panel) placement.panel = panel;
+    return this.addPlacement(profile, lengthMm, SQUARE_ENDS, placement);
   }
 
   private getVector(direction: Direction, offset: Micrometres, inset: Micrometres): Point3 {
@@ -176,6 +177,7 @@ export class PartCollector {
       return existing;
     }
 
+    const placements = [placement];
     const part: Part = {
       mark: `${this.markPrefix}${this.parts.length + 1}`,
       role: profile.role,
@@ -187,7 +189,7 @@ export class PartCollector {
       lengthMm,
       endAnglesDeg,
       count: placement.count,
-      placements: [placement],
+      placements,
     };
     if (tipTrimsMm) part.tipTrimsMm = tipTrimsMm;
     candidates.push(part);

@@ -35,7 +35,9 @@ function openBar(supplies: Supply[], lengthMm: number, endTrimMm: number): Marke
     );
   }
   supply.remainingCount--;
-  return { stockMm: supply.lengthMm, cutsMm: [], offcutMm: supply.lengthMm - 2 * endTrimMm, marks: [] };
+  const cutsMm: number[] = [];
+  const marks: string[] = [];
+  return { stockMm: supply.lengthMm, cutsMm, offcutMm: supply.lengthMm - 2 * endTrimMm, marks };
 }
 
 /** Puts each piece on the first bar with room for it. `parts` must be sorted, longest first. */
@@ -55,10 +57,11 @@ export function packFirstFit(input: MarkedInput): MarkedBar[] {
     let remainingCount = count;
     while (remainingCount > 0) {
       const bar = (bars[barIndex] ??= openBar(supplies, lengthMm, endTrimMm));
+      const { cutsMm, marks } = bar;
       let roomMm = bar.offcutMm;
       for (; remainingCount > 0 && lengthMm <= roomMm; remainingCount--) {
-        bar.cutsMm.push(lengthMm);
-        bar.marks.push(mark);
+        cutsMm.push(lengthMm);
+        marks.push(mark);
         roomMm -= lengthMm + kerfMm;
       }
       bar.offcutMm = roomMm > 0 ? roomMm : 0;

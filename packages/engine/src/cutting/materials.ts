@@ -29,8 +29,8 @@ function groupParts({ design, catalog }: DesignContext, parts: Part[]): PartGrou
     group.item.id === part.itemId && group.scope === part.scope && isSameCoating(group.coating, part.coating);
   let group: PartGroup | undefined;
   for (const part of parts) {
-    if (group === undefined || !isGroupOf(group, part))
-      group = groups.find((other) => isGroupOf(other, part));
+    // Consecutive parts of one profile share their section object.
+    if (group?.parts[0].section !== part.section) group = groups.find((other) => isGroupOf(other, part));
     if (group !== undefined) {
       group.parts.push(part);
       continue;

@@ -73,13 +73,13 @@ function encloseZone(
       continue;
     }
     const profile = getProfile(context, 'cross-beam');
+    if (getSize(clearRange) <= profile.width) throw createImpossibleOutlineError(context.design);
     const isLeftSide = direction.y < 0;
     const min = isLeftSide ? start.x : start.x - profile.width;
     beams.push(createCrossBeam(profile, fitStrip(polygon, 'x', { min, max: min + profile.width })));
     if (isLeftSide) clearRange.min += profile.width;
     else clearRange.max -= profile.width;
   }
-  if (getSize(clearRange) <= 0) throw createImpossibleOutlineError(context.design);
   return { zone: { polygon: clipPolygon(polygon, 'x', clearRange), outsideWidth }, beams };
 }
 

@@ -1,5 +1,5 @@
 // Operations on convex polygons.
-import { removeRatioScale, type Micrometres } from './fixed-point';
+import { removeRatioScale, type Micrometres, type Ratio } from './fixed-point';
 import {
   createDirection,
   getExtent,
@@ -19,34 +19,59 @@ function getCrossing({ start, direction }: Side, axis: Axis, position: Micrometr
   return start.x + removeRatioScale((position - start.y) * direction.xPerY);
 }
 
-/** The range of the other coordinate where `axis` equals `position`, which must be within the polygon. */
-function getChord(polygon: Polygon, axis: Axis, position: Micrometres): Range {
-  let min = Infinity;
-  let max = -Infinity;
-  for (const side of polygon) {
-    const from = axis === 'x' ? side.start.x : side.start.y;
-    const to = axis === 'x' ? side.end.x : side.end.y;
-    if (from === to || (from < position && to < position) || (from > position && to > position)) continue;
-    const crossing = getCrossing(side, axis, position);
-    if (crossing < min) min = crossing;
-    if (crossing > max) max = crossing;
+/** A side, seen along one axis: it spans `min` to `max`, and has the other coordinate `value` at `origin`. */
+interface Boundary extends Range {
+  origin: Micrometres;
+  value: Micrometres;
+  slope: Ratio;
+}
+
+function getBoundaryValue(boundaries: Boundary[], position: Micrometres): Micrometres {
+  // The hottest loop of a skewed roof; an interpreter runs for-of several times slower.
+  for (let index = 0; index < boundaries.length; index++) {
+    const { min, max, origin, value, slope } = boundaries[index] as Boundary;
+    if (position < min || position > max) continue;
+    return slope === 0 ? value : value + removeRatioScale((position - origin) * slope);
   }
-  return { min, max };
+  throw new RangeError(`position ${position} is outside the polygon`);
+}
+
+/** Prepares `fitStrip` for many pieces in one polygon. A piece's width runs from `min` to `max`. */
+export function createStripFitter(
+  polygon: Polygon,
+  axis: Axis,
+): (min: Micrometres, max: Micrometres) => Strip {
+  const starts: Boundary[] = [];
+  const ends: Boundary[] = [];
+  const isX = axis === 'x';
+  polygon.forEach(({ start, end, direction }) => {
+    const origin = isX ? start.x : start.y;
+    const target = isX ? end.x : end.y;
+    if (origin === target) return;
+    const isAscending = origin < target;
+    (isAscending === isX ? starts : ends).push({
+      min: isAscending ? origin : target,
+      max: isAscending ? target : origin,
+      origin,
+      value: isX ? start.y : start.x,
+      slope: isX ? direction.yPerX : direction.xPerY,
+    });
+  });
+
+  return (min, max) => {
+    const near = isX ? max : min;
+    const far = isX ? min : max;
+    const origin = isX ? { x: max, y: 0 } : { x: 0, y: min };
+    const line = { start: origin, direction: isX ? POSITIVE_Y : POSITIVE_X };
+    const start = { near: getBoundaryValue(starts, near), far: getBoundaryValue(starts, far) };
+    const end = { near: getBoundaryValue(ends, near), far: getBoundaryValue(ends, far) };
+    return { line, width: max - min, start, end };
+  };
 }
 
 /** The longest piece inside the polygon whose width covers `range` of `axis`. It runs along the other axis. */
-export function fitStrip(polygon: Polygon, axis: Axis, range: Range): Strip {
-  const near = getChord(polygon, axis, axis === 'x' ? range.max : range.min);
-  const far = getChord(polygon, axis, axis === 'x' ? range.min : range.max);
-  return {
-    line:
-      axis === 'x'
-        ? { start: { x: range.max, y: 0 }, direction: POSITIVE_Y }
-        : { start: { x: 0, y: range.min }, direction: POSITIVE_X },
-    width: range.max - range.min,
-    start: { near: near.min, far: far.min },
-    end: { near: near.max, far: far.max },
-  };
+export function fitStrip(polygon: Polygon, axis: Axis, { min, max }: Range): Strip {
+  return createStripFitter(polygon, axis)(min, max);
 }
 
 function createSide(start: Vertex, end: Vertex): Side {
@@ -61,8 +86,8 @@ function clipAtLimit(polygon: Polygon, axis: Axis, limit: Micrometres, sign: 1 |
   let exitIndex = 0;
   for (const side of polygon) {
     const { start, end, direction, edgeIndex } = side;
-    const keepsStart = (start[axis] - limit) * sign > 0;
-    const keepsEnd = (end[axis] - limit) * sign > 0;
+    const keepsStart = ((axis === 'x' ? start.x : start.y) - limit) * sign > 0;
+    const keepsEnd = ((axis === 'x' ? end.x : end.y) - limit) * sign > 0;
     if (keepsStart && keepsEnd) sides.push(side);
     if (keepsStart === keepsEnd) continue;
 

@@ -23,14 +23,15 @@ function getSine(from: Direction, to: Direction): Ratio {
   return removeRatioScale(from.x * to.y - from.y * to.x);
 }
 
+function getCosine(from: Direction, to: Direction): Ratio {
+  return removeRatioScale(from.x * to.x + from.y * to.y);
+}
+
 /** The change of direction at the start of side `index`. `sine` is negative at an inside corner. */
 export function getTurn(polygon: Polygon, index: number): { sine: Ratio; cosine: Ratio } {
   const from = getCyclic(polygon, index - 1).direction;
   const to = getCyclic(polygon, index).direction;
-  return {
-    sine: getSine(from, to),
-    cosine: removeRatioScale(from.x * to.x + from.y * to.y),
-  };
+  return { sine: getSine(from, to), cosine: getCosine(from, to) };
 }
 
 /** How far from corner `index`, along one of its sides, that side's band meets the neighbour's inner face. */
@@ -40,9 +41,15 @@ function getSetback(
   width: Micrometres,
   neighbourWidth: Micrometres,
 ): Micrometres {
-  const { sine, cosine } = getTurn(polygon, index);
+  const from = getCyclic(polygon, index - 1).direction;
+  const to = getCyclic(polygon, index).direction;
+  // Most corners are between axis-aligned sides, and need no scaling.
+  if (from.y === 0 && to.x === 0) return from.x === to.y ? neighbourWidth : -neighbourWidth;
+  if (from.x === 0 && to.y === 0) return from.y === to.x ? -neighbourWidth : neighbourWidth;
+
+  const sine = getSine(from, to);
   // Clipping can leave two sides in line, whose bands then meet square.
-  return sine === 0 ? 0 : divideHalfUp(neighbourWidth * RATIO_ONE - width * cosine, sine);
+  return sine === 0 ? 0 : divideHalfUp(neighbourWidth * RATIO_ONE - width * getCosine(from, to), sine);
 }
 
 /** The offsets between which the inner face of band `index` runs, given the `widths` of all bands. */

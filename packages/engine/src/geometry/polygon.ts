@@ -69,14 +69,14 @@ export function getCyclic<Element>(elements: readonly Element[], index: number):
 
 export function getPointAt({ start, direction }: Line, offset: Micrometres, inset: Micrometres): Vertex {
   // Most lines are axis-aligned, and need no scaling.
-  if (direction.x === 0 || direction.y === 0) {
-    const unitX = Math.sign(direction.x);
-    const unitY = Math.sign(direction.y);
-    return { x: start.x + offset * unitX - inset * unitY, y: start.y + offset * unitY + inset * unitX };
-  }
+  const { x, y } = start;
+  if (direction.y === 0)
+    return direction.x > 0 ? { x: x + offset, y: y + inset } : { x: x - offset, y: y - inset };
+  if (direction.x === 0)
+    return direction.y > 0 ? { x: x - inset, y: y + offset } : { x: x + inset, y: y - offset };
   return {
-    x: start.x + removeRatioScale(offset * direction.x - inset * direction.y),
-    y: start.y + removeRatioScale(offset * direction.y + inset * direction.x),
+    x: x + removeRatioScale(offset * direction.x - inset * direction.y),
+    y: y + removeRatioScale(offset * direction.y + inset * direction.x),
   };
 }
 
@@ -99,7 +99,8 @@ export function getRange(values: Micrometres[]): Range {
 export function getExtent(polygon: Polygon, axis: Axis): Range {
   let min = Infinity;
   let max = -Infinity;
-  for (const { start } of polygon) {
+  for (let index = 0; index < polygon.length; index++) {
+    const { start } = polygon[index] as Side;
     const value = axis === 'x' ? start.x : start.y;
     if (value < min) min = value;
     if (value > max) max = value;

@@ -25,12 +25,18 @@ export function createSquareStrip(line: Line, width: Micrometres, range: Range):
 
 /** The offsets from long point to long point. */
 export function getLongRange({ start, end }: Strip): Range {
-  return { min: Math.min(start.near, start.far), max: Math.max(end.near, end.far) };
+  return {
+    min: start.near < start.far ? start.near : start.far,
+    max: end.near > end.far ? end.near : end.far,
+  };
 }
 
 /** The offsets from short point to short point, between which the strip has its full width. */
 export function getShortRange({ start, end }: Strip): Range {
-  return { min: Math.max(start.near, start.far), max: Math.min(end.near, end.far) };
+  return {
+    min: start.near > start.far ? start.near : start.far,
+    max: end.near < end.far ? end.near : end.far,
+  };
 }
 
 /** The long-point length, rounded down so that the piece fits. */

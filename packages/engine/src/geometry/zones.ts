@@ -11,11 +11,11 @@ import {
 
 function findSharedSide(polygon: Polygon, side: Side): Side | undefined {
   const along = side.direction.x === 0 ? 'y' : 'x';
-  const across = along === 'x' ? 'y' : 'x';
+  const range = getSideRange(side, along);
   return polygon.find(
     (candidate) =>
-      candidate.start[across] === side.start[across] &&
-      getOverlap(getSideRange(candidate, along), getSideRange(side, along)) > 0,
+      (along === 'x' ? candidate.start.y === side.start.y : candidate.start.x === side.start.x) &&
+      getOverlap(getSideRange(candidate, along), range) > 0,
   );
 }
 
@@ -48,7 +48,9 @@ export function splitIntoZones(polygon: Polygon, axis: Axis): Polygon[] {
 
   return zones.map(({ along, across }) =>
     (axis === 'x' ? createRectangle(along, across) : createRectangle(across, along)).map((side) => ({
-      ...side,
+      start: side.start,
+      end: side.end,
+      direction: side.direction,
       edgeIndex: findSharedSide(polygon, side)?.edgeIndex ?? null,
     })),
   );

@@ -14,6 +14,7 @@ import {
 } from '../geometry/polygon';
 import type { Dimension, Edge } from '../model/assembly';
 import type { Design, DimensionField } from '../model/design';
+import type { Point2 } from '../model/geometry';
 import type { DecimalString } from '../model/item';
 import { findCorners, type Corner } from './corners';
 import { chooseOrientation, toRoofVertex, type Orientation } from './orientation';
@@ -37,18 +38,12 @@ function measureDistanceMm(start: Vertex, end: Vertex): number {
   return getSquareRoot(divideHalfUp(getSquaredDistance(start, end), MM * MM));
 }
 
-function createDimension(
-  design: Design,
-  start: Vertex,
-  end: Vertex,
-  field: DimensionField | null,
-): Dimension {
-  return {
-    start: { x: start.x / MM + 0, y: start.y / MM },
-    end: { x: end.x / MM + 0, y: end.y / MM },
-    lengthMm: (field && getDimension(design, field)) ?? measureDistanceMm(start, end),
-    field,
-  };
+function getLengthMm(design: Design, start: Vertex, end: Vertex, field: DimensionField | null): number {
+  return (field && getDimension(design, field)) ?? measureDistanceMm(start, end);
+}
+
+function toPoint2({ x, y }: Vertex): Point2 {
+  return { x: x / MM + 0, y: y / MM };
 }
 
 /** The diagonals between opposite outer corners, for setting out. An L has only one. */
@@ -57,12 +52,16 @@ function listDiagonals(design: Design, corners: Corner[]): Dimension[] {
     corners.length === 4
       ? corners.indexOf(end) - corners.indexOf(start) === 2
       : Math.abs(end.x - start.x) === design.widthMm * MM && end.y - start.y === design.depthMm * MM;
-  return corners.flatMap((start, index) => {
+  const diagonals: Dimension[] = [];
+  const areEqual = design.outline.shape === 'rectangle' || design.outline.shape === 'u';
+  corners.forEach((start, index) => {
     const end = corners.find((corner) => areOpposite(start, corner));
-    if (end === undefined) return [];
+    if (end === undefined) return;
     const field = index === 0 && design.outline.shape === 'quadrilateral' ? 'outline.diagonalMm' : null;
-    return [createDimension(design, start, end, field)];
+    const lengthMm = (areEqual && diagonals[0]?.lengthMm) || getLengthMm(design, start, end, field);
+    diagonals.push({ start: toPoint2(start), end: toPoint2(end), lengthMm, field });
   });
+  return diagonals;
 }
 
 /** A four-sided outline must be convex, with its front edge running from right to left. */
@@ -87,11 +86,19 @@ export function buildFootprint(design: Design): Footprint {
   if (corners === null) throw createImpossibleOutlineError(design);
 
   const wallFlags = getWallFlags(design);
-  const edges = corners.map((corner, index) => ({
-    side: corner.side,
-    isWall: getCyclic(wallFlags, index),
-    ...createDimension(design, corner, getCyclic(corners, index + 1), corner.field),
-  }));
+  const edges = corners.map((start, index): Edge => {
+    const { side, field } = start;
+    const end = getCyclic(corners, index + 1);
+    const lengthMm = getLengthMm(design, start, end, field);
+    return {
+      side,
+      isWall: getCyclic(wallFlags, index),
+      start: toPoint2(start),
+      end: toPoint2(end),
+      lengthMm,
+      field,
+    };
+  });
 
   const orientation = chooseOrientation(design, edges);
   const vertices = corners.map((corner) => toRoofVertex(orientation, corner));

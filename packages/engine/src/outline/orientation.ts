@@ -47,8 +47,20 @@ export function toRoofVertex({ fall }: Orientation, { x, y }: Vertex): Vertex {
 }
 
 /** Converts roof coordinates to plan millimetres. Adding 0 turns -0, which JSON cannot hold, into 0. */
-export function toPlanPoint3({ fall }: Orientation, { x, y }: Vertex, z: Micrometres): Point3 {
-  return { x: (x * fall.y + y * fall.x) / MM + 0, y: (y * fall.y - x * fall.x) / MM + 0, z: z / MM + 0 };
+export function toPlanPoint3({ lowSide }: Orientation, vertex: Vertex, level: Micrometres): Point3 {
+  const x = (vertex.x + 0) / MM;
+  const y = (vertex.y + 0) / MM;
+  const z = (level + 0) / MM;
+  switch (lowSide) {
+    case 'front':
+      return { x, y, z };
+    case 'back':
+      return { x: 0 - x, y: 0 - y, z };
+    case 'right':
+      return { x: y, y: 0 - x, z };
+    case 'left':
+      return { x: 0 - y, y: x, z };
+  }
 }
 
 export function toPlanPoint2(orientation: Orientation, vertex: Vertex): Point2 {

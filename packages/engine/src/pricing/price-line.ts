@@ -2,6 +2,7 @@ import Big from 'big.js';
 
 import type { DecimalString } from '../model/item';
 import type { BoqLine, BoqQuantity, LineOverride, OverriddenValue } from '../model/pricing';
+import { parseListedDecimal } from './money';
 
 /** Two decimal places, or more if the price has more, so that "52.2" and "52.2000" give the same line. */
 function formatUnitPrice(unitPrice: DecimalString): DecimalString {
@@ -25,7 +26,7 @@ export function priceLine(quantity: BoqQuantity, unitPrice: DecimalString): BoqL
     qty: quantity.qty,
     explanation: quantity.explanation,
     unitPrice: formatUnitPrice(unitPrice),
-    lineTotal: new Big(unitPrice).times(quantity.qty).toFixed(2, Big.roundHalfUp),
+    lineTotal: parseListedDecimal(unitPrice).times(quantity.qty).toFixed(2, Big.roundHalfUp),
     override: null,
   };
 }

@@ -5,6 +5,7 @@ import { getSeriesItem } from '../assembly/profiles';
 import type { PartScope } from '../model/assembly';
 import type { BoqQuantity, QuantityExplanation } from '../model/pricing';
 import type { HardwareBasis } from '../model/series';
+import { parseListedDecimal } from '../pricing/money';
 import { createItemQuantity } from './item-quantity';
 
 interface HardwareTotal {
@@ -33,7 +34,7 @@ export function listHardwareQuantities(context: BuildContext): BoqQuantity[] {
     const counted = countsByBasis.get(per);
     if (counted === undefined) continue;
     const { scope, count } = counted;
-    const qty = count.times(ruleQty);
+    const qty = ruleQty === '1' ? count : count.times(parseListedDecimal(ruleQty));
     const term = { qty: ruleQty, per, basisCount: count.toFixed() };
     const total = totals.find((other) => other.itemId === itemId && other.scope === scope);
     if (total === undefined) {

@@ -6,6 +6,7 @@ import { divideUp } from '../geometry/fixed-point';
 import type { CutDemand } from '../model/cutting';
 import type { CatalogItem, Unit } from '../model/item';
 import type { BoqQuantity } from '../model/pricing';
+import { parseListedDecimal } from '../pricing/money';
 import { createItemQuantity } from './item-quantity';
 
 interface Amount {
@@ -13,9 +14,6 @@ interface Amount {
   lengthMm: number;
   areaMm2: number;
 }
-
-const METRES_PER_MM = new Big('0.001');
-const M2_PER_MM2 = new Big('0.000001');
 
 function getInstalledAmount({ parts }: Material): Amount {
   const amount = { count: 0, lengthMm: 0, areaMm2: 0 };
@@ -43,16 +41,18 @@ function getBoughtAmount(material: Material): Amount {
 export function convertAmount(amount: Amount, item: CatalogItem, unit: Unit): Big {
   switch (unit) {
     case 'm':
-      return METRES_PER_MM.times(amount.lengthMm);
+      return new Big(`${amount.lengthMm}e-3`);
     case 'm2':
-      return M2_PER_MM2.times(amount.areaMm2);
+      return new Big(`${amount.areaMm2}e-6`);
     case 'pc':
     case 'set':
       return new Big(amount.count);
     case 'kg':
       if (item.unitWeightKg === null)
         throw new UnbuildableDesignError({ code: 'missing-weight', itemCode: item.code });
-      return convertAmount(amount, item, item.unit === 'm2' ? 'm2' : 'm').times(item.unitWeightKg);
+      return convertAmount(amount, item, item.unit === 'm2' ? 'm2' : 'm').times(
+        parseListedDecimal(item.unitWeightKg),
+      );
   }
 }
 

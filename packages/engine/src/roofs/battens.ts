@@ -2,7 +2,7 @@ import type { BuildContext } from '../assembly/build-context';
 import { getLevel, type Surface } from '../assembly/part-collector';
 import { getProfile, type Profile } from '../assembly/profiles';
 import { splitOverSupports } from '../frame/joints';
-import { fitStrip, getRowRange } from '../geometry/convex';
+import { createStripFitter, getRowRange } from '../geometry/convex';
 import { divideDown, divideUp, floorToMm, MM, type Micrometres } from '../geometry/fixed-point';
 import { getSize, POSITIVE_X, type Polygon, type Range } from '../geometry/polygon';
 import { createSquareStrip, getLongRange, getShortRange, type Strip } from '../geometry/strip';
@@ -31,10 +31,11 @@ function fitBattens(zone: Polygon, width: Micrometres, spacing: Micrometres): St
   const isOpen = (sign: number): boolean =>
     zone.some((side) => side.edgeIndex === null && side.direction.x * sign > 0);
   const lastIndex = isOpen(-1) ? gapCount - 1 : gapCount;
+  const fitStrip = createStripFitter(zone, 'y');
   const battens: Strip[] = [];
   for (let index = isOpen(1) ? 1 : 0; index <= lastIndex; index++) {
     const min = yRange.min + index * pitch;
-    const strip = fitStrip(zone, 'y', { min, max: min + width });
+    const strip = fitStrip(min, min + width);
     const xRange = getShortRange(strip);
     if (getSize(xRange) >= 3 * width) battens.push(createSquareStrip(strip.line, width, xRange));
   }
@@ -53,7 +54,8 @@ function listSupports(batten: Strip, carriers: Carrier[], riserWidth: Micrometre
     supports.push(x);
     previous = x;
   }
-  return [...supports, last];
+  supports.push(last);
+  return supports;
 }
 
 function groupEvenlySpaced(supports: Micrometres[]): RiserRow[] {
@@ -108,7 +110,8 @@ export function addBattens(
       collector.addStrip(batten, piece, bottom);
     }
     for (const row of hasRisers ? groupEvenlySpaced(supports) : []) {
-      collector.addUpright(riser, { centre: { x: row.x, y }, direction: POSITIVE_X }, frame.top, bottom, row);
+      const centre = { x: row.x, y };
+      collector.addUpright(riser, { centre, direction: POSITIVE_X }, frame.top, bottom, row);
     }
     supportCount += supports.length;
     totalLength += strip.end.near - strip.start.near;

@@ -1,4 +1,4 @@
-import { fitStrip } from '../geometry/convex';
+import { createStripFitter } from '../geometry/convex';
 import type { Micrometres } from '../geometry/fixed-point';
 import { getCyclic, getSize, type Polygon, type Range } from '../geometry/polygon';
 import { createSquareCut, getShortRange, type Cut, type Strip } from '../geometry/strip';
@@ -54,10 +54,11 @@ export function fitRows(
   const parallel = getParallelRange(polygon);
   const lastY = Math.min(firstY + (count - 1) * pitch, yRange.max - width);
   const lastParallelY = Math.min(lastY, parallel.max - width);
+  const fitStrip = createStripFitter(polygon, 'y');
   const runs: RowRun[] = [];
   for (let y = firstY; y <= lastY; y += pitch) {
     if (y < yRange.min) continue;
-    const strip = fitStrip(polygon, 'y', { min: y, max: y + width });
+    const strip = fitStrip(y, y + width);
     strip.start = finishCut(strip.start, 1, clearance / 2, mitreRunRange);
     strip.end = finishCut(strip.end, -1, clearance / 2, mitreRunRange);
     let runCount = 1;

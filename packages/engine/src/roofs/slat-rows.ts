@@ -1,5 +1,5 @@
 import type { Profile } from '../assembly/profiles';
-import { divideDown, type Micrometres } from '../geometry/fixed-point';
+import { divideUp, type Micrometres } from '../geometry/fixed-point';
 import { getSize, type Range } from '../geometry/polygon';
 import { getMidpoint } from '../geometry/ranges';
 import type { RowSeries } from './rows';
@@ -29,7 +29,7 @@ function countRows(depth: Micrometres, { pattern, gap, angleClearance }: SlatSpa
       firstY,
       width: profile.width,
       pitch,
-      count: divideDown(available - nextY, pitch) + 1,
+      count: divideUp(available - nextY + 1, pitch),
     });
     firstY = nextY;
   }
@@ -56,6 +56,7 @@ export function layOutSlatRows(yRanges: Range[], spacing: SlatSpacing): SlatRows
     const isAlignedAtEnd = sharingEnd.length > sharingStart.length;
     const margin = Math.min(...(isAlignedAtEnd ? sharingEnd : sharingStart).map((field) => field.margin));
     const startY = isAlignedAtEnd ? range.max - margin - used : range.min + margin;
-    return series.map((rows) => ({ ...rows, firstY: startY + rows.firstY }));
+    for (const rows of series) rows.firstY += startY;
+    return series;
   });
 }
