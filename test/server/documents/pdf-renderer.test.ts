@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { createPdfRenderer } from '@pergola/server/pdf/pdf-renderer';
-import { chromium } from 'playwright-core';
+import puppeteer from 'puppeteer-core';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { readPdf } from '../../support/read-pdf';
 
-const launchSpy = vi.spyOn(chromium, 'launch');
+const launchSpy = vi.spyOn(puppeteer, 'launch');
 const renderer = createPdfRenderer({ concurrency: 2, maxQueueLength: 2 });
 
 afterAll(async () => {
@@ -55,10 +55,8 @@ test('a document cannot reach the network', async () => {
 test('printing continues after Chromium is killed', async () => {
   await printText('before');
   const browser = await launchSpy.mock.results.at(-1).value;
-  const session = await browser.newBrowserCDPSession();
-  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
 
-  process.kill(processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+  browser.process().kill('SIGKILL');
 
   expect(await printText('after')).toBe('after');
 });

@@ -1,9 +1,18 @@
-import type { Page } from 'playwright-core';
+import type { Browser, Page } from 'puppeteer-core';
 
 import { findChromium } from './find-chromium';
 
 // A tab's memory grows with every document that it has held.
 const DOCUMENTS_PER_TAB = 50;
+
+const CHROMIUM_ARGUMENTS = [
+  '--host-resolver-rules=MAP * ~NOTFOUND',
+  '--disable-component-update',
+  '--disable-gpu',
+  '--font-render-hinting=none',
+  // Chromium refuses to start its sandbox as root.
+  ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
+];
 
 export interface ChromiumPrinter {
   /** After a rejection, the printer must be closed. */
@@ -11,26 +20,36 @@ export interface ChromiumPrinter {
   close(): Promise<void>;
 }
 
+/** Each tab has its own context, and so its own window: a background tab does not finish loading fonts. */
+async function openTab(browser: Browser): Promise<{ page: Page; documentCount: number }> {
+  const page = await (await browser.createBrowserContext()).newPage();
+  await page.setJavaScriptEnabled(false);
+  return { page, documentCount: 0 };
+}
+
 /** Starts a Chromium with scripts and the network off. It reuses tabs, since opening one costs more than printing. */
 export async function launchChromiumPrinter(): Promise<ChromiumPrinter> {
-  const { chromium } = await import('playwright-core');
-  const browser = await chromium.launch({
+  const { default: puppeteer } = await import('puppeteer-core');
+  const browser = await puppeteer.launch({
     executablePath: findChromium(),
-    args: ['--host-resolver-rules=MAP * ~NOTFOUND', '--font-render-hinting=none', '--disable-gpu'],
+    args: CHROMIUM_ARGUMENTS,
+    // A pipe opens no debugging port, and Chromium exits when the server does.
+    pipe: true,
+    // Network events would copy every inlined font and picture back to the server.
+    networkEnabled: false,
     handleSIGINT: false,
     handleSIGTERM: false,
   });
-  const context = await browser.newContext({ javaScriptEnabled: false, offline: true });
   const idleTabs: { page: Page; documentCount: number }[] = [];
 
   return {
     async print(html) {
-      const { page, documentCount } = idleTabs.pop() ?? { page: await context.newPage(), documentCount: 0 };
+      const { page, documentCount } = idleTabs.pop() ?? (await openTab(browser));
       await page.setContent(html);
-      const pdf = await page.pdf({ preferCSSPageSize: true, printBackground: true });
+      const pdf = await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: false });
       if (documentCount < DOCUMENTS_PER_TAB) idleTabs.push({ page, documentCount: documentCount + 1 });
-      else await page.close();
-      return pdf;
+      else await page.browserContext().close();
+      return Buffer.from(pdf);
     },
     close: () => browser.close(),
   };
