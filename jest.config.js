@@ -4,6 +4,7 @@ export default {
   roots: ['<rootDir>/apps/tablet', '<rootDir>/test'],
   testMatch: ['**/*.test.tsx'],
   testTimeout: 120_000,
+  maxWorkers: 2,
   setupFiles: ['<rootDir>/test/device/hermes-globals.ts', '<rootDir>/test/device/native-modules.ts'],
   transform: {
     '\\.m?[jt]sx?$': [

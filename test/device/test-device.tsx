@@ -6,6 +6,7 @@ import { createApp } from '@pergola/tablet/src/create-app';
 import { createPlatformServices } from '@pergola/tablet/src/platform';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 
@@ -33,6 +34,14 @@ export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 // A screen's first render includes transforming its modules.
 configure({ asyncUtilTimeout: 60_000 });
+
+// Finished mutations are collected after five minutes, and those timers must not keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval,
+  clearTimeout,
+  clearInterval,
+});
 
 // The app also renders from its own timers and promises, which no act() call can wrap.
 beforeEach(() => {

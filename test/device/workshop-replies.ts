@@ -45,7 +45,7 @@ function createBatch({ issuedAt, bars, content }: WorkOrder): Batch {
     status: 'ready',
     progressPct: 100,
     createdAt: issuedAt,
-    jobs: [{ ...JOB, workOrderId: WORK_ORDER_ID, workOrderNumber: 1 }],
+    jobs: [{ ...JOB, workOrderId: WORK_ORDER_ID, workOrderNumber: 1, needsReissue: false }],
     result: null,
     bars: bars.map((bar) => ({ ...bar, batchId: BATCH_ID })),
     items: content.items,

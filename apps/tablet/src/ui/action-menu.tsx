@@ -1,10 +1,11 @@
 import { commonTexts } from '@pergola/locale';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useState, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 
 import { IconButton } from './button';
 import { Dialog } from './dialog';
+import { IsInsideModalContext } from './dialog-window';
 import { Icon, type IconSource } from './icon';
 import { useTexts } from './language';
 import { Stack } from './layout';
@@ -30,6 +31,7 @@ export function ActionMenu({
 }): ReactNode {
   const t = useTexts(commonTexts);
   const styles = useStyles();
+  const isInsideModal = useContext(IsInsideModalContext);
   const [isOpen, setIsOpen] = useState(false);
   const [pendingAction, setPendingAction] = useState<MenuAction | null>(null);
   const openMenu = useCallback(() => setIsOpen(true), []);
@@ -43,7 +45,8 @@ export function ActionMenu({
   }
 
   // iOS cannot present a dialog, picker or share sheet until this menu's dismissal has finished.
-  const chooseAction = Platform.OS === 'ios' ? setPendingAction : runAction;
+  // Inside a dialog the menu is an overlay, which has no dismissal.
+  const chooseAction = Platform.OS === 'ios' && !isInsideModal ? setPendingAction : runAction;
 
   return (
     <>

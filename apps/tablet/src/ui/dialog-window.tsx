@@ -11,7 +11,7 @@ import { Keyboard, Modal, type ModalProps } from 'react-native';
 /** A layer above every modal. Only iOS has one. */
 export const WindowOverlayContext = createContext<ComponentType<{ children: ReactNode }> | null>(null);
 
-const IsInsideModalContext = createContext(false);
+export const IsInsideModalContext = createContext(false);
 
 /**
  * iOS freezes when a modal and a modal inside it close together, so there a nested dialog is an overlay.

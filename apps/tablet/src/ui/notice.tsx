@@ -30,7 +30,6 @@ export function Notice({ tone = 'info', title, message, children }: NoticeProps)
       role={tone === 'danger' ? 'alert' : 'status'}
       gap="sm"
       padding="md"
-      justify="flex-end"
       wrap
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
@@ -65,5 +64,5 @@ const styles = StyleSheet.create({
   // The actions wrap under the text when they would leave it less than this basis.
   // With flexShrink in place of maxWidth, Yoga would ignore the basis.
   content: { flexGrow: 1, flexBasis: 360, maxWidth: '100%' },
-  actions: { maxWidth: '100%' },
+  actions: { marginStart: 'auto', maxWidth: '100%' },
 });

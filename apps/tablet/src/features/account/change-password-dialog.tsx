@@ -39,11 +39,11 @@ export function ChangePasswordDialog({ onClose }: { onClose: () => void }): Reac
       />
       {request.isSuccess && (
         <Dialog
-          title={t('changePassword')}
+          title={t('passwordChanged')}
           onClose={onClose}
           actions={<Button label={tCommon('done')} variant="primary" onPress={onClose} />}
         >
-          <Notice tone="success" title={t('passwordChanged')} message={t('otherDevicesSignedOut')} />
+          <Notice tone="success" message={t('otherDevicesSignedOut')} />
         </Dialog>
       )}
     </RequestDialog>
