@@ -17,7 +17,14 @@ export default defineConfig({
         },
       },
       // Checks that need more than Node, PostgreSQL and Chromium. Only .ci/run runs them.
-      { extends: true, test: { name: 'ci', include: ['test/ci/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'ci',
+          include: ['test/ci/**/*.test.ts'],
+          globalSetup: 'test/support/template-database.ts',
+        },
+      },
     ],
   },
 });
