@@ -82,6 +82,11 @@ export interface WorkOrder extends WorkOrderSummary, JobIdentity, JobDates {
   batches: { id: string; number: number }[];
 }
 
+/** A batch that still has to cut pieces of the work order, which cannot be finished until then. */
+export function findPendingBatch({ batches, bars }: WorkOrder): WorkOrder['batches'][number] | undefined {
+  return batches.find(({ id }) => bars.some((bar) => bar.batchId === id && bar.status === 'planned'));
+}
+
 export const JOB_STAGES = ['approved', 'in_production', 'done'] as const;
 export type JobStage = (typeof JOB_STAGES)[number];
 

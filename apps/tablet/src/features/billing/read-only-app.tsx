@@ -43,6 +43,7 @@ export function ReadOnlyApp({ entitlement, onClose, children }: ReadOnlyAppProps
   const readOnlySession = useMemo(
     () => ({
       ...session,
+      isReadOnly: true,
       role: { ...session.role, permissions: filterViewPermissions(session.role.permissions) },
     }),
     [session],

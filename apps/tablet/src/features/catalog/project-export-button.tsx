@@ -3,7 +3,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
 
 import { IconButton, useTexts } from '../../ui';
-import { useApi, usePermission } from '../session';
+import { usePermission, useSession } from '../session';
 import { useSync } from '../sync';
 import { ExportDialog } from './export-dialog';
 import { exportTexts } from './export-texts';
@@ -17,11 +17,11 @@ interface ProjectExportButtonProps {
 
 export function ProjectExportButton({ project, sheet }: ProjectExportButtonProps): ReactNode {
   const t = useTexts(exportTexts);
-  const api = useApi();
+  const { api, isReadOnly } = useSession();
   const sync = useSync();
   const [isOpen, setIsOpen] = useState(false);
   const route = ROUTE_BY_SHEET[sheet];
-  if (!usePermission(route.access)) return null;
+  if (!usePermission(route.access) || isReadOnly) return null;
   return (
     <>
       <IconButton icon={FileSpreadsheet} label={t('title')} onPress={() => setIsOpen(true)} />

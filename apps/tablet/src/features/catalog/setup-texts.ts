@@ -3,8 +3,11 @@ import { defineTexts } from '@pergola/locale';
 export const setupTexts = defineTexts({
   title: { en: 'Before your first quote', he: 'לפני הצעת המחיר הראשונה' },
   progress: { en: '{{done}} of {{total}} done', he: 'הושלמו {{done}} מתוך {{total}}' },
-  logo: { en: 'Add your logo', he: 'הוספת לוגו' },
-  'logo-hint': { en: 'No logo? Tick this off.', he: 'אין לוגו? סמנו כבוצע.' },
+  logo: { en: 'Add your logo and company details', he: 'הוספת לוגו ופרטי החברה' },
+  'logo-hint': {
+    en: 'They head every quote. No logo? Tick this off.',
+    he: 'הם מופיעים בראש כל הצעה. אין לוגו? סמנו כבוצע.',
+  },
   prices: { en: 'Set your rates and prices', he: 'עדכון התעריפים והמחירים' },
   'prices-hint': { en: 'Then confirm them in the price list.', he: 'לאחר מכן אשרו אותם במחירון.' },
   terms: { en: 'Check your quote terms', he: 'בדיקת תנאי ההצעה' },

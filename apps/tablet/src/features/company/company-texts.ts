@@ -32,5 +32,5 @@ export const companyTexts = defineTexts({
     en: 'Quotes are dated, and expire, by this clock.',
     he: 'לפיו נקבעים תאריך ההצעה וסוף התוקף שלה.',
   },
-  israel: { en: 'Israel', he: 'ישראל, ירושלים' },
+  israel: { en: 'Israel', he: 'ישראל (ירושלים)' },
 });

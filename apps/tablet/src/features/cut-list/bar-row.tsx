@@ -22,7 +22,7 @@ interface BarRowProps {
   endTrimMm: number;
   endAnglesByMark: EndAnglesByMark;
   longestStockMm: number;
-  /** Controls under the diagram. */
+  /** Controls beside the cuts, or under them where they do not fit. */
   children?: ReactNode;
 }
 
@@ -54,14 +54,16 @@ export function BarRow({
             )}
           </MeasuredView>
         </View>
-        <Row wrap gap="xl" style={styles.cuts}>
-          {runs.map((run, index) => (
-            <Text key={index} variant={isPhone ? 'heading' : 'title'}>
-              {formatCutRun(run)}
-            </Text>
-          ))}
+        <Row wrap gap="sm" justify="space-between">
+          <Row wrap gap="xl" style={styles.cuts}>
+            {runs.map((run, index) => (
+              <Text key={index} variant={isPhone ? 'heading' : 'title'}>
+                {formatCutRun(run)}
+              </Text>
+            ))}
+          </Row>
+          {children}
         </Row>
-        {children}
       </Stack>
     </RuledRow>
   );
@@ -70,5 +72,5 @@ export function BarRow({
 const styles = StyleSheet.create({
   // In a right-to-left paragraph, the label "2-A1 · 2490" would read "A1 · 2490-2".
   diagram: { height: 40, writingDirection: 'ltr' },
-  cuts: { rowGap: 0 },
+  cuts: { rowGap: 0, maxWidth: '100%' },
 });

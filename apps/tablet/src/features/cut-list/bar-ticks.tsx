@@ -26,7 +26,7 @@ export function BarTicks({ groupKey, groupName, barIndexes, tickOff }: BarTicksP
   const t = useTexts(cutListTexts);
   const styles = useStyles();
   return (
-    <Row wrap gap="sm">
+    <Row wrap gap="sm" style={styles.boxes}>
       {barIndexes.map((barIndex) => {
         const isCut = tickOff.isCut(groupKey, barIndex);
         return (
@@ -54,6 +54,7 @@ export function BarTicks({ groupKey, groupName, barIndexes, tickOff }: BarTicksP
 }
 
 const useStyles = createStyles((colors) => ({
+  boxes: { maxWidth: '100%' },
   box: {
     minWidth: BOX_SIZE,
     minHeight: BOX_SIZE,

@@ -8,7 +8,7 @@ import { Screen, useAppNavigation, type ScreenProps } from '../../navigation';
 import { Badge, Button, EmptyState, QueryView, Text, useLanguage, useTexts } from '../../ui';
 import { useCalculation } from '../catalog/use-calculation';
 import { useCatalog } from '../catalog/use-catalog';
-import { usePermission } from '../session';
+import { usePermission, useSession } from '../session';
 import { ProjectGate } from '../sync';
 import { BarList } from './bar-list';
 import { ExportBar } from './export-bar';
@@ -66,11 +66,12 @@ function ProjectCutList({ project }: { project: Project }): ReactNode {
   const { error, refetch } = useCatalog();
   const calculation = useCalculation(project);
   const navigation = useAppNavigation();
+  const { isReadOnly } = useSession();
   const canRelease = usePermission('manufacturing.release') && project.status === 'approved';
   const actions = canRelease && (
     <Button label={t('release')} onPress={() => navigation.navigate('Release', { projectId: project.id })} />
   );
-  const footer = calculation?.problems.length === 0 && (
+  const footer = !isReadOnly && calculation?.problems.length === 0 && (
     <ExportBar project={project} assembledProject={calculation} />
   );
   return (

@@ -10,7 +10,7 @@ export const cutListTexts = defineTexts({
   parts: { en: 'Parts', he: 'חלקים' },
   plans: { en: 'Plans', he: 'תוכניות' },
   hardware: { en: 'Hardware', he: 'פרזול' },
-  cuts: { en: 'Pieces', he: 'חיתוכים' },
+  cuts: { en: 'Pieces', he: 'חלקים' },
   waste: { en: 'Waste', he: 'פחת' },
   pergola: { en: 'Pergola', he: 'פרגולה' },
   drawing: { en: 'Drawing', he: 'שרטוט' },

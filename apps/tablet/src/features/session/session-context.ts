@@ -7,6 +7,8 @@ export interface Session extends Membership {
   user: User;
   scope: AccountScope;
   api: ApiClient;
+  /** Set after an expiry, while cached data can be read but the server answers 402. */
+  isReadOnly?: boolean;
   /** Fetches the company, role and entitlement again. Call it after changing one of them. */
   refreshAccount(): Promise<void>;
 }

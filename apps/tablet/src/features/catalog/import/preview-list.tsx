@@ -71,7 +71,7 @@ export function PreviewList({ preview, rows, children, onFillIn }: PreviewListPr
           label={t('show')}
           isLabelHidden
           appearance="chips"
-          options={createOptions(groups, (option) => `${t(option)} ${formatDecimal(countRows(option))}`)}
+          options={createOptions(groups, (option) => `${t(option)} (${formatDecimal(countRows(option))})`)}
           value={group}
           onChange={setChosenGroup}
         />

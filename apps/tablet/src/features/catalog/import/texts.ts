@@ -2,10 +2,10 @@ import { defineTexts } from '@pergola/locale';
 
 export const importTexts = defineTexts({
   title: { en: 'Import a price list', he: 'ייבוא מחירון' },
-  introTitle: { en: 'Bring your prices from Excel', he: 'מביאים את המחירים מאקסל' },
+  introTitle: { en: 'Bring your prices from Excel', he: 'ייבוא המחירים מאקסל' },
   intro: {
     en: 'Choose an xlsx, CSV or Unicode text file. A code and a price are enough to update an item. You see every change before it is applied.',
-    he: 'בחרו קובץ אקסל, CSV או טקסט. מק״ט ומחיר מספיקים לעדכון פריט. כל שינוי מוצג לפני ההחלה.',
+    he: 'בחרו קובץ אקסל, CSV או טקסט. מק״ט ומחיר מספיקים לעדכון פריט. תראו כל שינוי לפני שהוא נשמר.',
   },
   chooseFile: { en: 'Choose a file', he: 'בחירת קובץ' },
   chooseOtherFile: { en: 'Choose another file', he: 'בחירת קובץ אחר' },
@@ -31,7 +31,7 @@ export const importTexts = defineTexts({
   sample: { en: 'For example: {{sample}}', he: 'למשל: {{sample}}' },
 
   show: { en: 'Rows', he: 'שורות' },
-  unreadable: { en: 'Unreadable', he: 'לא קריאות' },
+  unreadable: { en: 'Unreadable', he: 'שגויות' },
   incomplete: { en: 'Need details', he: 'להשלמה' },
   changed: { en: 'Changed', he: 'השתנו' },
   new: { en: 'New', he: 'חדשים' },
@@ -50,16 +50,16 @@ export const importTexts = defineTexts({
 
   skipRows: {
     en: 'Leave out {{count}} rows that are unreadable or incomplete',
-    he: 'לדלג על {{count}} שורות לא קריאות או חסרות',
+    he: 'דילוג על {{count}} שורות שגויות או חלקיות',
   },
   skipRows_one: {
     en: 'Leave out one row that is unreadable or incomplete',
-    he: 'לדלג על שורה אחת לא קריאה או חסרה',
+    he: 'דילוג על שורה אחת שגויה או חלקית',
   },
   changeCount: { en: '{{count}} items to add or change', he: '{{count}} פריטים להוספה או לעדכון' },
   changeCount_one: { en: 'One item to add or change', he: 'פריט אחד להוספה או לעדכון' },
   changeCount_zero: { en: 'Nothing to add or change', he: 'אין מה להוסיף או לעדכן' },
-  apply: { en: 'Apply', he: 'החלה' },
+  apply: { en: 'Apply', he: 'עדכון המחירון' },
   applied: { en: 'The price list is updated', he: 'המחירון עודכן' },
   appliedCounts: {
     en: 'Added: {{addedCount}}. Changed: {{changedCount}}.',

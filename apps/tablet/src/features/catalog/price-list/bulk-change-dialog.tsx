@@ -5,7 +5,16 @@ import type { PriceList } from '@pergola/engine';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { useServices } from '../../../services';
-import { Button, ChoiceGroup, Dialog, QueryView, useSchemaForm, useTexts } from '../../../ui';
+import {
+  Button,
+  ChoiceGroup,
+  Dialog,
+  Notice,
+  QueryView,
+  SubmitScope,
+  useSchemaForm,
+  useTexts,
+} from '../../../ui';
 import { useIsOnline } from '../../sync';
 import { createOptions } from '../create-options';
 import { SaveActions } from '../save-actions';
@@ -62,7 +71,7 @@ export function BulkChangeDialog({
   );
 
   const actions = (
-    <SaveActions error={applyChange.error}>
+    <SaveActions error={applyChange.error} onCancel={onClose}>
       <Button
         label={t('apply')}
         variant="primary"
@@ -75,7 +84,8 @@ export function BulkChangeDialog({
   return (
     <Dialog
       title={t('changePrices')}
-      actions={actions}
+      // In a scope of their own, so that Enter in a field cannot apply prices before they are reviewed.
+      actions={<SubmitScope>{actions}</SubmitScope>}
       hasUnsavedChanges={itemChanges.length > 0}
       onClose={onClose}
     >
@@ -91,6 +101,7 @@ export function BulkChangeDialog({
       ) : (
         <AluminiumPriceFields control={aluminiumForm.control} items={items} />
       )}
+      <Notice message={t('ratesUnchanged')} />
       {change && (
         <QueryView query={costsQuery}>
           {() => (

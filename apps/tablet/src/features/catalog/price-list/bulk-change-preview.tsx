@@ -1,5 +1,5 @@
 import type { ItemChange } from '@pergola/domain/catalog';
-import { getLocalizedName } from '@pergola/locale';
+import { getLocalizedName, isolateLtr } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
 import { Panel, Row, Stack, Text, Toggle, useLanguage } from '../../../ui';
@@ -34,6 +34,7 @@ export function BulkChangePreview({ changes, excludedItemIds, onChange }: BulkCh
             <Toggle
               role="checkbox"
               label={getLocalizedName(before, language)}
+              description={isolateLtr(before.code)}
               value={!excludedItemIds.includes(before.id)}
               onChange={(isIncluded) => setIsIncluded(before.id, isIncluded)}
             />

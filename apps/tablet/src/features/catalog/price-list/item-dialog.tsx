@@ -69,16 +69,21 @@ export function ItemDialog({ item, onClose }: ItemDialogProps): ReactNode {
     api.call(catalogRoutes.deleteItem, { params: { itemId } }),
   );
 
+  const deleteButton = item !== null && (
+    <Button
+      label={tCommon('delete')}
+      variant="danger"
+      disabled={!isOnline}
+      onPress={() => setIsConfirmingDelete(true)}
+    />
+  );
   const actions = (
-    <>
-      {item !== null && (
-        <Button
-          label={tCommon('delete')}
-          variant="danger"
-          disabled={!isOnline}
-          onPress={() => setIsConfirmingDelete(true)}
-        />
-      )}
+    <SaveActions
+      error={saveItem.error}
+      hasInvalidFields={Object.keys(form.formState.errors).length > 0}
+      destructiveAction={deleteButton}
+      onCancel={onClose}
+    >
       <Button
         label={tCommon('save')}
         variant="primary"
@@ -86,17 +91,13 @@ export function ItemDialog({ item, onClose }: ItemDialogProps): ReactNode {
         isBusy={saveItem.isPending}
         onPress={form.handleSubmit((values) => saveItem.mutate(values, { onSuccess: onClose }))}
       />
-    </>
+    </SaveActions>
   );
   return (
     <Dialog
       title={t(item === null ? 'addItem' : 'editItem')}
       isWide
-      actions={
-        <SaveActions error={saveItem.error} hasInvalidFields={Object.keys(form.formState.errors).length > 0}>
-          {actions}
-        </SaveActions>
-      }
+      actions={actions}
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
     >

@@ -9,7 +9,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation } from '../../../navigation';
 import { ActionMenu, Button, QueryView, useLayout, useTexts, type MenuAction } from '../../../ui';
-import { useApi, usePermission } from '../../session';
+import { usePermission, useSession } from '../../session';
 import { useIsOnline } from '../../sync';
 import { ExportDialog } from '../export-dialog';
 import { usePriceList } from '../use-catalog';
@@ -23,7 +23,7 @@ type OpenDialog = { kind: 'item'; item: PricedItem | null } | { kind: 'bulk-chan
 export function PriceListScreen(): ReactNode {
   const t = useTexts(priceListTexts);
   const tCommon = useTexts(commonTexts);
-  const api = useApi();
+  const { api, isReadOnly } = useSession();
   const navigation = useAppNavigation();
   const { isWide, isPhone } = useLayout();
   const isOnline = useIsOnline();
@@ -41,7 +41,7 @@ export function PriceListScreen(): ReactNode {
     ...(canEdit ? editActions : []),
   ];
   const disabledReason = isOnline ? undefined : tCommon('needsConnection');
-  const actions = (
+  const actions = !isReadOnly && (
     <>
       {isWide ? (
         secondaryActions.map((action) => (

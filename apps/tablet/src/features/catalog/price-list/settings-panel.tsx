@@ -39,7 +39,7 @@ function SettingsDialog({
     api.call(catalogRoutes.updateCatalogSettings, { body }),
   );
   const actions = (
-    <SaveActions error={saveSettings.error}>
+    <SaveActions error={saveSettings.error} onCancel={onClose}>
       <Button
         label={commonTexts[language]('save')}
         variant="primary"

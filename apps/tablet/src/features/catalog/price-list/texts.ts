@@ -43,7 +43,7 @@ export const priceListTexts = defineTexts({
     he: 'נחתך מכל קצה של מוט חדש. נלקח בחשבון בהצעות וברשימות החיתוך.',
   },
   permitMaxAreaM2: { en: 'Largest exempt area', he: 'שטח מרבי לפטור מהיתר' },
-  permitMinOpenPct: { en: 'Minimum open roof', he: 'שיעור מרווחים מזערי' },
+  permitMinOpenPct: { en: 'Minimum open roof', he: 'אחוז מרווחים מינימלי' },
   permitHint: {
     en: 'The permit thresholds only give advice. Check them against the current rules.',
     he: 'ספי ההיתר משמשים להמלצה בלבד. בדקו אותם מול התקנות העדכניות.',
@@ -76,6 +76,10 @@ export const priceListTexts = defineTexts({
   selling: { en: 'Selling price', he: 'מחיר מכירה' },
   costTarget: { en: 'Cost', he: 'עלות' },
   both: { en: 'Both', he: 'שניהם' },
+  ratesUnchanged: {
+    en: 'Rates per m² do not change here. Set them in each series.',
+    he: 'התעריפים למ״ר לא משתנים כאן. אותם מעדכנים בכל סדרה.',
+  },
   costPerKg: { en: 'Cost per kg', he: 'עלות לק״ג' },
   markupPct: { en: 'Markup on cost', he: 'תוספת על העלות' },
   aluminiumHint: { en: 'Applies to profiles, by their weight.', he: 'חל על הפרופילים, לפי משקלם.' },
@@ -86,5 +90,5 @@ export const priceListTexts = defineTexts({
   changeCount: { en: '{{count}} items change', he: '{{count}} פריטים ישתנו' },
   changeCount_one: { en: 'One item changes', he: 'פריט אחד ישתנה' },
   moreChanges: { en: 'And {{count}} more', he: 'ועוד {{count}}' },
-  apply: { en: 'Apply', he: 'החלה' },
+  apply: { en: 'Apply', he: 'עדכון המחירים' },
 });

@@ -37,7 +37,7 @@ export function CopySeriesDialog({ values, onCreated, onClose }: CopySeriesDialo
     }),
   );
   const actions = (
-    <SaveActions error={createSeries.error}>
+    <SaveActions onCancel={onClose} error={createSeries.error}>
       <Button
         label={t('create')}
         variant="primary"

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
-import { ListRow, Notice, RuledList, useTexts } from '../../../ui';
+import { ListRow, Notice, Panel, Stack, Text, useTexts } from '../../../ui';
 import { TabBar } from '../../cut-list/tab-bar';
 import { PendingScreen } from '../../quotes/pending-screen';
 import { useApi, useFormatters, usePermission } from '../../session';
@@ -26,20 +26,24 @@ import { UnplannedBatch } from './unplanned-batch';
 type Tab = 'bars' | 'jobs' | 'purchases';
 
 function BatchJobs({ batch }: { batch: Batch }): ReactNode {
-  const t = useTexts(productionTexts);
+  const t = useTexts(batchTexts);
+  const tProduction = useTexts(productionTexts);
   const navigation = useAppNavigation();
   return (
     <ScrollView>
-      <RuledList>
-        {batch.jobs.map(({ workOrderId, workOrderNumber, projectName, customerName }) => (
-          <ListRow
-            key={workOrderId}
-            title={t('workOrder', { number: workOrderNumber })}
-            subtitle={joinDetails([projectName, customerName])}
-            onPress={() => navigation.navigate('WorkOrder', { workOrderId })}
-          />
-        ))}
-      </RuledList>
+      <Stack padding="lg">
+        <Text color="textMuted">{t('jobsHint')}</Text>
+        <Panel isList>
+          {batch.jobs.map(({ workOrderId, workOrderNumber, projectName, customerName }) => (
+            <ListRow
+              key={workOrderId}
+              title={tProduction('workOrder', { number: workOrderNumber })}
+              subtitle={joinDetails([projectName, customerName])}
+              onPress={() => navigation.navigate('WorkOrder', { workOrderId })}
+            />
+          ))}
+        </Panel>
+      </Stack>
     </ScrollView>
   );
 }

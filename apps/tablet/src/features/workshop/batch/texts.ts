@@ -7,7 +7,7 @@ export const batchTexts = defineTexts({
   ready: { en: 'Ready to cut', he: 'מוכן לחיתוך' },
   finished: { en: 'Finished', he: 'הסתיים' },
   cancelled: { en: 'Cancelled', he: 'בוטל' },
-  planningTitle: { en: 'Finding the fewest bars', he: 'מחשבים את מספר המוטות הקטן ביותר' },
+  planningTitle: { en: 'Finding the fewest bars', he: 'מחפשים את החיתוך החסכוני ביותר' },
   planningHint: { en: 'You can leave this screen. Planning goes on.', he: 'אפשר לצאת מהמסך. התכנון ממשיך.' },
   failedHint: {
     en: 'No part was moved. Cancel this batch and start a new one.',
@@ -25,6 +25,10 @@ export const batchTexts = defineTexts({
   finish: { en: 'Finish batch', he: 'סיום הסבב' },
   bars: { en: 'Bars', he: 'מוטות' },
   jobs: { en: 'Jobs', he: 'עבודות' },
+  jobsHint: {
+    en: 'Open a work order to see its plans, recut a part or finish the job.',
+    he: 'פתחו הוראת עבודה כדי לראות תוכניות, לחתוך חלק מחדש או לסיים את העבודה.',
+  },
   purchases: { en: 'To buy', he: 'רכש' },
   newBars: { en: 'New bars', he: 'מוטות חדשים' },
   fromRack: { en: 'From the rack', he: 'מהמלאי' },
@@ -32,8 +36,8 @@ export const batchTexts = defineTexts({
   kgSaved: { en: 'kg saved', he: 'ק״ג שנחסכו' },
   costSaved: { en: 'Saved, at cost', he: 'חיסכון לפי עלות' },
   partialCostSaved: { en: 'Saved; some items have no cost', he: 'חיסכון; לחלק מהפריטים אין עלות' },
-  'proven-bars': { en: 'Fewest bars possible', he: 'מספר המוטות הקטן ביותר האפשרי' },
-  'proven-length': { en: 'Least aluminium possible', he: 'כמות האלומיניום הקטנה ביותר האפשרית' },
+  'proven-bars': { en: 'Fewest bars possible', he: 'מינימום המוטות האפשרי' },
+  'proven-length': { en: 'Least aluminium possible', he: 'מינימום האלומיניום האפשרי' },
   comparison: {
     en: 'Whole bars if cut job by job: {{barCount}}',
     he: 'מוטות שלמים בחיתוך כל עבודה בנפרד: {{barCount}}',

@@ -1,6 +1,6 @@
 import { joinDetails } from '@pergola/documents/details';
 import { productionTexts } from '@pergola/documents/saw-list';
-import { isBatchOpen, type BatchSummary } from '@pergola/domain/workshop';
+import { canJoinBatch, isBatchOpen, type BatchSummary } from '@pergola/domain/workshop';
 import Factory from 'lucide-react-native/icons/factory';
 import Layers from 'lucide-react-native/icons/layers';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -73,7 +73,7 @@ export function BoardScreen(): ReactNode {
   const t = useTexts(boardTexts);
   const navigation = useAppNavigation();
   const query = useBoard();
-  const canCreateBatch = usePermission('manufacturing.create');
+  const canCreateBatch = usePermission('manufacturing.create') && query.data?.jobs.some(canJoinBatch);
   const [isCreatingBatch, setIsCreatingBatch] = useState(false);
   const actions = (
     <>

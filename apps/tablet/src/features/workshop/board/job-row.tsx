@@ -30,9 +30,13 @@ function WorkOrderProgress({ workOrder }: { workOrder: NonNullable<Job['workOrde
   const progress = t('piecesCut', { cutPieceCount, pieceCount });
   return (
     <Stack gap="xs">
-      <Row justify="space-between" wrap>
+      <Row gap="xs" justify="space-between" wrap>
         <Text variant="label">{tProduction('workOrder', { number })}</Text>
-        {status === 'in_production' && <Text variant="label">{progress}</Text>}
+        {status === 'in_production' && (
+          <Text variant="caption" color="textMuted">
+            {progress}
+          </Text>
+        )}
       </Row>
       {status === 'in_production' && <ProgressBar label={progress} value={cutPieceCount} max={pieceCount} />}
     </Stack>

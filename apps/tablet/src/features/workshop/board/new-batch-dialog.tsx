@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useAppNavigation } from '../../../navigation';
 import { useServices } from '../../../services';
-import { Dialog, Divider, Notice, Text, Toggle, useLanguage, useTexts } from '../../../ui';
+import { Divider, Notice, Text, Toggle, useLanguage, useTexts } from '../../../ui';
 import { RequestDialog } from '../../account/request-dialog';
 import { useSync } from '../../sync';
 import { describeDates } from '../describe-dates';
@@ -41,13 +41,6 @@ export function NewBatchDialog({ jobs, onClose }: { jobs: Job[]; onClose: () => 
     },
   );
 
-  if (candidates.length === 0) {
-    return (
-      <Dialog title={t('cutTogether')} onClose={onClose}>
-        <Text>{t('noJobsToBatch')}</Text>
-      </Dialog>
-    );
-  }
   return (
     <RequestDialog
       title={t('cutTogether')}

@@ -3,8 +3,8 @@ import { defineTexts } from '@pergola/locale';
 export const boardTexts = defineTexts({
   title: { en: 'Workshop', he: 'ייצור' },
   rack: { en: 'Rack', he: 'מלאי' },
-  cutTogether: { en: 'Cut together', he: 'חיתוך משותף' },
-  empty: { en: 'No jobs yet', he: 'אין עבודות עדיין' },
+  cutTogether: { en: 'Cut together', he: 'סבב חיתוך חדש' },
+  empty: { en: 'No jobs yet', he: 'עדיין אין עבודות' },
   emptyHint: {
     en: 'A job appears here as soon as its customer accepts a quote.',
     he: 'עבודה מופיעה כאן ברגע שהלקוח מאשר הצעת מחיר.',
@@ -18,18 +18,14 @@ export const boardTexts = defineTexts({
   changeOrder: { en: 'Change order', he: 'שינוי הזמנה' },
   editDates: { en: 'Dates: {{name}}', he: 'מועדים: {{name}}' },
   piecesCut: {
-    en: '{{cutPieceCount}} of {{pieceCount}} cut',
-    he: 'נחתכו {{cutPieceCount}} מתוך {{pieceCount}}',
+    en: '{{cutPieceCount}} of {{pieceCount}} pieces cut',
+    he: 'נחתכו {{cutPieceCount}} מתוך {{pieceCount}} חלקים',
   },
-  openBatches: { en: 'At the saw', he: 'על המסור' },
+  openBatches: { en: 'At the saw', he: 'בחיתוך' },
   finishedBatches: { en: 'Finished batches', he: 'סבבים שהסתיימו' },
   chooseJobs: {
-    en: 'Parts of the same profile and colour share bars, and the rack is used first.',
-    he: 'חלקים מאותו פרופיל וגוון נחתכים מאותם מוטות, והמלאי מנוצל ראשון.',
-  },
-  noJobsToBatch: {
-    en: 'No released job has parts left to plan. Release a job first.',
-    he: 'אין עבודה משוחררת שנותרו בה חלקים לשיבוץ. שחררו תחילה עבודה לייצור.',
+    en: 'Parts of the same profile and colour share bars, and the rack is used first. What it lacks goes on a purchase list.',
+    he: 'חלקים מאותו פרופיל וגוון נחתכים מאותם מוטות, קודם כול מהמלאי. מה שחסר נכנס לרשימת הרכש.',
   },
   pieceCount: { en: '{{count}} pieces', he: '{{count}} חלקים' },
   pieceCount_one: { en: '1 piece', he: 'חלק אחד' },

@@ -6,7 +6,17 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useServices } from '../../../services';
-import { ChoiceGroup, FormField, Select, Toggle, useLanguage, useSchemaForm, useTexts } from '../../../ui';
+import {
+  ChoiceGroup,
+  FormField,
+  Row,
+  Select,
+  Stack,
+  Toggle,
+  useLanguage,
+  useSchemaForm,
+  useTexts,
+} from '../../../ui';
 import { RequestDialog } from '../../account/request-dialog';
 import { useCatalog } from '../../catalog/use-catalog';
 import { SwatchPicker } from '../../editor/design-controls/swatch-picker';
@@ -16,7 +26,14 @@ import { rackTexts } from './texts';
 
 const DEFAULT_COATING = { finish: RAL_SWATCHES[0].finish, colorCode: RAL_SWATCHES[0].colorCode };
 
-export function AddStockDialog({ onClose }: { onClose: () => void }): ReactNode {
+interface AddStockDialogProps {
+  /** The last entry. Its profile, colour and kind are kept, because a rack is counted profile by profile. */
+  previousStock: RackStock | null;
+  onAdded: (stock: RackStock) => void;
+  onClose: () => void;
+}
+
+export function AddStockDialog({ previousStock, onAdded, onClose }: AddStockDialogProps): ReactNode {
   const t = useTexts(rackTexts);
   const tCommon = useTexts(commonTexts);
   const language = useLanguage();
@@ -25,16 +42,16 @@ export function AddStockDialog({ onClose }: { onClose: () => void }): ReactNode 
   const { control, formState, handleSubmit } = useSchemaForm(workshopRoutes.addRackStock.body, {
     itemId: '',
     coating: DEFAULT_COATING,
-    lengthMm: undefined,
     isOffcut: true,
+    ...previousStock,
+    lengthMm: undefined,
     count: 1,
   });
   const itemId = useController({ control, name: 'itemId' }).field;
   const coating = useController({ control, name: 'coating' }).field;
   const isOffcut = useController({ control, name: 'isOffcut' }).field;
-  const add = useWorkshopMutation(
-    (api, body: RackStock) => api.call(workshopRoutes.addRackStock, { body, idempotencyKey }),
-    onClose,
+  const add = useWorkshopMutation((api, body: RackStock) =>
+    api.call(workshopRoutes.addRackStock, { body, idempotencyKey }),
   );
   const profileOptions = useMemo(
     () =>
@@ -54,7 +71,7 @@ export function AddStockDialog({ onClose }: { onClose: () => void }): ReactNode 
       submitLabel={tCommon('add')}
       request={add}
       hasUnsavedChanges={formState.isDirty}
-      onSubmit={handleSubmit((stock) => add.mutate(stock))}
+      onSubmit={handleSubmit((stock) => add.mutate(stock, { onSuccess: () => onAdded(stock) }))}
       onClose={onClose}
     >
       <Select
@@ -71,8 +88,12 @@ export function AddStockDialog({ onClose }: { onClose: () => void }): ReactNode 
         value={isOffcut.value}
         onChange={isOffcut.onChange}
       />
-      <FormLengthField control={control} name="lengthMm" label={t('length')} />
-      <FormField control={control} name="count" kind="integer" label={t('count')} />
+      <Row align="flex-start">
+        <Stack grow>
+          <FormLengthField control={control} name="lengthMm" label={t('length')} />
+        </Stack>
+        <FormField control={control} name="count" kind="integer" label={t('count')} grow />
+      </Row>
       <Toggle
         label={t('isCoated')}
         value={coating.value !== null}

@@ -1,4 +1,4 @@
-import type { Rack, RackItem } from '@pergola/domain/workshop';
+import type { Rack, RackItem, RackStock } from '@pergola/domain/workshop';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -20,6 +20,13 @@ function RackView({ rack: { items, minOffcutMm } }: { rack: Rack }): ReactNode {
   const canEdit = usePermission('manufacturing.edit');
   const [dialog, setDialog] = useState<'add' | 'settings' | null>(null);
   const [editedItem, setEditedItem] = useState<RackItem | null>(null);
+  const [previousStock, setPreviousStock] = useState<RackStock | null>(null);
+
+  function finishAdding(stock: RackStock): void {
+    setPreviousStock(stock);
+    setDialog(null);
+  }
+
   const actions = canEdit && (
     <>
       <IconButton icon={Settings2} label={t('settings')} onPress={() => setDialog('settings')} />
@@ -39,7 +46,13 @@ function RackView({ rack: { items, minOffcutMm } }: { rack: Rack }): ReactNode {
       ) : (
         <RackList items={items} onEdit={canEdit ? setEditedItem : undefined} />
       )}
-      {dialog === 'add' && <AddStockDialog onClose={() => setDialog(null)} />}
+      {dialog === 'add' && (
+        <AddStockDialog
+          previousStock={previousStock}
+          onAdded={finishAdding}
+          onClose={() => setDialog(null)}
+        />
+      )}
       {dialog === 'settings' && (
         <RackSettingsDialog minOffcutMm={minOffcutMm} onClose={() => setDialog(null)} />
       )}

@@ -47,12 +47,12 @@ export function SawFooter({ bars, fileStem, renderHtml, fetchPdf, children }: Sa
   const language = useLanguage();
   const { isPhone } = useLayout();
   const { printer, sharing } = useServices();
-  const { company } = useSession();
+  const { company, isReadOnly } = useSession();
   const { sendChanges } = useSync();
   const canPrint = useIsOnline() || printer !== null;
   const tickedBars = useTickedBars(bars);
   const cutCount = tickedBars.filter(isBarCut).length;
-  const progress = t('barsCut', { cutCount, barCount: bars.length });
+  const progress = t('barsCut', { cutCount, count: bars.length });
   const labelFileNames = listLabelRanges(bars).map((range) => t('labelRange', range));
   const [isChoosingLabels, setIsChoosingLabels] = useState(false);
 
@@ -89,25 +89,27 @@ export function SawFooter({ bars, fileStem, renderHtml, fetchPdf, children }: Sa
             <ProgressBar label={progress} value={cutCount} max={bars.length} />
           </Stack>
         )}
-        <Row gap="sm" justify="flex-end" wrap style={styles.buttons}>
-          <Button
-            icon={isPhone ? undefined : FileText}
-            label={t('pdf')}
-            disabled={!canPrint}
-            isBusy={pendingDocument === 'list'}
-            onPress={() => print.mutate({ document: 'list', name: `${fileStem}.pdf` })}
-          />
-          {labelFileNames.length > 0 && (
+        {!isReadOnly && (
+          <Row gap="sm" justify="flex-end" wrap style={styles.buttons}>
             <Button
-              icon={isPhone ? undefined : Tags}
-              label={tProduction('labels')}
+              icon={isPhone ? undefined : FileText}
+              label={t('pdf')}
               disabled={!canPrint}
-              isBusy={pendingDocument === 'labels'}
-              onPress={() => (labelFileNames.length > 1 ? setIsChoosingLabels(true) : printLabels(0))}
+              isBusy={pendingDocument === 'list'}
+              onPress={() => print.mutate({ document: 'list', name: `${fileStem}.pdf` })}
             />
-          )}
-          {children}
-        </Row>
+            {labelFileNames.length > 0 && (
+              <Button
+                icon={isPhone ? undefined : Tags}
+                label={tProduction('labels')}
+                disabled={!canPrint}
+                isBusy={pendingDocument === 'labels'}
+                onPress={() => (labelFileNames.length > 1 ? setIsChoosingLabels(true) : printLabels(0))}
+              />
+            )}
+            {children}
+          </Row>
+        )}
       </Row>
       {isChoosingLabels && (
         <OptionDialog

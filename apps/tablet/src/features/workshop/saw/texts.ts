@@ -1,7 +1,8 @@
 import { defineTexts } from '@pergola/locale';
 
 export const sawTexts = defineTexts({
-  barsCut: { en: '{{cutCount}} of {{barCount}} bars cut', he: 'נחתכו {{cutCount}} מתוך {{barCount}} מוטות' },
+  barsCut: { en: '{{cutCount}} of {{count}} bars cut', he: 'נחתכו {{cutCount}} מתוך {{count}} מוטות' },
+  barsCut_one: { en: '{{cutCount}} of 1 bar cut', he: 'מוטות שנחתכו: {{cutCount}} מתוך 1' },
   pdf: { en: 'PDF', he: 'PDF' },
   labelRange: { en: 'Labels {{first}} to {{last}}', he: 'מדבקות {{first}} עד {{last}}' },
   finishMessage: {

@@ -4,6 +4,7 @@ export const workOrderTexts = defineTexts({
   title: { en: 'Work order', he: 'הוראת עבודה' },
   changes: { en: 'Changes', he: 'שינויים' },
   finish: { en: 'Finish job', he: 'סיום העבודה' },
+  openBatch: { en: 'Open batch {{number}}', he: 'מעבר לסבב {{number}}' },
   dates: { en: 'Due and installation dates', he: 'מועדי אספקה והתקנה' },
   reissue: { en: 'Reissue', he: 'מהדורה חדשה' },
   exportDxf: { en: 'Export DXF', he: 'ייצוא DXF' },
@@ -15,8 +16,8 @@ export const workOrderTexts = defineTexts({
     he: 'הלקוח אישר שינוי הזמנה. יש לעצור את החיתוך עד להפקת מהדורה חדשה.',
   },
   batchPieces: {
-    en: '{{cutCount}} of {{pieceCount}} pieces cut there. They are not listed here.',
-    he: 'נחתכו בו {{cutCount}} מתוך {{pieceCount}} חלקים. הם אינם מופיעים כאן.',
+    en: '{{cutCount}} of this job’s {{pieceCount}} pieces in it are cut.',
+    he: 'נחתכו בו {{cutCount}} מתוך {{pieceCount}} חלקים של העבודה הזו.',
   },
   recutTitle: { en: 'Recut {{mark}}', he: 'חיתוך חוזר של {{mark}}' },
   recutCount: { en: 'Pieces', he: 'מספר חלקים' },

@@ -2,7 +2,7 @@ import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { joinDetails } from '@pergola/documents/details';
 import { renderWorkOrderHtml } from '@pergola/documents/production';
 import { productionTexts } from '@pergola/documents/saw-list';
-import type { WorkOrder } from '@pergola/domain/workshop';
+import { findPendingBatch, type WorkOrder } from '@pergola/domain/workshop';
 import { useMemo, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
@@ -38,6 +38,7 @@ function WorkOrderView({ workOrder }: { workOrder: WorkOrder }): ReactNode {
     );
   }
 
+  const pendingBatch = findPendingBatch(workOrder);
   const footer = (
     <SawFooter
       bars={ownBars}
@@ -45,7 +46,14 @@ function WorkOrderView({ workOrder }: { workOrder: WorkOrder }): ReactNode {
       renderHtml={(input, bars) => renderWorkOrderHtml({ ...input, workOrder: { ...workOrder, bars } })}
       fetchPdf={(query) => api.call(workshopRoutes.getWorkOrderPdf, { params, query })}
     >
-      {status === 'in_production' && !needsReissue && (
+      {pendingBatch && !needsReissue && (
+        <Button
+          variant="primary"
+          label={t('openBatch', { number: pendingBatch.number })}
+          onPress={() => navigation.navigate('Batch', { batchId: pendingBatch.id })}
+        />
+      )}
+      {status === 'in_production' && !pendingBatch && !needsReissue && (
         <FinishButton
           label={t('finish')}
           bars={ownBars}

@@ -15,8 +15,8 @@ import {
   CONTENT_MAX_WIDTH,
   ListRow,
   Panel,
-  RuledList,
   SPACING,
+  Stack,
   Text,
   useLanguage,
   useLayout,
@@ -47,24 +47,27 @@ function BatchLinks({ workOrder }: { workOrder: WorkOrder }): ReactNode {
       .filter((piece) => piece.workOrderNumber === workOrder.number && !piece.isScrap).length;
   }
 
+  if (workOrder.batches.length === 0) return null;
   return (
-    <RuledList>
-      {workOrder.batches.map(({ id, number }) => {
-        const bars = workOrder.bars.filter((bar) => bar.batchId === id);
-        return (
-          <ListRow
-            key={id}
-            icon={Layers}
-            title={tProduction('batch', { number })}
-            subtitle={t('batchPieces', {
-              cutCount: countPieces(bars.filter(isBarCut)),
-              pieceCount: countPieces(bars),
-            })}
-            onPress={() => navigation.navigate('Batch', { batchId: id })}
-          />
-        );
-      })}
-    </RuledList>
+    <Stack padding="lg">
+      <Panel isList>
+        {workOrder.batches.map(({ id, number }) => {
+          const bars = workOrder.bars.filter((bar) => bar.batchId === id);
+          return (
+            <ListRow
+              key={id}
+              icon={Layers}
+              title={tProduction('batch', { number })}
+              subtitle={t('batchPieces', {
+                cutCount: countPieces(bars.filter(isBarCut)),
+                pieceCount: countPieces(bars),
+              })}
+              onPress={() => navigation.navigate('Batch', { batchId: id })}
+            />
+          );
+        })}
+      </Panel>
+    </Stack>
   );
 }
 
