@@ -102,3 +102,18 @@ test('a highlight surrounds the tapped piece of a row', () => {
 test('a design that cannot be built gives an empty scene', () => {
   expect(buildScene(assembleDesign({ widthMm: 500 }), { surroundings: 'terrace' }).meshes).toEqual([]);
 });
+
+test('no hedge is drawn between the pergola and a camera outside the garden', () => {
+  const { meshes } = buildScene(assembleDesign(), { surroundings: 'terrace' });
+  const visibleHedges = meshes.filter(
+    ({ material, hiddenBehind }) =>
+      material.colorTexture === 'hedge' &&
+      getDotProduct(subtractVectors([30, 2, 30], hiddenBehind.point), hiddenBehind.normal) > 0,
+  );
+
+  // Only the left and the back hedge remain.
+  expect(visibleHedges.map(({ hiddenBehind }) => hiddenBehind.normal.map(Math.round))).toEqual([
+    [1, 0, 0],
+    [0, 0, 1],
+  ]);
+});

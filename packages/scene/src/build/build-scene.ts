@@ -7,6 +7,7 @@ import { getWallMaterial, MATERIALS } from './materials';
 import { createSceneryMesh, measureBounds } from './mesh';
 import type { FootprintEdge } from './scenery/footprint';
 import { buildFurniture } from './scenery/furniture';
+import { buildHedges } from './scenery/hedges';
 import { buildFootPlates, buildPlanter, buildTerrace } from './scenery/terrace';
 import { buildWalls } from './scenery/walls';
 import { buildContactShadow } from './shapes/contact-shadow';
@@ -52,12 +53,14 @@ function buildScenery(
     frame: assembly.heightMm / MM_PER_METRE,
     top: bounds.max[1] + WALL_HEIGHT_ABOVE_ROOF,
   };
+  // From the front to the back, so that a covered pixel is not shaded.
   return [
-    ...buildTerrace(bounds, postFeet, hasWall('back')),
-    ...buildWalls(edges, wallHeights, getWallMaterial(assembly)),
     ...buildFootPlates(assembly, postFeet),
     ...buildFurniture(edges, bounds),
     ...(hasWall('left') ? [] : buildPlanter(bounds)),
+    ...buildWalls(edges, wallHeights, getWallMaterial(assembly)),
+    ...buildHedges(bounds),
+    ...buildTerrace(bounds, postFeet, hasWall('back')),
   ];
 }
 

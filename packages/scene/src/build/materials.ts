@@ -26,15 +26,18 @@ export const MATERIALS = {
   ledDiffuser: createMaterial('#FFF1C9', { roughness: 0.3 }),
   accent: createMaterial('#F2541B', { roughness: 0.6 }),
   contactShadow: createMaterial('#14110D', { opacityTexture: 'shadow' }),
-  lawn: createMaterial('#A9B792', { roughness: 1, colorTexture: 'lawn' }),
-  paving: createMaterial('#CCC8C0', { colorTexture: 'paving' }),
+  lawn: createMaterial('#9BAC78', { roughness: 1, colorTexture: 'lawn' }),
+  paving: createMaterial('#D0CAC0', { roughness: 0.7, colorTexture: 'paving' }),
   plaster: createMaterial('#ECE8E1', { colorTexture: 'plaster' }),
-  clayPlaster: createMaterial('#B2ABA3', { colorTexture: 'plaster' }),
+  limestone: createMaterial('#EDE6D9', { colorTexture: 'stone' }),
+  greyStone: createMaterial('#ADA9A2', { colorTexture: 'stone' }),
   glazing: createMaterial('#FFFFFF', { roughness: 0.08, colorTexture: 'glazing' }),
   darkMetal: createMaterial('#44474A', { roughness: 0.6 }),
   teak: createMaterial('#A98C6E', { roughness: 0.7, colorTexture: 'wood' }),
-  upholstery: createMaterial('#EFEBE2'),
-  foliage: createMaterial('#647C50', { roughness: 0.7 }),
+  upholstery: createMaterial('#EFEBE2', { colorTexture: 'plaster' }),
+  pillow: createMaterial('#AE7E62', { colorTexture: 'plaster' }),
+  hedge: createMaterial('#FFFFFF', { colorTexture: 'hedge' }),
+  foliage: createMaterial('#667C48', { roughness: 0.6 }),
 };
 
 /** A light frame stands against a darker wall, so that it does not vanish into it. */
@@ -42,7 +45,7 @@ export function getWallMaterial({ parts }: Assembly): SceneMaterial {
   const coating = parts.find(({ role }) => role === 'wall-beam')?.coating;
   // Green carries most of a colour's brightness.
   const green = coating ? Number.parseInt(getCoatingHex(coating).slice(3, 5), 16) : 0;
-  return green >= MIN_LIGHT_GREEN ? MATERIALS.clayPlaster : MATERIALS.plaster;
+  return green >= MIN_LIGHT_GREEN ? MATERIALS.greyStone : MATERIALS.limestone;
 }
 
 export function getPartMaterial({ role, coating, section }: Part): SceneMaterial {

@@ -18,7 +18,7 @@ export type ViewPreset = (typeof VIEW_PRESETS)[number];
 
 /** `fill` is the share of the view's width or height that the pergola takes. */
 const PRESET_ANGLES = {
-  corner: { azimuthDeg: 32, elevationDeg: 17, verticalFovDeg: 28, fill: 0.84 },
+  corner: { azimuthDeg: 32, elevationDeg: 14, verticalFovDeg: 22, fill: 0.86 },
   front: { azimuthDeg: 0, elevationDeg: 2, verticalFovDeg: 36, fill: 0.8 },
   side: { azimuthDeg: 84, elevationDeg: 2, verticalFovDeg: 36, fill: 0.8 },
   top: { azimuthDeg: 0, elevationDeg: 84, verticalFovDeg: 30, fill: 0.7 },

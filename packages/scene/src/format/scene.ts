@@ -3,7 +3,8 @@ import type { Vector3 } from './vector';
 // A scene is plain JSON in metres, right-handed, with Y up and the pergola's front towards +Z.
 // The Swift and Kotlin decoders in modules/pergola-scene mirror these types.
 
-export type TextureName = 'wood' | 'paving' | 'lawn' | 'plaster' | 'glazing' | 'shadow';
+export type TextureName =
+  'wood' | 'paving' | 'lawn' | 'plaster' | 'stone' | 'hedge' | 'panorama' | 'glazing' | 'shadow';
 
 export interface SceneMaterial {
   /** sRGB, as #RRGGBB. */
@@ -60,6 +61,7 @@ export interface Scene {
   bounds: Bounds;
   /** Everything that casts a shadow. */
   shadowBounds: Bounds;
+  /** For a viewer that draws no panorama. */
   backgroundColor: string;
 }
 

@@ -3,7 +3,7 @@ import { getPosition } from 'suncalc';
 import { normalizeVector, RADIANS_PER_DEGREE, rotateAboutY, type Sunlight } from '../format';
 
 /** Light from the front and one side, which shows both the slats and their shade. */
-export const STUDIO_SUNLIGHT: Sunlight = { direction: normalizeVector([-0.3, 1, 0.36]), intensity: 1 };
+export const STUDIO_SUNLIGHT: Sunlight = { direction: normalizeVector([-0.52, 1, 0.42]), intensity: 1 };
 
 /** Tel Aviv. Anywhere in Israel the sun stands within 3° of where it does there. */
 const SITE = { latitude: 32.08, longitude: 34.78 };

@@ -1,16 +1,23 @@
-import { Color, Fog, NeutralToneMapping, Scene as ThreeScene, WebGLRenderer } from 'three';
+import { BoxGeometry, Mesh, NeutralToneMapping, Scene as ThreeScene, WebGLRenderer } from 'three';
 
-import type { CameraPose, ProfileHit, Scene, SceneMesh, Sunlight } from '../format';
+import type { CameraPose, ProfileHit, Scene, SceneMaterial, SceneMesh, Sunlight } from '../format';
 import { createCameraRig } from './camera-rig';
-import { aimSun, createSkyTexture, createSun } from './lighting';
+import { createLighting } from './lighting';
 import { createMaterialCache } from './material-cache';
 import { createMeshLayer } from './mesh-layer';
 
 const MAX_PIXEL_RATIO = 2;
-const EXPOSURE = 1.14;
 const CAPTURE = { longSidePx: 1600, quality: 0.88 };
-/** Metres behind the pergola over which the ground fades into the background. */
-const FOG_DEPTH = { near: 6, far: 50 };
+/** The sky is a box beyond the shader's SKY_DISTANCE, where every surface shows the panorama. */
+const SKY_SIZE = 280;
+const SKY_MATERIAL: SceneMaterial = {
+  color: '#000000',
+  metalness: 0,
+  roughness: 1,
+  opacity: 1,
+  colorTexture: null,
+  opacityTexture: null,
+};
 
 export interface ViewerState {
   scene: Scene;
@@ -37,10 +44,10 @@ export interface Viewer {
 
 /** Adds a canvas that fills `container`. It draws only after a change. Rejects when WebGL is unavailable. */
 export async function createViewer(container: HTMLElement, listeners: ViewerListeners = {}): Promise<Viewer> {
-  const materials = await createMaterialCache();
+  const { sun, ...lighting } = createLighting();
+  const materials = await createMaterialCache(lighting.uniforms);
   const renderer = new WebGLRenderer({ antialias: true });
   renderer.toneMapping = NeutralToneMapping;
-  renderer.toneMappingExposure = EXPOSURE;
   renderer.shadowMap.enabled = true;
   const canvas = renderer.domElement;
   canvas.style.cssText = 'position: absolute; inset: 0; width: 100%; height: 100%';
@@ -48,11 +55,10 @@ export async function createViewer(container: HTMLElement, listeners: ViewerList
 
   const sceneLayer = createMeshLayer(materials);
   const highlightLayer = createMeshLayer(materials);
-  const sun = createSun();
-  const sky = createSkyTexture();
-  const fog = new Fog(new Color());
-  const world = Object.assign(new ThreeScene(), { environment: sky, fog, background: fog.color });
-  world.add(sceneLayer.group, highlightLayer.group, sun, sun.target);
+  // A negative size turns the faces inward.
+  const sky = new Mesh(new BoxGeometry(-SKY_SIZE, SKY_SIZE, SKY_SIZE), materials.getMaterial(SKY_MATERIAL));
+  sky.renderOrder = Number.MAX_SAFE_INTEGER;
+  const world = new ThreeScene().add(sky, sceneLayer.group, highlightLayer.group, sun, sun.target);
 
   const { camera, ...rig } = createCameraRig(canvas, {
     onChange: requestFrame,
@@ -61,26 +67,36 @@ export async function createViewer(container: HTMLElement, listeners: ViewerList
   });
   let currentState: ViewerState | null = null;
   let frameRequestId = 0;
+  let isFrameStale = false;
 
-  function drawFrame(pixelRatio: number): void {
-    const width = Math.round(container.clientWidth * pixelRatio);
-    const height = Math.round(container.clientHeight * pixelRatio);
+  function getSizePx(
+    pixelRatio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO),
+  ): [width: number, height: number] {
+    return [Math.round(container.clientWidth * pixelRatio), Math.round(container.clientHeight * pixelRatio)];
+  }
+
+  function drawFrame(pixelRatio?: number): void {
+    const [width, height] = getSizePx(pixelRatio);
     if (currentState === null || width * height === 0) return;
     if (canvas.width !== width || canvas.height !== height) renderer.setSize(width, height, false);
     camera.aspect = width / height;
     camera.updateProjectionMatrix();
-    fog.near = camera.position.length() + FOG_DEPTH.near;
-    fog.far = camera.position.length() + FOG_DEPTH.far;
     sceneLayer.updateVisibility(camera.position);
     renderer.render(world, camera);
+    isFrameStale = false;
   }
 
   function requestFrame(): void {
+    isFrameStale = true;
     cancelAnimationFrame(frameRequestId);
-    frameRequestId = requestAnimationFrame(() => drawFrame(Math.min(devicePixelRatio, MAX_PIXEL_RATIO)));
+    frameRequestId = requestAnimationFrame(() => drawFrame());
   }
 
-  const resizeObserver = new ResizeObserver(requestFrame);
+  // An observer also reports the initial size, which may have been drawn already.
+  const resizeObserver = new ResizeObserver(() => {
+    const [width, height] = getSizePx();
+    if (isFrameStale || canvas.width !== width || canvas.height !== height) requestFrame();
+  });
   resizeObserver.observe(container);
   canvas.addEventListener('webglcontextrestored', () => {
     sun.shadow.needsUpdate = true;
@@ -94,9 +110,8 @@ export async function createViewer(container: HTMLElement, listeners: ViewerList
       if (!(['scene', 'highlight', 'sunlight', 'camera'] as const).some(hasChanged)) return;
       if (hasChanged('scene')) sceneLayer.setMeshes(scene.meshes);
       if (hasChanged('highlight')) highlightLayer.setMeshes(highlight ? [highlight] : []);
-      if (hasChanged('scene') || hasChanged('sunlight')) aimSun(sun, sunlight, scene.shadowBounds);
+      if (hasChanged('scene') || hasChanged('sunlight')) lighting.update(sunlight, scene.shadowBounds);
       if (hasChanged('camera') && pose !== null) rig.setPose(pose);
-      fog.color.set(scene.backgroundColor);
       currentState = state;
       requestFrame();
     },
@@ -114,7 +129,7 @@ export async function createViewer(container: HTMLElement, listeners: ViewerList
     dispose() {
       cancelAnimationFrame(frameRequestId);
       resizeObserver.disconnect();
-      for (const resource of [rig, materials, sky, sun, renderer]) resource.dispose();
+      for (const resource of [rig, materials, sky.geometry, sun, renderer]) resource.dispose();
       // This frees every buffer, and a browser allows only a few live contexts.
       renderer.forceContextLoss();
       canvas.remove();

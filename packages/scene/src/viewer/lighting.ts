@@ -1,77 +1,28 @@
-import {
-  Box3,
-  CanvasTexture,
-  DirectionalLight,
-  EquirectangularReflectionMapping,
-  SRGBColorSpace,
-  Vector3,
-  type Texture,
-} from 'three';
+import { Box3, DirectionalLight, Vector3, type IUniform } from 'three';
 
 import type { Bounds, Sunlight } from '../format';
 
-type ColorStop = [offset: number, color: string];
+const SUN_DISTANCE = 40;
+const SHADOW = { mapSize: 2048, far: 120 };
+/** Metres behind the shadow casters at which the ground fades into the panorama. */
+const GARDEN_MARGIN = 8;
 
-const SUN = { color: '#FFF7EE', intensity: 2.45, distance: 40 };
-const SHADOW = { mapSize: 2048, blurRadius: 2, normalBias: 0.006, bias: -0.00004, far: 120 };
-/** From the zenith to the nadir. The lower half is light that bounces off sunlit paving. */
-const SKY_GRADIENT: ColorStop[] = [
-  [0, '#A9B2C2'],
-  [0.3, '#CDD2DA'],
-  [0.49, '#FFFDF8'],
-  [0.56, '#D5D0C6'],
-  [1, '#A39C90'],
-];
-
-/** Around the horizon: left, back, right, front. A brighter front tells a profile's faces apart in the shade. */
-const HORIZON_GRADIENT: ColorStop[] = [
-  [0, '#0002'],
-  [0.25, '#0004'],
-  [0.5, '#0003'],
-  [0.68, '#0000'],
-  [0.85, '#0000'],
-  [1, '#0002'],
-];
-
-/** The sky that lights the shade and that coatings reflect. */
-export function createSkyTexture(): Texture {
-  const canvas = Object.assign(document.createElement('canvas'), { width: 64, height: 32 });
-  const context = canvas.getContext('2d') as CanvasRenderingContext2D;
-
-  function fillGradient(gradient: CanvasGradient, stops: ColorStop[]): void {
-    for (const [offset, color] of stops) gradient.addColorStop(offset, color);
-    context.fillStyle = gradient;
-    context.fillRect(0, 0, canvas.width, canvas.height);
-  }
-  fillGradient(context.createLinearGradient(0, 0, 0, canvas.height), SKY_GRADIENT);
-  fillGradient(context.createLinearGradient(0, 0, canvas.width, 0), HORIZON_GRADIENT);
-
-  const texture = new CanvasTexture(canvas, EquirectangularReflectionMapping);
-  texture.colorSpace = SRGBColorSpace;
-  return texture;
-}
-
-export function createSun(): DirectionalLight {
-  const sun = new DirectionalLight(SUN.color);
-  sun.castShadow = true;
-  sun.shadow.mapSize.setScalar(SHADOW.mapSize);
-  sun.shadow.radius = SHADOW.blurRadius;
-  sun.shadow.normalBias = SHADOW.normalBias;
-  sun.shadow.bias = SHADOW.bias;
-  // Moving the camera changes no shadow.
-  sun.shadow.autoUpdate = false;
-  return sun;
+export interface Lighting {
+  /** It only draws the shadow map. */
+  sun: DirectionalLight;
+  /** Shared by every surface material. */
+  uniforms: Record<string, IUniform>;
+  update(sunlight: Sunlight, shadowBounds: Bounds): void;
 }
 
 /** Aims the sun, and fits its shadow map to the casters so that each slat gap keeps several texels. */
-export function aimSun(sun: DirectionalLight, sunlight: Sunlight, { min, max }: Bounds): void {
+function aimSun(sun: DirectionalLight, sunlight: Sunlight, { min, max }: Bounds): void {
   const box = new Box3(new Vector3(...min), new Vector3(...max));
   box.getCenter(sun.target.position);
   sun.position
     .set(...sunlight.direction)
-    .multiplyScalar(SUN.distance)
+    .multiplyScalar(SUN_DISTANCE)
     .add(sun.target.position);
-  sun.intensity = SUN.intensity * sunlight.intensity;
 
   const { camera } = sun.shadow;
   camera.position.copy(sun.position);
@@ -87,4 +38,36 @@ export function aimSun(sun: DirectionalLight, sunlight: Sunlight, { min, max }: 
   });
   camera.updateProjectionMatrix();
   sun.shadow.needsUpdate = true;
+}
+
+export function createLighting(): Lighting {
+  const sun = new DirectionalLight();
+  sun.castShadow = true;
+  sun.shadow.mapSize.setScalar(SHADOW.mapSize);
+  // Moving the camera changes no shadow.
+  sun.shadow.autoUpdate = false;
+
+  const uniforms = {
+    sunDirection: { value: new Vector3() },
+    sunIntensity: { value: 0 },
+    gardenRadius: { value: 0 },
+    shadowMatrix: { value: sun.shadow.matrix },
+    // The renderer creates the map during the first frame.
+    shadowMap: {
+      get value() {
+        return sun.shadow.map?.depthTexture;
+      },
+    },
+  };
+  return {
+    sun,
+    uniforms,
+    update(sunlight, shadowBounds) {
+      aimSun(sun, sunlight, shadowBounds);
+      uniforms.sunDirection.value.set(...sunlight.direction);
+      uniforms.sunIntensity.value = sunlight.intensity;
+      uniforms.gardenRadius.value =
+        Math.max(Math.hypot(...shadowBounds.min), Math.hypot(...shadowBounds.max)) + GARDEN_MARGIN;
+    },
+  };
 }

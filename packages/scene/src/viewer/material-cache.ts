@@ -1,17 +1,20 @@
 import {
+  Color,
   MeshBasicMaterial,
-  MeshStandardMaterial,
   RepeatWrapping,
+  ShaderMaterial,
   SRGBColorSpace,
   TextureLoader,
+  type IUniform,
   type Material,
   type Texture,
 } from 'three';
 
 import type { SceneMaterial, TextureName } from '../format';
 import { TEXTURES } from '../textures';
+import { FRAGMENT_SHADER, VERTEX_SHADER } from './surface-shader';
 
-const TEXTURE_ANISOTROPY = 8;
+const TEXTURE_ANISOTROPY = 4;
 
 export interface MaterialCache {
   getMaterial(description: SceneMaterial): Material;
@@ -20,14 +23,17 @@ export interface MaterialCache {
 
 async function loadTexture(name: TextureName): Promise<[TextureName, Texture]> {
   const texture = await new TextureLoader().loadAsync(`data:image/jpeg;base64,${TEXTURES[name]}`);
-  texture.wrapS = texture.wrapT = RepeatWrapping;
-  texture.anisotropy = TEXTURE_ANISOTROPY;
+  texture.wrapS = RepeatWrapping;
+  if (name !== 'panorama' && name !== 'shadow') {
+    texture.wrapT = RepeatWrapping;
+    texture.anisotropy = TEXTURE_ANISOTROPY;
+  }
   if (name !== 'shadow') texture.colorSpace = SRGBColorSpace;
   return [name, texture];
 }
 
 /** Materials outlive a scene, so that an edit compiles no shader and uploads no texture. */
-export async function createMaterialCache(): Promise<MaterialCache> {
+export async function createMaterialCache(lightUniforms: Record<string, IUniform>): Promise<MaterialCache> {
   const textures = new Map(await Promise.all((Object.keys(TEXTURES) as TextureName[]).map(loadTexture)));
   const materials = new Map<string, Material>();
 
@@ -41,9 +47,19 @@ export async function createMaterialCache(): Promise<MaterialCache> {
         ...blending,
       });
     }
-    return new MeshStandardMaterial({
-      ...surface,
-      map: colorTexture && textures.get(colorTexture),
+    return new ShaderMaterial({
+      vertexShader: VERTEX_SHADER,
+      fragmentShader: FRAGMENT_SHADER,
+      uniforms: {
+        ...lightUniforms,
+        panorama: { value: textures.get('panorama') },
+        colorMap: { value: colorTexture && textures.get(colorTexture) },
+        hasColorMap: { value: colorTexture !== null },
+        color: { value: new Color(surface.color) },
+        metalness: { value: surface.metalness },
+        roughness: { value: surface.roughness },
+        opacity: { value: surface.opacity },
+      },
       ...blending,
     });
   }

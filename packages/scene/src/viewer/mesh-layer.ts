@@ -58,12 +58,12 @@ export function createMeshLayer(materials: MaterialCache): MeshLayer {
     setMeshes(meshes) {
       for (const { mesh } of entries) mesh.geometry.dispose();
       group.clear();
-      entries = meshes.map((source) => {
+      entries = meshes.map((source, index) => {
         const mesh = new Mesh(createGeometry(source), materials.getMaterial(source.material));
         mesh.castShadow = source.castsShadow;
         mesh.receiveShadow = true;
         // Contact shadows lie on opaque surfaces, so every other translucent mesh is in front of them.
-        mesh.renderOrder = source.material.opacityTexture === null ? 1 : 0;
+        mesh.renderOrder = source.material.opacityTexture === null ? index : -1;
         group.add(mesh);
         return { source, mesh };
       });
@@ -74,6 +74,7 @@ export function createMeshLayer(materials: MaterialCache): MeshLayer {
         if (source.hiddenBehind === null) continue;
         const { point, normal } = source.hiddenBehind;
         const isBehind = new Vector3(...point).sub(cameraPosition).dot(new Vector3(...normal)) > 0;
+        mesh.visible = !isBehind || source.castsShadow;
         mesh.material = isBehind ? HIDDEN_MATERIAL : materials.getMaterial(source.material);
       }
     },

@@ -10,14 +10,16 @@ import { MATERIALS } from '../materials';
 import { createSceneryMesh, moveRow, transformGeometry } from '../mesh';
 import { buildBox } from '../shapes/box';
 import { buildContactShadow } from '../shapes/contact-shadow';
+import { buildPillow } from '../shapes/pillow';
 import { isInsideFootprint, type FootprintEdge } from './footprint';
 
-const MATERIAL_NAMES = ['teak', 'upholstery', 'contactShadow'] as const;
+const MATERIAL_NAMES = ['teak', 'upholstery', 'pillow', 'contactShadow'] as const;
 type Furniture = Record<(typeof MATERIAL_NAMES)[number], Geometry[]>;
 
 /** Half of the floor that the lounge needs, in X and Z. */
 const CLEARANCE = { x: 1.6, z: 1.1 };
 const SEAT_WIDTH = 0.64;
+const PILLOW = buildPillow(0.2, 0.075, 0.3);
 
 /** A sofa around the origin that faces +Z. */
 function buildSofa(seatCount: number): Furniture {
@@ -38,6 +40,9 @@ function buildSofa(seatCount: number): Furniture {
       buildBox([-half, 0.49, -0.4], [half, 0.57, -0.35]),
     ],
     upholstery: cushions,
+    pillow: (seatCount === 1 ? [0] : [-1, 1]).map((side) =>
+      transformGeometry(PILLOW, { offset: [side * (half - 0.26), 0.6, -0.07], yawRad: -0.3 * side }),
+    ),
     contactShadow: [
       buildContactShadow([0.1 - half, 0, -0.25], [half - 0.1, 0, 0.25], { blur: 0.55, strength: 1 }),
     ],
@@ -51,6 +56,7 @@ function buildTable(): Furniture {
   return {
     teak: [...legs, buildBox([-0.3, 0.3, -0.55], [0.3, 0.335, 0.55])],
     upholstery: [],
+    pillow: [],
     contactShadow: [buildContactShadow([-0.15, 0, -0.4], [0.15, 0, 0.4], { blur: 0.5, strength: 0.7 })],
   };
 }

@@ -7,7 +7,8 @@ import { buildBox } from '../shapes/box';
 import { buildContactShadow } from '../shapes/contact-shadow';
 import { buildShrub } from '../shapes/foliage';
 
-const TERRACE = { margin: 1.6, thickness: 0.08, textureSize: 2.4 };
+const TERRACE = { margin: 1.6, thickness: 0.05, textureSize: 2.4 };
+export const LAWN_LEVEL = -TERRACE.thickness;
 const GROUND_RADIUS = 150;
 const LAWN_TEXTURE_SIZE = 4;
 const FOOT_PLATE = { margin: 0.015, height: 0.01 };

@@ -1,6 +1,7 @@
 import {
   getCrossProduct,
   getDistance,
+  getDotProduct,
   mapVectors,
   rotateAboutY,
   subtractVectors,
@@ -14,23 +15,15 @@ import { createSceneryMesh, transformGeometry } from '../mesh';
 import { buildBox } from '../shapes/box';
 import { buildContactShadow } from '../shapes/contact-shadow';
 import type { FootprintEdge } from './footprint';
+import { buildOpenings, listDoors, listUpperWindows, type Surface } from './openings';
 
 // A wall is built along +X from the origin, facing +Z, and then moved onto its edge.
 
-const WALL = { thickness: 0.3, overhang: 1.6, footing: 0.1 };
-const HOUSE_DEPTH = 3;
+const WALL = { thickness: 0.3, overhang: 1.6, footing: 0.1, textureSize: 2.4 };
+const HOUSE = { depth: 4, extraHeight: 2.4 };
 const COPING = { height: 0.06, overhang: 0.04 };
-const DOOR = {
-  maxWidth: 3.6,
-  maxHeight: 2.15,
-  paneWidth: 1.1,
-  margin: 0.6,
-  headroom: 0.2,
-  frameWidth: 0.045,
-};
 const SHADOW = { blur: 1.1, strength: 0.45, inset: 0.45 };
-
-type Surface = [SceneMaterial, Geometry[]];
+const FOOT_SHADOW = { blur: 0.3, strength: 0.6 };
 
 interface WallHeights {
   /** The underside of the pergola's frame. */
@@ -38,44 +31,37 @@ interface WallHeights {
   top: number;
 }
 
-/** How far a wall runs past the corner between `before` and `after`. */
-function getOverhang(before: FootprintEdge, after: FootprintEdge): number {
+function isInsideCorner(before: FootprintEdge, after: FootprintEdge): boolean {
   const [, turn] = getCrossProduct(
     subtractVectors(before.end, before.start),
     subtractVectors(after.end, after.start),
   );
-  const isReflexCorner = turn > 0;
-  if (isReflexCorner) return -0.002;
+  return turn > 0;
+}
+
+/** The depth of the house's corner that fills a walled notch behind `edge`; 0 if there is none. */
+function getNotchDepth(before: FootprintEdge, edge: FootprintEdge, after: FootprintEdge): number {
+  const notchSides = [
+    ...(isInsideCorner(before, edge) ? [before] : []),
+    ...(isInsideCorner(edge, after) ? [after] : []),
+  ];
+  const [side] = notchSides;
+  return side && edge.side === 'back' && notchSides.every(({ isWall }) => isWall)
+    ? getDistance(side.start, side.end) + WALL.overhang + 0.002
+    : 0;
+}
+
+/** How far a wall runs past the corner between `before` and `after`. */
+function getOverhang(before: FootprintEdge, after: FootprintEdge): number {
+  if (isInsideCorner(before, after)) return -0.002;
   return before.isWall && after.isWall ? WALL.thickness - 0.002 : WALL.overhang;
 }
 
 function buildMasonry(min: Vector3, max: Vector3): Geometry[] {
   const { height, overhang } = COPING;
   return [
-    buildBox(min, max),
+    buildBox(min, max, WALL),
     buildBox([min[0] - overhang, max[1], min[2] - overhang], [max[0] + overhang, max[1] + height, overhang]),
-  ];
-}
-
-function buildSlidingDoor(wallLength: number, frameHeight: number): Surface[] {
-  const width = Math.min(DOOR.maxWidth, wallLength - 2 * DOOR.margin);
-  if (width < DOOR.paneWidth) return [];
-  const height = Math.min(DOOR.maxHeight, frameHeight - DOOR.headroom);
-  const paneCount = Math.round(width / DOOR.paneWidth);
-  const getX = (index: number): number => (wallLength - width) / 2 + (index * width) / paneCount;
-  const half = DOOR.frameWidth / 2;
-  const stiles = Array.from({ length: paneCount + 1 }, (_, index) =>
-    buildBox([getX(index) - half, 0, -0.01], [getX(index) + half, height, 0.03]),
-  );
-  const rails = [0, height].map((y) =>
-    buildBox([getX(0) - half, y, -0.01], [getX(paneCount) + half, y + DOOR.frameWidth, 0.032]),
-  );
-  return [
-    [MATERIALS.darkMetal, [...stiles, ...rails]],
-    [
-      MATERIALS.glazing,
-      [buildBox([getX(0), 0, -0.01], [getX(paneCount), height, 0.012], { textureSize: 'fit' })],
-    ],
   ];
 }
 
@@ -97,29 +83,47 @@ function buildRoofShadow(wallLength: number, frameHeight: number, [left, right]:
   };
 }
 
-/** The house: a plastered wall on each wall edge, with a sliding door in the first. */
+/**
+ * The house: a stone wall on each wall edge, with a sliding door in the first. Where the whole pergola is in
+ * front of that wall, it has two storeys and a body behind it.
+ */
 export function buildWalls(
   edges: FootprintEdge[],
   heights: WallHeights,
   wallMaterial: SceneMaterial,
 ): SceneMesh[] {
-  const [doorEdge, ...otherWalls] = edges.filter((edge) => edge.isWall);
-  // A deep wall could run into a notched outline or another wall.
-  const depth = edges.length === 4 && otherWalls.length === 0 ? HOUSE_DEPTH : WALL.thickness;
+  const doorEdge = edges.find((edge) => edge.isWall);
   return edges.flatMap((edge, index) => {
     if (!edge.isWall) return [];
     const length = getDistance(edge.start, edge.end);
-    const left = -getOverhang(edges.at(index - 1) as FootprintEdge, edge);
-    const right = length + getOverhang(edge, edges[(index + 1) % edges.length] as FootprintEdge);
-    const surfaces: Surface[] = [
-      [wallMaterial, buildMasonry([left, -WALL.footing, -depth], [right, heights.top, 0])],
-      [MATERIALS.contactShadow, [buildRoofShadow(length, heights.frame, [left, right])]],
-      ...(edge === doorEdge ? buildSlidingDoor(length, heights.frame) : []),
-    ];
-
+    const before = edges.at(index - 1) as FootprintEdge;
+    const after = edges[(index + 1) % edges.length] as FootprintEdge;
+    const left = -getOverhang(before, edge);
+    const right = length + getOverhang(edge, after);
     const [x, , z] = subtractVectors(edge.end, edge.start);
     const transform = { offset: edge.start, yawRad: Math.atan2(-z, x) };
     const face = { point: edge.start, normal: rotateAboutY([0, 0, 1], transform.yawRad) };
+
+    const isFacade =
+      edge === doorEdge &&
+      edges.every(({ start }) => getDotProduct(subtractVectors(start, face.point), face.normal) > -0.01);
+    const notchDepth = getNotchDepth(before, edge, after);
+    // The roof over a notch lies on the copings of the notch's other walls.
+    const top = heights.top + (isFacade ? HOUSE.extraHeight : 0) + (notchDepth > 0 ? COPING.height : 0);
+    const depth = isFacade ? HOUSE.depth : Math.max(notchDepth, WALL.thickness);
+    const footShadow = buildContactShadow(
+      [left + FOOT_SHADOW.blur, 0, 0],
+      [right - FOOT_SHADOW.blur, 0, 0],
+      FOOT_SHADOW,
+    );
+    const surfaces: Surface[] = [
+      [wallMaterial, buildMasonry([left, -WALL.footing, -depth], [right, top, 0])],
+      [MATERIALS.contactShadow, [buildRoofShadow(length, heights.frame, [left, right]), footShadow]],
+      ...buildOpenings([
+        ...(edge === doorEdge ? listDoors(length, heights.frame) : []),
+        ...(isFacade ? listUpperWindows(left, right, top) : []),
+      ]),
+    ];
     return surfaces.map(([material, geometries]) =>
       createSceneryMesh(
         material,

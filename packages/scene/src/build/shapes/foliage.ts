@@ -21,9 +21,9 @@ function getRandomDirection(index: number): Vector3 {
 }
 
 /** A shrub around the origin: a ball of two-sided leaves. */
-export function buildShrub(radius: number): Geometry {
+export function buildShrub(radius: number, leafCount = LEAF_COUNT): Geometry {
   const geometry: Geometry = { positions: [], normals: [], uvs: [], indices: [] };
-  for (let index = 0; index < LEAF_COUNT; index++) {
+  for (let index = 0; index < leafCount; index++) {
     const outward = getRandomDirection(index * 3);
     const centre = scaleVector(outward, radius * (0.45 + 0.65 * getPseudoRandom(-index)));
     const normal = normalizeVector(addVectors(outward, scaleVector(getRandomDirection(index * 3 + 1), 0.9)));
