@@ -16,6 +16,8 @@ export function spawnExpo(workspace: string, args: string[], env: Record<string,
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // The root tsconfig.json covers the apps; Expo would write one of its own.
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       BROWSER: 'none',
       ...env,
