@@ -63,7 +63,7 @@ export function buildAssembly(designContext: DesignContext, markPrefix: string):
   basisCounts.push(
     { scope: 'structure', basis: anchorBasis, count: wallAnchors.length },
     { scope: 'structure', basis: 'pergola', count: 1 },
-    { scope: 'structure', basis: 'metre', count: new Big(perimeterMm).times('0.001').toFixed() },
+    { scope: 'structure', basis: 'metre', count: new Big(`${perimeterMm}e-3`).toFixed() },
     { scope: 'structure', basis: 'm2', count: frame.areaM2 },
   );
 

@@ -86,12 +86,12 @@ export class PartCollector {
   addStrip(profile: Profile, strip: Strip, bottom: Micrometres, options: StripOptions = {}): Part {
     const { lengthMm = getFittingLengthMm(strip), slope = 0, count = 1, stepY = 0, stepZ = 0 } = options;
     const { line, width, start, end } = strip;
-    const centreZ = bottom + profile.height / 2;
+    const centrePlane = { z: bottom + profile.height / 2, slope };
     const startCentre = getPointAt(line, (start.near + start.far) / 2, width / 2);
     const endCentre = getPointAt(line, (end.near + end.far) / 2, width / 2);
     const placement: Placement = {
-      start: toPlanPoint3(this.orientation, startCentre, centreZ - removeRatioScale(startCentre.y * slope)),
-      end: toPlanPoint3(this.orientation, endCentre, centreZ - removeRatioScale(endCentre.y * slope)),
+      start: toPlanPoint3(this.orientation, startCentre, getLevel(centrePlane, startCentre.y)),
+      end: toPlanPoint3(this.orientation, endCentre, getLevel(centrePlane, endCentre.y)),
       up: slope === 0 ? UP : toPlanPoint3(this.orientation, { x: 0, y: slope }, RATIO_ONE),
       count,
       step: count === 1 ? ZERO_VECTOR : toPlanPoint3(this.orientation, { x: 0, y: stepY }, stepZ),

@@ -3,7 +3,7 @@ import { getStockMm, type DesignContext } from '../assembly/profiles';
 import type { Part, PartScope } from '../model/assembly';
 import { isSameCoating, type Coating } from '../model/coating';
 import type { CutGroup } from '../model/cut-list';
-import type { CatalogItem } from '../model/item';
+import type { CatalogItem, Section } from '../model/item';
 import { cutParts } from './cut-parts';
 
 interface PartGroup {
@@ -11,11 +11,19 @@ interface PartGroup {
   scope: PartScope;
   item: CatalogItem;
   coating: Coating | null;
-  parts: [Part, ...Part[]];
+  section: Section;
+  parts: Part[];
+}
+
+export interface Amount {
+  count: number;
+  lengthMm: number;
+  areaMm2: number;
 }
 
 /** The parts that share an item, a coating and a scope, and so one BOQ line. */
-export interface Material extends PartGroup {
+export interface Material extends Omit<PartGroup, 'section'> {
+  installed: Amount;
   /** Null for an item that is bought cut to size. */
   cutGroup: CutGroup | null;
   /** Parts that fit no bar, and so are missing from `cutGroup`. */
@@ -25,38 +33,49 @@ export interface Material extends PartGroup {
 /** A key does not name the coating, so an override of the line survives a change of colour. */
 function groupParts({ design, catalog }: DesignContext, parts: Part[]): PartGroup[] {
   const groups: PartGroup[] = [];
-  const isGroupOf = (group: PartGroup, part: Part): boolean =>
-    group.item.id === part.itemId && group.scope === part.scope && isSameCoating(group.coating, part.coating);
-  let group: PartGroup | undefined;
-  for (const part of parts) {
-    // Consecutive parts of one profile share their section object.
-    if (group?.parts[0].section !== part.section) group = groups.find((other) => isGroupOf(other, part));
-    if (group !== undefined) {
-      group.parts.push(part);
-      continue;
-    }
-    const { scope, itemId, coating } = part;
+
+  function getGroup(part: Part): PartGroup {
+    const { scope, itemId, coating, section } = part;
+    const siblings = groups.filter((group) => group.item.id === itemId && group.scope === scope);
+    const existing = siblings.find((group) => isSameCoating(group.coating, coating));
+    if (existing !== undefined) return existing;
+
     const item = findItem(catalog.items, itemId);
     if (item === undefined) throw new Error(`Part ${part.mark} refers to the unknown itemId ${itemId}`);
-    const coatingIndex = groups.filter((other) => other.item === item && other.scope === scope).length;
-    groups.push({
-      key: `${design.id}:${scope}:${itemId}:${coatingIndex}`,
-      scope,
-      item,
-      coating,
-      parts: [part],
-    });
+    const key = `${design.id}:${scope}:${itemId}:${siblings.length}`;
+    const group = { key, scope, item, coating, section, parts: [] };
+    groups.push(group);
+    return group;
   }
+
+  let group: PartGroup | undefined;
+  parts.forEach((part) => {
+    // Consecutive parts of one profile share their section object.
+    if (group?.section !== part.section) group = getGroup(part);
+    group.parts.push(part);
+  });
   return groups;
+}
+
+function measureParts(parts: Part[]): Amount {
+  const amount = { count: 0, lengthMm: 0, areaMm2: 0 };
+  parts.forEach(({ count, lengthMm, section }) => {
+    amount.count += count;
+    amount.lengthMm += count * lengthMm;
+    amount.areaMm2 += count * lengthMm * section.widthMm;
+  });
+  return amount;
 }
 
 export function listMaterials(context: DesignContext, allParts: Part[]): Material[] {
   const { design, catalog } = context;
   const { endTrimMm } = catalog.settings;
-  return groupParts(context, allParts).map(({ key, scope, item, coating, parts }) => {
+  return groupParts(context, allParts).map(({ key, scope, item, coating, section, parts }) => {
     parts.sort((first, second) => second.lengthMm - first.lengthMm);
+    const installed = measureParts(parts);
     const stockMm = getStockMm(design, item);
-    if (stockMm === null) return { key, scope, item, coating, parts, cutGroup: null, oversizeParts: [] };
+    if (stockMm === null)
+      return { key, scope, item, coating, parts, installed, cutGroup: null, oversizeParts: [] };
 
     const oversizeParts = parts.filter((part) => part.lengthMm > stockMm - 2 * endTrimMm);
     const { bars, wastePct } = cutParts(parts.slice(oversizeParts.length), stockMm, endTrimMm);
@@ -68,13 +87,13 @@ export function listMaterials(context: DesignContext, allParts: Part[]): Materia
       itemCode: item.code,
       nameHe: item.nameHe,
       nameEn: item.nameEn,
-      section: parts[0].section,
+      section,
       coating,
       stockMm,
       endTrimMm,
       bars,
       wastePct,
     };
-    return { key, scope, item, coating, parts, cutGroup, oversizeParts };
+    return { key, scope, item, coating, parts, installed, cutGroup, oversizeParts };
   });
 }

@@ -89,7 +89,9 @@ export function getInset({ start, direction }: Line, point: Vertex): Micrometres
 }
 
 export function getSideLength(side: Side): Micrometres {
-  return getOffset(side, side.end);
+  const { start, end, direction } = side;
+  if (direction.x === 0) return Math.abs(end.y - start.y);
+  return direction.y === 0 ? Math.abs(end.x - start.x) : getOffset(side, end);
 }
 
 export function getRange(values: Micrometres[]): Range {

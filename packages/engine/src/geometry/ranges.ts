@@ -1,5 +1,5 @@
 import { divideDown, type Micrometres } from './fixed-point';
-import { getSize, type Range } from './polygon';
+import { getCyclic, getSize, type Range } from './polygon';
 
 /** `count` equal ranges that fill `range`, with `gap` between neighbours. */
 export function divideRange(range: Range, count: number, gap: Micrometres = 0): Range[] {
@@ -14,10 +14,7 @@ export function divideRange(range: Range, count: number, gap: Micrometres = 0): 
 
 /** The gaps between consecutive `ranges`. */
 export function getGaps(ranges: Range[]): Range[] {
-  return ranges.flatMap((range, index) => {
-    const next = ranges[index + 1];
-    return next === undefined ? [] : [{ min: range.max, max: next.min }];
-  });
+  return ranges.slice(1).map((next, index) => ({ min: getCyclic(ranges, index).max, max: next.min }));
 }
 
 export function getMidpoint(range: Range): Micrometres {

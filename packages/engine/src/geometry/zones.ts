@@ -14,6 +14,7 @@ function findSharedSide(polygon: Polygon, side: Side): Side | undefined {
   const range = getSideRange(side, along);
   return polygon.find(
     (candidate) =>
+      candidate.direction.x === side.direction.x &&
       (along === 'x' ? candidate.start.y === side.start.y : candidate.start.x === side.start.x) &&
       getOverlap(getSideRange(candidate, along), range) > 0,
   );

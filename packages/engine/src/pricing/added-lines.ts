@@ -1,5 +1,3 @@
-import Big from 'big.js';
-
 import { findItem } from '../assembly/find-item';
 import type { PriceList } from '../model/catalog';
 import type { BoqLine, BoqQuantity, FreeLine, ServiceLine } from '../model/pricing';
@@ -13,7 +11,7 @@ export function priceService({ id, itemId, qty }: ServiceLine, priceList: PriceL
   const item = findItem(priceList.items, itemId);
   if (item === undefined) return null;
   return priceLine(
-    createItemQuantity(item, new Big(qty), { ...MANUAL_USAGE, key: id, scope: 'service' }),
+    createItemQuantity(item, qty, { ...MANUAL_USAGE, key: id, scope: 'service' }),
     item.unitPrice,
   );
 }

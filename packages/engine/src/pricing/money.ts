@@ -11,7 +11,7 @@ export function sumDecimals(values: Big.BigSource[]): Big {
 const MAX_LISTED_DECIMAL_COUNT = 1000;
 const listedDecimals = new Map<string, Big>();
 
-/** Parses a price, weight or rule quantity of a price list. These repeat in every recalculation. */
+/** Parses a price or a weight of a price list. These repeat in every recalculation. */
 export function parseListedDecimal(value: string): Big {
   let decimal = listedDecimals.get(value);
   if (decimal === undefined) {

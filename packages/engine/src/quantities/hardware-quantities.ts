@@ -3,24 +3,41 @@ import Big from 'big.js';
 import type { BasisCount, BuildContext } from '../assembly/build-context';
 import { getSeriesItem } from '../assembly/profiles';
 import type { PartScope } from '../model/assembly';
+import type { DecimalString } from '../model/item';
 import type { BoqQuantity, QuantityExplanation } from '../model/pricing';
 import type { HardwareBasis } from '../model/series';
-import { parseListedDecimal } from '../pricing/money';
 import { createItemQuantity } from './item-quantity';
+
+/** A number is a whole count, whose sums and products are exact without big.js. */
+type Count = BasisCount['count'];
 
 interface HardwareTotal {
   scope: PartScope;
   itemId: string;
-  qty: Big;
+  qty: Count;
   terms: Extract<QuantityExplanation, { kind: 'hardware' }>['terms'];
 }
 
+function addCounts(first: Count, second: Count): Count {
+  return typeof first === 'number' && typeof second === 'number'
+    ? first + second
+    : new Big(first).plus(second).toFixed();
+}
+
+function multiplyCount(count: Count, factor: DecimalString): Count {
+  return typeof count === 'number' && Number.isInteger(Number(factor))
+    ? count * Number(factor)
+    : new Big(count).times(factor).toFixed();
+}
+
 /** Each basis is counted in only one scope of a design. */
-function sumByBasis(basisCounts: BasisCount[]): Map<HardwareBasis, { scope: PartScope; count: Big }> {
-  const totals = new Map<HardwareBasis, { scope: PartScope; count: Big }>();
-  for (const { scope, basis, count } of basisCounts) {
-    if (count !== 0)
-      totals.set(basis, { scope, count: totals.get(basis)?.count.plus(count) ?? new Big(count) });
+function sumByBasis(basisCounts: BasisCount[]): Map<HardwareBasis, BasisCount> {
+  const totals = new Map<HardwareBasis, BasisCount>();
+  for (const entry of basisCounts) {
+    const { scope, basis, count } = entry;
+    if (count === 0) continue;
+    const total = totals.get(basis);
+    totals.set(basis, total ? { scope, basis, count: addCounts(total.count, count) } : entry);
   }
   return totals;
 }
@@ -34,13 +51,13 @@ export function listHardwareQuantities(context: BuildContext): BoqQuantity[] {
     const counted = countsByBasis.get(per);
     if (counted === undefined) continue;
     const { scope, count } = counted;
-    const qty = ruleQty === '1' ? count : count.times(parseListedDecimal(ruleQty));
-    const term = { qty: ruleQty, per, basisCount: count.toFixed() };
+    const qty = multiplyCount(count, ruleQty);
+    const term = { qty: ruleQty, per, basisCount: String(count) };
     const total = totals.find((other) => other.itemId === itemId && other.scope === scope);
     if (total === undefined) {
       totals.push({ scope, itemId, qty, terms: [term] });
     } else {
-      total.qty = total.qty.plus(qty);
+      total.qty = addCounts(total.qty, qty);
       total.terms.push(term);
     }
   }
@@ -48,12 +65,16 @@ export function listHardwareQuantities(context: BuildContext): BoqQuantity[] {
   return totals.map(({ scope, itemId, qty, terms }) => {
     const item = getSeriesItem(context, itemId);
     const isCounted = item.unit === 'pc' || item.unit === 'set';
-    return createItemQuantity(item, isCounted ? qty.round(0, Big.roundUp) : qty, {
-      key: `${design.id}:${scope}:${itemId}:hardware`,
-      designId: design.id,
-      scope,
-      coating: null,
-      explanation: { kind: 'hardware', terms },
-    });
+    return createItemQuantity(
+      item,
+      isCounted && typeof qty !== 'number' ? new Big(qty).round(0, Big.roundUp) : qty,
+      {
+        key: `${design.id}:${scope}:${itemId}:hardware`,
+        designId: design.id,
+        scope,
+        coating: null,
+        explanation: { kind: 'hardware', terms },
+      },
+    );
   });
 }

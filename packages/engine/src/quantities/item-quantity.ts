@@ -5,7 +5,8 @@ import type { BoqQuantity } from '../model/pricing';
 
 type Usage = Pick<BoqQuantity, 'key' | 'designId' | 'scope' | 'coating' | 'explanation'>;
 
-export function createItemQuantity(item: CatalogItem, qty: Big, usage: Usage): BoqQuantity {
+/** A `qty` that is a number must be whole. */
+export function createItemQuantity(item: CatalogItem, qty: Big.BigSource, usage: Usage): BoqQuantity {
   return {
     key: usage.key,
     designId: usage.designId,
@@ -17,7 +18,7 @@ export function createItemQuantity(item: CatalogItem, qty: Big, usage: Usage): B
     category: item.category,
     unit: item.unit,
     coating: usage.coating,
-    qty: qty.round(3, Big.roundHalfUp).toFixed(),
+    qty: typeof qty === 'number' ? String(qty) : new Big(qty).round(3, Big.roundHalfUp).toFixed(),
     explanation: usage.explanation,
   };
 }

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import { UnbuildableDesignError } from '../assembly/unbuildable-design-error';
-import type { Material } from '../cutting/materials';
+import type { Amount, Material } from '../cutting/materials';
 import { divideUp } from '../geometry/fixed-point';
 import type { CutDemand } from '../model/cutting';
 import type { CatalogItem, Unit } from '../model/item';
@@ -9,26 +9,10 @@ import type { BoqQuantity } from '../model/pricing';
 import { parseListedDecimal } from '../pricing/money';
 import { createItemQuantity } from './item-quantity';
 
-interface Amount {
-  count: number;
-  lengthMm: number;
-  areaMm2: number;
-}
-
-function getInstalledAmount({ parts }: Material): Amount {
-  const amount = { count: 0, lengthMm: 0, areaMm2: 0 };
-  for (const { count, lengthMm, section } of parts) {
-    amount.count += count;
-    amount.lengthMm += count * lengthMm;
-    amount.areaMm2 += count * lengthMm * section.widthMm;
-  }
-  return amount;
-}
-
 /** Whole bars. An oversize part counts the bars it would take once jointed, so the total stays realistic. */
 function getBoughtAmount(material: Material): Amount {
   const { cutGroup, oversizeParts } = material;
-  if (cutGroup === null) return getInstalledAmount(material);
+  if (cutGroup === null) return material.installed;
   const { bars, stockMm, section } = cutGroup;
   const count = oversizeParts.reduce(
     (sum, part) => sum + part.count * divideUp(part.lengthMm, stockMm),
@@ -64,7 +48,7 @@ export function measureBought(material: Material, unit: Unit): Big {
 /** An item without a listed weight counts as weightless. */
 export function getInstalledWeightKg(material: Material): Big {
   if (material.item.unitWeightKg === null) return new Big(0);
-  return convertAmount(getInstalledAmount(material), material.item, 'kg');
+  return convertAmount(material.installed, material.item, 'kg');
 }
 
 function countPiecesByLength({ parts }: Material): CutDemand[] {
