@@ -32,9 +32,10 @@ test('a request that is unanswered for 10 s counts as offline', async () => {
   await expect(response).rejects.toMatchObject({ code: 'offline' });
 });
 
-test('an upload is aborted only after 10 s without progress', () => {
+test('an upload is aborted only after 10 s without progress', async () => {
   const request = vi.spyOn(axios, 'request').mockReturnValue(new Promise(() => undefined));
   void sendRequest(baseUrl, route, { file: new Uint8Array(1) });
+  await vi.dynamicImportSettled();
   const { onUploadProgress, signal } = request.mock.calls[0]![0];
 
   vi.advanceTimersByTime(9000);

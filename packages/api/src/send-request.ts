@@ -1,8 +1,8 @@
 import { isProblemCode, ProblemError } from '@pergola/domain/problems';
-import axios, { type AxiosResponse } from 'axios';
 
 import type { CallOptions } from './api-client';
 import { buildPath, type Route } from './route';
+import { fetchText, transferBytes, type HttpRequest, type HttpResponse } from './transport';
 
 /** A request counts as offline after this long; a file transfer, after this long without progress. */
 export const REQUEST_TIMEOUT_MS = 10_000;
@@ -15,7 +15,33 @@ export interface RequestInput extends CallOptions {
   accessToken?: string;
 }
 
-async function fetchResponse(baseUrl: string, route: Route, input: RequestInput): Promise<AxiosResponse> {
+function toStringRecord(values: object): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(values)
+      .filter(([, value]) => value !== undefined && value !== null)
+      .map(([key, value]) => [key, String(value)]),
+  );
+}
+
+function buildRequest(baseUrl: string, route: Route, input: RequestInput, signal: AbortSignal): HttpRequest {
+  const query = new URLSearchParams(toStringRecord(input.query ?? {})).toString();
+  return {
+    method: route.method,
+    url: baseUrl + buildPath(route, input.params) + (query && `?${query}`),
+    headers: toStringRecord({
+      Authorization: input.accessToken && `Bearer ${input.accessToken}`,
+      'Content-Type': input.file ? 'application/octet-stream' : input.body && 'application/json',
+      'Idempotency-Key': input.idempotencyKey,
+      'X-Company-Id': input.scope?.companyId,
+      'X-User-Id': input.scope?.userId,
+    }),
+    // The copy matters: `input.file` can be a view of a larger buffer.
+    body: input.file ? new Uint8Array(input.file).buffer : JSON.stringify(input.body),
+    signal,
+  };
+}
+
+async function fetchResponse(baseUrl: string, route: Route, input: RequestInput): Promise<HttpResponse> {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   function restartTimeout(): void {
@@ -23,28 +49,11 @@ async function fetchResponse(baseUrl: string, route: Route, input: RequestInput)
     timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   }
 
+  const request = buildRequest(baseUrl, route, input, controller.signal);
+  const isFileTransfer = input.file !== undefined || route.response === 'file';
   restartTimeout();
   try {
-    return await axios.request({
-      method: route.method,
-      url: baseUrl + buildPath(route, input.params),
-      params: input.query,
-      // The copy matters: axios sends a typed array's whole underlying buffer.
-      data: input.file ? new Uint8Array(input.file).buffer : input.body,
-      headers: {
-        Authorization: input.accessToken && `Bearer ${input.accessToken}`,
-        'Content-Type': input.file ? 'application/octet-stream' : input.body ? 'application/json' : false,
-        'Idempotency-Key': input.idempotencyKey,
-        'X-Company-Id': input.scope?.companyId,
-        'X-User-Id': input.scope?.userId,
-      },
-      responseType: route.response === 'file' ? 'arraybuffer' : 'json',
-      onUploadProgress: input.file ? restartTimeout : undefined,
-      onDownloadProgress: route.response === 'file' ? restartTimeout : undefined,
-      signal: controller.signal,
-      validateStatus: null,
-      withCredentials: true,
-    });
+    return await (isFileTransfer ? transferBytes(request, restartTimeout) : fetchText(request));
   } catch (cause) {
     throw new ProblemError('offline', {}, { cause });
   } finally {
@@ -52,9 +61,12 @@ async function fetchResponse(baseUrl: string, route: Route, input: RequestInput)
   }
 }
 
-function readProblem(route: Route, response: AxiosResponse): ProblemError {
-  const problem: { code: unknown; details?: Record<string, unknown> } =
-    route.response === 'file' ? JSON.parse(new TextDecoder().decode(response.data)) : response.data;
+function parseJson({ body }: HttpResponse): unknown {
+  return JSON.parse(typeof body === 'string' ? body : new TextDecoder().decode(body));
+}
+
+function readProblem(response: HttpResponse): ProblemError {
+  const problem = parseJson(response) as { code: unknown; details?: Record<string, unknown> };
   if (isProblemCode(problem.code)) return new ProblemError(problem.code, problem.details);
   // A newer server can send a code that this build does not know.
   return new ProblemError(response.status < 500 ? 'invalid-request' : 'internal-error');
@@ -63,11 +75,11 @@ function readProblem(route: Route, response: AxiosResponse): ProblemError {
 export async function sendRequest(baseUrl: string, route: Route, input: RequestInput): Promise<unknown> {
   const response = await fetchResponse(baseUrl, route, input);
   // A captive portal or a gateway also answers, but without the server's request id.
-  if (response.headers['x-request-id'] === undefined) throw new ProblemError('offline');
+  if (!response.hasRequestId) throw new ProblemError('offline');
 
-  const contentType = String(response.headers['content-type']);
-  if (contentType.startsWith('application/problem+json')) throw readProblem(route, response);
-  if (response.status >= 300) throw new ProblemError('offline');
-  if (route.response === 'file') return { bytes: new Uint8Array(response.data), contentType };
-  return route.response === undefined ? undefined : response.data;
+  const { status, contentType, body } = response;
+  if (contentType.startsWith('application/problem+json')) throw readProblem(response);
+  if (status >= 300) throw new ProblemError('offline');
+  if (route.response === 'file') return { bytes: body, contentType };
+  return route.response === undefined ? undefined : parseJson(response);
 }

@@ -32,6 +32,7 @@ import type { ScreenProps } from './screen-definition';
 import type { ScreenName } from './screen-params';
 
 export { LockedApp } from '../features/billing/locked-app';
+export { UnsentChangesDialog } from '../features/sync/unsent-changes-dialog';
 
 export const LAZY_SCREENS: { [Name in Exclude<ScreenName, 'Projects'>]: ComponentType<ScreenProps<Name>> } = {
   Ar: ArScreen,

@@ -1,6 +1,7 @@
 import { ProblemError } from '@pergola/domain/problems';
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { useServices } from '../services';
 import { ErrorState, LoadingState } from '../ui';
 import type * as LazyModule from './lazy-components';
 
@@ -19,13 +20,17 @@ async function loadComponents(): Promise<LazyComponents> {
   return loadedComponents;
 }
 
-/** Loads the remaining screens' code, so that each opens at once and after the signal is lost. */
+/** Downloads the rest of the app, so that every screen opens at once and after the signal is lost. */
 export function useLazyPreload(): void {
+  const { prepareOfflineStart } = useServices();
   useEffect(() => {
-    // LazyGate repeats a download that fails here, and shows its error.
-    const timer = setTimeout(() => loadComponents().catch(() => null), PRELOAD_DELAY_MS);
+    const timer = setTimeout(async () => {
+      // LazyGate repeats a download that fails here, and shows its error.
+      await loadComponents().catch(() => null);
+      prepareOfflineStart?.();
+    }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [prepareOfflineStart]);
 }
 
 /** Shows a loading or error state until the components that are not in the first script have loaded. */

@@ -11,6 +11,7 @@ import { billingServices } from './billing';
 import { documentServices } from './documents';
 import { sceneServices } from './scene';
 import { storageServices } from './storage';
+import { prepareOfflineStart } from './storage/offline-start';
 import { WindowOverlay } from './window-overlay';
 
 export function createPlatformServices(): AppServices {
@@ -20,6 +21,7 @@ export function createPlatformServices(): AppServices {
     ...sceneServices,
     ...billingServices,
     WindowOverlay,
+    prepareOfflineStart,
     // The web build leaves the address unset, and calls the server that served it.
     api: createHttpClient(process.env.EXPO_PUBLIC_API_URL ?? '', tokenStore),
     // crypto.randomUUID is missing on a page that is served over plain HTTP.

@@ -12,6 +12,8 @@ export interface AppServices extends StorageServices, DocumentServices, SceneSer
   api: ApiClient;
   createId(): string;
   deviceLanguage: Language;
+  /** Stores the app itself for a start without a connection, where the platform does not. */
+  prepareOfflineStart?(): void;
   WindowOverlay: ComponentType<{ children: ReactNode }> | null;
 }
 

@@ -19,7 +19,7 @@ import {
   UNITS,
   type CatalogSettings,
   type Section,
-} from '@pergola/engine';
+} from '@pergola/engine/model';
 import Joi from 'joi';
 
 import * as s from '../schema';

@@ -6,7 +6,7 @@ import {
   type Project,
   type ProjectRevision,
 } from '@pergola/domain/projects';
-import { adjustmentsSchema, designSchema, type Design, type PricingAdjustments } from '@pergola/engine';
+import { adjustmentsSchema, designSchema, type Design, type PricingAdjustments } from '@pergola/engine/model';
 import Joi from 'joi';
 
 import { defineRoute } from '../route';

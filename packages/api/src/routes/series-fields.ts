@@ -8,7 +8,7 @@ import {
   SERIES_RULE_LIMITS,
   type HardwareRule,
   type RoofRate,
-} from '@pergola/engine';
+} from '@pergola/engine/model';
 
 import * as s from '../schema';
 import { amountSchema, createRangeSchema, nameFields } from './catalog-schemas';

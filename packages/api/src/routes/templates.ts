@@ -1,4 +1,4 @@
-import { designSchema, type Design } from '@pergola/engine';
+import { designSchema, type Design } from '@pergola/engine/model';
 
 import { defineRoute } from '../route';
 import * as s from '../schema';

@@ -1,9 +1,5 @@
-import {
-  getPrintedLines,
-  quoteFieldTexts,
-  type PrintedLine,
-  type QuoteContent,
-} from '@pergola/domain/quotes';
+import { quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
+import { getPrintedLines, type PrintedLine } from '@pergola/domain/quotes/prices';
 import { formatDecimal, formatMoney, formatUnitPrice, getPergolaName, unitTerms } from '@pergola/locale';
 import Big from 'big.js';
 

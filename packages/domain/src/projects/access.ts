@@ -1,4 +1,4 @@
-import { EMPTY_ADJUSTMENTS } from '@pergola/engine';
+import { EMPTY_ADJUSTMENTS } from '@pergola/engine/model';
 
 import type { Permission } from '../permissions';
 import { listChangedFields, type ChangedField } from './changed-fields';

@@ -46,6 +46,13 @@ export interface PricingAdjustments {
   rateOverrides: RateOverride[];
 }
 
+export const EMPTY_ADJUSTMENTS: PricingAdjustments = {
+  services: [],
+  freeLines: [],
+  lineOverrides: [],
+  rateOverrides: [],
+};
+
 export type LineScope = PartScope | 'fabrication' | 'finish' | 'service' | 'free';
 
 export type QuantityExplanation =

@@ -4,13 +4,6 @@ import type { DecimalString } from '../model/item';
 import type { BoqLine, OverriddenValue, PricingAdjustments } from '../model/pricing';
 import { getFabricationKey } from './fabrication';
 
-export const EMPTY_ADJUSTMENTS: PricingAdjustments = {
-  services: [],
-  freeLines: [],
-  lineOverrides: [],
-  rateOverrides: [],
-};
-
 function createOverriddenValue(value: DecimalString, calculated: DecimalString): OverriddenValue | null {
   return new Big(value).eq(calculated) ? null : { value, replaced: calculated };
 }

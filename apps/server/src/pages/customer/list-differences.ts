@@ -1,6 +1,7 @@
 import { listClauses, quoteTexts } from '@pergola/documents/quote';
 import { describeCoating, describeDesign, type SpecificationRow } from '@pergola/domain/descriptions';
-import { formatPct, getSummaryLines, quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
+import { formatPct, quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
+import { getSummaryLines } from '@pergola/domain/quotes/prices';
 import type { Design, PriceList } from '@pergola/engine';
 import { designFieldTerms, getPergolaName, isolateText, type Language } from '@pergola/locale';
 

@@ -1,14 +1,8 @@
 import { joinDetails } from '@pergola/documents/details';
 import { html, type HtmlValue, type Markup } from '@pergola/documents/html';
 import { listChangeRows, listClauses, listTotalSteps, quoteTexts } from '@pergola/documents/quote';
-import {
-  formatPct,
-  getPrintedLines,
-  getStageAmounts,
-  quoteFieldTexts,
-  type PrintedLine,
-  type QuoteContent,
-} from '@pergola/domain/quotes';
+import { formatPct, getStageAmounts, quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
+import { getPrintedLines, type PrintedLine } from '@pergola/domain/quotes/prices';
 import {
   formatDecimal,
   formatMoney,

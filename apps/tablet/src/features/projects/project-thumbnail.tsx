@@ -1,4 +1,4 @@
-import { getCoatingHex, type Design, type RoofType } from '@pergola/engine';
+import { getCoatingHex, type Design, type RoofType } from '@pergola/engine/model';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';

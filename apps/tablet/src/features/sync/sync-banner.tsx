@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
+import { LazyGate } from '../../navigation/lazy-gate';
 import { getChangeError } from '../../sync/get-change-error';
 import type { UnsentChange } from '../../sync/sync-view';
 import {
@@ -21,7 +22,6 @@ import {
 } from '../../ui';
 import { useSyncStatus, useUnsentChanges } from './sync-context';
 import { syncTexts } from './sync-texts';
-import { UnsentChangesDialog } from './unsent-changes-dialog';
 
 interface BannerProps {
   tone: Tone;
@@ -119,7 +119,11 @@ export function SyncBanner(): ReactNode {
         />
       )}
       {dialogKey > 0 && (
-        <UnsentChangesDialog key={dialogKey} changes={changes} onClose={() => setDialogKey(0)} />
+        <LazyGate key={dialogKey}>
+          {({ UnsentChangesDialog }) => (
+            <UnsentChangesDialog changes={changes} onClose={() => setDialogKey(0)} />
+          )}
+        </LazyGate>
       )}
     </>
   );

@@ -2,10 +2,7 @@ import type { StorageServices } from '../../services/storage';
 import { openFileStore } from './file-store';
 import { keyValueStorage } from './key-value-storage';
 import { networkMonitor } from './network-monitor';
-import { prepareOfflineStart } from './offline-start';
 import { tabChannel } from './tab-channel';
-
-prepareOfflineStart();
 
 export const storageServices: StorageServices = {
   storage: keyValueStorage,

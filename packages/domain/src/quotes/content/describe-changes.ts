@@ -3,7 +3,7 @@ import { formatMoney, getPergolaName, isolateText, type Language } from '@pergol
 import { deepEqual } from 'fast-equals';
 
 import { describeDesign } from '../../descriptions';
-import { getSummaryLines } from '../printed-lines';
+import { getSummaryLines } from '../prices';
 import type { QuoteChange, QuoteContent } from '../quote-copy';
 import { formatPct, quoteFieldTexts } from '../quote-field-texts';
 

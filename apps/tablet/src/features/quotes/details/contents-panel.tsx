@@ -1,10 +1,5 @@
-import {
-  formatPct,
-  getStageAmounts,
-  getSummaryLines,
-  quoteFieldTexts,
-  type QuoteContent,
-} from '@pergola/domain/quotes';
+import { formatPct, getStageAmounts, quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
+import { getSummaryLines } from '@pergola/domain/quotes/prices';
 import { formatMoney, isolateText } from '@pergola/locale';
 import type { ReactNode } from 'react';
 

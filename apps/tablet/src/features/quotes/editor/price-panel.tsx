@@ -1,10 +1,10 @@
 import {
-  findDiscountForFinalPrice,
   MAX_DISCOUNT_DECIMAL_PLACES,
   quoteFieldTexts,
   type QuoteContent,
   type QuoteSettings,
 } from '@pergola/domain/quotes';
+import { findDiscountForFinalPrice } from '@pergola/domain/quotes/prices';
 import { getCurrencySymbol } from '@pergola/locale';
 import Big from 'big.js';
 import { useState, type ReactNode } from 'react';

@@ -1,7 +1,7 @@
 import { quoteTotals, type DecimalString } from '@pergola/engine';
 import Big from 'big.js';
 
-import { MAX_DISCOUNT_DECIMAL_PLACES } from './quote-settings';
+import { MAX_DISCOUNT_DECIMAL_PLACES } from '../quote-settings';
 
 interface FinalPriceInput {
   subtotal: DecimalString;

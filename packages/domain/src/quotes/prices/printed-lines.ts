@@ -2,8 +2,8 @@ import type { BoqLine, DecimalString, Design, LineScope, Unit } from '@pergola/e
 import { formatSize, getPergolaName, scopeTerms, type Language } from '@pergola/locale';
 import Big from 'big.js';
 
-import { describeCoating } from '../descriptions';
-import type { QuoteContent } from './quote-copy';
+import { describeCoating } from '../../descriptions';
+import type { QuoteContent } from '../quote-copy';
 
 export interface PrintedLine {
   key: string;
