@@ -29,10 +29,7 @@ async function assertUploadAllowed(request: FastifyRequest, services: Services):
 export function registerRoutes(server: FastifyInstance, handlers: RouteHandler[], services: Services): void {
   for (const { name, route } of ROUTE_TABLE) {
     const routeHandler = handlers.find((candidate) => candidate.route === route);
-    if (routeHandler === undefined) {
-      server.log.debug(`Route ${name} has no handler`);
-      continue;
-    }
+    if (routeHandler === undefined) throw new Error(`Route ${name} has no handler`);
 
     server.route({
       method: route.method,
