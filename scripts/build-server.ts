@@ -1,6 +1,8 @@
+import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
 
-import { build, type Plugin } from 'esbuild';
+import { build, type BuildOptions, type Plugin } from 'esbuild';
 
 import { ROOT_DIRECTORY } from '../dev/server/environment';
 import { writePageAssets } from './build-page-assets';
@@ -15,20 +17,39 @@ const externalDependencies: Plugin = {
   },
 };
 
+const SOURCE_DIRECTORY = join(ROOT_DIRECTORY, 'apps/server/src');
+const WORKER_ENTRY_POINT = join(SOURCE_DIRECTORY, 'workers/run-task.ts');
+const BUILD_OPTIONS: BuildOptions = {
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  plugins: [externalDependencies],
+};
+
+let pendingWorkerUrl: Promise<URL> | undefined;
+
+async function buildDevWorker(): Promise<URL> {
+  const workerPath = join(ROOT_DIRECTORY, 'apps/server/.data/worker.js');
+  // The rename keeps a parallel test process from loading a partly written file.
+  const temporaryPath = `${workerPath}.${process.pid}`;
+  await build({ ...BUILD_OPTIONS, entryPoints: [WORKER_ENTRY_POINT], outfile: temporaryPath });
+  await rename(temporaryPath, workerPath);
+  return pathToFileURL(workerPath);
+}
+
+/** For a server that runs from source: worker threads do not inherit its TypeScript loader. */
+export function buildDevWorkerOnce(): Promise<URL> {
+  pendingWorkerUrl ??= buildDevWorker();
+  return pendingWorkerUrl;
+}
+
 export async function buildServer(outputDirectory: string): Promise<void> {
-  const sourceDirectory = join(ROOT_DIRECTORY, 'apps/server/src');
   await build({
-    entryPoints: {
-      main: join(sourceDirectory, 'main.ts'),
-      worker: join(sourceDirectory, 'workers/run-task.ts'),
-    },
+    ...BUILD_OPTIONS,
+    entryPoints: { main: join(SOURCE_DIRECTORY, 'main.ts'), worker: WORKER_ENTRY_POINT },
     outdir: outputDirectory,
-    bundle: true,
     splitting: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    plugins: [externalDependencies],
   });
   await writePageAssets(join(outputDirectory, 'page-assets'));
 }

@@ -1,7 +1,9 @@
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import { ProblemError } from '@pergola/domain/problems';
 import {
+  getQuoteSettings,
   isQuoteOpen,
+  mergeQuoteSettings,
   ORDER_STATUSES,
   QUOTE_COPY_FORMAT_VERSION,
   STARTER_QUOTE_DEFAULTS,
@@ -69,10 +71,10 @@ export const quoteHandlers = [
   ),
 
   handle(quoteRoutes.saveQuoteDraft, (context) => {
-    const { id, projectId, ...settings } = context.body;
+    const { id, projectId, ...edit } = context.body;
     const draft = context.tables.quotes.find((row) => row.id === id) ?? insertDraft(context, id, projectId);
     if (draft.number !== null) throw new ProblemError('quote-frozen');
-    return toQuote(context, Object.assign(draft, settings));
+    return toQuote(context, Object.assign(draft, mergeQuoteSettings(getQuoteSettings(draft), edit)));
   }),
 
   handle(quoteRoutes.numberQuote, (context) => {

@@ -2,6 +2,7 @@ import { createServices, type Services } from '@pergola/server/services';
 import type { Settings } from '@pergola/server/settings';
 
 import { buildPageAssetsOnce } from '../../scripts/build-page-assets';
+import { buildDevWorkerOnce } from '../../scripts/build-server';
 import { createLocalStoreSettings } from './local-store';
 
 export type DevSettings = Partial<Settings> &
@@ -24,6 +25,6 @@ export async function createDevServices(
       ...(await createLocalStoreSettings(settings.publicUrl)),
       ...settings,
     },
-    { workerUrl: new URL('worker.js', import.meta.url), getCurrentTime, loadPageAssets: buildPageAssetsOnce },
+    { workerUrl: await buildDevWorkerOnce(), getCurrentTime, loadPageAssets: buildPageAssetsOnce },
   );
 }

@@ -178,7 +178,7 @@ test("a discount that conflicts with another device's is reloaded, and editing c
   await createDraft(api, projectId, { id, discountPct: '10' });
 
   await discountField.fill('5');
-  await clickButton(page, 'Review');
+  await clickButton(page, /changed on another device/);
   await clickButton(page, 'Reload');
   await expect(discountField).toHaveValue('10');
 

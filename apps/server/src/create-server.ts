@@ -47,6 +47,11 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   server.addHook('onResponse', logResponse);
   server.setErrorHandler(sendProblem);
   server.setNotFoundHandler((request, reply) => sendProblem(new ProblemError('not-found'), request, reply));
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  // Many HTTP clients send this Content-Type with every request, including those that have no body.
+  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
   server.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
   );

@@ -1,22 +1,14 @@
 import { projectRoutes } from '@pergola/api/routes/projects';
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import { createDirectoryFileStore } from '@pergola/server/files/directory-file-store';
-import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 
 import { createDatabase, getDatabaseUrl } from '../../../dev/server/databases';
+import { countBlockedQueries } from '../../support/count-blocked-queries';
 import { createTestProject } from '../../support/projects';
 import { createDraft, createNumberedQuote, createPdfBytes } from '../../support/quotes';
 import { createSignedInClient, TEST_PASSWORD } from '../../support/test-company';
 import { interruptWrite, startServerWithOwner, test, WAIT_OPTIONS } from './deployment-test';
-
-async function countBlockedQueries(database) {
-  const { rows } =
-    await sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(
-      database,
-    );
-  return rows.length;
-}
 
 test('two servers that start together on an empty database both become ready', async ({ deployment }) => {
   // The run's teardown drops every database with the template's prefix.

@@ -63,6 +63,8 @@ describe.each(ROUTE_TABLE)('$name', ({ name, route }) => {
     expect(context.samples[name], 'Add a sample to sample-requests.ts').toBeDefined();
     const { status, bytes } = await sendSample();
     expect(status, bytes.toString('utf8', 0, 500)).toBeOneOf([200, 204]);
+    if (typeof route.response === 'object')
+      expect(route.response.validate(JSON.parse(bytes)).error).toBeUndefined();
 
     const changedTables = isWrite && isMemberRoute ? await context.snapshot.listChangedTables() : [];
     if (changedTables.length > 0) expect(changedTables).toContain('history_entries');
@@ -85,7 +87,7 @@ describe.each(ROUTE_TABLE)('$name', ({ name, route }) => {
         const response = await sendRequest(input);
         if (!isRefusal(response)) failures.push(`${label}: ${response.status}`);
       }
-      expect(failures, failures.join('; ')).toEqual([]);
+      expect(failures).toEqual([]);
     });
 
     test('answers the limits of its numbers without a server error', async () => {
@@ -152,6 +154,29 @@ test('a conflict discloses no price without boq.view or quotes.view', async () =
   const input = replaceField(context.samples.updateProject, ['body', 'version'], 0);
   const response = await context.sendRequest('updateProject', input, 'memberWithoutPrices');
   expect([response.status, await findMarkers(response, PRICE_MARKERS)]).toEqual([409, []]);
+});
+
+test('a key that is resent with the same fields in another order gets the first response', async () => {
+  const { body } = context.samples.createProject;
+  const headers = { 'idempotency-key': randomUUID() };
+  const reversedBody = Object.fromEntries(Object.entries(body).reverse());
+  const { bytes } = await context.sendRequest('createProject', { body, headers });
+  expect((await context.sendRequest('createProject', { body: reversedBody, headers })).bytes).toEqual(bytes);
+  await context.snapshot.restoreRows();
+});
+
+test('an empty JSON body counts as no body', async () => {
+  const input = { ...context.samples.restoreProject, rawBody: '' };
+  expect((await context.sendRequest('restoreProject', input)).status).toBe(200);
+});
+
+test("a browser past a public page's rate limit gets a page in its language", async () => {
+  const { route } = ROUTE_TABLE.find(({ name }) => name === 'getCustomerPage');
+  const headers = { accept: 'text/html', 'accept-language': 'he-IL', 'x-forwarded-for': '198.19.0.1' };
+  const sendRequest = () => context.sendRequest('getCustomerPage', { params: { token: 'unknown' }, headers });
+  await Promise.all(Array.from({ length: route.maxRequestsPerMinute }, sendRequest));
+  const { status, bytes } = await sendRequest();
+  expect([status, bytes.toString()]).toEqual([429, expect.stringContaining('<p>יותר מדי ניסיונות')]);
 });
 
 test('an address that exceeds the header limit gets a problem', async () => {

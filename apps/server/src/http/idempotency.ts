@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 import { ProblemError } from '@pergola/domain/problems';
 import type { FastifyRequest } from 'fastify';
+import { stringify } from 'safe-stable-stringify';
 
 import type { Transaction } from '../db/database';
 import type { AuthorizedMember } from './guard';
@@ -18,17 +19,14 @@ export async function runIdempotently(
   write: () => Promise<unknown>,
 ): Promise<unknown> {
   const key = request.headers['idempotency-key'];
-  if (typeof key !== 'string') return write();
+  if (typeof key !== 'string' || key === '') return write();
   if (key.length > MAX_KEY_LENGTH) {
     throw new ProblemError('invalid-request', {
       reason: `Idempotency-Key exceeds ${MAX_KEY_LENGTH} characters`,
     });
   }
 
-  const requestHash = hash(
-    'sha256',
-    JSON.stringify([member.userId, request.method, request.url, request.body]),
-  );
+  const requestHash = hash('sha256', stringify([member.userId, request.method, request.url, request.body]));
   // A concurrent duplicate waits here until the first request's transaction ends.
   const inserted = await transaction
     .insertInto('idempotencyKeys')

@@ -3,6 +3,7 @@ import { ProblemError } from '@pergola/domain/problems';
 import contentDisposition from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { sendErrorPageOrProblem } from '../pages/send-error-page';
 import type { Services } from '../services';
 import { verifyAccessToken } from './guard';
 import type { FileResponse, RouteHandler } from './handle';
@@ -37,6 +38,8 @@ export function registerRoutes(server: FastifyInstance, handlers: RouteHandler[]
       bodyLimit: route.maxUploadBytes,
       config: route.maxRequestsPerMinute ? { rateLimit: { max: route.maxRequestsPerMinute } } : {},
       onRequest: route.maxUploadBytes ? (request) => assertUploadAllowed(request, services) : [],
+      errorHandler:
+        route.access === 'public' && route.response === 'file' ? sendErrorPageOrProblem : undefined,
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
         const output = await routeHandler.run({ request, reply, services, now: services.getCurrentTime() });

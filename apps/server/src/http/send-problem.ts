@@ -6,7 +6,6 @@ import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
-const FOREIGN_KEY_VIOLATION = '23503';
 const DATA_EXCEPTION_CLASS = '22';
 const HTTP_PARSE_ERROR_PREFIX = 'HPE_';
 const PROBLEM_CONTENT_TYPE = 'application/problem+json';
@@ -16,7 +15,6 @@ function convertToProblem(error: unknown, request: FastifyRequest): ProblemError
   if (error instanceof ProblemError) return error;
   if (error instanceof pg.DatabaseError) {
     if (error.code === UNIQUE_VIOLATION) return new ProblemError('already-exists');
-    if (error.code === FOREIGN_KEY_VIOLATION) return new ProblemError('not-found');
     if (error.code?.startsWith(DATA_EXCEPTION_CLASS)) {
       return new ProblemError('invalid-request', {
         reason: `A value cannot be stored (SQLSTATE ${error.code})`,
@@ -45,15 +43,18 @@ function serializeProblem(problem: ProblemError): string {
   });
 }
 
-/** Answers any error as an RFC 9457 problem. A routing error runs no hook, so the request id is set here too. */
-export function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+/** Logs a server error, and sets the reply's status. A routing error runs no hook, so it also sets the request id. */
+export function prepareProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): ProblemError {
   const problem = convertToProblem(error, request);
   if (problem.status >= 500) request.log.error({ err: error }, 'request failed');
-  return reply
-    .status(problem.status)
-    .header('x-request-id', request.id)
-    .type(PROBLEM_CONTENT_TYPE)
-    .send(serializeProblem(problem));
+  reply.status(problem.status).header('x-request-id', request.id);
+  return problem;
+}
+
+/** Answers any error as an RFC 9457 problem. */
+export function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const problem = prepareProblem(error, request, reply);
+  return reply.type(PROBLEM_CONTENT_TYPE).send(serializeProblem(problem));
 }
 
 /** Answers a request that Node cannot parse. After a timeout it only closes `socket`, so that the client retries. */

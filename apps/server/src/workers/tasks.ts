@@ -3,4 +3,6 @@ export * from '../features/catalog/worker-tasks';
 export * from '../features/workshop/worker-tasks';
 export * from '../features/models/worker-tasks';
 export * from '../features/plans/worker-tasks';
-export * from '../features/quotes/write-quotes-file';
+export * from '../features/quotes/worker-tasks';
+export * from '../features/calculations/worker-tasks';
+export * from '../features/customer-links/worker-tasks';

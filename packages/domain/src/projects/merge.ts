@@ -49,14 +49,15 @@ function mergeList<Entry extends Design | Adjustment>(
 /** A three-way merge: `remote`, with each field that `local` has changed since `base` taken from `local`. */
 export function mergeContent(versions: Versions<ProjectContent>): ProjectContent {
   const designs = mergeList(selectVersions(versions, 'designs'), mergeDesign);
+  // Each side may have removed the design that the other kept. A redacted `remote` has no design to lose.
+  const hasLostEveryDesign = designs.length === 0 && versions.remote.designs.length > 0;
   const adjustments = selectVersions(versions, 'adjustments');
   return {
     name: mergeValue(selectVersions(versions, 'name')),
     customerName: mergeValue(selectVersions(versions, 'customerName')),
     customerPhone: mergeValue(selectVersions(versions, 'customerPhone')),
     siteAddress: mergeValue(selectVersions(versions, 'siteAddress')),
-    // The list is empty when each side removed the design that the other kept.
-    designs: designs.length > 0 ? designs : versions.local.designs,
+    designs: hasLostEveryDesign ? versions.local.designs : designs,
     adjustments: {
       services: mergeList(selectVersions(adjustments, 'services')),
       freeLines: mergeList(selectVersions(adjustments, 'freeLines')),

@@ -2,21 +2,16 @@ import { customerLinkRoutes as routes } from '@pergola/api/routes/customer-links
 
 import { handlePublic, type RouteHandler } from '../../http/handle';
 import { getAssetFile } from '../../pages/page-assets';
+import { isSlowToDraw } from '../../workers/is-slow-to-draw';
 import type { Feature } from '../feature';
 import { acceptQuote } from '../quotes/accept-quote';
 import { declineQuote } from '../quotes/decline-quote';
 import { markQuoteOpened } from '../quotes/quote-links';
 import { ensureQuotePdf } from '../quotes/quote-pdf';
-import {
-  loadQuotedAssembly,
-  readCustomerLogo,
-  readCustomerPdf,
-  readCustomerPhoto,
-  renderDrawingFile,
-  renderSceneFile,
-} from './customer-files';
+import { loadQuotedAssembly, readCustomerLogo, readCustomerPdf, readCustomerPhoto } from './customer-files';
 import { loadRequestedQuote, runAsCustomer } from './run-as-customer';
 import { serveCustomerPage } from './serve-customer-page';
+import { renderDrawingFile, renderSceneFile } from './worker-tasks';
 
 function forbidIndexing({ route, run }: RouteHandler): RouteHandler {
   return {
@@ -40,12 +35,18 @@ const handlers = [
   handlePublic(routes.getCustomerLogo, readCustomerLogo),
   handlePublic(routes.getCustomerPhoto, readCustomerPhoto),
   handlePublic(routes.getCustomerPdf, readCustomerPdf),
-  handlePublic(routes.getCustomerDrawing, async (request) =>
-    renderDrawingFile(await loadQuotedAssembly(request), request.params.drawingName),
-  ),
-  handlePublic(routes.getCustomerScene, async (request) =>
-    renderSceneFile(await loadQuotedAssembly(request)),
-  ),
+  handlePublic(routes.getCustomerDrawing, async (request) => {
+    const input = { assembly: await loadQuotedAssembly(request), drawingName: request.params.drawingName };
+    return isSlowToDraw([input.assembly])
+      ? request.services.workerPool.run('renderDrawingFile', input)
+      : renderDrawingFile(input);
+  }),
+  handlePublic(routes.getCustomerScene, async (request) => {
+    const assembly = await loadQuotedAssembly(request);
+    return isSlowToDraw([assembly])
+      ? request.services.workerPool.run('renderSceneFile', assembly)
+      : renderSceneFile(assembly);
+  }),
   handlePublic(routes.getCustomerModel, async (request) =>
     request.services.workerPool.run('exportModel', {
       assembly: await loadQuotedAssembly(request),

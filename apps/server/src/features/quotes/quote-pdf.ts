@@ -8,6 +8,7 @@ import { runCompanyTransaction } from '../../db/database';
 import { getCompanyFilePath } from '../../files/file-store';
 import type { Job } from '../../jobs/job';
 import type { Services } from '../../services';
+import { isSlowToDraw } from '../../workers/is-slow-to-draw';
 import { readLogoDataUri } from '../company/logo-files';
 import { recordHistory } from '../history/record-history';
 import { getLinkUrl } from './quote-links';
@@ -115,7 +116,10 @@ export async function ensureQuotePdf(
   if (quote.pdfPath !== null) return { bytes: await readStoredFile(services, quote.pdfPath), quote };
 
   const document = await loadQuoteDocument(services, key.companyId, quote);
-  const bytes = await services.pdfRenderer.render(renderQuoteHtml(document));
+  const html = isSlowToDraw(document.content.assemblies)
+    ? await services.workerPool.run('renderQuoteHtml', document)
+    : renderQuoteHtml(document);
+  const bytes = await services.pdfRenderer.render(html);
   await storePdfOnce(services, key, { bytes, userId: null });
   return ensureQuotePdf(services, key);
 }

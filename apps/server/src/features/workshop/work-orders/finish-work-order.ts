@@ -1,4 +1,5 @@
 import { ProblemError } from '@pergola/domain/problems';
+import { findPendingBatch } from '@pergola/domain/workshop';
 
 import type { MemberContext } from '../../../http/handle';
 import { recordHistory } from '../../history/record-history';
@@ -18,9 +19,7 @@ export async function finishWorkOrder(context: MemberContext, id: string, revisi
   if (workOrder.revision !== revision) throw new ProblemError('work-order-changed');
   if (workOrder.status === 'done') return;
   assertInProduction(workOrder);
-  const pendingBatch = workOrder.batches.find((batch) =>
-    workOrder.bars.some((bar) => bar.batchId === batch.id && bar.status === 'planned'),
-  );
+  const pendingBatch = findPendingBatch(workOrder);
   if (pendingBatch)
     throw new ProblemError('work-order-in-batch', { number, batchNumber: pendingBatch.number });
 

@@ -1,0 +1,2 @@
+export { renderQuoteHtml } from '@pergola/documents/quote';
+export { writeQuotesFile } from './write-quotes-file';

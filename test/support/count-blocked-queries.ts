@@ -1,0 +1,10 @@
+import type { Database } from '@pergola/server/db/database';
+import { sql } from 'kysely';
+
+export async function countBlockedQueries(database: Database) {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(
+    database,
+  );
+  return rows.length;
+}
