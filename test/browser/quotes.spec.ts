@@ -8,6 +8,7 @@ import { expect, test } from '../support/browser-test';
 import { changeDesign, createTestProject, getProject, updateProject } from '../support/projects';
 import {
   createDraft,
+  createNumberedQuote,
   createOrder,
   createProjectWithSubtotal,
   createSentQuote,
@@ -15,6 +16,7 @@ import {
   listProjectQuotes,
 } from '../support/quotes';
 import { readPdf } from '../support/read-pdf';
+import { addTestPhoto } from '../support/scene';
 
 function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
@@ -56,6 +58,23 @@ test('a rep adds a second option, and the customer signs for the first on the ta
     status: 'approved',
     designs: [{ widthMm: 4000 }],
   });
+});
+
+test("a changed design does not inherit the last quote's picture", async ({ page, company, signIn }) => {
+  const api = await company.signIn('sales');
+  const { projectId, snapshotId } = await addTestPhoto(api, (await createTestProject(api)).id);
+  await createNumberedQuote(api, projectId, { snapshotId });
+  await updateProject(api, projectId, changeDesign({ widthMm: 3500 }));
+
+  await signIn('sales', `/app/projects/${projectId}/quote`);
+
+  await expect(page.getByRole('radio', { name: 'Drawing' })).toBeChecked();
+  await expect
+    .poll(() => listProjectQuotes(api, projectId))
+    .toMatchObject([
+      { number: null, snapshotId: null },
+      { number: 1, snapshotId },
+    ]);
 });
 
 test('a bookkeeper finds an accepted quote and invoices its deposit', async ({ page, company, signIn }) => {

@@ -31,11 +31,11 @@ export function createDrawingBlock({ bounds, shapes, labels }: Drawing, size: Si
   };
 }
 
-/** Shows a whole image inside a box of `size`. */
-export function createImageBlock(dataUri: string, size: Size, align: 'start' | 'centre'): Block {
+/** `start` fits the whole image at the start of a box of `size`; `cover` crops it to fill the box. */
+export function createImageBlock(dataUri: string, size: Size, fit: 'start' | 'cover'): Block {
   const { width, height } = size;
   return {
     height,
-    markup: html`<img class="${align}" width="${width}" height="${height}" alt="" src="${dataUri}" />`,
+    markup: html`<img class="${fit}" width="${width}" height="${height}" alt="" src="${dataUri}" />`,
   };
 }

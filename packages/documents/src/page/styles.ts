@@ -42,6 +42,7 @@ p{white-space:pre}
 svg,img{display:block}
 svg{direction:ltr}
 img{object-fit:contain}
+img.cover{object-fit:cover}
 .columns{display:flex;justify-content:space-between}
 .columns>div{flex:none}
 .centre{text-align:center}

@@ -12,6 +12,7 @@ import {
   layOutText,
   type Block,
 } from '../page';
+import { getAcceptanceStatement } from './quote-rows';
 import { quoteTexts } from './texts';
 
 const QR_CODE_SIZE = 124;
@@ -32,15 +33,16 @@ function createQrCodeBlock(url: string): Block {
 }
 
 /** The lines to sign on, beside the customer's link. */
-export function layOutAcceptance({ content, linkUrl }: QuoteDocument): Block[] {
+export function layOutAcceptance({ content, issue, linkUrl }: QuoteDocument, title: string): Block[] {
   const t = quoteTexts[content.language];
+  const statement = issue === null ? t('acceptanceText') : getAcceptanceStatement(content, title);
   const width = linkUrl === null ? CONTENT_WIDTH : CONTENT_WIDTH - QR_CODE_SIZE - GAP;
   const signatureLines = SIGNATURE_FIELDS.map((field) => ({
     width: (width + GAP) / SIGNATURE_FIELDS.length - GAP,
     blocks: [createSpace(70), createRule('ink'), createSpace(4), ...layOutText(t(field), CAPTION)],
   }));
   const columns = [
-    { width, blocks: [...layOutText(t('acceptanceText'), { width }), ...layOutColumns(signatureLines)] },
+    { width, blocks: [...layOutText(statement, { width }), ...layOutColumns(signatureLines)] },
   ];
   if (linkUrl !== null) {
     const caption = layOutText(t('scanLink'), { ...CAPTION, width: QR_CODE_SIZE, align: 'centre' });

@@ -37,9 +37,7 @@ function drawPicture(assembly: Assembly): Block {
 function layOutFigures(assembly: Assembly, pictureDataUri: string | null, language: Language): Block[] {
   const t = quoteTexts[language];
   const picture =
-    pictureDataUri === null
-      ? drawPicture(assembly)
-      : padBlock(createImageBlock(pictureDataUri, PICTURE_SIZE, 'centre'), { x: 0, y: 0 }, 'tint');
+    pictureDataUri === null ? drawPicture(assembly) : createImageBlock(pictureDataUri, PICTURE_SIZE, 'cover');
   const plan = createDrawingBlock(layOutPlan(assembly, PLAN_VIEWPORT), PLAN_VIEWPORT);
   const addCaption = (figure: Block, caption: string): Block[] => [
     stackBlocks([

@@ -1,11 +1,11 @@
 import { formatPct, quoteFieldTexts, type QuoteContent, type ReplacedOrder } from '@pergola/domain/quotes';
 import type { DecimalString } from '@pergola/engine';
-import { formatMoney, isolateLtr } from '@pergola/locale';
+import { formatMoney, isolateLtr, isolateText } from '@pergola/locale';
 import Big from 'big.js';
 
 import { quoteTexts } from './texts';
 
-// The PDF and the customer's page both show these rows.
+// The PDF, the app and the customer's page all show these rows.
 
 /** The amounts between the lines and the total. */
 export function listTotalSteps(content: QuoteContent): { label: string; amount: DecimalString }[] {
@@ -36,6 +36,15 @@ export function listClauses({ terms, notes, language }: QuoteContent): { label: 
     { label: getFieldName('otherTerms'), text: terms.otherTerms },
     { label: getFieldName('notes'), text: notes },
   ].filter(({ text }) => text.trim() !== '');
+}
+
+/** What the customer signs for. It names the total, which may be on another page than the signature. */
+export function getAcceptanceStatement({ language, company, totals }: QuoteContent, title: string): string {
+  return quoteTexts[language]('acceptanceStatement', {
+    title,
+    company: isolateText(company.name),
+    total: formatMoney(totals.total, company.currency),
+  });
 }
 
 /** A change order's table: what changed, its value before, and its value after. */

@@ -28,7 +28,7 @@ export function renderQuoteHtml(document: QuoteDocument): string {
       ...layOutPaymentStages(content),
       // The signature must share a page with terms that it accepts.
       ...keepWithNext(layOutTerms(content)),
-      ...layOutAcceptance(document),
+      ...layOutAcceptance(document, title),
     ],
   });
 }

@@ -12,7 +12,10 @@ export const quoteTexts = defineTexts({
   customer: { en: 'Prepared for', he: 'לכבוד' },
   site: { en: 'Site', he: 'כתובת ההתקנה' },
   planCaption: { en: 'Plan. Sizes in mm.', he: 'מבט על. המידות במ״מ.' },
-  pictureCaption: { en: 'Illustration. Colours are approximate.', he: 'הדמיה להמחשה. הגוונים מקורבים.' },
+  pictureCaption: {
+    en: 'Illustration. Colours are approximate.',
+    he: 'התמונה להמחשה בלבד. ייתכנו הבדלי גוון.',
+  },
   price: { en: 'Price', he: 'פירוט המחיר' },
   item: { en: 'Description', he: 'תיאור' },
   code: { en: 'Code', he: 'מק״ט' },
@@ -37,6 +40,10 @@ export const quoteTexts = defineTexts({
   acceptanceText: {
     en: 'I accept this quote and its terms.',
     he: 'קראתי את ההצעה ואת תנאיה, והיא מאושרת על ידי.',
+  },
+  acceptanceStatement: {
+    en: 'I accept {{title}} from {{company}}, with its specification and terms, for {{total}} including VAT.',
+    he: 'אני מאשר/ת את {{title}} של {{company}}, לרבות המפרט והתנאים, בסך {{total}} כולל מע״מ.',
   },
   signerName: { en: 'Full name', he: 'שם מלא' },
   signature: { en: 'Signature', he: 'חתימה' },

@@ -6,7 +6,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
-import { Screen, type ScreenProps } from '../../navigation';
+import { Screen, useAppNavigation, type ScreenProps } from '../../navigation';
 import { Button, Row, Stack, Text, useLanguage, useLayout, useTexts } from '../../ui';
 import { MarginPanel } from '../catalog/margin-panel';
 import { ProjectExportButton } from '../catalog/project-export-button';
@@ -34,11 +34,13 @@ interface BoqProps {
 function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
   const t = useTexts(boqTexts);
   const language = useLanguage();
+  const navigation = useAppNavigation();
   const { isPhone } = useLayout();
   const { formatMoney } = useFormatters();
   const canAdd = usePermission('boq.create');
   const canEdit = usePermission('boq.edit');
   const canRemove = usePermission('boq.delete');
+  const canQuote = usePermission('quotes.create');
   const editProject = useEditProject(project);
   const [isAdding, setIsAdding] = useState(false);
   const [openLineKey, setOpenLineKey] = useState<string | null>(null);
@@ -116,6 +118,12 @@ function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
               {formatMoney(calculation.subtotal)}
             </Text>
           </Stack>
+          {canQuote && !isPhone && (
+            <Button
+              label={t('quote')}
+              onPress={() => navigation.navigate('QuoteEditor', { projectId: project.id })}
+            />
+          )}
         </Row>
       }
     >

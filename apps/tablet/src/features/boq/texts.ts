@@ -8,7 +8,8 @@ export const boqTexts = defineTexts({
     en: 'This list is incomplete until the problem is fixed',
     he: 'הרשימה חלקית עד לתיקון הבעיה',
   },
-  openEditor: { en: 'Open the editor', he: 'חזרה לעריכה' },
+  openEditor: { en: 'Open the design', he: 'מעבר לתכנון' },
+  quote: { en: 'Quote', he: 'הצעת מחיר' },
 
   qty: { en: 'Quantity', he: 'כמות' },
   unit: { en: 'Unit', he: 'יחידה' },

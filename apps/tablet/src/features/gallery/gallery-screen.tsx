@@ -16,6 +16,7 @@ import { ProjectGate } from '../sync';
 import { galleryTexts } from './gallery-texts';
 import { SnapshotDialog } from './snapshot-dialog';
 import { SnapshotGrid } from './snapshot-grid';
+import { SnapshotPager } from './snapshot-pager';
 import { useSnapshotActions } from './use-snapshot-actions';
 import { useSnapshots } from './use-snapshots';
 
@@ -30,6 +31,7 @@ function Gallery({ project }: { project: Project }): ReactNode {
   const snapshots = useSnapshots(project.id);
   const { addSnapshot } = useSnapshotActions(project);
   const [openId, setOpenId] = useState<string | null>(null);
+  const snapshotIds = snapshots.data?.map(({ id }) => id) ?? [];
   const openSnapshot = snapshots.data?.find(({ id }) => id === openId);
   const addition = useMutation({
     async mutationFn(source: ImageOptions['source']) {
@@ -74,7 +76,12 @@ function Gallery({ project }: { project: Project }): ReactNode {
         }
       </QueryView>
       {openSnapshot && (
-        <SnapshotDialog project={project} snapshot={openSnapshot} onClose={() => setOpenId(null)} />
+        <SnapshotDialog
+          project={project}
+          snapshot={openSnapshot}
+          pager={<SnapshotPager snapshotIds={snapshotIds} value={openSnapshot.id} onChange={setOpenId} />}
+          onClose={() => setOpenId(null)}
+        />
       )}
     </Screen>
   );

@@ -7,10 +7,13 @@ export const galleryTexts = defineTexts({
   emptyTitle: { en: 'No pictures yet', he: 'עדיין אין תמונות' },
   emptyMessage: {
     en: 'Site photos, and pictures captured in 3D or AR, appear here and can go on the quote.',
-    he: 'צילומים מהשטח והדמיות מתלת־ממד וממציאות רבודה יופיעו כאן, ואפשר לצרף אותם להצעת המחיר.',
+    he: 'כאן נשמרים צילומים מהשטח והדמיות של הפרגולה. אפשר לצרף אותם להצעת המחיר.',
   },
   pending: { en: 'Waiting to upload', he: 'ממתינה להעלאה' },
   refused: { en: 'Not uploaded', he: 'לא הועלתה' },
+  previous: { en: 'Previous picture', he: 'התמונה הקודמת' },
+  next: { en: 'Next picture', he: 'התמונה הבאה' },
+  position: { en: '{{position}} of {{pictureCount}}', he: '{{position}} מתוך {{pictureCount}}' },
   share: { en: 'Share', he: 'שיתוף' },
   deleteTitle: { en: 'Delete this picture?', he: 'למחוק את התמונה?' },
   deleteMessage: {

@@ -16,15 +16,17 @@ import { SnapshotImage } from './snapshot-image';
 import { snapshotTexts } from './snapshot-texts';
 import { useSnapshotActions } from './use-snapshot-actions';
 
-const IMAGE_SHARE_OF_WINDOW = 0.62;
+const IMAGE_SHARE_OF_WINDOW = 0.56;
 
 interface SnapshotDialogProps {
   project: Project;
   snapshot: Snapshot;
+  /** Shown under the picture. */
+  pager: ReactNode;
   onClose: () => void;
 }
 
-export function SnapshotDialog({ project, snapshot, onClose }: SnapshotDialogProps): ReactNode {
+export function SnapshotDialog({ project, snapshot, pager, onClose }: SnapshotDialogProps): ReactNode {
   const t = useTexts(galleryTexts);
   const tCommon = useTexts(commonTexts);
   const title = useTexts(snapshotTexts)(snapshot.kind);
@@ -71,6 +73,7 @@ export function SnapshotDialog({ project, snapshot, onClose }: SnapshotDialogPro
       <View style={{ height: height * IMAGE_SHARE_OF_WINDOW }}>
         <SnapshotImage snapshot={snapshot} size="full" />
       </View>
+      {pager}
       {isConfirmingDelete && (
         <ConfirmDialog
           title={t('deleteTitle')}

@@ -3,7 +3,7 @@ import { hasProblemCode } from '@pergola/domain/problems';
 import type { Snapshot } from '@pergola/domain/snapshots';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useApi } from '../session';
+import { useApi, usePermission } from '../session';
 import { useIsOnline, useQueuedCalls, useSync } from '../sync';
 import { removeSnapshotFiles } from './snapshot-files';
 
@@ -24,6 +24,7 @@ function useUploadedSnapshots(projectId: string): UseQueryResult<Snapshot[]> {
   const files = useSync().getProjectFiles(projectId);
   return useQuery({
     queryKey: getSnapshotsQueryKey(projectId),
+    enabled: usePermission('design.view'),
     refetchInterval: POLL_INTERVAL_MS,
     async queryFn({ client, queryKey }) {
       const { items } = await api.call(snapshotRoutes.listSnapshots, { params: { projectId } });

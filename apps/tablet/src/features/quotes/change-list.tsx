@@ -2,8 +2,9 @@ import type { QuoteChange } from '@pergola/domain/quotes';
 import { defineTexts } from '@pergola/locale';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Icon, Row, Stack, Text, useTexts } from '../../ui';
+import { Icon, Row, SPACING, Stack, Text, useTexts } from '../../ui';
 
 const texts = defineTexts({
   none: { en: 'None', he: 'ללא' },
@@ -14,19 +15,25 @@ export function ChangeList({ changes }: { changes: QuoteChange[] }): ReactNode {
   const t = useTexts(texts);
   if (changes.length === 0) return <Text color="textMuted">{t('noChanges')}</Text>;
   return (
-    <Stack role="list">
+    <Stack role="list" gap="sm">
       {changes.map(({ label, before, after }, index) => (
-        <Stack key={index} role="listitem" gap="none">
-          <Text variant="label" color="textMuted">
+        <Row key={index} role="listitem" align="baseline">
+          <Text variant="label" color="textMuted" style={styles.label}>
             {label}
           </Text>
-          <Row gap="sm" wrap>
-            <Text color="textMuted">{before ?? t('none')}</Text>
-            <Icon source={ArrowRight} color="textMuted" size={16} isDirectional />
+          <Row gap="none" wrap grow style={styles.values}>
+            {before !== null && (
+              <>
+                <Text color="textMuted">{before}</Text>
+                <Icon source={ArrowRight} color="textMuted" size={16} isDirectional />
+              </>
+            )}
             <Text variant="strong">{after ?? t('none')}</Text>
           </Row>
-        </Stack>
+        </Row>
       ))}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ label: { width: '30%' }, values: { columnGap: SPACING.sm } });

@@ -10,13 +10,13 @@ export const changeTexts = defineTexts({
   overwrite: { en: 'Overwrite', he: 'שמירת השינויים שלי' },
   conflictHint: {
     en: 'Reload discards your changes. Overwrite saves only the fields that you changed, and keeps the rest.',
-    he: 'טעינה מחדש מבטלת את השינויים שלך. שמירת השינויים שלך מחליפה רק את השדות ששינית, והשאר נשמר.',
+    he: '״טעינה מחדש״ מבטלת את מה ששיניתם. ״שמירת השינויים שלי״ מעדכנת רק את השדות ששיניתם.',
   },
   discard: { en: 'Discard', he: 'ביטול השינוי' },
   saveAsNew: { en: 'Save as a new project', he: 'שמירה כפרויקט חדש' },
   localVersion: { en: 'On this device', he: 'במכשיר הזה' },
   remoteVersion: { en: 'On the server', he: 'בשרת' },
-  changedByYou: { en: 'Changed by you', he: 'השינוי שלך' },
+  changedByYou: { en: 'Changed by you', he: 'השינוי שלי' },
   changedBy: { en: 'Changed by {{name}}', he: 'שונה על ידי {{name}}' },
   changedOnServer: { en: 'Changed on the server', he: 'שונה בשרת' },
 

@@ -51,6 +51,15 @@ export function ConflictTable({
   const context = useDescriptionContext();
   const remote = conflict.project;
 
+  // An override that was only confirmed differs in no value that is shown.
+  const rows = listChangedFields(local, remote)
+    .map((field) => ({
+      field,
+      localValue: describeFieldValue(field, local, context),
+      remoteValue: describeFieldValue(field, remote, context),
+    }))
+    .filter(({ localValue, remoteValue }) => localValue !== remoteValue);
+
   function getRemoteAttribution(field: ChangedField): string | null {
     const changedKey = findChangedKey(field, base, remote);
     if (changedKey === undefined) return null;
@@ -72,20 +81,17 @@ export function ConflictTable({
           {t('remoteVersion')}
         </Text>
       </Row>
-      {listChangedFields(local, remote).map((field) => (
+      {rows.map(({ field, localValue, remoteValue }) => (
         <Stack key={getFieldKey(field)} gap="xs" testID="conflict-field">
           <Text variant="label" color="textMuted">
             {getFieldLabel(field, [local, remote], context)}
           </Text>
           <Row gap="sm" align="stretch">
             <VersionCell
-              value={describeFieldValue(field, local, context)}
+              value={localValue}
               attribution={findChangedKey(field, base, local) === undefined ? null : t('changedByYou')}
             />
-            <VersionCell
-              value={describeFieldValue(field, remote, context)}
-              attribution={getRemoteAttribution(field)}
-            />
+            <VersionCell value={remoteValue} attribution={getRemoteAttribution(field)} />
           </Row>
         </Stack>
       ))}

@@ -10,6 +10,7 @@ import { createSyncEngine, type SyncEngine, type SyncEngineOptions } from '../..
 import { useCatalog } from '../catalog/use-catalog';
 import { useLogoDataUri } from '../company/logo-query';
 import { useTemplates } from '../editor/templates/template-queries';
+import { useQuoteList } from '../quotes/list/use-quote-list';
 import { useQuoteDefaults } from '../quotes/quote-queries';
 import { useSession } from '../session';
 import { QueryProvider } from './query-provider';
@@ -49,6 +50,7 @@ function createClients(options: Omit<SyncEngineOptions, 'refetchQueries'>): {
 function OfflineDataLoader(): ReactNode {
   useCatalog();
   useQuoteDefaults();
+  useQuoteList({ filter: undefined, search: '' });
   useTemplates();
   useLogoDataUri(useSession().company.logoUrl);
   return null;

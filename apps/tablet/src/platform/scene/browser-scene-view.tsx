@@ -3,6 +3,7 @@ import type { ProfileHit } from '@pergola/scene/format';
 import type { Viewer, ViewerListeners } from '@pergola/scene/viewer';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { SceneViewProps } from '../../services/scene';
 
@@ -57,5 +58,12 @@ export function BrowserSceneView({
     [viewer],
   );
 
-  return <div ref={containerRef} style={{ position: 'absolute', inset: 0 }} />;
+  return (
+    <>
+      <div ref={containerRef} style={{ position: 'absolute', inset: 0 }} />
+      {viewer === null && (
+        <ActivityIndicator aria-hidden size="large" color="gray" style={StyleSheet.absoluteFill} />
+      )}
+    </>
+  );
 }

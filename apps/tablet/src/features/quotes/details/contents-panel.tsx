@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Panel, Stack, Text, useLanguage, useTexts, ValueRow } from '../../../ui';
 import { TotalsRows } from '../totals-rows';
 import { detailsTexts } from './details-texts';
+import { PergolaSummary } from './pergola-summary';
 
 export function ContentsPanel({ content }: { content: QuoteContent }): ReactNode {
   const t = useTexts(detailsTexts);
@@ -14,6 +15,9 @@ export function ContentsPanel({ content }: { content: QuoteContent }): ReactNode
   const { currency } = content.company;
   return (
     <Panel title={t('contents')} isList>
+      {content.designs.map((design) => (
+        <PergolaSummary key={design.id} content={content} design={design} />
+      ))}
       <Stack gap="sm" padding="lg">
         {getSummaryLines(content, language).map((line) => (
           <ValueRow key={line.key} label={line.name} value={formatMoney(line.lineTotal, currency)} />
@@ -27,7 +31,7 @@ export function ContentsPanel({ content }: { content: QuoteContent }): ReactNode
         {getStageAmounts(content.terms.paymentStages, content.totals.total).map((stage, index) => (
           <ValueRow
             key={index}
-            label={`${isolateText(stage.label)} ${formatPct(stage.pct)}`}
+            label={`${formatPct(stage.pct)} · ${isolateText(stage.label)}`}
             value={formatMoney(stage.amount, currency)}
           />
         ))}

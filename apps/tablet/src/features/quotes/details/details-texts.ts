@@ -2,7 +2,7 @@ import { defineTexts } from '@pergola/locale';
 
 export const detailsTexts = defineTexts({
   title: { en: 'Quote', he: 'הצעת מחיר' },
-  contents: { en: 'In this quote', he: 'מה בהצעה' },
+  contents: { en: 'In this quote', he: 'פרטי ההצעה' },
   followsProject: {
     en: 'This draft has no number yet. It follows the project until you generate it.',
     he: 'לטיוטה הזו עדיין אין מספר. היא מתעדכנת לפי הפרויקט עד להפקה.',
@@ -25,6 +25,8 @@ export const detailsTexts = defineTexts({
   },
   restoreDisplaced: { en: 'Restore the other design', he: 'שחזור התכנון הקודם' },
   viewDocument: { en: 'View the document', he: 'הצגת המסמך' },
+  call: { en: 'Call the customer', he: 'חיוג ללקוח' },
+  cannotCall: { en: 'This device cannot make calls', he: 'אי אפשר לחייג מהמכשיר הזה' },
   history: { en: 'Project history', he: 'היסטוריית הפרויקט' },
 
   accept: { en: 'Mark as accepted', he: 'סימון כמאושרת' },
@@ -49,8 +51,8 @@ export const detailsTexts = defineTexts({
   },
   delete: { en: 'Delete the draft', he: 'מחיקת הטיוטה' },
   deleteMessage: { en: 'This cannot be undone.', he: 'אי אפשר לבטל את המחיקה.' },
-  decline: { en: 'Mark as declined', he: 'סימון כנדחתה' },
-  declineMessage: { en: 'It can no longer be accepted.', he: 'לא יהיה אפשר לאשר אותה עוד.' },
+  decline: { en: 'Mark as declined', he: 'דחיית ההצעה' },
+  declineMessage: { en: 'It can no longer be accepted.', he: 'אחרי הדחייה הלקוח לא יוכל לאשר אותה.' },
   cancel: { en: 'Cancel the order', he: 'ביטול ההזמנה' },
   cancelMessage: {
     en: 'The job leaves production. Its invoices and payments stay on record.',

@@ -1,14 +1,18 @@
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import type { QuoteDetails } from '@pergola/domain/quotes';
+import { commonTexts } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
-import { Button, ErrorNotice, Notice, useTexts } from '../../../ui';
+import { Button, ErrorNotice, Notice, Text, useTexts } from '../../../ui';
 import { usePermission } from '../../session';
+import { useIsOnline } from '../../sync';
 import { useQuoteMutation } from '../use-quote-mutation';
 import { detailsTexts } from './details-texts';
 
 export function DisplacedDesignsNotice({ quote }: { quote: QuoteDetails }): ReactNode {
   const t = useTexts(detailsTexts);
+  const tCommon = useTexts(commonTexts);
+  const isOnline = useIsOnline();
   const canEditQuote = usePermission('quotes.edit');
   const canEditDesign = usePermission('design.edit');
   const restore = useQuoteMutation((api) =>
@@ -18,7 +22,13 @@ export function DisplacedDesignsNotice({ quote }: { quote: QuoteDetails }): Reac
   return (
     <>
       <Notice message={t('displacedDesigns')}>
-        <Button label={t('restoreDisplaced')} isBusy={restore.isPending} onPress={restore.mutate} />
+        {!isOnline && <Text color="textMuted">{tCommon('needsConnection')}</Text>}
+        <Button
+          label={t('restoreDisplaced')}
+          disabled={!isOnline}
+          isBusy={restore.isPending}
+          onPress={restore.mutate}
+        />
       </Notice>
       <ErrorNotice error={restore.error} />
     </>

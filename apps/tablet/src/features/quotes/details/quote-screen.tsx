@@ -7,25 +7,11 @@ import {
   quoteFieldTexts,
   type QuoteDetails,
 } from '@pergola/domain/quotes';
-import Clock from 'lucide-react-native/icons/clock';
-import FileText from 'lucide-react-native/icons/file-text';
-import Folder from 'lucide-react-native/icons/folder';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
-import {
-  Button,
-  ListRow,
-  Panel,
-  Row,
-  Stack,
-  Text,
-  useLanguage,
-  useLayout,
-  useTexts,
-  ValueRow,
-} from '../../../ui';
+import { Button, Panel, Row, Stack, Text, useLanguage, useLayout, useTexts, ValueRow } from '../../../ui';
 import { useFormatters, usePermission } from '../../session';
 import { PendingScreen } from '../pending-screen';
 import { QuoteListPanel } from '../quote-list-panel';
@@ -38,6 +24,7 @@ import { ContentsPanel } from './contents-panel';
 import { detailsTexts } from './details-texts';
 import { DisplacedDesignsNotice } from './displaced-designs-notice';
 import { LedgerPanel } from './ledger-panel';
+import { LinksPanel } from './links-panel';
 import { ProgressPanel } from './progress-panel';
 import { QuoteMenu } from './quote-menu';
 
@@ -52,7 +39,6 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
   const { projectId, copy } = quote;
   const projectQuotes = useProjectQuotes(projectId).data ?? [];
   const otherQuotes = projectQuotes.filter(({ id }) => id !== quote.id);
-  const Columns = isWide ? Row : Stack;
 
   function renderEditorButton(labelKey: 'continueDraft' | 'newQuote' | 'changeOrder'): ReactNode {
     return (
@@ -83,6 +69,26 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
     </>
   );
 
+  const ledger = hasLedger(quote) && <LedgerPanel quote={quote} />;
+  const contents = copy ? (
+    <>
+      <ContentsPanel content={copy.content} />
+      <ComparisonPanel copy={copy} otherQuotes={otherQuotes} />
+    </>
+  ) : (
+    <Panel>
+      <Text>{t('followsProject')}</Text>
+      <ValueRow label={tField('total')} value={formatMoney(quote.total)} isTotal />
+    </Panel>
+  );
+  const followUp = (
+    <>
+      {copy && <ProgressPanel quote={quote} />}
+      <LinksPanel quote={quote} />
+    </>
+  );
+  const otherQuotesPanel = <QuoteListPanel title={t('otherQuotes')} quotes={otherQuotes} />;
+
   return (
     <Screen
       title={getQuoteTitle(quote, language)}
@@ -92,46 +98,25 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
       footer={footer}
     >
       <DisplacedDesignsNotice quote={quote} />
-      <Columns gap="lg" align={isWide ? 'flex-start' : undefined}>
-        <Stack gap="lg" grow={isWide}>
-          {hasLedger(quote) && <LedgerPanel quote={quote} />}
-          {copy ? (
-            <>
-              <ContentsPanel content={copy.content} />
-              <ComparisonPanel copy={copy} otherQuotes={otherQuotes} />
-            </>
-          ) : (
-            <Panel>
-              <Text>{t('followsProject')}</Text>
-              <ValueRow label={tField('total')} value={formatMoney(quote.total)} isTotal />
-            </Panel>
-          )}
-        </Stack>
-        <Stack gap="lg" style={isWide && styles.sideColumn}>
-          {copy && <ProgressPanel quote={quote} />}
-          <Panel isList>
-            {copy && (
-              <ListRow
-                icon={FileText}
-                title={t('viewDocument')}
-                onPress={() => navigation.navigate('QuoteDocument', { quoteId: quote.id })}
-              />
-            )}
-            <ListRow
-              icon={Folder}
-              title={quote.projectName}
-              subtitle={tField('projectName')}
-              onPress={() => navigation.navigate('ProjectEditor', { projectId }, { pop: true })}
-            />
-            <ListRow
-              icon={Clock}
-              title={t('history')}
-              onPress={() => navigation.navigate('ProjectHistory', { projectId })}
-            />
-          </Panel>
-          <QuoteListPanel title={t('otherQuotes')} quotes={otherQuotes} />
-        </Stack>
-      </Columns>
+      {isWide ? (
+        <Row gap="lg" align="flex-start">
+          <Stack gap="lg" grow>
+            {ledger}
+            {contents}
+          </Stack>
+          <Stack gap="lg" style={styles.sideColumn}>
+            {followUp}
+            {otherQuotesPanel}
+          </Stack>
+        </Row>
+      ) : (
+        <>
+          {ledger}
+          {followUp}
+          {contents}
+          {otherQuotesPanel}
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
+import type { Project } from '@pergola/domain/projects';
 import {
   QUOTE_LAYOUTS,
   QUOTE_TEXT_LIMITS,
   quoteFieldTexts,
+  type Quote,
   type QuoteSettings,
 } from '@pergola/domain/quotes';
 import { LANGUAGES } from '@pergola/locale';
@@ -11,16 +13,18 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { ChoiceGroup, FormField, Panel, Row, useTexts } from '../../../ui';
 import { editorTexts } from './editor-texts';
 import { PictureField } from './picture-field';
+import { usePictureReset } from './use-picture-reset';
 
-export function DocumentPanel({
-  form,
-  projectId,
-}: {
+interface DocumentPanelProps {
   form: UseFormReturn<QuoteSettings>;
-  projectId: string;
-}): ReactNode {
+  project: Project;
+  quotes: Quote[];
+}
+
+export function DocumentPanel({ form, project, quotes }: DocumentPanelProps): ReactNode {
   const t = useTexts(editorTexts);
   const tField = useTexts(quoteFieldTexts);
+  const isPictureOutdated = usePictureReset(form, project, quotes);
   const { control, setValue } = form;
   const [language, layout, snapshotId] = useWatch({ control, name: ['language', 'layout', 'snapshotId'] });
   return (
@@ -42,7 +46,8 @@ export function DocumentPanel({
         onChange={(value) => setValue('layout', value)}
       />
       <PictureField
-        projectId={projectId}
+        projectId={project.id}
+        hint={isPictureOutdated ? t('outdatedPicture') : undefined}
         value={snapshotId}
         onChange={(value) => setValue('snapshotId', value)}
       />

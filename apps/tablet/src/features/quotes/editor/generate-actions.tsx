@@ -46,6 +46,7 @@ export function GenerateActions({
   const [isCheckingOverrides, setIsCheckingOverrides] = useState(false);
 
   const disabledReason = blockingReason ?? (isOnline ? null : 'offline');
+  const unchangedOrder = blockingReason === 'unchangedOrder' ? content.replacedOrder : null;
   const staleLines = content.lines.filter((line) => line.override?.isStale);
   const serverContent = getServerContent(generate.error);
 
@@ -84,15 +85,24 @@ export function GenerateActions({
             onPress={() => shareDraft.mutate(printer)}
           />
         )}
-        <Button
-          label={t('generate')}
-          icon={FileText}
-          variant="primary"
-          grow={isPhone}
-          disabled={disabledReason !== null}
-          isBusy={generate.isPending}
-          onPress={startGenerating}
-        />
+        {unchangedOrder ? (
+          <Button
+            label={t('openOrder')}
+            variant="primary"
+            grow={isPhone}
+            onPress={() => navigation.popTo('Quote', { quoteId: unchangedOrder.quoteId })}
+          />
+        ) : (
+          <Button
+            label={t('generate')}
+            icon={FileText}
+            variant="primary"
+            grow={isPhone}
+            disabled={disabledReason !== null}
+            isBusy={generate.isPending}
+            onPress={startGenerating}
+          />
+        )}
       </Row>
       {isCheckingOverrides && (
         <StaleOverridesDialog

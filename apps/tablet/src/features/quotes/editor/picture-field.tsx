@@ -15,18 +15,21 @@ import {
   useTexts,
 } from '../../../ui';
 import { SnapshotImage, useSnapshots } from '../../gallery';
+import { snapshotTexts } from '../../gallery/snapshot-texts';
 import { editorTexts } from './editor-texts';
 
 interface PictureFieldProps {
   projectId: string;
+  hint: string | undefined;
   /** A snapshot's id, or null for the drawn picture. */
   value: string | null;
   onChange: (snapshotId: string | null) => void;
 }
 
 /** Renders nothing while there is nothing to choose. */
-export function PictureField({ projectId, value, onChange }: PictureFieldProps): ReactNode {
+export function PictureField({ projectId, hint, value, onChange }: PictureFieldProps): ReactNode {
   const t = useTexts(editorTexts);
+  const tSnapshot = useTexts(snapshotTexts);
   const label = useTexts(quoteFieldTexts)('picture');
   const styles = useStyles();
   const snapshots = useSnapshots(projectId).data ?? [];
@@ -52,7 +55,7 @@ export function PictureField({ projectId, value, onChange }: PictureFieldProps):
   }
 
   return (
-    <Field label={label}>
+    <Field label={label} hint={hint}>
       <Row role="radiogroup" aria-label={label} gap="sm" wrap>
         {renderTile(
           null,
@@ -65,7 +68,7 @@ export function PictureField({ projectId, value, onChange }: PictureFieldProps):
         {snapshots.map((snapshot, index) =>
           renderTile(
             snapshot.id,
-            t(snapshot.kind, { position: index + 1 }),
+            `${tSnapshot(snapshot.kind)} ${index + 1}`,
             <SnapshotImage snapshot={snapshot} size="thumbnail" />,
           ),
         )}

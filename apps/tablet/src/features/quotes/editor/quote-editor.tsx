@@ -118,7 +118,7 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
           contentContainerStyle={styles.form}
         >
           <ErrorNotice error={draft.saveError} />
-          {problems.length > 0 && (
+          {problems.length > 0 ? (
             <Notice
               tone="danger"
               title={t('problemsTitle')}
@@ -129,11 +129,15 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
                 onPress={() => navigation.popTo('ProjectEditor', { projectId: project.id })}
               />
             </Notice>
+          ) : (
+            <>
+              <OrderChangesPanel content={content} />
+              <PricePanel form={form} content={content} />
+              <StarterPricesNotice />
+              <MarginPanel lines={content.lines} revenue={content.totals.afterDiscount} />
+            </>
           )}
-          <OrderChangesPanel content={content} />
-          <PricePanel form={form} content={content} />
-          <MarginPanel lines={content.lines} revenue={content.totals.afterDiscount} />
-          <DocumentPanel form={form} projectId={project.id} />
+          <DocumentPanel form={form} project={project} quotes={quotes} />
           <TermsPanel
             defaultTerms={getBaseTerms(defaults, settings.language, order)}
             overrides={form.getValues('termOverrides')}
@@ -143,7 +147,6 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
             title={t('projectQuotes')}
             quotes={quotes.filter((quote) => quote.number !== null)}
           />
-          <StarterPricesNotice />
         </ScrollView>
         {(isWide || isPreviewChosen) && (
           <View style={styles.previewPane}>

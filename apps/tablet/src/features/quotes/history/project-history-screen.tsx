@@ -2,21 +2,26 @@ import { quoteRoutes, type HistoryEntry } from '@pergola/api/routes/quotes';
 import { isolateLtr, isolateText } from '@pergola/locale';
 import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
+import Factory from 'lucide-react-native/icons/factory';
 import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
+import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Screen, type ScreenProps } from '../../../navigation';
 import {
-  CONTENT_MAX_WIDTH,
-  Divider,
+  createStyles,
   EmptyState,
   ListRow,
   QueryView,
+  SPACING,
   useLanguage,
+  useLayout,
   useTexts,
+  type IconSource,
 } from '../../../ui';
 import { useApi, useFormatters, useSession } from '../../session';
 import { useProject } from '../../sync';
@@ -24,18 +29,29 @@ import { QUOTES_KEY } from '../query-keys';
 import { describeHistoryEntry, mergeAutosaves } from './describe-history';
 import { historyTexts } from './history-texts';
 
+function getActionIcon(action: string): IconSource {
+  if (/^quote\.(invoice|payment|refund)-/.test(action)) return Banknote;
+  if (action.startsWith('quote.')) return FileText;
+  if (action.startsWith('snapshot.')) return Images;
+  return action.startsWith('project.') ? Folder : Factory;
+}
+
 function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const t = useTexts(historyTexts);
+  const styles = useStyles();
+  const { isPhone } = useLayout();
   const language = useLanguage();
   const { currency } = useSession().company;
   const time = isolateLtr(useFormatters().formatDateTime(entry.createdAt));
   const actorName = entry.details.isByCustomer ? t('customer') : entry.userName;
   return (
-    <ListRow
-      icon={entry.action.startsWith('quote.') ? FileText : Folder}
-      title={describeHistoryEntry(entry, language, currency)}
-      subtitle={actorName ? `${isolateText(actorName)} · ${time}` : time}
-    />
+    <View style={[styles.row, !isPhone && styles.wideRow]}>
+      <ListRow
+        icon={getActionIcon(entry.action)}
+        title={describeHistoryEntry(entry, language, currency)}
+        subtitle={actorName ? `${isolateText(actorName)} · ${time}` : time}
+      />
+    </View>
   );
 }
 
@@ -60,24 +76,23 @@ export function ProjectHistoryScreen({ projectId }: ScreenProps<'ProjectHistory'
     <Screen title={t('title')} subtitle={project?.name} layout="fill">
       <QueryView query={history}>
         {(entries) => (
-          <View style={styles.column}>
-            <FlashList
-              data={entries}
-              keyExtractor={(entry) => String(entry.id)}
-              renderItem={({ item }) => <HistoryRow entry={item} />}
-              ItemSeparatorComponent={Divider}
-              ListEmptyComponent={<EmptyState icon={Clock} title={t('empty')} />}
-              onEndReached={() => history.hasNextPage && void history.fetchNextPage({ cancelRefetch: false })}
-              maintainVisibleContentPosition={{ disabled: true }}
-              tabIndex={0}
-            />
-          </View>
+          <FlashList
+            data={entries}
+            keyExtractor={(entry) => String(entry.id)}
+            renderItem={({ item }) => <HistoryRow entry={item} />}
+
+            ListEmptyComponent={<EmptyState icon={Clock} title={t('empty')} />}
+            onEndReached={() => history.hasNextPage && void history.fetchNextPage({ cancelRefetch: false })}
+            maintainVisibleContentPosition={{ disabled: true }}
+            tabIndex={0}
+          />
         )}
       </QueryView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: CONTENT_MAX_WIDTH.narrow, alignSelf: 'center' },
-});
+const useStyles = createStyles((colors) => ({
+  row: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.rule },
+  wideRow: { paddingHorizontal: SPACING.md },
+}));

@@ -1,11 +1,13 @@
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import type { QuoteFilter } from '@pergola/domain/quotes';
+import { commonTexts } from '@pergola/locale';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { Screen, useAppNavigation } from '../../../navigation';
@@ -18,12 +20,15 @@ import {
   ErrorNotice,
   QueryView,
   SearchField,
+  SPACING,
   Stack,
+  Text,
   useLanguage,
   useLayout,
   useTexts,
 } from '../../../ui';
 import { useApi } from '../../session';
+import { useIsOnline } from '../../sync';
 import { listTexts } from './list-texts';
 import { MonthlyChart } from './monthly-chart';
 import { QuoteRow } from './quote-row';
@@ -43,11 +48,13 @@ const SEARCH_DELAY_MS = 200;
 
 export function QuotesScreen(): ReactNode {
   const t = useTexts(listTexts);
+  const tCommon = useTexts(commonTexts);
   const language = useLanguage();
   const navigation = useAppNavigation();
   const api = useApi();
   const { isPhone } = useLayout();
   const { sharing } = useServices();
+  const isOnline = useIsOnline();
   const [filter, setFilter] = useState<QuoteFilter>();
   const [searchText, setSearchText] = useState('');
   const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
@@ -77,7 +84,7 @@ export function QuotesScreen(): ReactNode {
 
   const header = (
     <>
-      <Stack padding={isPhone ? 'md' : 'lg'}>
+      <Stack padding="md" style={!isPhone && styles.wideMargins}>
         <ErrorNotice error={exportList.error} />
         {overview && <MonthlyChart months={overview.months} />}
         <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
@@ -112,20 +119,28 @@ export function QuotesScreen(): ReactNode {
       title={t('title')}
       layout="fill"
       actions={
-        <Button
-          label={t('export')}
-          icon={Download}
-          isLabelHidden={isPhone}
-          isBusy={exportList.isPending}
-          onPress={exportList.mutate}
-        />
+        <>
+          {!isOnline && (
+            <Text variant="caption" color="textMuted">
+              {tCommon('needsConnection')}
+            </Text>
+          )}
+          <Button
+            label={t('export')}
+            icon={Download}
+            isLabelHidden={isPhone}
+            disabled={!isOnline}
+            isBusy={exportList.isPending}
+            onPress={exportList.mutate}
+          />
+        </>
       }
     >
       <FlashList
         data={quotes.data}
         keyExtractor={(quote) => quote.id}
         renderItem={({ item }) => <QuoteRow quote={item} />}
-        ItemSeparatorComponent={Divider}
+
         ListHeaderComponent={header}
         ListEmptyComponent={<QueryView query={quotes}>{() => emptyState}</QueryView>}
         onEndReached={() => quotes.hasNextPage && void quotes.fetchNextPage({ cancelRefetch: false })}
@@ -135,3 +150,5 @@ export function QuotesScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ wideMargins: { paddingHorizontal: SPACING.xl } });

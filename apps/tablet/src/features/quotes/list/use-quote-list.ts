@@ -9,7 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useApi } from '../../session';
+import { useApi, usePermission } from '../../session';
 import { QUOTES_KEY } from '../query-keys';
 
 interface QuoteSelection {
@@ -25,6 +25,7 @@ export function useQuoteList(selection: QuoteSelection): UseInfiniteQueryResult<
     queryKey: [QUOTES_KEY, 'list', selection],
     queryFn: ({ pageParam }) =>
       api.call(quoteRoutes.listQuotes, { query: { ...selection, cursor: pageParam ?? undefined } }),
+    enabled: usePermission('quotes.view'),
     initialPageParam: null as number | null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),

@@ -4,6 +4,7 @@ import { buildLinkMessage } from './link-message';
 
 const QUOTE = {
   number: 41,
+  customerName: 'Dana Cohen',
   replacesQuoteId: null,
   language: 'en' as const,
   linkUrl: 'https://pergola.example/q/ab12',
@@ -15,6 +16,14 @@ test.each([
   ['ask at the gate', '/'],
 ])('the phone number %j opens WhatsApp at %s', (phone, expectedPath) => {
   expect(new URL(buildLinkMessage(QUOTE, 'Shade', phone).whatsappUrl).pathname).toBe(expectedPath);
+});
+
+test.each([
+  ['Dana Cohen', 'Hello Dana Cohen,'],
+  ['', 'Quote 41 from Shade'],
+])('the message to a customer named %j starts with %j', (customerName, expectedLine) => {
+  const [firstLine] = buildLinkMessage({ ...QUOTE, customerName }, 'Shade', '').text.split('\n');
+  expect(firstLine).toBe(expectedLine);
 });
 
 test("a company's name cannot add a field to the mail", () => {

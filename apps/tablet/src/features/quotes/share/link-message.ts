@@ -19,13 +19,14 @@ function toInternationalDigits(phone: string): string {
 
 /** In the quote's language. */
 export function buildLinkMessage(
-  quote: Pick<Quote, 'number' | 'replacesQuoteId' | 'language' | 'linkUrl'>,
+  quote: Pick<Quote, 'number' | 'replacesQuoteId' | 'language' | 'linkUrl' | 'customerName'>,
   companyName: string,
   customerPhone: string,
 ): LinkMessage {
   const t = shareTexts[quote.language];
   const subject = t('subject', { title: getQuoteTitle(quote, quote.language), company: companyName });
-  const text = [subject, t('invitation'), quote.linkUrl].join('\n');
+  const greeting = quote.customerName === '' ? [] : [t('greeting', { name: quote.customerName })];
+  const text = [...greeting, subject, t('invitation'), quote.linkUrl].join('\n');
   return {
     text,
     whatsappUrl: `https://wa.me/${toInternationalDigits(customerPhone)}?text=${encodeURIComponent(text)}`,

@@ -1,5 +1,6 @@
 import { signerSchema } from '@pergola/api/routes/quote-schemas';
 import { quoteRoutes } from '@pergola/api/routes/quotes';
+import { getAcceptanceStatement } from '@pergola/documents/quote';
 import {
   getDisplayStatus,
   getQuoteTitle,
@@ -9,7 +10,7 @@ import {
   type QuoteContent,
   type Signer,
 } from '@pergola/domain/quotes';
-import { commonTexts, formatMoney, isolateText } from '@pergola/locale';
+import { commonTexts } from '@pergola/locale';
 import Eraser from 'lucide-react-native/icons/eraser';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -26,7 +27,6 @@ import {
   FormField,
   Row,
   SPACING,
-  Stack,
   Text,
   useLanguage,
   useSchemaForm,
@@ -36,20 +36,19 @@ import { useIsOnline } from '../../sync';
 import { PendingScreen } from '../pending-screen';
 import { useQuote } from '../quote-queries';
 import { useQuoteMutation } from '../use-quote-mutation';
+import { LanguageScope } from './language-scope';
 import { SignaturePad } from './signature-pad';
 import { signingTexts } from './signing-texts';
 
-function SigningForm({ quote, company }: { quote: Quote; company: QuoteContent['company'] }): ReactNode {
-  const t = useTexts(signingTexts);
-  const tCommon = useTexts(commonTexts);
+/** The customer holds the tablet, so the form is in the quote's language. */
+function SigningForm({ quote, content }: { quote: Quote; content: QuoteContent }): ReactNode {
+  const { language } = quote;
+  const t = signingTexts[language];
+  const tCommon = commonTexts[language];
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const title = getQuoteTitle(quote, useLanguage());
-  const statement = signingTexts[quote.language]('statement', {
-    title: getQuoteTitle(quote, quote.language),
-    company: isolateText(company.name),
-    total: formatMoney(quote.total, company.currency),
-  });
+  const statement = getAcceptanceStatement(content, getQuoteTitle(quote, language));
   const [isDrawing, setIsDrawing] = useState(false);
   const form = useSchemaForm(signerSchema, { signerName: quote.customerName, signature: [] });
   const {
@@ -70,7 +69,7 @@ function SigningForm({ quote, company }: { quote: Quote; company: QuoteContent['
   }
 
   const footer = (
-    <Stack gap="sm">
+    <LanguageScope language={language} style={styles.footer}>
       <ErrorNotice error={accept.error} />
       <Row justify="flex-end" wrap>
         {!isOnline && <Text color="textMuted">{tCommon('needsConnection')}</Text>}
@@ -83,33 +82,31 @@ function SigningForm({ quote, company }: { quote: Quote; company: QuoteContent['
           onPress={form.handleSubmit((signer) => accept.mutate(signer))}
         />
       </Row>
-    </Stack>
+    </LanguageScope>
   );
 
   return (
     <Screen title={title} subtitle={quote.projectName} layout="fill" footer={footer}>
-      <ScrollView
-        scrollEnabled={!isDrawing}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.column}
-      >
-        <Text variant="heading">{isolateText(statement)}</Text>
-        <Row>
-          <Button
-            label={t('readQuote')}
-            variant="link"
-            icon={FileText}
-            onPress={() => navigation.navigate('QuoteDocument', { quoteId: quote.id })}
-          />
-        </Row>
-        <FormField control={form.control} name="signerName" label={t('signerName')} autoComplete="off" />
-        <Field
-          label={t('signature')}
-          hint={t('signatureHint')}
-          error={fieldState.error && t('signatureHint')}
-        >
-          <SignaturePad value={signature} onChange={setSignature} onDrawingChange={changeDrawingState} />
-        </Field>
+      <ScrollView scrollEnabled={!isDrawing} keyboardShouldPersistTaps="handled">
+        <LanguageScope language={language} style={styles.column}>
+          <Text variant="heading">{statement}</Text>
+          <Row>
+            <Button
+              label={t('readQuote')}
+              variant="link"
+              icon={FileText}
+              onPress={() => navigation.navigate('QuoteDocument', { quoteId: quote.id })}
+            />
+          </Row>
+          <FormField control={form.control} name="signerName" label={t('signerName')} autoComplete="off" />
+          <Field
+            label={t('signature')}
+            hint={t('signatureHint')}
+            error={fieldState.error && t('signatureHint')}
+          >
+            <SignaturePad value={signature} onChange={setSignature} onDrawingChange={changeDrawingState} />
+          </Field>
+        </LanguageScope>
       </ScrollView>
     </Screen>
   );
@@ -123,7 +120,7 @@ export function SigningScreen({ quoteId }: ScreenProps<'QuoteSigning'>): ReactNo
   const quote = query.data;
   if (quote === undefined) return <PendingScreen title={t('sign')} query={query} />;
   if (quote.copy && isQuoteAcceptable(quote, new Date()))
-    return <SigningForm quote={quote} company={quote.copy.content.company} />;
+    return <SigningForm quote={quote} content={quote.copy.content} />;
   return (
     <Screen title={t('sign')}>
       <EmptyState icon={FileText} title={tStatus(getDisplayStatus(quote, new Date()))}>
@@ -134,6 +131,7 @@ export function SigningScreen({ quoteId }: ScreenProps<'QuoteSigning'>): ReactNo
 }
 
 const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm },
   column: {
     width: '100%',
     maxWidth: CONTENT_MAX_WIDTH.narrow,

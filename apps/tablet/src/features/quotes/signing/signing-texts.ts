@@ -2,10 +2,6 @@ import { defineTexts } from '@pergola/locale';
 
 export const signingTexts = defineTexts({
   sign: { en: 'Sign now', he: 'החתמת הלקוח' },
-  statement: {
-    en: 'I accept {{title}} from {{company}}, with its specification and terms, for {{total}} including VAT.',
-    he: 'אני מאשר/ת את {{title}} של {{company}}, על המפרט והתנאים שבה, בסך {{total}} כולל מע״מ.',
-  },
   readQuote: { en: 'Read the quote', he: 'קריאת ההצעה' },
   openQuote: { en: 'Open the quote', he: 'מעבר להצעה' },
   signerName: { en: 'Full name', he: 'שם מלא' },

@@ -1,8 +1,9 @@
 import type { Language } from '@pergola/locale';
 import type { ShadeStudy } from '@pergola/scene/sun';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Select, Stack, Text, useLanguage, useTexts } from '../../../ui';
+import { Row, Select, SPACING, Stack, Text, useLanguage, useTexts } from '../../../ui';
 import { SliderField } from '../slider-field';
 import { viewerTexts } from './viewer-texts';
 
@@ -40,34 +41,47 @@ export function ShadeControls({ study, isSunUp, onChange }: ShadeControlsProps):
   const t = useTexts(viewerTexts);
   const language = useLanguage();
   return (
-    <Stack gap="sm">
-      <SliderField
-        label={t('hour')}
-        valueText={formatHour(study.hour)}
-        value={study.hour}
-        {...HOUR_RANGE}
-        onChange={(hour) => onChange({ ...study, hour })}
-      />
-      <SliderField
-        label={t('month')}
-        valueText={formatMonth(study.month, language)}
-        value={study.month}
-        {...MONTH_RANGE}
-        onChange={(month) => onChange({ ...study, month })}
-      />
-      <Select
-        isInline
-        label={t('facing')}
-        options={COMPASS_POINTS.map((point, index) => ({
-          value: index * DEGREES_PER_POINT,
-          label: t(point),
-        }))}
-        value={study.facingDeg}
-        onChange={(facingDeg) => onChange({ ...study, facingDeg })}
-      />
+    <Stack gap="xs">
+      <Row gap="sm" wrap style={styles.controls}>
+        <View style={styles.control}>
+          <SliderField
+            label={t('hour')}
+            valueText={formatHour(study.hour)}
+            value={study.hour}
+            {...HOUR_RANGE}
+            onChange={(hour) => onChange({ ...study, hour })}
+          />
+        </View>
+        <View style={styles.control}>
+          <SliderField
+            label={t('month')}
+            valueText={formatMonth(study.month, language)}
+            value={study.month}
+            {...MONTH_RANGE}
+            onChange={(month) => onChange({ ...study, month })}
+          />
+        </View>
+        <View style={styles.control}>
+          <Select
+            isInline
+            label={t('facing')}
+            options={COMPASS_POINTS.map((point, index) => ({
+              value: index * DEGREES_PER_POINT,
+              label: t(point),
+            }))}
+            value={study.facingDeg}
+            onChange={(facingDeg) => onChange({ ...study, facingDeg })}
+          />
+        </View>
+      </Row>
       <Text variant="caption" color={isSunUp ? 'textMuted' : 'warning'}>
         {t(isSunUp ? 'sunBasis' : 'sunDown')}
       </Text>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { columnGap: SPACING.xxl },
+  control: { flexGrow: 1, flexBasis: 300, maxWidth: '100%' },
+});

@@ -3,10 +3,10 @@ import { ScrollView, View } from 'react-native';
 
 import { createStyles, Row, SPACING, useLayout } from '../../../ui';
 
-const SIDE_PANEL_WIDTH = 340;
+const GROUP_WIDTH = 340;
 
 interface ViewerLayoutProps {
-  /** Beside the picture on a tablet, and under it on a phone. */
+  /** Between the picture and the toolbar. */
   panel: ReactNode;
   toolbar: ReactNode;
   children: ReactNode;
@@ -17,18 +17,13 @@ export function ViewerLayout({ panel, toolbar, children }: ViewerLayoutProps): R
   const { isPhone } = useLayout();
   return (
     <>
-      <View style={[styles.fill, !isPhone && styles.row]}>
-        <View style={styles.fill}>{children}</View>
-        {panel ? (
-          <ScrollView
-            style={isPhone ? styles.bottomPanel : styles.sidePanel}
-            contentContainerStyle={styles.panelContent}
-          >
-            {panel}
-          </ScrollView>
-        ) : null}
-      </View>
-      <Row gap="sm" padding={isPhone ? 'sm' : 'md'} justify="space-between" wrap style={styles.toolbar}>
+      <View style={styles.picture}>{children}</View>
+      {panel ? (
+        <ScrollView style={[styles.bar, styles.panel]} contentContainerStyle={styles.panelContent}>
+          {panel}
+        </ScrollView>
+      ) : null}
+      <Row gap="sm" padding={isPhone ? 'sm' : 'md'} justify="space-between" wrap style={styles.bar}>
         {toolbar}
       </Row>
     </>
@@ -42,19 +37,11 @@ export function ToolbarGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  fill: { flex: 1 },
-  row: { flexDirection: 'row' },
-  sidePanel: {
-    flexGrow: 0,
-    width: SIDE_PANEL_WIDTH,
-    backgroundColor: colors.surface,
-    borderStartWidth: 1,
-    borderColor: colors.rule,
-  },
-  bottomPanel: { flexGrow: 0, maxHeight: '48%', backgroundColor: colors.surface },
-  panelContent: { padding: SPACING.md },
-  toolbar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.rule },
+  picture: { flex: 1 },
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.rule },
+  panel: { flexGrow: 0, maxHeight: '40%' },
+  panelContent: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   // With no definite width, Yoga stretches a group that holds a growing control across the whole toolbar.
-  group: { width: SIDE_PANEL_WIDTH },
+  group: { width: GROUP_WIDTH },
   phoneGroup: { width: '100%' },
 }));

@@ -41,6 +41,12 @@ function Viewer({ project, assembly }: DesignProps): ReactNode {
   const capture = useCapture(project, viewRef, { kind: '3d' });
   const canCapture = usePermission('project.edit');
 
+  function captureWithoutHighlight(): void {
+    selectProfile(null);
+    // The picture may go on a quote, so the view first draws a frame with no selection.
+    requestAnimationFrame(() => capture.mutate());
+  }
+
   const toolbar = (
     <>
       <ToolbarGroup>
@@ -64,7 +70,7 @@ function Viewer({ project, assembly }: DesignProps): ReactNode {
       <ToolbarGroup>
         <Row gap="xl" justify="space-between">
           <Toggle label={t('shade')} value={isStudyingShade} onChange={setIsStudyingShade} />
-          {canCapture && <CaptureButton capture={capture} />}
+          {canCapture && <CaptureButton capture={capture} onPress={captureWithoutHighlight} />}
         </Row>
       </ToolbarGroup>
     </>

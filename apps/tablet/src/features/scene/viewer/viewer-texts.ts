@@ -5,7 +5,7 @@ export const viewerTexts = defineTexts({
   corner: { en: 'Corner', he: 'פינה' },
   front: { en: 'Front', he: 'חזית' },
   side: { en: 'Side', he: 'צד' },
-  top: { en: 'Top', he: 'מעל' },
+  top: { en: 'Top', he: 'מלמעלה' },
   under: { en: 'Under', he: 'מתחת' },
   hint: { en: 'Drag to rotate. Tap a profile for its details.', he: 'גררו לסיבוב. הקישו על פרופיל לפרטים.' },
   code: { en: 'Code', he: 'מק״ט' },
