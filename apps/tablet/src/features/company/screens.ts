@@ -1,4 +1,4 @@
-import { defineScreen, type ScreenDefinition } from '../../navigation';
+import { defineScreen, type ScreenDefinition } from '../../navigation/screen-definition';
 
 export const companyScreens: ScreenDefinition[] = [
   defineScreen({

@@ -33,7 +33,12 @@ export const ProjectLinks = memo(function ProjectLinks({
   const links = [
     { screen: 'Viewer', label: t('model'), icon: Rotate3d, isAvailable: permissions.includes('design.view') },
     { screen: 'Ar', label: t('ar'), icon: Scan, isAvailable: isArAvailable },
-    { screen: 'Gallery', label: t('gallery'), icon: Images, isAvailable: true },
+    {
+      screen: 'Gallery',
+      label: t('gallery'),
+      icon: Images,
+      isAvailable: permissions.includes('design.view'),
+    },
     { screen: 'Boq', label: t('boq'), icon: List, isAvailable: permissions.includes('boq.view') },
     {
       screen: 'CutList',

@@ -1,4 +1,5 @@
-import { defineScreen, type ScreenDefinition, type ScreenTarget } from '../../navigation';
+import { defineScreen, type ScreenDefinition } from '../../navigation/screen-definition';
+import type { ScreenTarget } from '../../navigation/screen-params';
 
 function getParent({ projectId }: { projectId: string }): ScreenTarget {
   return { name: 'ProjectEditor', params: { projectId } };
