@@ -5,6 +5,7 @@ import type { SystemRoleKey } from '@pergola/domain/permissions';
 import type { Transaction } from '@pergola/server/db/database';
 import { grantEntitlement } from '@pergola/server/features/billing/grant-entitlement';
 import { createCompany, type CreatedCompany } from '@pergola/server/features/company/create-company';
+import { addYears } from 'date-fns/addYears';
 
 export interface CompanySeed {
   profile: Partial<Company> & Pick<Company, 'name'>;
@@ -12,8 +13,6 @@ export interface CompanySeed {
   passwordHash: string;
   isEntitled: boolean;
 }
-
-const ENTITLEMENT_DURATION_MS = 365 * 24 * 60 * 60 * 1000;
 
 export async function insertUser(
   transaction: Transaction,
@@ -41,7 +40,7 @@ export async function insertCompany(
       .execute();
   }
   if (isEntitled) {
-    const expiresAt = new Date(Date.now() + ENTITLEMENT_DURATION_MS).toISOString();
+    const expiresAt = addYears(new Date(), 1).toISOString();
     const context = { transaction, member: { companyId, userId: null }, now: new Date() };
     await grantEntitlement(context, { plan: 'yearly', expiresAt });
   }

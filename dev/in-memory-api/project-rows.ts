@@ -1,20 +1,11 @@
 import { ProblemError } from '@pergola/domain/problems';
-import {
-  APPROVED_STATUSES,
-  canViewAllProjects,
-  type Project,
-  type ProjectRevision,
-} from '@pergola/domain/projects';
+import { canViewProject, type Project, type ProjectRevision } from '@pergola/domain/projects';
 
 import type { CallContext } from './handler';
 import { getRow } from './tables';
 
 function isVisible({ user, role }: CallContext, project: Project): boolean {
-  return (
-    canViewAllProjects(role.permissions) ||
-    APPROVED_STATUSES.includes(project.status) ||
-    project.createdBy === user.id
-  );
+  return canViewProject({ userId: user.id, permissions: role.permissions }, project);
 }
 
 /** The latest revision of each project that changed after `cursor`. A hidden project reads as deleted. */

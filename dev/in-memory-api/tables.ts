@@ -8,8 +8,7 @@ import type { ProjectRevision } from '@pergola/domain/projects';
 import type { QuoteDetails } from '@pergola/domain/quotes';
 import type { PriceList } from '@pergola/engine';
 import { createStarterPriceList } from '@pergola/engine/starter';
-
-const ENTITLEMENT_DURATION_MS = 365 * 24 * 60 * 60 * 1000;
+import { addYears } from 'date-fns/addYears';
 
 /** The omitted fields are derived when a quote is read. */
 export type QuoteRow = Omit<QuoteDetails, 'projectName' | 'customerName' | 'subtotal' | 'total' | 'balance'>;
@@ -50,7 +49,7 @@ export function createTables({ getEmail, password, isEntitled }: TableSeed): Tab
     active: true,
     plan: 'yearly',
     trial: false,
-    expiresAt: new Date(Date.now() + ENTITLEMENT_DURATION_MS).toISOString(),
+    expiresAt: addYears(new Date(), 1).toISOString(),
     willRenew: false,
     source: 'operator',
   };

@@ -5,16 +5,16 @@ import {
   assertCanAssignRole,
   assertUsableRole,
   canGrantPermissions,
+  INVITATION_LIFETIME_DAYS,
   isOwnerRole,
   normalizeEmail,
   type Member,
 } from '@pergola/domain/accounts';
 import { ProblemError } from '@pergola/domain/problems';
+import { addDays } from 'date-fns/addDays';
 
 import { handle } from './handler';
 import { getRow, type Tables } from './tables';
-
-const INVITATION_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 function getEditableMember(tables: Tables, memberId: string): Member {
   const member = getRow(tables.members, memberId);
@@ -41,7 +41,7 @@ export const teamHandlers = [
       roleId: body.roleId,
       status: 'invited',
       email,
-      invitationExpiresAt: new Date(Date.now() + INVITATION_LIFETIME_MS).toISOString(),
+      invitationExpiresAt: addDays(new Date(), INVITATION_LIFETIME_DAYS).toISOString(),
     };
     tables.members = [...tables.members.filter((row) => row.email !== email), member];
     return member;

@@ -1,10 +1,10 @@
-import { normalizeEmail } from '@pergola/domain/accounts';
+import { INVITATION_LIFETIME_DAYS, normalizeEmail } from '@pergola/domain/accounts';
 import type { Language } from '@pergola/locale';
 import { Command } from 'commander';
 
 import { issueInvitation } from '../features/team/issue-invitation';
 import { lockTeam } from '../features/team/lock-team';
-import { addInvitationLink, INVITATION_LIFETIME_DAYS } from '../features/team/send-invitation';
+import { addInvitationLink } from '../features/team/send-invitation';
 import { withdrawInvitation } from '../features/team/withdraw-invitation';
 import { companyIdOption, languageOption, ownerEmailOption } from './options';
 import { runAdminTransaction, type AdminContext } from './run-admin-transaction';

@@ -32,6 +32,8 @@ export interface Role {
   systemKey: SystemRoleKey | null;
 }
 
+export const INVITATION_LIFETIME_DAYS = 7;
+
 export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
 export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 

@@ -34,6 +34,13 @@ export function canViewAllProjects(permissions: readonly Permission[]): boolean 
   return permissions.includes('project.edit') || permissions.includes('quotes.view');
 }
 
+export function canViewProject(
+  { userId, permissions }: { userId: string; permissions: readonly Permission[] },
+  { status, createdBy }: Project,
+): boolean {
+  return canViewAllProjects(permissions) || APPROVED_STATUSES.includes(status) || createdBy === userId;
+}
+
 /** Empties the prices and designs that `permissions` do not cover. */
 export function redactProject(project: Project, permissions: readonly Permission[]): Project {
   const canViewPrices = PRICE_PERMISSIONS.some((permission) => permissions.includes(permission));

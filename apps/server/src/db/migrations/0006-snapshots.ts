@@ -19,7 +19,7 @@ call isolate_by_company('snapshots');
 -- A trigger, so that the files also go when the row's project or company is deleted.
 create function remove_snapshot_files() returns trigger language plpgsql as $$
 begin
-  perform enqueue_job('remove-snapshot-files', json_build_object(
+  perform enqueue_job('remove_snapshot_files', json_build_object(
     'companyId', old.company_id, 'imagePath', old.image_path, 'thumbnailPath', old.thumbnail_path
   ), null);
   return null;

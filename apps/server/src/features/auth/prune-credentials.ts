@@ -1,3 +1,5 @@
+import { subSeconds } from 'date-fns/subSeconds';
+
 import type { Job } from '../../jobs/job';
 import { REFRESH_TOKEN_LIFETIME_SECONDS } from './sessions';
 
@@ -8,7 +10,7 @@ export const pruneCredentialsJob: Job<unknown> = {
   async run(_payload, services) {
     const { database } = services;
     const now = services.getCurrentTime();
-    const oldestValidRefresh = new Date(now.getTime() - REFRESH_TOKEN_LIFETIME_SECONDS * 1000);
+    const oldestValidRefresh = subSeconds(now, REFRESH_TOKEN_LIFETIME_SECONDS);
     await database
       .deleteFrom('sessions')
       .where('refreshedAt', '<', oldestValidRefresh.toISOString())

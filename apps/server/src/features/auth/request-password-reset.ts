@@ -2,6 +2,7 @@ import { normalizeIP } from '@fastify/rate-limit';
 import { accountRoutes } from '@pergola/api/routes/account';
 import { normalizeEmail } from '@pergola/domain/accounts';
 import { defineTexts, isolateLtr } from '@pergola/locale';
+import { addHours } from 'date-fns/addHours';
 
 import type { RequestContext } from '../../http/handle';
 import { enqueueJob, type Job } from '../../jobs/job';
@@ -9,7 +10,7 @@ import { sendMail } from '../../mail/send-mail';
 import { createLink } from './link-tokens';
 import { countAttempt, getThrottle } from './throttle';
 
-const LINK_LIFETIME_MS = 60 * 60 * 1000;
+const LINK_LIFETIME_HOURS = 1;
 
 const texts = defineTexts({
   subject: { en: 'Reset your Pergola password', he: 'איפוס הסיסמה באפליקציית פרגולה' },
@@ -41,7 +42,7 @@ export const sendPasswordResetJob: Job<{ email: string }> = {
       accountRoutes.getPasswordResetPage,
       user.language,
     );
-    const expiresAt = new Date(services.getCurrentTime().getTime() + LINK_LIFETIME_MS).toISOString();
+    const expiresAt = addHours(services.getCurrentTime(), LINK_LIFETIME_HOURS).toISOString();
     await database.insertInto('passwordResets').values({ tokenHash, userId: user.id, expiresAt }).execute();
 
     const t = texts[user.language];

@@ -1,11 +1,12 @@
 import { hash } from 'node:crypto';
 
 import { ProblemError } from '@pergola/domain/problems';
+import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
 
 import type { Services } from '../../services';
 
-const WINDOW_MS = 15 * 60 * 1000;
+const WINDOW_MINUTES = 15;
 
 /** The attempts allowed in one window. A whole workshop can share one client address. */
 const ATTEMPT_LIMITS = {
@@ -41,7 +42,7 @@ export async function assertAttemptsLeft(services: Services, throttles: Throttle
 /** Counts one attempt against each throttle in order, and refuses it at the first whose limit it exceeds. */
 export async function countAttempt(services: Services, throttles: Throttle[]): Promise<void> {
   const now = services.getCurrentTime();
-  const expiresAt = new Date(now.getTime() + WINDOW_MS).toISOString();
+  const expiresAt = addMinutes(now, WINDOW_MINUTES).toISOString();
   const isWindowOpen = sql`throttle_counters.expires_at > ${now}`;
   for (const { key, limit } of throttles) {
     const { attemptCount } = await services.database

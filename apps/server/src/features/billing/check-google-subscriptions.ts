@@ -1,10 +1,11 @@
 import { hasProblemCode, ProblemError } from '@pergola/domain/problems';
+import { addHours } from 'date-fns/addHours';
 
 import { enqueueJob, type Job } from '../../jobs/job';
 import { applyStoreUpdate } from './apply-store-update';
 
 /** The queue retries a failed check by itself, so the schedule does not queue it again sooner than this. */
-const REQUEUE_DELAY_MS = 6 * 60 * 60 * 1000;
+const REQUEUE_DELAY_HOURS = 6;
 
 /** Reads a subscription again, and acknowledges it: Google refunds a purchase that stays unacknowledged for 3 days. */
 export const checkGoogleSubscriptionJob: Job<{ purchaseToken: string }> = {
@@ -38,7 +39,7 @@ export const queueGoogleChecksJob: Job<unknown> = {
     await services.database.transaction().execute(async (transaction) => {
       const dueSubscriptions = await transaction
         .updateTable('billingSubscriptions')
-        .set({ nextCheckAt: new Date(now.getTime() + REQUEUE_DELAY_MS).toISOString() })
+        .set({ nextCheckAt: addHours(now, REQUEUE_DELAY_HOURS).toISOString() })
         .where('source', '=', 'google')
         .where('nextCheckAt', '<=', now.toISOString())
         .returning('subscriptionId as purchaseToken')

@@ -1,6 +1,7 @@
 import { androidpublisher, auth, type androidpublisher_v3 } from '@googleapis/androidpublisher';
 import { findPlan } from '@pergola/domain/billing';
 import { ProblemError } from '@pergola/domain/problems';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import type { GoogleSettings } from '../../store-settings';
 import type { Purchase } from './purchase';
@@ -17,12 +18,11 @@ export interface GoogleStore {
   acknowledgePurchase(purchase: GooglePurchase): Promise<void>;
 }
 
-const HOUR_MS = 60 * 60 * 1000;
 const REQUEST_TIMEOUT_MS = 20_000;
-const ACTIVE_CHECK_INTERVAL_MS = 6 * HOUR_MS;
-const SUSPENDED_CHECK_INTERVAL_MS = HOUR_MS;
+const ACTIVE_CHECK_INTERVAL_MS = 6 * millisecondsInHour;
+const SUSPENDED_CHECK_INTERVAL_MS = millisecondsInHour;
 /** Google renews at the moment of expiry, so access must last until a scheduled check has seen the renewal. */
-const RENEWAL_MARGIN_MS = HOUR_MS;
+const RENEWAL_MARGIN_MS = millisecondsInHour;
 
 /** A cancelled subscription keeps its paid period. */
 const ACCESS_STATES = ['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'];

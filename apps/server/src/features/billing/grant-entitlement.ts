@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { Entitlement } from '@pergola/domain/accounts';
 
-import { savePurchase, type BillingContext } from './save-purchase';
+import type { ActorContext } from '../actor';
+import { savePurchase } from './save-purchase';
 
 /** Records an operator's grant, which supersedes the company's earlier grants. Store subscriptions still count. */
 export function grantEntitlement(
-  context: BillingContext,
+  context: ActorContext,
   { plan, expiresAt }: Pick<Entitlement, 'plan' | 'expiresAt'>,
 ): Promise<Entitlement> {
   const { companyId } = context.member;

@@ -3,20 +3,15 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Entitlement } from '@pergola/domain/accounts';
 import { deriveEntitlement, type SubscriptionState } from '@pergola/domain/billing';
 
-import type { Transaction } from '../../db/database';
+import type { ActorContext } from '../actor';
+import { lockCompany } from '../company/load-company';
 import { recordHistory } from '../history/record-history';
 import type { Purchase } from './purchase';
-
-export interface BillingContext {
-  transaction: Transaction;
-  member: { companyId: string; userId: string | null };
-  now: Date;
-}
 
 export function listSubscriptions({
   transaction,
   member,
-}: BillingContext): Promise<(SubscriptionState & { subscriptionId: string })[]> {
+}: ActorContext): Promise<(SubscriptionState & { subscriptionId: string })[]> {
   return transaction
     .selectFrom('billingTransactions as period')
     .innerJoin('billingSubscriptions as subscription', (join) =>
@@ -38,7 +33,7 @@ export function listSubscriptions({
 
 /** Ends the subscription's running periods now, and stops checking it. */
 async function revokeSubscription(
-  { transaction, member, now }: BillingContext,
+  { transaction, member, now }: ActorContext,
   { source, subscriptionId }: Pick<Purchase, 'source' | 'subscriptionId'>,
 ): Promise<void> {
   const key = { companyId: member.companyId, source, subscriptionId };
@@ -56,7 +51,7 @@ async function revokeSubscription(
     .execute();
 }
 
-async function upsertPurchase({ transaction, member }: BillingContext, purchase: Purchase): Promise<void> {
+async function upsertPurchase({ transaction, member }: ActorContext, purchase: Purchase): Promise<void> {
   const { source, subscriptionId, period, renewal } = purchase;
   const key = { companyId: member.companyId, source, subscriptionId };
   const { purchasedAt, ...periodChanges } = period;
@@ -82,7 +77,7 @@ async function upsertPurchase({ transaction, member }: BillingContext, purchase:
     .execute();
 }
 
-async function updateEntitlement(context: BillingContext): Promise<Entitlement> {
+async function updateEntitlement(context: ActorContext): Promise<Entitlement> {
   const { transaction, member, now } = context;
   const entitlement = deriveEntitlement(await listSubscriptions(context), now);
   const previousEntitlement = await transaction
@@ -102,14 +97,9 @@ async function updateEntitlement(context: BillingContext): Promise<Entitlement> 
 }
 
 /** Stores `purchase` for the context's company, and derives its entitlement again. Safe to repeat. */
-export async function savePurchase(context: BillingContext, purchase: Purchase): Promise<Entitlement> {
+export async function savePurchase(context: ActorContext, purchase: Purchase): Promise<Entitlement> {
   // Two subscriptions of one company can change at once, and each derivation must see the other's rows.
-  await context.transaction
-    .selectFrom('companies')
-    .select('id')
-    .where('id', '=', context.member.companyId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockCompany(context);
   await upsertPurchase(context, purchase);
   if (purchase.replacedSubscriptionId !== null) {
     await revokeSubscription(context, {

@@ -3,6 +3,7 @@ import { ProblemError } from '@pergola/domain/problems';
 import { listSeriesItemIds } from '@pergola/engine';
 
 import type { LongRunningContext, MemberContext } from '../../http/handle';
+import { loadCompany } from '../company/load-company';
 import { lockPriceList, recordPriceListChange } from './change-price-list';
 import { selectCostedItemsJson, upsertCostedItems } from './costed-items';
 import type { PriceListSnapshot } from './import/stored-items';
@@ -21,12 +22,14 @@ export async function previewPriceListImport(
 ): Promise<ImportPreview> {
   const { snapshot, company } = await runTransaction(async (context) => ({
     snapshot: await loadSnapshot(context),
-    company: await context.transaction
-      .selectFrom('companies')
-      .select(['currency', 'defaultVatPct'])
-      .executeTakeFirstOrThrow(),
+    company: await loadCompany(context),
   }));
-  return services.workerPool.run('previewImport', { file, snapshot, options: { ...options, ...company } });
+  const { currency, defaultVatPct } = company;
+  return services.workerPool.run('previewImport', {
+    file,
+    snapshot,
+    options: { ...options, currency, defaultVatPct },
+  });
 }
 
 export async function applyPriceListImport(

@@ -4,6 +4,7 @@ import { ProblemError } from '@pergola/domain/problems';
 import type { MemberContext } from '../../http/handle';
 import { recordHistory } from '../history/record-history';
 import { listTimeZones } from './list-time-zones';
+import { lockCompany } from './load-company';
 
 const CURRENCIES = Intl.supportedValuesOf('currency');
 
@@ -34,12 +35,7 @@ export async function updateCompany(
   if (currency !== undefined) assertSupported('currency', currency, CURRENCIES);
 
   // The lock keeps a quote from taking a number between the check and the update.
-  const company = await transaction
-    .selectFrom('companies')
-    .selectAll()
-    .where('id', '=', member.companyId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const company = await lockCompany(context);
   if (changes.nextQuoteNo !== undefined && changes.nextQuoteNo < company.nextQuoteNo) {
     throw new ProblemError('quote-number-too-low', { nextQuoteNo: company.nextQuoteNo });
   }

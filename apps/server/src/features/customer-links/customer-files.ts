@@ -1,12 +1,11 @@
 import { getLogoHash } from '@pergola/api/routes/company';
 import { ProblemError } from '@pergola/domain/problems';
-import { getQuoteTitle } from '@pergola/domain/quotes';
 import type { Assembly } from '@pergola/engine';
 import sharp from 'sharp';
 
 import type { FileResponse } from '../../http/handle';
 import { readLogo } from '../company/logo-files';
-import { ensureQuotePdf } from '../quotes/quote-pdf';
+import { loadQuotePdfFile } from '../quotes/quote-pdf';
 import type { CustomerQuote } from './customer-quotes';
 import { loadRequestedQuote, type LinkRequest } from './run-as-customer';
 
@@ -31,8 +30,7 @@ export async function loadQuotedAssembly(
 
 export async function readCustomerPdf(request: LinkRequest): Promise<FileResponse> {
   const { companyId, id } = await loadVisibleQuote(request);
-  const { bytes, quote } = await ensureQuotePdf(request.services, { companyId, quoteId: id });
-  return { bytes, contentType: 'application/pdf', fileName: `${getQuoteTitle(quote, quote.language)}.pdf` };
+  return loadQuotePdfFile(request.services, { companyId, quoteId: id });
 }
 
 export async function readCustomerLogo(request: LinkRequest): Promise<FileResponse> {

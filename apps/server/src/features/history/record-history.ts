@@ -1,10 +1,5 @@
 import type { Transaction } from '../../db/database';
-
-interface HistoryActor {
-  companyId: string;
-  /** Null when a customer or the server itself acts. */
-  userId: string | null;
-}
+import type { Actor } from '../actor';
 
 interface HistoryEvent {
   /** `<subject>.<past participle>`, such as `quote.sent`. */
@@ -16,7 +11,7 @@ interface HistoryEvent {
 
 /** Every write calls this inside its own transaction. */
 export async function recordHistory(
-  { transaction, member }: { transaction: Transaction; member: HistoryActor },
+  { transaction, member }: { transaction: Transaction; member: Actor },
   { action, projectId, details = {} }: HistoryEvent,
 ): Promise<void> {
   await transaction

@@ -1,6 +1,7 @@
 import { buildPath } from '@pergola/api';
 import { modelRoutes, type ModelFileName } from '@pergola/api/routes/models';
 import { ProblemError } from '@pergola/domain/problems';
+import { addSeconds } from 'date-fns/addSeconds';
 
 import { runCompanyTransaction } from '../../db/database';
 import { handle, handlePublic } from '../../http/handle';
@@ -25,7 +26,7 @@ export const modelsFeature: Feature = {
       return {
         glbUrl: buildUrl('pergola.glb'),
         usdzUrl: buildUrl('pergola.usdz'),
-        expiresAt: new Date(now.getTime() + LINK_LIFETIME_SECONDS * 1000).toISOString(),
+        expiresAt: addSeconds(now, LINK_LIFETIME_SECONDS).toISOString(),
       };
     }),
 

@@ -1,8 +1,9 @@
 import { ProblemError } from '@pergola/domain/problems';
 import { assembleProject, type Assembly } from '@pergola/engine';
 
+import type { ActorContext } from '../actor';
 import { loadCatalog } from '../catalog/load-price-list';
-import { loadProject, type ProjectContext } from '../projects/load-project';
+import { loadProject } from '../projects/load-project';
 
 export interface DesignKey {
   projectId: string;
@@ -10,7 +11,7 @@ export interface DesignKey {
 }
 
 export async function loadAssembly(
-  context: ProjectContext,
+  context: ActorContext,
   { projectId, designId }: DesignKey,
 ): Promise<Assembly> {
   const project = await loadProject(context, projectId);

@@ -4,6 +4,7 @@ import { assembleProject } from '@pergola/engine';
 
 import type { MemberContext } from '../../http/handle';
 import { loadCatalog } from '../catalog/load-price-list';
+import { loadCompany } from '../company/load-company';
 import { loadProject } from '../projects/load-project';
 
 /** Refuses a project with design problems, because its cut list would lack parts. */
@@ -14,10 +15,6 @@ export async function loadProjectPlans(
   const project = await loadProject(context, projectId);
   const assembledProject = assembleProject(project.designs, await loadCatalog(context));
   if (assembledProject.problems.length > 0) throw new ProblemError('plans-blocked');
-  const company = await context.transaction
-    .selectFrom('companies')
-    .select(['name', 'timeZone'])
-    .where('id', '=', context.member.companyId)
-    .executeTakeFirstOrThrow();
+  const company = await loadCompany(context);
   return { project, assembledProject, company, now: context.now };
 }

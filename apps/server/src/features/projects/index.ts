@@ -8,7 +8,7 @@ import { deleteProject } from './delete-project';
 import { listBoqLines, listCutBars } from './list-calculated-rows';
 import { listProjectChanges } from './list-project-changes';
 import { listProjects } from './list-projects';
-import { presentProject, selectProject } from './read-project';
+import { buildProjectResponse, selectProject } from './read-project';
 import { setProjectArchived } from './set-project-archived';
 import { updateProject } from './update-project';
 
@@ -16,7 +16,7 @@ export const projectsFeature: Feature = {
   handlers: [
     handle(projectRoutes.listProjects, (context) => listProjects(context, context.query)),
     handle(projectRoutes.listProjectChanges, (context) => listProjectChanges(context, context.query.since)),
-    handleRowRead(projectRoutes.getProject, ({ params }) => selectProject(params.id), presentProject),
+    handleRowRead(projectRoutes.getProject, ({ params }) => selectProject(params.id), buildProjectResponse),
     handle(projectRoutes.createProject, async (context) =>
       redactProject(await createProject(context, context.body), context.member.permissions),
     ),

@@ -2,12 +2,13 @@ import type { RouteOutput } from '@pergola/api';
 import type { projectRoutes } from '@pergola/api/routes/projects';
 import { CALC_VERSION } from '@pergola/engine';
 
+import type { ActorContext } from '../actor';
 import { loadPriceListRevision } from '../catalog/load-price-list';
-import { lockProject, type ProjectContext } from './load-project';
+import { lockProject } from './load-project';
 import { storeCalculation } from './store-calculation';
 
 /** Recalculates the stored rows when the price list or the engine has changed since they were written. */
-async function refreshCalculation(context: ProjectContext, projectId: string): Promise<void> {
+async function refreshCalculation(context: ActorContext, projectId: string): Promise<void> {
   const project = await lockProject(context, projectId);
   const currentLine = await context.transaction
     .selectFrom('boqLines')
@@ -22,7 +23,7 @@ async function refreshCalculation(context: ProjectContext, projectId: string): P
 }
 
 export async function listBoqLines(
-  context: ProjectContext,
+  context: ActorContext,
   projectId: string,
 ): Promise<RouteOutput<typeof projectRoutes.listBoqLines>> {
   await refreshCalculation(context, projectId);
@@ -36,7 +37,7 @@ export async function listBoqLines(
 }
 
 export async function listCutBars(
-  context: ProjectContext,
+  context: ActorContext,
   projectId: string,
 ): Promise<RouteOutput<typeof projectRoutes.listCutBars>> {
   await refreshCalculation(context, projectId);

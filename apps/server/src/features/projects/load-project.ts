@@ -1,4 +1,3 @@
-import type { Permission } from '@pergola/domain/permissions';
 import { ProblemError } from '@pergola/domain/problems';
 import {
   APPROVED_STATUSES,
@@ -8,24 +7,10 @@ import {
 } from '@pergola/domain/projects';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 
-import type { Transaction } from '../../db/database';
 import type { Tables } from '../../db/tables';
+import type { Actor, ActorContext } from '../actor';
 
-interface ProjectActor {
-  companyId: string;
-  /** Null when a customer or the server itself acts. */
-  userId: string | null;
-  /** Omitted when no member acts; every project of the company is then visible. */
-  permissions?: readonly Permission[];
-}
-
-export interface ProjectContext {
-  transaction: Transaction;
-  now: Date;
-  member: ProjectActor;
-}
-
-type ReadContext = Pick<ProjectContext, 'transaction' | 'member'>;
+type ReadContext = Pick<ActorContext, 'transaction' | 'member'>;
 
 export const PROJECT_COLUMNS = [
   'id',
@@ -45,12 +30,12 @@ export const PROJECT_COLUMNS = [
 ] as const;
 
 /** The statuses at which `member` sees other users' projects; null for every status. */
-export function getVisibleStatuses({ permissions }: ProjectActor): ProjectStatus[] | null {
+export function getVisibleStatuses({ permissions }: Actor): ProjectStatus[] | null {
   return permissions === undefined || canViewAllProjects(permissions) ? null : APPROVED_STATUSES;
 }
 
-/** A condition on the `projects` table. */
-export function isProjectVisible(member: ProjectActor): Expression<SqlBool> {
+/** `canViewProject` as a condition on the `projects` table. */
+function buildVisibilityCondition(member: Actor): Expression<SqlBool> {
   const statuses = getVisibleStatuses(member);
   return statuses === null
     ? sql`true`
@@ -66,7 +51,7 @@ export function selectVisibleProjects({
     .selectFrom('projects')
     .select(PROJECT_COLUMNS)
     .where('companyId', '=', member.companyId)
-    .where(isProjectVisible(member));
+    .where(buildVisibilityCondition(member));
 }
 
 export function loadProject(context: ReadContext, id: string): Promise<Project> {

@@ -8,12 +8,13 @@ import {
 import { sql, type UpdateObject } from 'kysely';
 
 import type { Tables } from '../../db/tables';
-import { PROJECT_COLUMNS, type ProjectContext } from './load-project';
+import type { ActorContext } from '../actor';
+import { PROJECT_COLUMNS } from './load-project';
 import { getIndexedText } from './search-text';
 
 /** Writes `columns` as the next version of a locked project. */
 export function saveVersion(
-  { transaction, now }: ProjectContext,
+  { transaction, now }: ActorContext,
   project: Project,
   columns: UpdateObject<Tables, 'projects'>,
 ): Promise<Project> {
@@ -28,7 +29,7 @@ export function saveVersion(
 
 /** Writes `changes` as the next version of a locked project, and records who changed each field. */
 export function saveContent(
-  context: ProjectContext,
+  context: ActorContext,
   project: Project,
   changes: ProjectChanges,
 ): Promise<Project> {

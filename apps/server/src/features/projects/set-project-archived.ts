@@ -1,11 +1,12 @@
 import type { Project } from '@pergola/domain/projects';
 
+import type { ActorContext } from '../actor';
 import { recordHistory } from '../history/record-history';
-import { lockProject, type ProjectContext } from './load-project';
+import { lockProject } from './load-project';
 import { saveVersion } from './save-project';
 
 export async function setProjectArchived(
-  context: ProjectContext,
+  context: ActorContext,
   projectId: string,
   isArchived: boolean,
 ): Promise<Project> {

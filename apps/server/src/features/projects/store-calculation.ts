@@ -2,8 +2,8 @@ import type { Project } from '@pergola/domain/projects';
 import { calculateProject, type Calculation } from '@pergola/engine';
 import { sql, type RawBuilder } from 'kysely';
 
+import type { ActorContext } from '../actor';
 import { loadPriceList } from '../catalog/load-price-list';
-import type { ProjectContext } from './load-project';
 
 function buildRowsByTable(
   { designs }: Project,
@@ -46,7 +46,7 @@ function buildRowsByTable(
 
 /** Passes the rows as one JSON parameter: a large cut list exceeds PostgreSQL's limit on bind parameters. */
 async function replaceRows(
-  { transaction }: ProjectContext,
+  { transaction }: ActorContext,
   project: Project,
   table: RawBuilder<unknown>,
   rows: object[],
@@ -63,7 +63,7 @@ async function replaceRows(
 }
 
 /** Recalculates a locked project at the current prices, and rewrites its designs, boq_lines and cut_bars rows. */
-export async function storeCalculation(context: ProjectContext, project: Project): Promise<Calculation> {
+export async function storeCalculation(context: ActorContext, project: Project): Promise<Calculation> {
   const priceList = await loadPriceList(context);
   const calculation = calculateProject(project, priceList);
   for (const [tableName, rows] of Object.entries(buildRowsByTable(project, calculation))) {

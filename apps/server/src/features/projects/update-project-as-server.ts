@@ -2,13 +2,14 @@
 import { hasSameContent, type Project, type ProjectStatus } from '@pergola/domain/projects';
 import type { ProjectInput } from '@pergola/engine';
 
+import type { ActorContext } from '../actor';
 import { recordHistory } from '../history/record-history';
-import { lockProject, type ProjectContext } from './load-project';
+import { lockProject } from './load-project';
 import { saveContent, saveVersion } from './save-project';
 import { storeCalculation } from './store-calculation';
 
 export async function setProjectStatus(
-  context: ProjectContext,
+  context: ActorContext,
   projectId: string,
   status: ProjectStatus,
 ): Promise<Project> {
@@ -20,7 +21,7 @@ export async function setProjectStatus(
 
 /** Unlike a member's edit, this creates no quote draft. */
 export async function replaceProjectDesigns(
-  context: ProjectContext,
+  context: ActorContext,
   projectId: string,
   { designs, adjustments }: ProjectInput,
 ): Promise<Project> {

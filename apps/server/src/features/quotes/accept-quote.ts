@@ -2,8 +2,8 @@ import { ProblemError } from '@pergola/domain/problems';
 import { isOrder, isQuoteExpired, type SignedAcceptance, type Signer } from '@pergola/domain/quotes';
 
 import { closeOrder, closeOtherQuotes } from './close-quotes';
+import { enqueueRepMail } from './enqueue-rep-mail';
 import { assertQuoteOpen, lockQuote } from './lock-quote';
-import { mailRep } from './mail-rep';
 import { refreshProjectStatus } from './project-status';
 import type { QuoteContext } from './quote-context';
 import { selectQuoteRows, type QuoteRow } from './quote-rows';
@@ -16,7 +16,7 @@ function createSignedAcceptance({ id, pdfSha256 }: QuoteRow, signer: Signer): Si
 }
 
 /** Moves the invoices and payments of the project's earlier orders, and returns whether any is an invoice. */
-async function takeOverLedger({ transaction }: QuoteContext, quote: QuoteRow): Promise<boolean> {
+async function transferLedgerEntries({ transaction }: QuoteContext, quote: QuoteRow): Promise<boolean> {
   const entries = await transaction
     .updateTable('ledgerEntries')
     .set({ quoteId: quote.id })
@@ -51,7 +51,7 @@ export async function acceptQuote(context: QuoteContext, quoteId: string, signer
     .where('number', 'is', null)
     .execute();
 
-  const hasInvoice = await takeOverLedger(context, quote);
+  const hasInvoice = await transferLedgerEntries(context, quote);
   await updateQuote(context, quote, {
     action: 'quote.accepted',
     details: { signerName: signer?.signerName },
@@ -67,5 +67,5 @@ export async function acceptQuote(context: QuoteContext, quoteId: string, signer
 
   const isRecordedByRep = context.member.userId === quote.repUserId && signer === undefined;
   if (!isRecordedByRep)
-    await mailRep(context, { quote, project, answer: 'accepted', detail: signer?.signerName });
+    await enqueueRepMail(context, { quote, project, answer: 'accepted', detail: signer?.signerName });
 }

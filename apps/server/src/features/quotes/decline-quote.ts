@@ -1,5 +1,5 @@
+import { enqueueRepMail } from './enqueue-rep-mail';
 import { assertQuoteOpen, lockQuote } from './lock-quote';
-import { mailRep } from './mail-rep';
 import { refreshProjectStatus } from './project-status';
 import type { QuoteContext } from './quote-context';
 import { markQuoteRejected } from './update-quote';
@@ -11,6 +11,6 @@ export async function declineQuote(context: QuoteContext, quoteId: string, note:
   await markQuoteRejected(context, quote, 'declined', note);
   await refreshProjectStatus(context, project);
   if (context.member.userId !== quote.repUserId) {
-    await mailRep(context, { quote, project, answer: 'declined', detail: note });
+    await enqueueRepMail(context, { quote, project, answer: 'declined', detail: note });
   }
 }

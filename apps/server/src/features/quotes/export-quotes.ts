@@ -4,6 +4,7 @@ import type { Language } from '@pergola/locale';
 
 import type { LongRunningContext } from '../../http/handle';
 import type { SpreadsheetFile } from '../../spreadsheets/write-spreadsheet';
+import { loadCompany } from '../company/load-company';
 import { listQuotes, type QuoteSelection } from './list-quotes';
 import type { QuoteContext } from './quote-context';
 
@@ -28,7 +29,7 @@ export async function exportQuotes(
 ): Promise<SpreadsheetFile> {
   const { quotes, company } = await runTransaction(async (context) => ({
     quotes: await listAllQuotes(context, selection),
-    company: await context.transaction.selectFrom('companies').select('timeZone').executeTakeFirstOrThrow(),
+    company: await loadCompany(context),
   }));
   return services.workerPool.run('writeQuotesFile', { quotes, language, timeZone: company.timeZone, now });
 }

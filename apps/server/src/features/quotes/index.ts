@@ -1,5 +1,4 @@
 import { quoteRoutes } from '@pergola/api/routes/quotes';
-import { getQuoteTitle } from '@pergola/domain/quotes';
 
 import { assertAccess } from '../../http/guard';
 import { handle, handleLongRunning } from '../../http/handle';
@@ -17,7 +16,7 @@ import { loadQuote, loadQuoteDetails } from './load-quotes';
 import { numberQuote } from './number-quote';
 import { loadQuoteDefaults, saveQuoteDefaults } from './quote-defaults';
 import { createQuoteLink, revokeQuoteLink } from './quote-links';
-import { ensureQuotePdf, ensureQuotePdfJob, storeUploadedPdf } from './quote-pdf';
+import { ensureQuotePdf, ensureQuotePdfJob, loadQuotePdfFile, storeUploadedPdf } from './quote-pdf';
 import { removeQuoteFilesJob } from './remove-quote-files';
 import { restoreQuoteDesigns } from './restore-quote-designs';
 import { saveQuoteDraft } from './save-quote-draft';
@@ -47,17 +46,9 @@ export const quotesFeature: Feature = {
     })),
     handle(quoteRoutes.deleteQuote, (context) => deleteQuote(context, context.params.id)),
 
-    handleLongRunning(quoteRoutes.getQuotePdf, async ({ services, member, params }) => {
-      const { bytes, quote } = await ensureQuotePdf(services, {
-        companyId: member.companyId,
-        quoteId: params.id,
-      });
-      return {
-        bytes,
-        contentType: 'application/pdf',
-        fileName: `${getQuoteTitle(quote, quote.language)}.pdf`,
-      };
-    }),
+    handleLongRunning(quoteRoutes.getQuotePdf, ({ services, member, params }) =>
+      loadQuotePdfFile(services, { companyId: member.companyId, quoteId: params.id }),
+    ),
     handleLongRunning(quoteRoutes.uploadQuotePdf, async ({ services, member, params, file }) => ({
       isStored: await storeUploadedPdf(
         services,

@@ -13,6 +13,7 @@ import { CALC_VERSION } from '@pergola/engine';
 
 import { getCompanyFilePath } from '../../files/file-store';
 import type { MemberContext } from '../../http/handle';
+import { lockCompany } from '../company/load-company';
 import { readSnapshotImage } from '../snapshots/read-snapshot-image';
 import { lockQuote } from './lock-quote';
 import { priceDraft } from './price-draft';
@@ -38,11 +39,7 @@ async function buildQuotableContent(
   if (lines.some((line) => line.override?.isStale)) throw new ProblemError('quote-overrides-stale');
 
   // The lock keeps the currency from changing before this quote commits.
-  const company = await context.transaction
-    .selectFrom('companies')
-    .selectAll()
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const company = await lockCompany(context);
   const { defaults } = await loadQuoteDefaults(context.transaction);
   return buildQuoteContent({ project, pricing, company, defaults, settings, order });
 }

@@ -1,12 +1,6 @@
-import type { Permission } from '@pergola/domain/permissions';
-
-import type { Transaction } from '../../db/database';
 import type { Services } from '../../services';
+import type { ActorContext } from '../actor';
 
-/** A `MemberContext` fits. For a customer, `userId` is null and `permissions` is omitted. */
-export interface QuoteContext {
+export interface QuoteContext extends ActorContext {
   services: Services;
-  transaction: Transaction;
-  now: Date;
-  member: { companyId: string; userId: string | null; permissions?: Permission[] };
 }

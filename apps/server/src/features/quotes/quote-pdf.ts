@@ -2,10 +2,11 @@ import { hash } from 'node:crypto';
 
 import { renderQuoteHtml } from '@pergola/documents/quote';
 import { hasProblemCode, ProblemError } from '@pergola/domain/problems';
-import type { QuoteCopy, QuoteDocument } from '@pergola/domain/quotes';
+import { getQuoteTitle, type QuoteCopy, type QuoteDocument } from '@pergola/domain/quotes';
 
 import { runCompanyTransaction } from '../../db/database';
 import { getCompanyFilePath } from '../../files/file-store';
+import type { FileResponse } from '../../http/handle';
 import type { Job } from '../../jobs/job';
 import type { Services } from '../../services';
 import { isSlowToDraw } from '../../workers/is-slow-to-draw';
@@ -122,6 +123,11 @@ export async function ensureQuotePdf(
   const bytes = await services.pdfRenderer.render(html);
   await storePdfOnce(services, key, { bytes, userId: null });
   return ensureQuotePdf(services, key);
+}
+
+export async function loadQuotePdfFile(services: Services, key: QuoteKey): Promise<FileResponse> {
+  const { bytes, quote } = await ensureQuotePdf(services, key);
+  return { bytes, contentType: 'application/pdf', fileName: `${getQuoteTitle(quote, quote.language)}.pdf` };
 }
 
 export const ensureQuotePdfJob: Job<QuoteKey> = {

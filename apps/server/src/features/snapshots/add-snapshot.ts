@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { ProblemError } from '@pergola/domain/problems';
 import { MAX_SNAPSHOTS_PER_PROJECT, SNAPSHOT_SIZE_PX, type Snapshot } from '@pergola/domain/snapshots';
+import { addHours } from 'date-fns/addHours';
 
 import { getCompanyFilePath } from '../../files/file-store';
 import type { LongRunningContext, MemberContext } from '../../http/handle';
@@ -10,10 +11,10 @@ import { enqueueJob } from '../../jobs/job';
 import { recordHistory } from '../history/record-history';
 import { loadProject, lockProject } from '../projects/load-project';
 import { listSnapshots } from './list-snapshots';
-import { removeSnapshotFiles } from './remove-snapshot-files';
+import { removeSnapshotFilesJob } from './remove-snapshot-files';
 
 /** Far longer than storing two files takes. */
-const ORPHAN_CHECK_DELAY_MS = 60 * 60 * 1000;
+const ORPHAN_CHECK_DELAY_HOURS = 1;
 
 async function insertSnapshot(
   context: MemberContext,
@@ -61,10 +62,10 @@ export async function addSnapshot(
   await context.runTransaction(async (memberContext) => {
     await loadProject(memberContext, snapshot.projectId);
     // The queue runs on the database's clock, not on `now`.
-    const runAt = new Date(Date.now() + ORPHAN_CHECK_DELAY_MS);
+    const runAt = addHours(new Date(), ORPHAN_CHECK_DELAY_HOURS);
     await enqueueJob(
       memberContext.transaction,
-      removeSnapshotFiles,
+      removeSnapshotFilesJob,
       { companyId: member.companyId, imagePath, thumbnailPath },
       runAt,
     );

@@ -8,11 +8,11 @@ import { addSnapshot } from './add-snapshot';
 import { deleteSnapshot } from './delete-snapshot';
 import { listSnapshots } from './list-snapshots';
 import { readSnapshotImage } from './read-snapshot-image';
-import { removeSnapshotFiles } from './remove-snapshot-files';
+import { removeSnapshotFilesJob } from './remove-snapshot-files';
 
 // Each handler loads the project first, which refuses one that the member may not see.
 export const snapshotsFeature: Feature = {
-  jobs: [removeSnapshotFiles],
+  jobs: [removeSnapshotFilesJob],
   handlers: [
     handle(snapshotRoutes.listSnapshots, async (context) => {
       const project = await loadProject(context, context.params.projectId);

@@ -5,8 +5,8 @@ import type { Job } from '../../jobs/job';
  * Removes a picture's files unless it is in a gallery. A trigger on the snapshots table enqueues it by name after
  * a deletion, and every upload enqueues it in case its row is never inserted.
  */
-export const removeSnapshotFiles: Job<{ companyId: string; imagePath: string; thumbnailPath: string }> = {
-  name: 'remove-snapshot-files',
+export const removeSnapshotFilesJob: Job<{ companyId: string; imagePath: string; thumbnailPath: string }> = {
+  name: 'remove_snapshot_files',
   async run({ companyId, imagePath, thumbnailPath }, { database, fileStore }) {
     const snapshot = await runCompanyTransaction(database, companyId, (transaction) =>
       transaction

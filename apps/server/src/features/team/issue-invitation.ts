@@ -1,24 +1,17 @@
+import { INVITATION_LIFETIME_DAYS } from '@pergola/domain/accounts';
 import { ProblemError } from '@pergola/domain/problems';
 import type { Language } from '@pergola/locale';
+import { addHours } from 'date-fns/addHours';
 
-import type { Transaction } from '../../db/database';
 import { enqueueJob } from '../../jobs/job';
+import type { ActorContext } from '../actor';
 import { recordHistory } from '../history/record-history';
 import type { InvitationKey } from './find-invitation';
-import { INVITATION_LIFETIME_DAYS, sendInvitationJob } from './send-invitation';
-
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
-
-export interface InviterContext {
-  transaction: Transaction;
-  /** `userId` is null when the operator invites. */
-  member: { companyId: string; userId: string | null };
-  now: Date;
-}
+import { sendInvitationJob } from './send-invitation';
 
 /** Marks `email`, which is normalised, as invited. Replaces any earlier invitation, and queues the mail. */
 export async function issueInvitation(
-  context: InviterContext,
+  context: ActorContext,
   { email, roleId, language }: { email: string; roleId: string; language: Language },
 ): Promise<InvitationKey & { memberId: string }> {
   const { transaction, now } = context;
@@ -40,7 +33,7 @@ export async function issueInvitation(
     .where('companyId', '=', companyId)
     .where('memberId', '=', memberId)
     .execute();
-  const expiresAt = new Date(now.getTime() + INVITATION_LIFETIME_DAYS * MS_PER_DAY).toISOString();
+  const expiresAt = addHours(now, 24 * INVITATION_LIFETIME_DAYS).toISOString();
   const key = await transaction
     .insertInto('invitations')
     .values({ companyId, memberId, invitedBy, language, expiresAt })

@@ -1,5 +1,5 @@
 import { accountRoutes } from '@pergola/api/routes/account';
-import { getRoleName } from '@pergola/domain/accounts';
+import { getRoleName, INVITATION_LIFETIME_DAYS } from '@pergola/domain/accounts';
 import { defineTexts, isolateText, type Language } from '@pergola/locale';
 import { sql } from 'kysely';
 
@@ -8,8 +8,6 @@ import type { Job } from '../../jobs/job';
 import { sendMail } from '../../mail/send-mail';
 import { createLink } from '../auth/link-tokens';
 import { findInvitation, type InvitationKey } from './find-invitation';
-
-export const INVITATION_LIFETIME_DAYS = 7;
 
 const texts = defineTexts({
   subject: { en: 'Join {{company}} on Pergola', he: 'הזמנה להצטרף לצוות של {{company}}' },

@@ -1,8 +1,8 @@
+import type { ActorContext } from '../actor';
 import { recordHistory } from '../history/record-history';
-import type { InviterContext } from './issue-invitation';
 import { loadMember } from './member-queries';
 
-export async function withdrawInvitation(context: InviterContext, memberId: string): Promise<void> {
+export async function withdrawInvitation(context: ActorContext, memberId: string): Promise<void> {
   const { transaction } = context;
   const { userId } = await loadMember(transaction, memberId, ['invited']);
   await transaction.deleteFrom('invitations').where('memberId', '=', memberId).execute();

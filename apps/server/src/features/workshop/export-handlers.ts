@@ -11,6 +11,7 @@ import {
 } from '../../http/handle';
 import type { Services } from '../../services';
 import { writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
+import { loadCompany } from '../company/load-company';
 import { createPurchaseSheet } from './batches/create-purchase-sheet';
 import { assertBatchPlanned, listBatchPurchases } from './batches/list-batch-purchases';
 import { loadBatch } from './batches/load-batch';
@@ -20,9 +21,7 @@ async function loadPrintContext(
   { runTransaction, now }: LongRunningContext,
   language: Language,
 ): Promise<PrintContext> {
-  const company = await runTransaction(({ transaction }) =>
-    transaction.selectFrom('companies').select(['name', 'timeZone']).executeTakeFirstOrThrow(),
-  );
+  const company = await runTransaction(loadCompany);
   return { company, language, now };
 }
 

@@ -1,12 +1,8 @@
 import { sql } from 'kysely';
 
-import type { Transaction } from '../../db/database';
+import type { ActorContext } from '../actor';
 
-/** A `MemberContext` or a `QuoteContext` fits. */
-export interface WorkshopContext {
-  transaction: Transaction;
-  member: { companyId: string; userId: string | null };
-}
+export type WorkshopContext = Omit<ActorContext, 'now'>;
 
 /**
  * Serialises a company's changes to work orders, batches, bars and the rack until the transaction ends.

@@ -1,8 +1,9 @@
 import { html, type Markup } from '@pergola/documents/html';
-import { getDirection, type Language } from '@pergola/locale';
+import type { Language } from '@pergola/locale';
 
 import type { FileResponse } from '../../http/handle';
 import { getEntryPointPath, type PageAssets } from '../page-assets';
+import { renderHtmlFile } from '../render-html-file';
 
 export interface CustomerPage {
   statusCode: number;
@@ -16,20 +17,10 @@ export interface CustomerPage {
 
 export function renderDocument(page: CustomerPage, assets: PageAssets): FileResponse {
   const { language, title, description, hasScript, body } = page;
-  const document = html`<!doctype html>
-    <html lang="${language}" dir="${getDirection(language)}">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="format-detection" content="telephone=no" />
-        <title>${title}</title>
-        <meta property="og:title" content="${title}" />
-        <meta property="og:description" content="${description}" />
-        <link rel="icon" href="data:," />
-        <link rel="stylesheet" href="${getEntryPointPath(assets, 'styles')}" />
-        ${hasScript && html`<script type="module" src="${getEntryPointPath(assets, 'script')}"></script>`}
-      </head>
-      <body>${body}</body>
-    </html>`;
-  return { bytes: Buffer.from(String(document)), contentType: 'text/html; charset=utf-8' };
+  const head = html`<meta name="format-detection" content="telephone=no" />
+    <meta property="og:title" content="${title}" />
+    <meta property="og:description" content="${description}" />
+    <link rel="stylesheet" href="${getEntryPointPath(assets, 'styles')}" />
+    ${hasScript && html`<script type="module" src="${getEntryPointPath(assets, 'script')}"></script>`}`;
+  return renderHtmlFile({ language, title, head, body });
 }

@@ -4,6 +4,7 @@ import type { Job } from '@pergola/domain/workshop';
 import { sql } from 'kysely';
 
 import type { MemberContext } from '../../../http/handle';
+import { loadCompany } from '../../company/load-company';
 import { listJobDetails } from './job-details';
 import { NEEDS_REISSUE, selectWorkOrders, type WorkOrderRow } from './load-work-order';
 
@@ -59,11 +60,10 @@ function listBoardWorkOrders(context: MemberContext): Promise<WorkOrderRow[]> {
 
 /** By due date. An archived project is left out unless it is in production. */
 export async function listJobs(context: MemberContext): Promise<Job[]> {
-  const { transaction, now } = context;
   const workOrders = new Map((await listBoardWorkOrders(context)).map((row) => [row.projectId, row]));
   const uncutCounts = await countUncutPieces(context);
-  const { timeZone } = await transaction.selectFrom('companies').select('timeZone').executeTakeFirstOrThrow();
-  const today = getCalendarDate(now, timeZone);
+  const { timeZone } = await loadCompany(context);
+  const today = getCalendarDate(context.now, timeZone);
   const details = await listJobDetails(
     context,
     sql`quotes.status = any(${ORDER_STATUSES})

@@ -11,14 +11,15 @@ import type { Design } from '@pergola/engine';
 import { sql } from 'kysely';
 
 import type { MemberContext } from '../../../http/handle';
+import type { OrderRow } from '../../quotes/find-order';
 import { loadLedgerEntries } from '../../quotes/load-quotes';
 import { loadJobDetails } from './job-details';
-import { loadOrder, type Order } from './load-order';
+import { loadOrder } from './load-order';
 import { findProjectWorkOrder, loadWorkOrder } from './load-work-order';
 
 async function loadDeposit(
   { transaction, member }: MemberContext,
-  { id, status, copy }: Order,
+  { id, status, copy }: OrderRow,
 ): Promise<Deposit> {
   const entries = await loadLedgerEntries(transaction, [id]);
   const { received } = calculateBalance({ status, total: copy.content.totals.total }, entries);
@@ -28,7 +29,7 @@ async function loadDeposit(
 
 async function loadReissueDesigns(
   { transaction }: MemberContext,
-  order: Order,
+  order: OrderRow,
   workOrder: WorkOrder,
 ): Promise<Design[]> {
   const { agreedDesigns } = await transaction

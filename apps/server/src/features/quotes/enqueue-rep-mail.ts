@@ -24,7 +24,7 @@ const texts = defineTexts({
 });
 
 /** Mails whoever generated the quote, while they are still an active member. */
-export async function mailRep(
+export async function enqueueRepMail(
   { transaction, services }: QuoteContext,
   { quote, project, answer, detail }: CustomerAnswer,
 ): Promise<void> {
