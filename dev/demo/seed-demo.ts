@@ -1,7 +1,8 @@
-import { createHttpClient, createMemoryTokenStore, type ApiClient } from '@pergola/api';
+import type { ApiClient } from '@pergola/api';
 import { createServer } from '@pergola/server/create-server';
 import { closeServices } from '@pergola/server/services';
 
+import { createClient } from '../server/create-client';
 import { createDevServices, type DevSettings } from '../server/create-dev-services';
 import { DEMO_PASSWORD, hasDemoAccounts, seedAccounts } from './seed-accounts';
 import { seedLogo } from './seed-logo';
@@ -10,7 +11,7 @@ import { seedQuotes } from './seed-quotes';
 import { seedWorkshop } from './seed-workshop';
 
 async function signIn(serverUrl: string, email: string): Promise<ApiClient> {
-  const api = createHttpClient(serverUrl, createMemoryTokenStore({ usesCookie: false }));
+  const api = createClient(serverUrl);
   await api.signIn({ email, password: DEMO_PASSWORD });
   return api;
 }

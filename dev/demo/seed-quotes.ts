@@ -84,7 +84,7 @@ export async function seedSale(
  * Quotes the oldest projects that have no problem. `api` is the owner's. `setServerTime` moves the server's
  * clock (null for the real time), which spreads the quotes over the months of the chart.
  */
-export async function seedQuotes(api: ApiClient, setServerTime?: (time: Date | null) => void): Promise<void> {
+export async function seedQuotes(api: ApiClient, setServerTime: (time: Date | null) => void): Promise<void> {
   const priceList = await api.call(catalogRoutes.getPriceList);
   const { items } = await api.call(projectRoutes.listProjects, { query: {} });
   const projects = items.filter((project) => calculateProject(project, priceList).problems.length === 0);
@@ -92,8 +92,8 @@ export async function seedQuotes(api: ApiClient, setServerTime?: (time: Date | n
   for (const sale of DEMO_SALES) {
     const project = projects.pop();
     if (project === undefined) break;
-    setServerTime?.(subDays(new Date(), sale.daysAgo));
+    setServerTime(subDays(new Date(), sale.daysAgo));
     await seedSale(api, project.id, sale);
   }
-  setServerTime?.(null);
+  setServerTime(null);
 }

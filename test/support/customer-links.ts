@@ -1,15 +1,10 @@
-import { createHttpClient, createMemoryTokenStore, type ApiClient } from '@pergola/api';
+import type { ApiClient } from '@pergola/api';
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import type { Quote } from '@pergola/domain/quotes';
 import { stripBidiMarks } from '@pergola/locale';
 
 import { changeDesign, updateProject } from './projects';
 import { createPdfBytes, createProjectWithSubtotal, createSentQuote } from './quotes';
-
-/** A client with no account. */
-export function createCustomerClient(serverUrl: string) {
-  return createHttpClient(serverUrl, createMemoryTokenStore({ usesCookie: false }));
-}
 
 /** The route parameters that address `option` through the link of `quote`. */
 export function getLinkParams(quote: Quote, option = quote) {

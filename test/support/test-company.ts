@@ -1,12 +1,12 @@
 import { randomBytes } from 'node:crypto';
 
-import { createHttpClient, createMemoryTokenStore } from '@pergola/api';
 import type { Company } from '@pergola/domain/accounts';
 import { SYSTEM_ROLE_KEYS, type SystemRoleKey } from '@pergola/domain/permissions';
 import { hashPassword } from '@pergola/server/features/auth/passwords';
 import type { Services } from '@pergola/server/services';
 
 import { insertCompany } from '../../dev/demo/insert-company';
+import { createClient } from '../../dev/server/create-client';
 
 export const TEST_PASSWORD = 'test-password-2027';
 const pendingPasswordHash = hashPassword(TEST_PASSWORD);
@@ -14,7 +14,7 @@ const pendingPasswordHash = hashPassword(TEST_PASSWORD);
 export type TestCompany = Awaited<ReturnType<typeof createTestCompany>>;
 
 export async function createSignedInClient(serverUrl: string, email: string, password = TEST_PASSWORD) {
-  const api = createHttpClient(serverUrl, createMemoryTokenStore({ usesCookie: false }));
+  const api = createClient(serverUrl);
   await api.signIn({ email, password });
   return api;
 }

@@ -14,6 +14,11 @@ export function formatDecimal(value: string | number, maxDecimalPlaces = 3): str
   return groupThousands(new Big(value).round(maxDecimalPlaces, Big.roundHalfUp).toFixed());
 }
 
+/** "7.125" → "7.13%" */
+export function formatPct(pct: string): string {
+  return `${formatDecimal(pct, 2)}%`;
+}
+
 export function getCurrencySymbol(currency: string): string {
   return CURRENCY_SYMBOLS[currency] ?? `${currency}\u00a0`;
 }

@@ -1,17 +1,17 @@
-import { createHttpClient, createMemoryTokenStore } from '@pergola/api';
 import { authRoutes } from '@pergola/api/routes/auth';
 import { createServer } from '@pergola/server/create-server';
 import { countAttempt, getThrottle, resetThrottle } from '@pergola/server/features/auth/throttle';
 import { closeServices } from '@pergola/server/services';
 import { expect, onTestFinished } from 'vitest';
 
+import { createClient } from '../../../dev/server/create-client';
 import { createDevServices } from '../../../dev/server/create-dev-services';
 import { createEmail } from '../../support/accounts';
 import { test } from '../../support/server-test';
 import { TEST_PASSWORD } from '../../support/test-company';
 
 function callPublicRoute(server, route, body) {
-  return createHttpClient(server.url, createMemoryTokenStore({ usesCookie: false })).call(route, { body });
+  return createClient(server.url).call(route, { body });
 }
 
 function signIn(server, email, password = TEST_PASSWORD) {

@@ -2,7 +2,7 @@ import type { ApiClient } from '@pergola/api';
 import { companyRoutes } from '@pergola/api/routes/company';
 import type { QuoteDetails } from '@pergola/domain/quotes';
 
-import { createCustomerClient } from '../../support/customer-links';
+import { createClient } from '../../../dev/server/create-client';
 import { createProjectWithSubtotal, createSentQuote } from '../../support/quotes';
 import { test as serverTest } from '../../support/server-test';
 
@@ -15,7 +15,7 @@ export const test = serverTest.extend<{ api: ApiClient; customer: ApiClient; quo
     await api.call(companyRoutes.updateCompany, { body: { phone: '09-555-0142' } });
     await provide(api);
   },
-  customer: ({ server }, provide) => provide(createCustomerClient(server.url)),
+  customer: ({ server }, provide) => provide(createClient(server.url)),
   quote: async ({ api }, provide) => {
     const project = await createProjectWithSubtotal(api, '10000');
     await provide(await createSentQuote(api, project.id, { language: 'en', layout: 'summary' }));

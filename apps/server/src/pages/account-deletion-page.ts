@@ -1,6 +1,6 @@
-import { accountRoutes, MAX_PASSWORD_LENGTH } from '@pergola/api/routes/account';
+import { accountRoutes } from '@pergola/api/routes/account';
 import { html } from '@pergola/documents/html';
-import { accountDeletionTexts } from '@pergola/domain/accounts';
+import { accountDeletionTexts, MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH } from '@pergola/domain/accounts';
 import { getErrorMessage, ProblemError } from '@pergola/domain/problems';
 import type { Language } from '@pergola/locale';
 
@@ -18,7 +18,7 @@ function renderFormPage(language: Language, email = '', error?: ProblemError): F
       id: 'email',
       label: t('email'),
       attributes: html`name="email" type="email" value="${email}" dir="ltr" autocomplete="username"
-      maxlength="254" required`,
+      maxlength="${MAX_EMAIL_LENGTH}" required`,
     }),
     renderField({
       id: 'password',

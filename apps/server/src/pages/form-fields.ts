@@ -1,5 +1,5 @@
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@pergola/api/routes/account';
 import { html, type Markup } from '@pergola/documents/html';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@pergola/domain/accounts';
 import type { Language } from '@pergola/locale';
 
 import { accountPageTexts } from './account-page-texts';

@@ -1,11 +1,6 @@
-import {
-  accountRoutes,
-  MAX_NAME_LENGTH,
-  newPasswordSchema,
-  userNameSchema,
-} from '@pergola/api/routes/account';
+import { accountRoutes, newPasswordSchema, userNameSchema } from '@pergola/api/routes/account';
 import { html } from '@pergola/documents/html';
-import { getRoleName } from '@pergola/domain/accounts';
+import { getRoleName, MAX_NAME_LENGTH } from '@pergola/domain/accounts';
 import { isolateLtr, isolateText, type Language } from '@pergola/locale';
 
 import { hashPassword } from '../features/auth/passwords';

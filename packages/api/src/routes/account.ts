@@ -1,12 +1,14 @@
+import {
+  MAX_EMAIL_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from '@pergola/domain/accounts';
 import { LANGUAGES, type Language } from '@pergola/locale';
 import Joi from 'joi';
 
 import { defineRoute } from '../route';
 import * as s from '../schema';
-
-export const MIN_PASSWORD_LENGTH = 10;
-export const MAX_PASSWORD_LENGTH = 200;
-export const MAX_NAME_LENGTH = 120;
 
 export const userNameSchema = s.nonBlankText(MAX_NAME_LENGTH);
 export const newPasswordSchema = s.fromJoi<string>(
@@ -92,7 +94,7 @@ export const accountRoutes = {
     method: 'POST',
     path: '/delete-account',
     summary: 'Delete an account by its email and password',
-    body: s.object({ email: s.text(254), password: s.text(MAX_PASSWORD_LENGTH) }),
+    body: s.object({ email: s.text(MAX_EMAIL_LENGTH), password: s.text(MAX_PASSWORD_LENGTH) }),
   }),
   getPageFont: defineRoute({
     method: 'GET',

@@ -1,5 +1,8 @@
 import {
   ENTITLEMENT_SOURCES,
+  MAX_EMAIL_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
   normalizeEmail,
   PLANS,
   type Account,
@@ -19,7 +22,7 @@ const normalizedEmailSchema = Joi.string().email({ tlds: false, allowUnicode: fa
 /** An email address as typed or pasted. The handler applies `normalizeEmail`. */
 export const emailSchema = s.fromJoi<string>(
   Joi.string()
-    .max(254)
+    .max(MAX_EMAIL_LENGTH)
     .custom((email: string, helpers) =>
       normalizedEmailSchema.validate(normalizeEmail(email)).error ? helpers.error('string.email') : email,
     ),
@@ -66,7 +69,12 @@ export const entitlementSchema = s.record<Entitlement>({
 });
 
 const accountSchema = s.record<Account>({
-  user: s.object({ id: s.uuid(), email: s.text(254), name: s.text(120), language: s.oneOf(LANGUAGES) }),
+  user: s.object({
+    id: s.uuid(),
+    email: s.text(MAX_EMAIL_LENGTH),
+    name: s.text(MAX_NAME_LENGTH),
+    language: s.oneOf(LANGUAGES),
+  }),
   memberships: s.array(
     s.object({
       memberId: s.uuid(),
@@ -89,7 +97,11 @@ export const authRoutes = {
     path: '/auth/sign-in',
     summary: 'Exchange an email and password for tokens',
     access: 'public',
-    body: s.object({ email: s.nonBlankText(254), password: s.nonBlankText(200), useCookie }),
+    body: s.object({
+      email: s.nonBlankText(MAX_EMAIL_LENGTH),
+      password: s.nonBlankText(MAX_PASSWORD_LENGTH),
+      useCookie,
+    }),
     response: tokensSchema,
   }),
   refreshTokens: defineRoute({

@@ -37,7 +37,7 @@ export const nameFields = {
   nameEn: s.nonBlankText(ITEM_LIMITS.nameLength),
 };
 
-export const amountSchema = s.decimal({ max: ITEM_LIMITS.maxUnitPrice });
+export const priceSchema = s.decimal({ max: ITEM_LIMITS.maxUnitPrice });
 const stockLengthSchema = createRangeSchema(STOCK_LENGTH_LIMITS);
 
 const sectionSchema = s.record<Section>({
@@ -56,11 +56,11 @@ export const pricedItemFields = {
   otherStockLengthsMm: s.array(stockLengthSchema, ITEM_LIMITS.otherStockLengthCount),
   section: s.nullable(sectionSchema),
   unitWeightKg: s.nullable(s.decimal({ min: 0.001, max: ITEM_LIMITS.maxUnitWeightKg, decimalPlaces: 3 })),
-  unitPrice: amountSchema,
+  unitPrice: priceSchema,
   isRetired: s.boolean(),
 };
 
-export const costedItemFields = { ...pricedItemFields, unitCost: s.nullable(amountSchema) };
+export const costedItemFields = { ...pricedItemFields, unitCost: s.nullable(priceSchema) };
 
 export const importedItemsSchema = s.array(
   s.object({
@@ -68,10 +68,10 @@ export const importedItemsSchema = s.array(
     category: costedItemFields.category,
     unit: costedItemFields.unit,
     stockLengthMm: costedItemFields.stockLengthMm,
-    unitPrice: amountSchema,
+    unitPrice: priceSchema,
     otherStockLengthsMm: s.optional(costedItemFields.otherStockLengthsMm),
     unitWeightKg: s.optional(costedItemFields.unitWeightKg),
-    unitCost: s.optional(amountSchema),
+    unitCost: s.optional(priceSchema),
   }),
   MAX_IMPORT_ROWS,
 );

@@ -11,7 +11,7 @@ import type { Catalog, PricedSeries, PriceList, Series } from '@pergola/engine';
 import { defineRoute } from '../route';
 import * as s from '../schema';
 import {
-  amountSchema,
+  priceSchema,
   bulkChangeSchema,
   catalogSettingsSchema,
   costedItemFields,
@@ -75,7 +75,7 @@ export const catalogRoutes = {
     path: '/catalog/costs',
     summary: 'The cost of each item that has one',
     access: 'boq.pricelist',
-    response: s.itemList(s.record<ItemCost>({ itemId: s.uuid(), unitCost: amountSchema })),
+    response: s.itemList(s.record<ItemCost>({ itemId: s.uuid(), unitCost: priceSchema })),
   }),
   createItem: defineRoute({
     method: 'POST',

@@ -29,14 +29,14 @@ import * as s from '../schema';
 const validDays = s.integer(1, 365);
 const deliveryWorkingDays = s.integer(1, 365);
 const stagePct = s.decimal({ min: 0.01, max: 100 });
-export const amountSchema = s.decimal({ min: -999_999_999_999, max: 999_999_999_999 });
+export const signedAmountSchema = s.decimal({ min: -999_999_999_999, max: 999_999_999_999 });
 export const sha256Schema = s.fromJoi<string>(Joi.string().pattern(/^[0-9a-f]{64}$/));
 
-function defineBilingualText(maxLength: number): s.Schema<{ he: string; en: string }> {
+function createBilingualTextSchema(maxLength: number): s.Schema<{ he: string; en: string }> {
   return s.object({ he: s.text(maxLength), en: s.text(maxLength) });
 }
 
-function defineStageList<Stage extends { pct: string }>(stage: s.Schema<Stage>): s.Schema<Stage[]> {
+function createStageListSchema<Stage extends { pct: string }>(stage: s.Schema<Stage>): s.Schema<Stage[]> {
   return s
     .array(stage, MAX_PAYMENT_STAGE_COUNT)
     .custom((stages: Stage[], helpers) =>
@@ -47,7 +47,9 @@ function defineStageList<Stage extends { pct: string }>(stage: s.Schema<Stage>):
 }
 
 const termFields = {
-  paymentStages: defineStageList(s.object({ label: s.text(QUOTE_TEXT_LIMITS.stageLabel), pct: stagePct })),
+  paymentStages: createStageListSchema(
+    s.object({ label: s.text(QUOTE_TEXT_LIMITS.stageLabel), pct: stagePct }),
+  ),
   deliveryWorkingDays,
   warranty: s.text(QUOTE_TEXT_LIMITS.paragraph),
   exclusions: s.text(QUOTE_TEXT_LIMITS.paragraph),
@@ -72,13 +74,13 @@ export const quoteSettingsSchema = s.record<QuoteSettings>(quoteSettingsFields);
 export const quoteDefaultsSchema = s.record<QuoteDefaults>({
   validDays,
   layout: s.oneOf(QUOTE_LAYOUTS),
-  paymentStages: defineStageList(
-    s.object({ label: defineBilingualText(QUOTE_TEXT_LIMITS.stageLabel), pct: stagePct }),
+  paymentStages: createStageListSchema(
+    s.object({ label: createBilingualTextSchema(QUOTE_TEXT_LIMITS.stageLabel), pct: stagePct }),
   ),
   deliveryWorkingDays,
-  warranty: defineBilingualText(QUOTE_TEXT_LIMITS.paragraph),
-  exclusions: defineBilingualText(QUOTE_TEXT_LIMITS.paragraph),
-  otherTerms: defineBilingualText(QUOTE_TEXT_LIMITS.paragraph),
+  warranty: createBilingualTextSchema(QUOTE_TEXT_LIMITS.paragraph),
+  exclusions: createBilingualTextSchema(QUOTE_TEXT_LIMITS.paragraph),
+  otherTerms: createBilingualTextSchema(QUOTE_TEXT_LIMITS.paragraph),
 });
 
 const { maxStrokeCount, minPointCount, maxPointCount } = SIGNATURE_LIMITS;
@@ -121,8 +123,8 @@ const quoteFields = {
   number: s.nullable(s.integer(1)),
   status: s.oneOf(QUOTE_STATUSES),
   ...quoteSettingsFields,
-  subtotal: amountSchema,
-  total: amountSchema,
+  subtotal: signedAmountSchema,
+  total: signedAmountSchema,
   contentHash: s.nullable(sha256Schema),
   expiresAt: s.nullable(s.timestamp()),
   validUntil: s.nullable(s.calendarDate()),
@@ -137,10 +139,10 @@ const quoteFields = {
   rejectionReason: s.nullable(s.oneOf(REJECTION_REASONS)),
   rejectionNote: s.text(1000),
   balance: s.record<Balance>({
-    agreed: amountSchema,
-    invoiced: amountSchema,
-    received: amountSchema,
-    owed: amountSchema,
+    agreed: signedAmountSchema,
+    invoiced: signedAmountSchema,
+    received: signedAmountSchema,
+    owed: signedAmountSchema,
   }),
 };
 

@@ -4,7 +4,7 @@ import { LANGUAGES } from '@pergola/locale';
 import { defineRoute } from '../route';
 import * as s from '../schema';
 import {
-  amountSchema,
+  signedAmountSchema,
   ledgerEntrySchema,
   quoteDefaultsSchema,
   quoteDetailsSchema,
@@ -51,8 +51,8 @@ export type HistoryEntry = s.Infer<typeof historyEntrySchema>;
 
 const monthlyTotalSchema = s.object({
   month: s.text(7).description('YYYY-MM'),
-  quoted: amountSchema,
-  won: amountSchema,
+  quoted: signedAmountSchema,
+  won: signedAmountSchema,
 });
 export type MonthlyTotal = s.Infer<typeof monthlyTotalSchema>;
 

@@ -11,7 +11,7 @@ import {
 } from '@pergola/engine/model';
 
 import * as s from '../schema';
-import { amountSchema, createRangeSchema, nameFields } from './catalog-schemas';
+import { priceSchema, createRangeSchema, nameFields } from './catalog-schemas';
 
 const MAX_LIST_LENGTH = 50;
 const MAX_HARDWARE_RULE_COUNT = 200;
@@ -47,7 +47,7 @@ export const seriesFields = {
   finishItemIds: s.object(createFields(FINISH_SURCHARGES, () => s.nullable(s.uuid()))),
   rates: s.object(
     createFields(ROOF_TYPES, () =>
-      s.nullable(s.record<RoofRate>({ ratePerM2: amountSchema, minimum: amountSchema })),
+      s.nullable(s.record<RoofRate>({ ratePerM2: priceSchema, minimum: priceSchema })),
     ),
   ),
 };

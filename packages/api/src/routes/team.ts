@@ -1,4 +1,4 @@
-import { MEMBER_STATUSES, type Member } from '@pergola/domain/accounts';
+import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, MEMBER_STATUSES, type Member } from '@pergola/domain/accounts';
 import { LANGUAGES } from '@pergola/locale';
 
 import { defineRoute } from '../route';
@@ -9,10 +9,10 @@ const memberSchema = s.record<Member>({
   id: s.uuid(),
   companyId: s.uuid(),
   userId: s.nullable(s.uuid()),
-  name: s.nullable(s.text(120)),
+  name: s.nullable(s.text(MAX_NAME_LENGTH)),
   roleId: s.uuid(),
   status: s.oneOf(MEMBER_STATUSES),
-  email: s.text(254),
+  email: s.text(MAX_EMAIL_LENGTH),
   invitationExpiresAt: s.nullable(s.timestamp()),
 });
 

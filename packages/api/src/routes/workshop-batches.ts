@@ -1,4 +1,5 @@
 import {
+  BATCH_STATUSES,
   MAX_BATCH_JOB_COUNT,
   type Batch,
   type BatchJob,
@@ -37,7 +38,7 @@ export const batchRoutes = {
     response: s.record<Batch>({
       id: s.uuid(),
       number: s.integer(1),
-      status: s.oneOf(['planning', 'failed', 'ready', 'finished', 'cancelled']),
+      status: s.oneOf(BATCH_STATUSES),
       progressPct: s.integer(0, 100),
       createdAt: s.timestamp(),
       jobs: s.array(

@@ -2,6 +2,7 @@ import { MAX_DESIGN_COUNT } from '@pergola/domain/projects';
 import {
   JOB_STAGES,
   MAX_RECUT_COUNT,
+  WORK_ORDER_STATUSES,
   type BatchSummary,
   type Deposit,
   type Job,
@@ -29,7 +30,7 @@ const summaryFields = {
   id: s.uuid(),
   number: s.integer(1),
   revision: s.integer(1),
-  status: s.oneOf(['in_production', 'done', 'cancelled']),
+  status: s.oneOf(WORK_ORDER_STATUSES),
   needsReissue: s.boolean(),
 };
 const progressFields = {

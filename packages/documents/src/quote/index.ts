@@ -1,3 +1,4 @@
+export * from './group-lines';
 export * from './quote-rows';
 export * from './render-quote-html';
 export * from './texts';

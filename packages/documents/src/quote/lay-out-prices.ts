@@ -1,6 +1,6 @@
 import { quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
-import { getPrintedLines, type PrintedLine } from '@pergola/domain/quotes/prices';
-import { formatDecimal, formatMoney, formatUnitPrice, getPergolaName, unitTerms } from '@pergola/locale';
+import type { PrintedLine } from '@pergola/domain/quotes/prices';
+import { formatDecimal, formatMoney, formatUnitPrice, unitTerms } from '@pergola/locale';
 import Big from 'big.js';
 
 import {
@@ -19,6 +19,7 @@ import {
   type TableRow,
   type TextOptions,
 } from '../page';
+import { groupPrintedLines } from './group-lines';
 import { listChangeRows, listTotalSteps } from './quote-rows';
 import { quoteTexts } from './texts';
 
@@ -63,21 +64,14 @@ function listColumns({ language, layout, company }: QuoteContent, lines: Printed
 }
 
 function layOutLines(content: QuoteContent): Block[] {
-  const { designs, language } = content;
-  const lines = getPrintedLines(content);
-  const columns = listColumns(content, lines);
-  const isGrouped = content.layout === 'itemised' && designs.length > 1;
-  const rows = lines.flatMap((line, index): TableRow[] => {
-    const cells = columns.map((column) => column.getText(line));
-    if (!isGrouped || lines[index - 1]?.designId === line.designId) return [cells];
-    return [
-      {
-        groupTitle: line.designId
-          ? getPergolaName(designs, line.designId, language)
-          : quoteTexts[language]('otherLines'),
-      },
-      cells,
-    ];
+  const groups = groupPrintedLines(content);
+  const columns = listColumns(
+    content,
+    groups.flatMap((group) => group.lines),
+  );
+  const rows = groups.flatMap(({ title, lines }): TableRow[] => {
+    const lineRows = lines.map((line) => columns.map((column) => column.getText(line)));
+    return title === null ? lineRows : [{ groupTitle: title }, ...lineRows];
   });
   return layOutTable({ columns, rows });
 }

@@ -1,5 +1,5 @@
 import { getStageAmounts, quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
-import { formatDecimal, formatMoney } from '@pergola/locale';
+import { formatMoney, formatPct } from '@pergola/locale';
 
 import {
   CAPTION,
@@ -26,7 +26,7 @@ export function layOutPaymentStages({ terms, totals, language, company }: QuoteC
     ...layOutGrid(stages, stages.length > 3 ? 4 : 3, ({ label, pct, amount }, width) => [
       createRule('accent', 2),
       createSpace(6),
-      ...layOutText(`${formatDecimal(pct)}%`, { ...CAPTION, width }),
+      ...layOutText(formatPct(pct), { ...CAPTION, width }),
       ...layOutText(formatMoney(amount, company.currency), { style: 'heading', width }),
       ...layOutText(label, { width }),
       createSpace(8),

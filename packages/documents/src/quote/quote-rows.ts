@@ -1,6 +1,6 @@
-import { formatPct, quoteFieldTexts, type QuoteContent, type ReplacedOrder } from '@pergola/domain/quotes';
+import { quoteFieldTexts, type QuoteContent, type ReplacedOrder } from '@pergola/domain/quotes';
 import type { DecimalString } from '@pergola/engine';
-import { formatMoney, isolateLtr, isolateText } from '@pergola/locale';
+import { formatMoney, formatPct, isolateLtr, isolateText } from '@pergola/locale';
 import Big from 'big.js';
 
 import { quoteTexts } from './texts';
@@ -52,12 +52,12 @@ export function listChangeRows(
   { totals, language, company }: QuoteContent,
   replacedOrder: ReplacedOrder,
 ): string[][] {
-  const format = (amount: string): string => formatMoney(amount, company.currency);
+  const formatAmount = (amount: string): string => formatMoney(amount, company.currency);
   const difference = new Big(totals.total).minus(replacedOrder.total);
-  const differenceText = format(difference.toFixed(2));
+  const differenceText = formatAmount(difference.toFixed(2));
   return [
     ...replacedOrder.changes.map(({ label, before, after }) => [label, before ?? '—', after ?? '—']),
-    [quoteFieldTexts[language]('total'), format(replacedOrder.total), format(totals.total)],
+    [quoteFieldTexts[language]('total'), formatAmount(replacedOrder.total), formatAmount(totals.total)],
     [
       quoteTexts[language]('difference'),
       '',

@@ -3,6 +3,11 @@ import type { Language } from '@pergola/locale';
 
 import type { Permission, SystemRoleKey } from '../permissions';
 
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_NAME_LENGTH = 120;
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 200;
+
 export interface User {
   id: string;
   email: string;

@@ -77,7 +77,7 @@ function isEqualValue(field: ImportField, first: unknown, second: unknown): bool
   return field === 'unitWeightKg' ? Number(first) === Number(second) : String(first) === String(second);
 }
 
-export function listChangedFields(item: ImportedItem, previous: ImportedItem): ImportField[] {
+export function listChangedItemFields(item: ImportedItem, previous: ImportedItem): ImportField[] {
   return IMPORT_FIELDS.filter(
     (field) => item[field] !== undefined && !isEqualValue(field, item[field], previous[field]),
   );

@@ -1,7 +1,8 @@
 import type { BoqLine, DecimalString } from '@pergola/engine';
 import Big from 'big.js';
 
-import type { ItemCost } from './records';
+import { getConsumedQty } from './consumed-qty';
+import { indexCosts, type ItemCost } from './records';
 
 export interface Margin {
   cost: DecimalString;
@@ -17,14 +18,9 @@ export function calculateMarginPct(revenue: DecimalString, cost: DecimalString):
   return new Big(revenue).minus(cost).times(100).div(revenue).toFixed(1, Big.roundHalfUp);
 }
 
-/** Billing less than the calculated quantity does not reduce what the workshop consumes. */
-function getConsumedQty({ qty, override }: BoqLine): DecimalString {
-  return override !== null && new Big(override.calculatedQty).gt(qty) ? override.calculatedQty : qty;
-}
-
 /** `revenue` is the price after discount and before VAT. Labour has no cost in the price list. */
 export function calculateMargin(lines: BoqLine[], costs: ItemCost[], revenue: DecimalString): Margin {
-  const costByItemId = new Map(costs.map((cost) => [cost.itemId, cost.unitCost]));
+  const costByItemId = indexCosts(costs);
   let totalCost = new Big(0);
   let uncostedLineCount = 0;
   for (const line of lines) {

@@ -33,7 +33,11 @@ export function isPriced(result: AssembledProject): result is Calculation {
   return 'lines' in result;
 }
 
+export function indexCosts(costs: ItemCost[]): Map<string, DecimalString> {
+  return new Map(costs.map((cost) => [cost.itemId, cost.unitCost]));
+}
+
 export function attachCosts(items: PricedItem[], costs: ItemCost[]): CostedItem[] {
-  const costByItemId = new Map(costs.map((cost) => [cost.itemId, cost.unitCost]));
+  const costByItemId = indexCosts(costs);
   return items.map((item) => ({ ...item, unitCost: costByItemId.get(item.id) ?? null }));
 }

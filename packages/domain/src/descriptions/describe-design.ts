@@ -13,6 +13,7 @@ import {
 import {
   designFieldTerms,
   formatSize,
+  getLocalizedName,
   isolateText,
   ledLayoutTerms,
   mountTerms,
@@ -39,8 +40,8 @@ function formatLength(lengthMm: number, language: Language): string {
   return specificationTexts[language]('length', { length: lengthMm });
 }
 
-function getName({ nameHe, nameEn }: Pick<Series, 'nameHe' | 'nameEn'>, language: Language): string {
-  return isolateText(language === 'he' ? nameHe : nameEn);
+function getIsolatedName(record: Pick<Series, 'nameHe' | 'nameEn'>, language: Language): string {
+  return isolateText(getLocalizedName(record, language));
 }
 
 function describeOutline(design: Design, language: Language): SpecificationRow[] {
@@ -92,7 +93,7 @@ function describeRoof(
   const hasSheet = design.roofType === 'solid' || (design.roofType === 'slats' && design.hasSheetOverSlats);
   const sheetItemId = design.sheetItemId ?? series.profiles.sheet;
   const sheet = hasSheet && sheetItemId !== null ? findItem(items, sheetItemId) : undefined;
-  if (sheet) rows.push(createRow('sheetItemId', getName(sheet, language), language));
+  if (sheet) rows.push(createRow('sheetItemId', getIsolatedName(sheet, language), language));
   return rows;
 }
 
@@ -130,7 +131,7 @@ export function describeDesign(
     ...describeOutline(design, language),
     ...describeSupport(design, language),
     ...(series && design.roofType !== 'louvers'
-      ? [createRow('seriesId', getName(series, language), language)]
+      ? [createRow('seriesId', getIsolatedName(series, language), language)]
       : []),
     createRow('roofType', roofTypeTerms[language](design.roofType), language),
     ...(series ? describeRoof(design, series, catalog.items, language) : []),

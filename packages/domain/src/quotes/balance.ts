@@ -1,4 +1,4 @@
-import type { DecimalString } from '@pergola/engine';
+import { sumDecimals, type DecimalString } from '@pergola/engine/model';
 import Big from 'big.js';
 
 import { isOrder, type Balance, type LedgerEntry, type LedgerEntryKind, type Quote } from './quote';
@@ -8,9 +8,7 @@ export function calculateBalance(
   entries: Pick<LedgerEntry, 'kind' | 'amount'>[],
 ): Balance {
   function sumEntries(kind: LedgerEntryKind): Big {
-    return entries
-      .filter((entry) => entry.kind === kind)
-      .reduce((sum, entry) => sum.plus(entry.amount), new Big(0));
+    return sumDecimals(entries.filter((entry) => entry.kind === kind).map((entry) => entry.amount));
   }
   const agreed = new Big(isOrder(quote) ? quote.total : 0);
   const received = sumEntries('payment').minus(sumEntries('refund'));

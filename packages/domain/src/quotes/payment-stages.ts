@@ -1,10 +1,10 @@
-import type { DecimalString } from '@pergola/engine';
+import { sumDecimals, type DecimalString } from '@pergola/engine/model';
 import Big from 'big.js';
 
 import type { PaymentStage } from './quote-settings';
 
 export function sumStagePercentages(stages: { pct: DecimalString }[]): DecimalString {
-  return stages.reduce((sum, stage) => sum.plus(stage.pct), new Big(0)).toFixed();
+  return sumDecimals(stages.map((stage) => stage.pct)).toFixed();
 }
 
 /** Rounds the running total instead of each stage, so the amounts add up to `total` and none is negative. */

@@ -1,9 +1,4 @@
-import type { DecimalString } from '@pergola/engine';
-import { defineTexts, formatDecimal } from '@pergola/locale';
-
-export function formatPct(pct: DecimalString): string {
-  return `${formatDecimal(pct, 2)}%`;
-}
+import { defineTexts } from '@pergola/locale';
 
 /** Labels of a quote's fields, for forms, comparisons and exports. */
 export const quoteFieldTexts = defineTexts({

@@ -6,7 +6,8 @@ import type { JobIdentity } from './work-order';
 export const MAX_BATCH_JOB_COUNT = 50;
 export const MAX_BATCH_PIECE_COUNT = 30_000;
 
-export type BatchStatus = 'planning' | 'failed' | 'ready' | 'finished' | 'cancelled';
+export const BATCH_STATUSES = ['planning', 'failed', 'ready', 'finished', 'cancelled'] as const;
+export type BatchStatus = (typeof BATCH_STATUSES)[number];
 
 /** Compares the batch's whole bars with those on its work orders' own lists. */
 export interface BatchResult {

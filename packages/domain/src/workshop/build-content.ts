@@ -5,9 +5,9 @@ import {
   type BoqQuantity,
   type Design,
 } from '@pergola/engine';
-import Big from 'big.js';
 
 import { removePrices } from '../catalog';
+import { getConsumedQty } from '../catalog/consumed-qty';
 import { ProblemError } from '../problems';
 import type { QuoteContent } from '../quotes';
 import { isRemeasurement } from './measurements';
@@ -27,12 +27,12 @@ export function listSawParts({ assemblies, cutList }: AssembledProject): SawPart
   );
 }
 
-/** An item that the rep added is picked like hardware. Billing fewer than calculated does not mean fitting fewer. */
-function toWorkshopQuantity({ unitPrice, lineTotal, override, ...quantity }: BoqLine): BoqQuantity {
-  const calculatedQty = override?.calculatedQty ?? quantity.qty;
+/** An item that the rep added is picked like hardware. */
+function toWorkshopQuantity(line: BoqLine): BoqQuantity {
+  const { unitPrice, lineTotal, override, ...quantity } = line;
   return {
     ...quantity,
-    qty: new Big(calculatedQty).gt(quantity.qty) ? calculatedQty : quantity.qty,
+    qty: getConsumedQty(line),
     explanation:
       quantity.explanation.kind === 'manual' ? { kind: 'hardware', terms: [] } : quantity.explanation,
   };

@@ -1,3 +1,4 @@
+import { sumDecimals } from '@pergola/engine';
 import Big from 'big.js';
 
 import { allocatePieces, getShapeKey, type Allocation } from './allocate-pieces';
@@ -48,7 +49,7 @@ function listAddedHardware(
   ].filter(({ explanation }) => explanation.kind === 'hardware');
   return groupByKey(signedQuantities, ({ itemId }) => String(itemId)).flatMap((group) => {
     const [{ nameHe, nameEn, unit }] = group;
-    const addedQty = group.reduce((sum, { qty }) => sum.plus(qty), new Big(0));
+    const addedQty = sumDecimals(group.map(({ qty }) => qty));
     return addedQty.gt(0) ? { nameHe, nameEn, unit, qty: addedQty.toFixed() } : [];
   });
 }

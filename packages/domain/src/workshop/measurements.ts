@@ -2,8 +2,8 @@ import type { Catalog, Design } from '@pergola/engine';
 import { designFieldTerms, type Language } from '@pergola/locale';
 import { deepEqual } from 'fast-equals';
 
-import { describeDesign } from '../descriptions';
 import { quoteFieldTexts, type QuoteChange } from '../quotes';
+import { compareFacts, listDesignFacts } from '../quotes/content/compare-facts';
 
 /** What a site survey may change: sizes, and the supports and bars that follow from them. */
 const MEASURED_FIELDS = [
@@ -57,15 +57,10 @@ export function describeMeasurementChanges(
   catalog: Catalog,
   language: Language,
 ): QuoteChange[] {
-  function indexValues(design: Design): Map<string, string> {
-    return new Map(describeDesign(design, catalog, language).map(({ label, value }) => [label, value]));
-  }
-
-  const before = indexValues(agreed);
-  const after = indexValues(measured);
-  const describedChanges = [...new Set([...after.keys(), ...before.keys()])]
-    .map((label) => ({ label, before: before.get(label) ?? null, after: after.get(label) ?? null }))
-    .filter((change) => change.before !== change.after);
+  const describedChanges = compareFacts(
+    listDesignFacts(agreed, catalog, language),
+    listDesignFacts(measured, catalog, language),
+  );
   const otherChanges = (['posts', 'hasJoints', 'crossBeamCount', 'stockLengthsMm'] as const)
     .filter((field) => !deepEqual(agreed[field], measured[field]))
     .map((field) => ({

@@ -1,5 +1,4 @@
-import type { CatalogItem, Coating, DecimalString, Unit } from '@pergola/engine';
-import Big from 'big.js';
+import { sumDecimals, type CatalogItem, type Coating, type DecimalString, type Unit } from '@pergola/engine';
 
 import type { Batch } from './batch';
 import { groupByKey } from './group-by-key';
@@ -45,7 +44,7 @@ function createLine(requirements: [Requirement, ...Requirement[]], items: Catalo
   const [{ kind, itemId, coating, lengthMm, widthMm }] = requirements;
   const item = getItem(items, itemId);
   const { code, nameHe, nameEn, unitWeightKg } = item;
-  const qty = requirements.reduce((sum, requirement) => sum.plus(requirement.qty), new Big(0));
+  const qty = sumDecimals(requirements.map((requirement) => requirement.qty));
   const line = { kind, code, nameHe, nameEn, coating, qty: qty.toFixed() };
   if (lengthMm === undefined)
     return { ...line, unit: item.unit, weightKg: unitWeightKg && qty.times(unitWeightKg).toFixed(1) };
@@ -79,8 +78,6 @@ export function listPurchases(
 }
 
 export function sumBarWeightsKg(lines: PurchaseLine[]): DecimalString {
-  return lines
-    .filter((line) => line.kind === 'bars')
-    .reduce((sum, line) => sum.plus(line.weightKg ?? 0), new Big(0))
-    .toFixed(1);
+  const barLines = lines.filter((line) => line.kind === 'bars');
+  return sumDecimals(barLines.map((line) => line.weightKg ?? 0)).toFixed(1);
 }

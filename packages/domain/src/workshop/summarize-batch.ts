@@ -1,5 +1,5 @@
-import type { CatalogItem, Unit } from '@pergola/engine';
-import Big from 'big.js';
+import { sumDecimals, type CatalogItem, type Unit } from '@pergola/engine';
+import type Big from 'big.js';
 
 import type { BatchResult } from './batch';
 import { measureLengths } from './materials';
@@ -39,7 +39,7 @@ export function summarizeBatch(batch: PlannedBatch): BatchResult {
   return {
     separateBarCount: separateBars.length,
     wholeBarCount: wholeBars.length,
-    savedKg: items.reduce((sum, item) => sum.plus(measureSaving(item, 'kg')), new Big(0)).toFixed(1),
+    savedKg: sumDecimals(items.map((item) => measureSaving(item, 'kg'))).toFixed(1),
     savedQuantities: items
       .map((item) => ({ itemId: item.id, qty: measureSaving(item, item.unit).toFixed() }))
       .filter(({ qty }) => qty !== '0'),

@@ -60,7 +60,8 @@ export interface JobIdentity {
   siteAddress: string | null;
 }
 
-export type WorkOrderStatus = 'in_production' | 'done' | 'cancelled';
+export const WORK_ORDER_STATUSES = ['in_production', 'done', 'cancelled'] as const;
+export type WorkOrderStatus = (typeof WORK_ORDER_STATUSES)[number];
 
 export interface WorkOrderSummary {
   id: string;

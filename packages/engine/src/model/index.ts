@@ -1,5 +1,6 @@
 // The types, limits and schemas without the calculation, for code in the app's first script.
 export * from '../design/limits';
+export { sumDecimals } from '../pricing/money';
 export * from '../schemas/adjustments-schema';
 export * from '../schemas/catalog-limits';
 export * from '../schemas/design-schema';

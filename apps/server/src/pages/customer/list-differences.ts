@@ -1,9 +1,9 @@
 import { listClauses, quoteTexts } from '@pergola/documents/quote';
 import { describeCoating, describeDesign, type SpecificationRow } from '@pergola/domain/descriptions';
-import { formatPct, quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
+import { quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
 import { getSummaryLines } from '@pergola/domain/quotes/prices';
 import type { Design, PriceList } from '@pergola/engine';
-import { designFieldTerms, getPergolaName, isolateText, type Language } from '@pergola/locale';
+import { designFieldTerms, formatPct, getPergolaName, isolateText, type Language } from '@pergola/locale';
 
 const ABSENT_VALUE = '—';
 

@@ -1,13 +1,19 @@
 import { joinDetails } from '@pergola/documents/details';
 import { html, type HtmlValue, type Markup } from '@pergola/documents/html';
-import { listChangeRows, listClauses, listTotalSteps, quoteTexts } from '@pergola/documents/quote';
-import { formatPct, getStageAmounts, quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
-import { getPrintedLines, type PrintedLine } from '@pergola/domain/quotes/prices';
+import {
+  groupPrintedLines,
+  listChangeRows,
+  listClauses,
+  listTotalSteps,
+  quoteTexts,
+} from '@pergola/documents/quote';
+import { getStageAmounts, quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
+import type { PrintedLine } from '@pergola/domain/quotes/prices';
 import {
   formatDecimal,
   formatMoney,
+  formatPct,
   formatUnitPrice,
-  getPergolaName,
   isolateLtr,
   isolateNumbers,
   unitTerms,
@@ -35,19 +41,11 @@ function renderLines(lines: PrintedLine[], content: QuoteContent): Markup {
   return renderRows('amounts ruled', rows);
 }
 
-function renderLinesByDesign(lines: PrintedLine[], content: QuoteContent): Markup[] {
-  const { designs, language } = content;
-  return [...new Set(lines.map((line) => line.designId))].map((designId) => {
-    const title = designId ? getPergolaName(designs, designId, language) : quoteTexts[language]('otherLines');
-    const designLines = lines.filter((line) => line.designId === designId);
-    return html`<h3>${title}</h3>${renderLines(designLines, content)}`;
-  });
-}
-
 export function renderPrices(content: QuoteContent): Markup {
   const { language, company, totals } = content;
-  const lines = getPrintedLines(content);
-  const isGrouped = content.layout === 'itemised' && content.designs.length > 1;
+  const groups = groupPrintedLines(content).map(
+    ({ title, lines }) => html`${title && html`<h3>${title}</h3>`}${renderLines(lines, content)}`,
+  );
   const steps = listTotalSteps(content).map(({ label, amount }) => ({
     label,
     value: formatMoney(amount, company.currency),
@@ -58,7 +56,7 @@ export function renderPrices(content: QuoteContent): Markup {
   };
   return html`<section>
     <h2>${quoteTexts[language]('price')}</h2>
-    ${isGrouped ? renderLinesByDesign(lines, content) : renderLines(lines, content)}
+    ${groups}
     ${renderRows('amounts steps', steps)} ${renderRows('amounts total', [total])}
   </section>`;
 }

@@ -1,4 +1,5 @@
-import { accountRoutes, MIN_PASSWORD_LENGTH } from '@pergola/api/routes/account';
+import { accountRoutes } from '@pergola/api/routes/account';
+import { MIN_PASSWORD_LENGTH } from '@pergola/domain/accounts';
 import { commonTexts } from '@pergola/locale';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';

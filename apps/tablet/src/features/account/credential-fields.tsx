@@ -1,4 +1,4 @@
-import { MAX_PASSWORD_LENGTH } from '@pergola/api/routes/account';
+import { MAX_PASSWORD_LENGTH } from '@pergola/domain/accounts';
 import { defineTexts } from '@pergola/locale';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';

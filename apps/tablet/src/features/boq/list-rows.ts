@@ -1,5 +1,4 @@
-import { CATEGORIES, type BoqLine, type Category, type DecimalString } from '@pergola/engine';
-import Big from 'big.js';
+import { CATEGORIES, sumDecimals, type BoqLine, type Category, type DecimalString } from '@pergola/engine';
 
 export type BoqListRow =
   | { kind: 'category'; key: string; category: Category; total: DecimalString }
@@ -10,7 +9,7 @@ export function listRows(lines: BoqLine[]): BoqListRow[] {
   return CATEGORIES.flatMap((category): BoqListRow[] => {
     const categoryLines = lines.filter((line) => line.category === category);
     if (categoryLines.length === 0) return [];
-    const total = categoryLines.reduce((sum, line) => sum.plus(line.lineTotal), new Big(0)).toFixed(2);
+    const total = sumDecimals(categoryLines.map((line) => line.lineTotal)).toFixed(2);
     return [
       { kind: 'category', key: category, category, total },
       ...categoryLines.map((line): BoqListRow => ({ kind: 'line', key: line.key, line })),

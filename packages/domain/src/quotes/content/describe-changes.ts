@@ -1,32 +1,12 @@
-import type { Design } from '@pergola/engine';
-import { formatMoney, getPergolaName, isolateText, type Language } from '@pergola/locale';
+import { formatMoney, formatPct, getPergolaName, isolateText, type Language } from '@pergola/locale';
 import { deepEqual } from 'fast-equals';
 
-import { describeDesign } from '../../descriptions';
 import { getSummaryLines } from '../prices';
 import type { QuoteChange, QuoteContent } from '../quote-copy';
-import { formatPct, quoteFieldTexts } from '../quote-field-texts';
-
-/** Something that a quote states. Facts of two quotes are compared by `key`. */
-interface Fact {
-  key: string;
-  label: string;
-  value: string;
-}
+import { quoteFieldTexts } from '../quote-field-texts';
+import { compareFacts, listDesignFacts, type Fact } from './compare-facts';
 
 type FieldKey = Parameters<typeof quoteFieldTexts.en>[0];
-
-function compareFacts(before: Fact[], after: Fact[]): QuoteChange[] {
-  const beforeValues = new Map(before.map((fact) => [fact.key, fact.value]));
-  const afterValues = new Map(after.map((fact) => [fact.key, fact.value]));
-  return [...after, ...before.filter((fact) => !afterValues.has(fact.key))]
-    .map(({ key, label }) => ({
-      label,
-      before: beforeValues.get(key) || null,
-      after: afterValues.get(key) || null,
-    }))
-    .filter((change) => change.before !== change.after);
-}
 
 function toFacts(values: Partial<Record<FieldKey, string>>, language: Language): Fact[] {
   return Object.entries(values).map(([key, value]) => ({
@@ -84,14 +64,14 @@ function listDocumentFacts(content: QuoteContent, language: Language): Fact[] {
 /** Added and removed pergolas appear among the price lines instead. */
 function describeDesignChanges(before: QuoteContent, after: QuoteContent, language: Language): QuoteChange[] {
   const t = quoteFieldTexts[language];
-  function listFacts(design: Design, content: QuoteContent): Fact[] {
-    return describeDesign(design, content.priceList, language).map((row) => ({ key: row.label, ...row }));
-  }
 
   return after.designs.flatMap((design) => {
     const previousDesign = before.designs.find(({ id }) => id === design.id);
     if (previousDesign === undefined || deepEqual(previousDesign, design)) return [];
-    const changes = compareFacts(listFacts(previousDesign, before), listFacts(design, after));
+    const changes = compareFacts(
+      listDesignFacts(previousDesign, before.priceList, language),
+      listDesignFacts(design, after.priceList, language),
+    );
     if (changes.length === 0) changes.push({ label: t('plan'), before: null, after: t('changed') });
     const prefix =
       after.designs.length === 1 ? '' : `${getPergolaName(after.designs, design.id, language)}: `;

@@ -1,5 +1,5 @@
 import type { BoqLine, DecimalString, Design, LineScope, Unit } from '@pergola/engine';
-import { formatSize, getPergolaName, scopeTerms, type Language } from '@pergola/locale';
+import { formatSize, getLocalizedName, getPergolaName, scopeTerms, type Language } from '@pergola/locale';
 import Big from 'big.js';
 
 import { describeCoating } from '../../descriptions';
@@ -23,12 +23,12 @@ const PERGOLA_SCOPES: LineScope[] = ['structure', 'fabrication', 'finish'];
 
 function toPrintedLine(line: BoqLine, language: Language): PrintedLine {
   const { key, designId, itemCode, qty, unit, unitPrice, lineTotal, coating } = line;
-  const itemName = language === 'he' ? line.nameHe : line.nameEn;
+  const itemName = getLocalizedName(line, language);
   const name = coating === null ? itemName : `${itemName}, ${describeCoating(coating, language)}`;
   return { key, designId, name, itemCode, qty, unit, unitPrice, lineTotal };
 }
 
-function summariseDesign(design: Design, { designs, lines }: LineSource, language: Language): PrintedLine[] {
+function summarizeDesign(design: Design, { designs, lines }: LineSource, language: Language): PrintedLine[] {
   const totalsByScope = new Map<LineScope, Big>([['structure', new Big(0)]]);
   for (const line of lines.filter(({ designId }) => designId === design.id)) {
     const scope = PERGOLA_SCOPES.includes(line.scope) ? 'structure' : line.scope;
@@ -57,7 +57,7 @@ function summariseDesign(design: Design, { designs, lines }: LineSource, languag
 /** A line per pergola, per extra, and per service or free line. They add up to the subtotal. */
 export function getSummaryLines(source: LineSource, language: Language): PrintedLine[] {
   return [
-    ...source.designs.flatMap((design) => summariseDesign(design, source, language)),
+    ...source.designs.flatMap((design) => summarizeDesign(design, source, language)),
     ...source.lines.filter((line) => line.designId === null).map((line) => toPrintedLine(line, language)),
   ];
 }

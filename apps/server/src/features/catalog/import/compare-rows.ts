@@ -7,7 +7,7 @@ import {
   type ImportRow,
   type RowValues,
 } from '@pergola/domain/catalog';
-import { listChangedFields, resolveRow } from '@pergola/domain/catalog-import';
+import { listChangedItemFields, resolveRow } from '@pergola/domain/catalog-import';
 
 import type { RowProblem } from './read-row';
 import type { ReadRow } from './read-data-rows';
@@ -85,7 +85,8 @@ export function compareRows(readRows: ReadRow[], stored: StoredItems): Compariso
     items.push(item);
     if (missingFields.length > 0) rows.push({ rowNumber, status: 'incomplete', values, previous });
     else if (previous === undefined) rows.push({ rowNumber, status: 'new' });
-    else if (listChangedFields(item, previous).length === 0) rows.push({ rowNumber, status: 'unchanged' });
+    else if (listChangedItemFields(item, previous).length === 0)
+      rows.push({ rowNumber, status: 'unchanged' });
     else rows.push({ rowNumber, status: 'changed', previous });
 
     for (const field of missingFields.filter((candidate) => !reportedMissingFields.has(candidate))) {

@@ -1,6 +1,8 @@
 import type { RouteOutput } from '@pergola/api';
 import type { workshopRoutes } from '@pergola/api/routes/workshop';
+import { indexCosts } from '@pergola/domain/catalog';
 import { ProblemError } from '@pergola/domain/problems';
+import { sumDecimals } from '@pergola/engine';
 import Big from 'big.js';
 
 import { assertAccess } from '../../../http/guard';
@@ -16,10 +18,9 @@ export async function calculateSavedCost(
   assertAccess(context.member, 'manufacturing.view');
   const { result } = await loadBatch(context, batchId);
   if (result === null) throw new ProblemError('batch-not-ready');
-  const costByItemId = new Map((await listItemCosts(context)).map((cost) => [cost.itemId, cost.unitCost]));
-  const amount = result.savedQuantities.reduce(
-    (sum, { itemId, qty }) => sum.plus(new Big(qty).times(costByItemId.get(itemId) ?? 0)),
-    new Big(0),
+  const costByItemId = indexCosts(await listItemCosts(context));
+  const amount = sumDecimals(
+    result.savedQuantities.map(({ itemId, qty }) => new Big(qty).times(costByItemId.get(itemId) ?? 0)),
   );
   return {
     amount: amount.toFixed(2, Big.roundHalfUp),

@@ -1,16 +1,12 @@
 import {
   buildSignaturePath,
   countSignaturePoints,
-  SIGNATURE_BOX,
   SIGNATURE_LIMITS,
+  toSignaturePoint,
   type Signature,
 } from '@pergola/domain/quotes';
 
 import { queryElement } from './query-element';
-
-function toBoxUnits(fraction: number, boxSize: number): number {
-  return Math.round(Math.min(Math.max(fraction, 0), 1) * boxSize);
-}
 
 export function createSignaturePad(container: HTMLElement): { getSignature(): Signature } {
   const surface = queryElement<SVGSVGElement>('svg', container);
@@ -25,11 +21,8 @@ export function createSignaturePad(container: HTMLElement): { getSignature(): Si
   function addPoint({ pointerId, clientX, clientY }: PointerEvent): void {
     if (pointerId !== drawingPointerId) return;
     if (countSignaturePoints(signature) >= SIGNATURE_LIMITS.maxPointCount) return;
-    const { left, top, width, height } = surface.getBoundingClientRect();
-    signature.at(-1)?.push({
-      x: toBoxUnits((clientX - left) / width, SIGNATURE_BOX.width),
-      y: toBoxUnits((clientY - top) / height, SIGNATURE_BOX.height),
-    });
+    const bounds = surface.getBoundingClientRect();
+    signature.at(-1)?.push(toSignaturePoint({ x: clientX - bounds.left, y: clientY - bounds.top }, bounds));
     drawSignature();
   }
 

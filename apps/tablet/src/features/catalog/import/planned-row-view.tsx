@@ -1,5 +1,5 @@
 import type { ImportedItem, ImportField } from '@pergola/domain/catalog';
-import { itemFieldTerms, listChangedFields, type PlannedRow } from '@pergola/domain/catalog-import';
+import { itemFieldTerms, listChangedItemFields, type PlannedRow } from '@pergola/domain/catalog-import';
 import { categoryTerms, commonTexts, isolateLtr, unitTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -36,7 +36,7 @@ export function PlannedRowView({ row, onFillIn }: { row: PlannedRow; onFillIn: (
     ...SUMMARY_FIELDS.filter((field) => item[field] !== null).map((field) => formatField(item, field)),
   ];
   const shownFields = previous
-    ? listChangedFields(item, previous)
+    ? listChangedItemFields(item, previous)
     : (['unitPrice', 'unitCost', 'unitWeightKg'] as const).filter((field) => item[field]);
   const missingLabels = missingFields.map((field) => (field === 'nameHe' ? t('name') : getLabel(field)));
   return (

@@ -1,4 +1,4 @@
-import { amountSchema } from '@pergola/api/routes/catalog-schemas';
+import { priceSchema } from '@pergola/api/routes/catalog-schemas';
 import { calculateMarginPct, getWeightUnit } from '@pergola/domain/catalog';
 import { itemFieldTerms } from '@pergola/domain/catalog-import';
 import { CATEGORIES, UNITS, type Unit } from '@pergola/engine';
@@ -17,7 +17,7 @@ import { StockLengthFields } from './stock-length-fields';
 import { priceListTexts } from './texts';
 
 function isAmount(value: string | null): value is string {
-  return amountSchema.validate(value).error === undefined;
+  return priceSchema.validate(value).error === undefined;
 }
 
 export function ItemFields({ form }: { form: ItemForm }): ReactNode {

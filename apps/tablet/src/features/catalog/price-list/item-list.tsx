@@ -1,3 +1,4 @@
+import { indexCosts } from '@pergola/domain/catalog';
 import { itemFieldTerms } from '@pergola/domain/catalog-import';
 import { CATEGORIES, type PricedItem } from '@pergola/engine';
 import { categoryTerms, commonTexts } from '@pergola/locale';
@@ -49,7 +50,7 @@ export function ItemList({ items, onEditItem }: ItemListProps): ReactNode {
   const [areCostsVisible, setAreCostsVisible] = useCostVisibility();
   const { data: costs, error: costsError } = useItemCosts(areCostsVisible);
   const costByItemId = useMemo(
-    () => (areCostsVisible && costs ? new Map(costs.map((cost) => [cost.itemId, cost.unitCost])) : undefined),
+    () => (areCostsVisible && costs ? indexCosts(costs) : undefined),
     [areCostsVisible, costs],
   );
 

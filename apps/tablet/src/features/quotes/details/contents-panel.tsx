@@ -1,6 +1,6 @@
-import { formatPct, getStageAmounts, quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
+import { getStageAmounts, quoteFieldTexts, type QuoteContent } from '@pergola/domain/quotes';
 import { getSummaryLines } from '@pergola/domain/quotes/prices';
-import { formatMoney, isolateText } from '@pergola/locale';
+import { formatMoney, formatPct, isolateText } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
 import { Panel, Stack, Text, useLanguage, useTexts, ValueRow } from '../../../ui';

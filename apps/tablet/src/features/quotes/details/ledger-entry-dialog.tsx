@@ -1,13 +1,12 @@
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import {
-  formatPct,
   getOutstandingAmount,
   getStageAmounts,
   type LedgerEntry,
   type LedgerEntryKind,
   type QuoteDetails,
 } from '@pergola/domain/quotes';
-import { commonTexts, formatDate, getCurrencySymbol, parseCalendarDate } from '@pergola/locale';
+import { commonTexts, formatDate, formatPct, getCurrencySymbol, parseCalendarDate } from '@pergola/locale';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../../services';

@@ -2,6 +2,7 @@ import {
   countSignaturePoints,
   SIGNATURE_BOX,
   SIGNATURE_LIMITS,
+  toSignaturePoint,
   type Signature,
   type SignaturePoint,
 } from '@pergola/domain/quotes';
@@ -20,22 +21,15 @@ interface SignaturePadProps {
 
 export function SignaturePad({ value, onChange, onDrawingChange }: SignaturePadProps): ReactNode {
   const styles = useStyles();
-  const [padWidth, setPadWidth] = useState(SIGNATURE_BOX.width);
+  const [padSize, setPadSize] = useState(SIGNATURE_BOX);
   const [stroke, setStroke] = useState<SignaturePoint[]>([]);
   const remainingPointCount =
     value.length < SIGNATURE_LIMITS.maxStrokeCount
       ? SIGNATURE_LIMITS.maxPointCount - countSignaturePoints(value)
       : 0;
 
-  function toBoxUnits(location: number, max: number): number {
-    return Math.min(Math.max(Math.round((location * SIGNATURE_BOX.width) / padWidth), 0), max);
-  }
-
   function addPoint({ nativeEvent }: GestureResponderEvent): void {
-    const point = {
-      x: toBoxUnits(nativeEvent.locationX, SIGNATURE_BOX.width),
-      y: toBoxUnits(nativeEvent.locationY, SIGNATURE_BOX.height),
-    };
+    const point = toSignaturePoint({ x: nativeEvent.locationX, y: nativeEvent.locationY }, padSize);
     setStroke((points) => (points.length < remainingPointCount ? [...points, point] : points));
   }
 
@@ -54,7 +48,7 @@ export function SignaturePad({ value, onChange, onDrawingChange }: SignaturePadP
     <View
       testID="signature-pad"
       style={styles.pad}
-      onLayout={(event) => setPadWidth(event.nativeEvent.layout.width)}
+      onLayout={(event) => setPadSize(event.nativeEvent.layout)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={startStroke}
