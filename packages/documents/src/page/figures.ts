@@ -31,7 +31,10 @@ export function createDrawingBlock({ bounds, shapes, labels }: Drawing, size: Si
   };
 }
 
-/** `start` fits the whole image at the start of a box of `size`; `cover` crops it to fill the box. */
+/**
+ * `start` fits the whole image at the start of a box of `size`. `cover` fills the box's height, and crops an
+ * upright image only until it is three quarters as wide as the box.
+ */
 export function createImageBlock(dataUri: string, size: Size, fit: 'start' | 'cover'): Block {
   const { width, height } = size;
   return {

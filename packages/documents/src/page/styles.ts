@@ -42,7 +42,7 @@ p{white-space:pre}
 svg,img{display:block}
 svg{direction:ltr}
 img{object-fit:contain}
-img.cover{object-fit:cover}
+img.cover{object-fit:cover;width:auto;min-width:75%;max-width:100%;margin:0 auto}
 .columns{display:flex;justify-content:space-between}
 .columns>div{flex:none}
 .centre{text-align:center}

@@ -22,12 +22,8 @@ export function ChangeList({ changes }: { changes: QuoteChange[] }): ReactNode {
             {label}
           </Text>
           <Row gap="none" wrap grow style={styles.values}>
-            {before !== null && (
-              <>
-                <Text color="textMuted">{before}</Text>
-                <Icon source={ArrowRight} color="textMuted" size={16} isDirectional />
-              </>
-            )}
+            <Text color="textMuted">{before ?? '—'}</Text>
+            <Icon source={ArrowRight} color="textMuted" size={16} isDirectional />
             <Text variant="strong">{after ?? t('none')}</Text>
           </Row>
         </Row>

@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
 import { Button, Panel, Row, Stack, Text, useLanguage, useLayout, useTexts, ValueRow } from '../../../ui';
-import { useFormatters, usePermission } from '../../session';
+import { useFormatters, usePermission, useSession } from '../../session';
 import { PendingScreen } from '../pending-screen';
 import { QuoteListPanel } from '../quote-list-panel';
 import { useProjectQuotes, useQuote } from '../quote-queries';
@@ -35,6 +35,7 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
   const navigation = useAppNavigation();
   const { isWide, isPhone } = useLayout();
   const { formatMoney } = useFormatters();
+  const { isReadOnly } = useSession();
   const canCreate = usePermission('quotes.create');
   const { projectId, copy } = quote;
   const projectQuotes = useProjectQuotes(projectId).data ?? [];
@@ -95,7 +96,7 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
       subtitle={quote.customerName}
       layout="wide"
       actions={actions}
-      footer={footer}
+      footer={!isReadOnly && footer}
     >
       <DisplacedDesignsNotice quote={quote} />
       {isWide ? (

@@ -27,7 +27,7 @@ import {
   useLayout,
   useTexts,
 } from '../../../ui';
-import { useApi } from '../../session';
+import { useSession } from '../../session';
 import { useIsOnline } from '../../sync';
 import { listTexts } from './list-texts';
 import { MonthlyChart } from './monthly-chart';
@@ -51,7 +51,7 @@ export function QuotesScreen(): ReactNode {
   const tCommon = useTexts(commonTexts);
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const api = useApi();
+  const { api, isReadOnly } = useSession();
   const { isPhone } = useLayout();
   const { sharing } = useServices();
   const isOnline = useIsOnline();
@@ -119,21 +119,23 @@ export function QuotesScreen(): ReactNode {
       title={t('title')}
       layout="fill"
       actions={
-        <>
-          {!isOnline && (
-            <Text variant="caption" color="textMuted">
-              {tCommon('needsConnection')}
-            </Text>
-          )}
-          <Button
-            label={t('export')}
-            icon={Download}
-            isLabelHidden={isPhone}
-            disabled={!isOnline}
-            isBusy={exportList.isPending}
-            onPress={exportList.mutate}
-          />
-        </>
+        !isReadOnly && (
+          <>
+            {!isOnline && (
+              <Text variant="caption" color="textMuted">
+                {tCommon('needsConnection')}
+              </Text>
+            )}
+            <Button
+              label={t('export')}
+              icon={Download}
+              isLabelHidden={isPhone}
+              disabled={!isOnline}
+              isBusy={exportList.isPending}
+              onPress={exportList.mutate}
+            />
+          </>
+        )
       }
     >
       <FlashList

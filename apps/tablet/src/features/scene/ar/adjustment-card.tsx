@@ -1,7 +1,7 @@
 import type { Assembly } from '@pergola/engine';
 import { isolateLtr } from '@pergola/locale';
 import { LIFT_RANGE_MM, type ArAction, type ArFlow } from '@pergola/scene/ar';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactNode } from 'react';
 
 import { ChoiceGroup, IconButton, Row, useLayout, useTexts } from '../../../ui';
@@ -63,7 +63,7 @@ export function AdjustmentCard({
         <LouverSlider maxAngleDeg={bladeOpeningDeg} angleDeg={bladeAngleDeg} onChange={onBladeAngleChange} />
       )}
       <Row gap="sm">
-        <IconButton icon={RotateCcw} label={t('restart')} onPress={() => dispatch({ type: 'restart' })} />
+        <IconButton icon={Eraser} label={t('restart')} onPress={() => dispatch({ type: 'restart' })} />
         <ChoiceGroup
           grow
           label={t('adjustment')}
