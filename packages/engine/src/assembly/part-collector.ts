@@ -9,7 +9,7 @@ import {
 import { getExtent, getPointAt, type Direction, type Polygon, type Vertex } from '../geometry/polygon';
 import { getMidpoint } from '../geometry/ranges';
 import { getFittingLengthMm, type Strip } from '../geometry/strip';
-import type { Part, Placement } from '../model/assembly';
+import type { Part, Placement, TipTrim } from '../model/assembly';
 import type { Point3 } from '../model/geometry';
 import { toPlanPoint3, type Orientation } from '../outline/orientation';
 import { getEndAngles, SQUARE_ENDS } from './end-angles';
@@ -30,7 +30,7 @@ interface StripOptions {
   count?: number;
   stepY?: Micrometres;
   stepZ?: Micrometres;
-  tipTrimMm?: Placement['tipTrimMm'];
+  tipTrims?: TipTrim[];
 }
 
 interface UprightOptions {
@@ -47,10 +47,6 @@ const ZERO_VECTOR: Point3 = { x: 0, y: 0, z: 0 };
 
 export function getLevel({ z, slope }: Surface, y: Micrometres): Micrometres {
   return slope === 0 ? z : z - removeRatioScale(y * slope);
-}
-
-function listTipTrimsMm({ start, end }: NonNullable<Placement['tipTrimMm']>): number[] {
-  return [Math.max(start, end), Math.min(start, end)].filter((trimMm) => trimMm > 0);
 }
 
 function findIdenticalPart(
@@ -99,7 +95,7 @@ export class PartCollector {
     if (start.near !== start.far)
       placement.startNormal = this.getVector(line.direction, -width, start.far - start.near);
     if (end.near !== end.far) placement.endNormal = this.getVector(line.direction, width, end.near - end.far);
-    if (options.tipTrimMm) placement.tipTrimMm = options.tipTrimMm;
+    if (options.tipTrims?.length) placement.tipTrims = options.tipTrims;
     if (width !== profile.width) placement.coverWidthMm = width / MM;
     return this.addPlacement(profile, lengthMm, getEndAngles(strip, profile.section), placement);
   }
@@ -169,7 +165,9 @@ export class PartCollector {
       candidates = [];
       this.partsByLengthMm.set(lengthMm, candidates);
     }
-    const tipTrimsMm = placement.tipTrimMm && listTipTrimsMm(placement.tipTrimMm);
+    const tipTrimsMm = placement.tipTrims
+      ?.map((trim) => trim.lengthMm)
+      .sort((first, second) => second - first);
     const existing = findIdenticalPart(candidates, profile, endAnglesDeg, tipTrimsMm);
     if (existing !== undefined) {
       existing.count += placement.count;

@@ -1,12 +1,12 @@
 import type { BuildContext } from '../assembly/build-context';
 import { getTurn } from '../geometry/corners';
-import { divideUp, MM, removeRatioScale, roundToMm, type Micrometres } from '../geometry/fixed-point';
-import { getPointAt, getSideLength, getSize, type Polygon, type Side } from '../geometry/polygon';
+import { divideUp, MM, roundToMm, type Micrometres } from '../geometry/fixed-point';
+import { getCyclic, getPointAt, getSideLength, getSize, type Side } from '../geometry/polygon';
 import { getFittingLengthMm, getLongRange, type Strip } from '../geometry/strip';
-import type { BeamLine, Placement } from '../model/assembly';
-import { toPlanPoint2 } from '../outline/orientation';
+import type { BeamLine, TipTrim } from '../model/assembly';
+import { toPlanPoint2, toPlanPoint3 } from '../outline/orientation';
 import { splitBeam } from './joints';
-import type { Beam } from './lay-out-frame';
+import type { Beam, Frame } from './lay-out-frame';
 import { listPostOffsets } from './place-posts';
 
 /** A frame beam follows its edge, which is rounded half-up. A cross beam must fit, so it rounds down. */
@@ -17,19 +17,25 @@ function getPieceLengthMm(beam: Beam, piece: Strip, edge: Side | undefined): num
 }
 
 /** Of two unequal beams the wider one's mitre runs past their outside corner, where the wall may be. */
-function getTipTrimMm(outline: Polygon, beamIndex: number, piece: Strip): Placement['tipTrimMm'] {
+function listTipTrims({ outline, orientation }: Frame, beamIndex: number, piece: Strip): TipTrim[] {
   const edge = outline[beamIndex];
-  if (edge === undefined) return undefined;
+  if (edge === undefined) return [];
 
-  function getTrimMm(cornerIndex: number, overrun: Micrometres): number {
-    if (overrun <= 0) return 0;
-    const { sine, cosine } = getTurn(outline, cornerIndex);
-    // At an acute corner the neighbour's outer face leans over the mitre.
-    return sine > 0 ? divideUp(overrun + removeRatioScale(overrun * Math.max(0, -cosine)), MM) : 0;
+  const trims: TipTrim[] = [];
+  function addTrim(
+    end: TipTrim['end'],
+    cornerIndex: number,
+    neighbourIndex: number,
+    overrun: Micrometres,
+  ): void {
+    if (overrun <= 0 || getTurn(outline, cornerIndex).sine <= 0) return;
+    const { direction } = getCyclic(outline, neighbourIndex);
+    const normal = toPlanPoint3(orientation, { x: direction.y, y: -direction.x }, 0);
+    trims.push({ end, lengthMm: divideUp(overrun, MM), normal });
   }
-  const start = getTrimMm(beamIndex, -piece.start.near);
-  const end = getTrimMm(beamIndex + 1, piece.end.near - getSideLength(edge));
-  return start + end > 0 ? { start, end } : undefined;
+  addTrim('start', beamIndex, beamIndex - 1, -piece.start.near);
+  addTrim('end', beamIndex + 1, beamIndex + 1, piece.end.near - getSideLength(edge));
+  return trims;
 }
 
 export function addBeams({ design, series, frame, roof, posts, collector, basisCounts }: BuildContext): void {
@@ -43,8 +49,8 @@ export function addBeams({ design, series, frame, roof, posts, collector, basisC
     jointCount += pieces.length - 1;
     for (const piece of pieces) {
       const lengthMm = getPieceLengthMm(beam, piece, frame.outline[beamIndex]);
-      const tipTrimMm = getTipTrimMm(frame.outline, beamIndex, piece);
-      collector.addStrip(profile, piece, frame.top - profile.height, { lengthMm, tipTrimMm });
+      const tipTrims = listTipTrims(frame, beamIndex, piece);
+      collector.addStrip(profile, piece, frame.top - profile.height, { lengthMm, tipTrims });
     }
   });
   basisCounts.push(

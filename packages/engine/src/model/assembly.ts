@@ -35,6 +35,15 @@ export type ExtraKind = (typeof EXTRA_KINDS)[number];
 /** What a part is sold as: the bare structure, which the rate per m² covers, or an extra. */
 export type PartScope = 'structure' | ExtraKind;
 
+/** A second cut, which removes the tip of a mitre that would stand out past its corner. */
+export interface TipTrim {
+  end: 'start' | 'end';
+  /** From the long point, along the piece. */
+  lengthMm: number;
+  /** The outward normal of the cut. */
+  normal: Point3;
+}
+
 /** `count` identical pieces in a row. Piece i is the first one moved by i × `step`. */
 export interface Placement {
   /** The centre of the section on each cut of the first piece. */
@@ -45,8 +54,7 @@ export interface Placement {
   /** The outward normal of a cut that is not square. */
   startNormal?: Point3;
   endNormal?: Point3;
-  /** How much of the mitre's tip is cut off square, at the start and at the end. */
-  tipTrimMm?: { start: number; end: number };
+  tipTrims?: TipTrim[];
   /** The exposed width of a piece that laps its neighbour, as closed blades do. */
   coverWidthMm?: number;
   /** The exposed underside of a sheet after lapping and trimming: a convex polygon. */
@@ -73,7 +81,7 @@ export interface Part {
    * trapezoid; with opposite signs both cuts lean the same way.
    */
   endAnglesDeg: [DecimalString, DecimalString];
-  /** Cut off square after sawing, from each mitre tip that would stand out past its corner. */
+  /** The lengths of the placements' `tipTrims`, longest first. */
   tipTrimsMm?: number[];
   count: number;
   placements: Placement[];

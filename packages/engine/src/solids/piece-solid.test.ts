@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { calculateDesign, DOUBLE_T_SERIES } from '../testing/calculate';
+import { listPieces } from '../testing/contacts';
+import { findUncarriedPieces } from '../testing/structure-checks';
 import { getAssemblyBounds, getPieceSolid } from './piece-solid';
 
 const { assembly } = calculateDesign();
@@ -31,4 +33,16 @@ test('a double-T side beam is sawn at 3030, and loses the 30 of its tip that wou
   expect(new Set(wallEndCorners.map(({ x, y }) => `${Math.round(x)},${Math.round(y)}`))).toEqual(
     new Set(['3930,40', '3970,0', '4000,0']),
   );
+});
+
+test('a trimmed tip leaves the mitre of an obtuse corner closed', () => {
+  const outline = { shape: 'trapezoid', rightDepthMm: 1500 } as const;
+  const skewed = calculateDesign({
+    seriesId: DOUBLE_T_SERIES.id,
+    depthMm: 5500,
+    outline,
+    wallEdges: [1],
+  }).assembly;
+
+  expect(findUncarriedPieces(listPieces(skewed), skewed)).toEqual([]);
 });

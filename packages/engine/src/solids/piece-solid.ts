@@ -41,7 +41,7 @@ export function getPieceSolid(part: Pick<Part, 'section'>, placement: Placement,
     endFace: projectOntoCut(outline, frame, endPlane),
   });
   const buildPrism = (outline: Point2[]): Prism =>
-    placement.tipTrimMm ? trimTips(outline, extrude, axis, placement.tipTrimMm) : extrude(outline);
+    placement.tipTrims ? trimTips(outline, extrude, axis, placement.tipTrims) : extrude(outline);
   const { outline, startFace, endFace } = buildPrism(getSectionOutline(section));
   const hull = buildPrism(getSectionOutline({ ...section, shape: 'box' }));
   return {

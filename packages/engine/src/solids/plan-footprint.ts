@@ -13,7 +13,7 @@ function getHalfCut(axis: Point2, normal: Point2, halfWidth: number): Point2 {
  */
 export function getPlanFootprint(part: Pick<Part, 'section'>, placement: Placement): Point2[] | null {
   const { start, end, up } = placement;
-  if (placement.panel || placement.tipTrimMm || start.z !== end.z || up.x !== 0 || up.y !== 0) return null;
+  if (placement.panel || placement.tipTrims || start.z !== end.z || up.x !== 0 || up.y !== 0) return null;
 
   const length = Math.hypot(end.x - start.x, end.y - start.y);
   const axis = { x: (end.x - start.x) / length, y: (end.y - start.y) / length };

@@ -1,16 +1,9 @@
 import { getCyclic } from '../geometry/polygon';
-import type { Placement } from '../model/assembly';
+import type { TipTrim } from '../model/assembly';
 import type { PieceSolid, Point2, Point3 } from '../model/geometry';
 import { addScaled, getDotProduct } from './vectors';
 
 export type Prism = Pick<PieceSolid, 'outline' | 'startFace' | 'endFace'>;
-
-/** A square cut: nothing remains beyond `limit` in the direction `outward`. */
-interface Trim {
-  face: 'startFace' | 'endFace';
-  outward: Point3;
-  limit: number;
-}
 
 /** Adds a vertex on each side of `outline` along which `excesses`, one for each vertex, change sign. */
 function splitSides(outline: Point2[], excesses: number[]): Point2[] {
@@ -24,32 +17,25 @@ function splitSides(outline: Point2[], excesses: number[]): Point2[] {
   });
 }
 
-/** The prism that `extrude` makes of `outline`, with the tips of its mitres cut off square. */
+/** The prism that `extrude` makes of `outline` along `axis`, with the tips of its mitres cut off. */
 export function trimTips(
   outline: Point2[],
   extrude: (outline: Point2[]) => Prism,
   axis: Point3,
-  trimMm: NonNullable<Placement['tipTrimMm']>,
+  trims: TipTrim[],
 ): Prism {
   let prism = extrude(outline);
-  const trims: Trim[] = [];
-  for (const end of ['start', 'end'] as const) {
-    if (trimMm[end] === 0) continue;
+  const cuts = trims.map(({ end, lengthMm, normal }) => {
     const face = `${end}Face` as const;
-    const outward = end === 'end' ? axis : { x: -axis.x, y: -axis.y, z: -axis.z };
-    const offsets = prism[face].map((point) => getDotProduct(point, outward));
-    const limit = Math.max(...offsets) - trimMm[end];
-    prism = extrude(
-      splitSides(
-        prism.outline,
-        offsets.map((offset) => offset - limit),
-      ),
-    );
-    trims.push({ face, outward, limit });
-  }
-  for (const { face, outward, limit } of trims) {
+    const tipOffset = Math.max(...prism[face].map((point) => getDotProduct(point, normal)));
+    const limit = tipOffset - lengthMm * Math.abs(getDotProduct(axis, normal));
+    return { face, normal, getExcess: (point: Point3): number => getDotProduct(point, normal) - limit };
+  });
+  for (const { face, getExcess } of cuts)
+    prism = extrude(splitSides(prism.outline, prism[face].map(getExcess)));
+  for (const { face, normal, getExcess } of cuts) {
     prism[face] = prism[face].map((point) =>
-      addScaled(point, outward, Math.min(0, limit - getDotProduct(point, outward))),
+      addScaled(point, axis, -Math.max(0, getExcess(point)) / getDotProduct(axis, normal)),
     );
   }
   return prism;

@@ -26,6 +26,7 @@ export function BrowserSceneView({
   ref,
 }: SceneViewProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
+  const pendingViewerRef = useRef<Promise<Viewer | undefined>>(null);
   const [viewer, setViewer] = useState<Viewer | null>(null);
   const { showBoundary } = useErrorBoundary();
   const reportProfileTap = useEffectEvent((hit: ProfileHit | null) => onProfileTap?.(hit));
@@ -37,7 +38,8 @@ export function BrowserSceneView({
     const pendingViewer = loadViewer(containerRef.current as HTMLDivElement, {
       onProfileTap: (hit) => reportProfileTap(hit),
       onCameraMove: () => reportCameraMove(),
-    }).catch((error: unknown) => reportError(error));
+    }).catch((error: unknown) => void reportError(error));
+    pendingViewerRef.current = pendingViewer;
     void pendingViewer.then((loadedViewer) => isMounted && setViewer(loadedViewer ?? null));
     return () => {
       isMounted = false;
@@ -53,9 +55,14 @@ export function BrowserSceneView({
   useImperativeHandle(
     ref,
     () => ({
-      captureImage: () => viewer?.captureImage() ?? Promise.reject(new ProblemError('capture-failed')),
+      async captureImage() {
+        const loadedViewer = await pendingViewerRef.current;
+        if (!loadedViewer) throw new ProblemError('capture-failed');
+        loadedViewer.update({ scene, highlight, sunlight, camera });
+        return loadedViewer.captureImage();
+      },
     }),
-    [viewer],
+    [scene, highlight, sunlight, camera],
   );
 
   return (
