@@ -71,6 +71,7 @@ async function runDevEnvironment(): Promise<void> {
 `);
 
   const [exitCode] = await once(expo, 'exit');
+  server.server.closeAllConnections();
   await server.close();
   await Promise.all([closeServices(services), mailbox.close(), mailboxPage.close()]);
   process.exit(exitCode ?? 0);
