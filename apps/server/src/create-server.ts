@@ -45,6 +45,10 @@ export async function createServer(services: Services): Promise<FastifyInstance>
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   server.addHook('onResponse', logResponse);
+  // Otherwise a connection that is busy at shutdown stays alive after its response, and `close` waits for it.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1;
+  });
   server.setErrorHandler(sendProblem);
   server.setNotFoundHandler((request, reply) => sendProblem(new ProblemError('not-found'), request, reply));
   const parseJson = server.getDefaultJsonParser('error', 'error');

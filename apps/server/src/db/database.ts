@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 
+import { createPool } from './create-pool';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -15,12 +16,8 @@ types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOStr
 types.setTypeParser(DATE, String);
 types.setTypeParser(INT8, Number);
 
-function ignoreConnectionError(): void {
-  // A lost connection also rejects its query, and the pool replaces it. Unhandled, it would end the process.
-}
-
 export function connectDatabase(connectionString: string): Database {
-  const pool = new pg.Pool({
+  const pool = createPool({
     connectionString,
     types,
     max: 10,
@@ -28,8 +25,7 @@ export function connectDatabase(connectionString: string): Database {
     // Releases the locks of a server that hangs or loses its network during a write.
     idle_in_transaction_session_timeout: 120_000,
   });
-  pool.on('error', ignoreConnectionError);
-  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
+import { Logger, parseCronItems, run } from 'graphile-worker';
 
+import { createPool } from '../db/create-pool';
 import type { Services } from '../services';
 import type { Job } from './job';
 
@@ -8,11 +9,12 @@ export async function startJobRunner(
   jobs: Job<never>[],
   services: Services,
   log: FastifyBaseLogger,
-): Promise<Runner> {
+): Promise<{ stop(): Promise<void> }> {
+  // graphile-worker removes the error listener of its own pool before the connections have closed.
+  const pgPool = createPool({ connectionString: services.settings.databaseUrl, max: 3 });
   const runner = await run({
-    connectionString: services.settings.databaseUrl,
+    pgPool,
     concurrency: 2,
-    maxPoolSize: 3,
     noHandleSignals: true,
     // The queue's own log lines quote error messages, which can hold a recipient's address.
     logger: new Logger(() => () => undefined),
@@ -26,5 +28,10 @@ export async function startJobRunner(
   runner.events.on('job:error', ({ job, error }) => {
     log.error({ err: error, job: job.task_identifier, attempt: job.attempts }, 'job failed');
   });
-  return runner;
+  return {
+    async stop() {
+      await runner.stop();
+      await pgPool.end();
+    },
+  };
 }
