@@ -35,7 +35,8 @@ export function AppNavigator(): ReactNode {
   const shouldOpenFirstSection = useAtomValue(shouldOpenFirstSectionAtom);
   const colors = useColors();
   const direction = useDirection();
-  const { isWide } = useLayout();
+  const { isWide, isSidewaysPhone } = useLayout();
+  const hasRail = isWide || isSidewaysPhone;
   const insets = useSafeAreaInsets();
   const [navigator] = useState(() => createNavigationContainerRef<StackParams>());
   const [currentSection, setCurrentSection] = useState<SectionName>();
@@ -53,6 +54,7 @@ export function AppNavigator(): ReactNode {
 
   const sectionBar = (
     <SectionBar
+      isRail={hasRail}
       sections={sections}
       currentSection={currentSection}
       onSelect={(name) => navigator.reset({ routes: [{ name }] })}
@@ -69,13 +71,17 @@ export function AppNavigator(): ReactNode {
       onStateChange={updateCurrentSection}
     >
       <View
-        style={[styles.fill, isWide && styles.row, { marginHorizontal: Math.max(insets.left, insets.right) }]}
+        style={[
+          styles.fill,
+          hasRail && styles.row,
+          { marginHorizontal: Math.max(insets.left, insets.right) },
+        ]}
       >
-        {isWide && sectionBar}
+        {hasRail && sectionBar}
         <KeyboardAvoidingView
           role="main"
           behavior="padding"
-          style={[styles.fill, { marginTop: insets.top, marginBottom: isWide ? insets.bottom : 0 }]}
+          style={[styles.fill, { marginTop: insets.top, marginBottom: hasRail ? insets.bottom : 0 }]}
         >
           <SyncBanner />
           <Stack.Navigator initialRouteName={firstSection} screenOptions={SCREEN_OPTIONS}>
@@ -86,7 +92,7 @@ export function AppNavigator(): ReactNode {
             ))}
           </Stack.Navigator>
         </KeyboardAvoidingView>
-        {!isWide && sectionBar}
+        {!hasRail && sectionBar}
       </View>
     </NavigationContainer>
   );

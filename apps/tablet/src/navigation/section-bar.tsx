@@ -29,27 +29,28 @@ const sectionTexts = defineTexts<SectionName>({
 });
 
 interface SectionBarProps {
+  isRail: boolean;
   sections: SectionName[];
   currentSection: SectionName | undefined;
   onSelect: (section: SectionName) => void;
 }
 
-/** A rail on the start side of a wide window, and a bottom bar otherwise. */
-export function SectionBar({ sections, currentSection, onSelect }: SectionBarProps): ReactNode {
+/** A rail on the window's start side, or a bar along its bottom. */
+export function SectionBar({ isRail, sections, currentSection, onSelect }: SectionBarProps): ReactNode {
   const t = useTexts(sectionTexts);
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const { isSidewaysPhone } = useLayout();
   const insets = useSafeAreaInsets();
   return (
     <View
       role="navigation"
       style={
-        isWide
+        isRail
           ? [styles.rail, { paddingTop: insets.top }]
           : [styles.bar, { paddingBottom: insets.bottom + SPACING.xs }]
       }
     >
-      {isWide && (
+      {isRail && !isSidewaysPhone && (
         <View style={styles.brand}>
           <BrandMark color="onRail" />
         </View>
@@ -66,7 +67,7 @@ export function SectionBar({ sections, currentSection, onSelect }: SectionBarPro
             onPress={() => onSelect(section)}
             style={({ pressed }) => [
               styles.item,
-              isWide ? styles.railItem : styles.barItem,
+              isRail ? styles.railItem : styles.barItem,
               (isCurrent || pressed) && styles.current,
             ]}
           >

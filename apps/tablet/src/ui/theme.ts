@@ -109,8 +109,19 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-/** `isWide` has room for the rail and two columns; `isPhone` for one narrow column. */
-export function useLayout(): { isWide: boolean; isPhone: boolean } {
-  const { width } = useWindowDimensions();
-  return { isWide: width >= 900, isPhone: width < 600 };
+interface WindowLayout {
+  width: number;
+  /** Has room for the rail and two columns. */
+  isWide: boolean;
+  /** Has room for one narrow column. */
+  isPhone: boolean;
+  /** Has width to spare, but no height. */
+  isSidewaysPhone: boolean;
+}
+
+export function useLayout(): WindowLayout {
+  const { width, height } = useWindowDimensions();
+  const isPhone = width < 600;
+  // The width rules out a tablet's browser, whose window is as low as this while the keyboard is open.
+  return { width, isWide: width >= 900, isPhone, isSidewaysPhone: !isPhone && width < 1000 && height < 500 };
 }

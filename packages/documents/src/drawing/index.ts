@@ -3,4 +3,4 @@ export * from './drawing';
 export { BASELINE_OFFSET_EM, getLabelCorners } from './label';
 export * from './path-data';
 export { getBounds } from './polygon';
-export { interpolatePoint, scalePoint } from './vector';
+export { getDistance, interpolatePoint, scalePoint } from './vector';

@@ -41,7 +41,7 @@ function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
   const canEdit = usePermission('boq.edit');
   const canRemove = usePermission('boq.delete');
   const canQuote = usePermission('quotes.create');
-  const editProject = useEditProject(project);
+  const editProject = useEditProject(project.id);
   const [isAdding, setIsAdding] = useState(false);
   const [openLineKey, setOpenLineKey] = useState<string | null>(null);
   const openLine = calculation.lines.find(({ key }) => key === openLineKey);
@@ -92,7 +92,7 @@ function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
       subtitle={project.name}
       actions={
         <>
-          <UndoButtons project={project} />
+          <UndoButtons projectId={project.id} />
           <ProjectExportButton project={project} sheet="boq" />
         </>
       }

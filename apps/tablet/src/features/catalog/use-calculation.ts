@@ -9,20 +9,28 @@ import { useMemo } from 'react';
 
 import { useCatalog, usePriceList } from './use-catalog';
 
+export type Calculator = (project: ProjectInput) => Calculation | AssembledProject;
+
 /**
- * The priced calculation with `boq.view`, and the price-free one otherwise; narrow it with `isPriced`.
- * Undefined until both the project and the catalog are loaded.
+ * Calculates with prices for a member with `boq.view`, and without them otherwise; narrow the result with
+ * `isPriced`. Undefined until the catalog is loaded.
  */
-export function useCalculation(
-  project: ProjectInput | undefined,
-): Calculation | AssembledProject | undefined {
+export function useCalculator(): Calculator | undefined {
   const { data: priceList, isEnabled: canViewPrices } = usePriceList();
   const { data: catalog } = useCatalog();
+  return useMemo<Calculator | undefined>(() => {
+    if (canViewPrices) return priceList && ((project) => calculateProject(project, priceList));
+    return catalog && (({ designs }) => assembleProject(designs, catalog));
+  }, [canViewPrices, priceList, catalog]);
+}
+
+/** Undefined until both the project and the catalog are loaded. */
+export function useCalculation(project: ProjectInput | undefined): ReturnType<Calculator> | undefined {
+  const calculate = useCalculator();
   const designs = project?.designs;
   const adjustments = project?.adjustments;
-  return useMemo(() => {
-    if (designs === undefined || adjustments === undefined) return undefined;
-    if (canViewPrices) return priceList && calculateProject({ designs, adjustments }, priceList);
-    return catalog && assembleProject(designs, catalog);
-  }, [designs, adjustments, canViewPrices, priceList, catalog]);
+  return useMemo(
+    () => designs && adjustments && calculate?.({ designs, adjustments }),
+    [designs, adjustments, calculate],
+  );
 }

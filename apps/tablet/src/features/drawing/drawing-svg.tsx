@@ -33,7 +33,6 @@ const DrawingContent = memo(function DrawingContent({ drawing }: { drawing: Draw
           stroke={resolvePaint(shape.stroke, palette)}
           strokeWidth={shape.strokeWidth}
           strokeDasharray={shape.isDashed ? DASH_PATTERN : undefined}
-          strokeLinejoin="round"
         />
       ))}
       {drawing.labels.map((label, index) => (
@@ -57,13 +56,21 @@ interface DrawingSvgProps {
   drawing: Drawing;
   /** The part of the drawing to show. The default is all of it. */
   viewBox?: Rect;
+  /** SVG elements to paint over the drawing, in its units. */
+  children?: ReactNode;
 }
 
 /** Paints a drawing over its parent's whole area. */
-export function DrawingSvg({ drawing, viewBox = drawing.bounds }: DrawingSvgProps): ReactNode {
+export function DrawingSvg({ drawing, viewBox = drawing.bounds, children }: DrawingSvgProps): ReactNode {
   return (
-    <Svg width="100%" height="100%" viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}>
+    <Svg
+      strokeLinejoin="round"
+      width="100%"
+      height="100%"
+      viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}
+    >
       <DrawingContent drawing={drawing} />
+      {children}
     </Svg>
   );
 }

@@ -10,7 +10,8 @@ import { FITTED_CAMERA, getViewTransform } from './camera';
 import { DimensionButton } from './dimension-button';
 import { DrawingSvg } from './drawing-svg';
 import { MeasuredView } from './measured-view';
-import { PostHandle, type BeamPosition } from './post-handle';
+import { PostDragSurface, type BeamPosition } from './post-drag-surface';
+import { PostRings } from './post-rings';
 import { drawingTexts } from './texts';
 
 interface PlanViewProps {
@@ -20,12 +21,10 @@ interface PlanViewProps {
   onDimensionPress?: (field: DimensionField) => void;
   /** Called once, when a dragged post is released. */
   onPostMove?: (postIndex: number, position: BeamPosition) => void;
-  onPostPress?: (postIndex: number) => void;
 }
 
 function SizedPlanView(props: PlanViewProps & { size: Size }): ReactNode {
-  const { assembly, size, selectedField, showsEdgeNumbers, onDimensionPress, onPostMove, onPostPress } =
-    props;
+  const { assembly, size, selectedField, showsEdgeNumbers, onDimensionPress, onPostMove } = props;
   const t = useTexts(drawingTexts);
   const getFieldName = useTexts(designFieldTerms);
   const { fontSize } = useLayout().isPhone ? TYPOGRAPHY.caption : TYPOGRAPHY.body;
@@ -39,21 +38,21 @@ function SizedPlanView(props: PlanViewProps & { size: Size }): ReactNode {
   return (
     <>
       <View role="img" aria-label={t('plan')} style={StyleSheet.absoluteFill}>
-        <DrawingSvg drawing={drawing} />
+        <DrawingSvg drawing={drawing}>
+          {onPostMove && (
+            <PostRings centres={assembly.posts.map(({ centre }) => scalePoint(centre, drawing.scale))} />
+          )}
+        </DrawingSvg>
       </View>
-      {onPostMove &&
-        assembly.posts.map((post, index) => (
-          <PostHandle
-            key={index}
-            assembly={assembly}
-            post={post}
-            label={t('post', { number: index + 1 })}
-            pointsPerMm={drawing.scale * transform.magnification}
-            toViewOffset={(pointMm) => transform.toViewOffset(scalePoint(pointMm, drawing.scale))}
-            onMove={(position) => onPostMove(index, position)}
-            onPress={() => onPostPress?.(index)}
-          />
-        ))}
+      {onPostMove && (
+        <PostDragSurface
+          assembly={assembly}
+          size={size}
+          pointsPerMm={drawing.scale * transform.magnification}
+          toViewOffset={(pointMm) => transform.toViewOffset(scalePoint(pointMm, drawing.scale))}
+          onMove={onPostMove}
+        />
+      )}
       {drawing.labels.map(({ field, ...label }) =>
         field === undefined ? null : (
           <DimensionButton

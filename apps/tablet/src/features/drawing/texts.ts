@@ -2,7 +2,6 @@ import { defineTexts } from '@pergola/locale';
 
 export const drawingTexts = defineTexts({
   plan: { en: 'Plan of the pergola', he: 'תוכנית הפרגולה' },
-  post: { en: 'Post {{number}}', he: 'עמוד {{number}}' },
   zoomIn: { en: 'Zoom in', he: 'הגדלה' },
   zoomOut: { en: 'Zoom out', he: 'הקטנה' },
 });

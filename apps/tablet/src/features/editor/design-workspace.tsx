@@ -33,6 +33,7 @@ interface DesignWorkspaceProps {
   onChange: (design: Design, typedField?: string) => void;
   /** Replaces the advice under the picture. */
   problemBar: ReactNode;
+  footer: ReactNode;
   /** Shown above the design's controls. */
   children: ReactNode;
 }
@@ -46,6 +47,7 @@ export function DesignWorkspace({
   advice,
   onChange,
   problemBar,
+  footer,
   children,
 }: DesignWorkspaceProps): ReactNode {
   const t = useTexts(editorTexts);
@@ -68,6 +70,7 @@ export function DesignWorkspace({
   return (
     <EditorLayout
       ref={layout}
+      footer={footer}
       isPictureOutdated={builtAssembly !== assembly && problems.length > 0}
       picture={
         <DesignPicture

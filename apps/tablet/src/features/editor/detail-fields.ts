@@ -7,7 +7,7 @@ export const detailTexts = defineTexts({
   name: { en: 'Project name', he: 'שם הפרויקט' },
   customerName: { en: 'Customer name', he: 'שם הלקוח' },
   customerPhone: { en: 'Phone', he: 'טלפון' },
-  siteAddress: { en: 'Site address', he: 'כתובת האתר' },
+  siteAddress: { en: 'Site address', he: 'כתובת ההתקנה' },
   nameRequired: { en: 'A project needs a name', he: 'יש לתת שם לפרויקט' },
   newProject: { en: 'New project', he: 'פרויקט חדש' },
   createProject: { en: 'Create project', he: 'יצירת פרויקט' },

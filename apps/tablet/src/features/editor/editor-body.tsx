@@ -1,18 +1,21 @@
-import { APPROVED_STATUSES } from '@pergola/domain/projects';
-import { applyFix, type AssembledProject, type Catalog, type Design } from '@pergola/engine';
+import { APPROVED_STATUSES, type Project } from '@pergola/domain/projects';
+import { applyFix, type Catalog, type Design } from '@pergola/engine';
 import { getPergolaName } from '@pergola/locale';
-import { memo, type ReactNode } from 'react';
+import { useAtom } from 'jotai';
+import { memo, useMemo, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { Notice, Stack, useLanguage, useLayout, useTexts } from '../../ui';
-import { useCalculation } from '../catalog/use-calculation';
+import { Notice, Stack, useLanguage, useTexts } from '../../ui';
+import type { Calculator } from '../catalog/use-calculation';
+import { useProject } from '../sync';
 import { CustomerSection } from './customer-section';
 import { DesignWorkspace } from './design-workspace';
+import { useEditorArrangement } from './editor-layout';
 import { useEditProject } from './history/use-project-edits';
-import { useOpenProject } from './open-project';
 import { PergolaTabs } from './pergola-tabs';
 import { ProblemBar } from './problem-bar';
 import { ProjectLinks } from './project-links';
+import { getSelectedDesign, selectedDesignIdAtom } from './selected-design';
 import { editorTexts } from './texts';
 import { TotalBar } from './total-bar';
 import { useSettledProblems } from './use-settled-problems';
@@ -26,20 +29,27 @@ const AcceptedNotice = memo(function AcceptedNotice(): ReactNode {
   );
 });
 
-function CalculatedBody({
-  catalog,
-  calculation,
-}: {
+interface EditorBodyProps {
+  projectId: string;
   catalog: Catalog;
-  calculation: AssembledProject;
-}): ReactNode {
+  calculate: Calculator;
+}
+
+// Memoised, because the project's save state changes after each edit.
+const CalculatedBody = memo(function CalculatedBody({
+  project,
+  catalog,
+  calculate,
+}: EditorBodyProps & { project: Project }): ReactNode {
+  const { name, customerName, customerPhone, siteAddress, designs, adjustments } = project;
   const language = useLanguage();
-  const { isWide } = useLayout();
-  const { project, design, selectDesign } = useOpenProject();
-  const editProject = useEditProject(project);
+  const { hasLinksInTotalBar } = useEditorArrangement();
+  const [selectedDesignId, selectDesign] = useAtom(selectedDesignIdAtom);
+  const editProject = useEditProject(project.id);
+  const calculation = useMemo(() => calculate({ designs, adjustments }), [calculate, designs, adjustments]);
   const problems = useSettledProblems(calculation.problems);
 
-  const { name, customerName, customerPhone, siteAddress, designs } = project;
+  const design = getSelectedDesign(project, selectedDesignId);
   const assembly = calculation.assemblies.find(({ designId }) => designId === design.id);
   if (assembly === undefined) throw new Error(`The calculation has no assembly for design ${design.id}`);
 
@@ -55,50 +65,50 @@ function CalculatedBody({
     <ProjectLinks
       projectId={project.id}
       designId={designs.length > 1 ? design.id : undefined}
-      isInTotalBar={isWide}
+      isInTotalBar={hasLinksInTotalBar}
     />
   );
   return (
-    <>
-      <DesignWorkspace
-        design={design}
-        assembly={assembly}
-        catalog={catalog}
-        problems={problems.filter(({ designId }) => designId === design.id)}
-        advice={calculation.advice.filter(({ designId }) => designId === design.id)}
-        onChange={replaceDesign}
-        problemBar={
-          problems.length > 0 && (
-            <ProblemBar
-              projectId={project.id}
-              problems={problems}
-              selectedDesignId={design.id}
-              getDesignName={(designId) => getPergolaName(designs, designId, language)}
-              onSelectDesign={selectDesign}
-              onFix={(fix) => replaceDesign(applyFix(design, fix))}
-            />
-          )
-        }
-      >
-        {!isWide && links}
-        {APPROVED_STATUSES.includes(project.status) && <AcceptedNotice />}
-        <CustomerSection {...{ name, customerName, customerPhone, siteAddress }} editProject={editProject} />
-        {(designs.length > 1 || design.name !== '') && (
-          <PergolaTabs
-            options={designs.map(({ id }) => ({ value: id, label: getPergolaName(designs, id, language) }))}
+    <DesignWorkspace
+      design={design}
+      assembly={assembly}
+      catalog={catalog}
+      problems={problems.filter(({ designId }) => designId === design.id)}
+      advice={calculation.advice.filter(({ designId }) => designId === design.id)}
+      onChange={replaceDesign}
+      footer={
+        <TotalBar projectId={project.id} calculation={calculation} links={hasLinksInTotalBar && links} />
+      }
+      problemBar={
+        problems.length > 0 && (
+          <ProblemBar
+            projectId={project.id}
+            problems={problems}
             selectedDesignId={design.id}
-            designName={design.name}
-            onSelect={selectDesign}
-            onRename={renameDesign}
+            getDesignName={(designId) => getPergolaName(designs, designId, language)}
+            onSelectDesign={selectDesign}
+            onFix={(fix) => replaceDesign(applyFix(design, fix))}
           />
-        )}
-      </DesignWorkspace>
-      <TotalBar projectId={project.id} calculation={calculation} links={isWide && links} />
-    </>
+        )
+      }
+    >
+      {!hasLinksInTotalBar && links}
+      {APPROVED_STATUSES.includes(project.status) && <AcceptedNotice />}
+      <CustomerSection {...{ name, customerName, customerPhone, siteAddress }} editProject={editProject} />
+      {(designs.length > 1 || design.name !== '') && (
+        <PergolaTabs
+          options={designs.map(({ id }) => ({ value: id, label: getPergolaName(designs, id, language) }))}
+          selectedDesignId={design.id}
+          designName={design.name}
+          onSelect={selectDesign}
+          onRename={renameDesign}
+        />
+      )}
+    </DesignWorkspace>
   );
-}
+});
 
-export function EditorBody({ catalog }: { catalog: Catalog }): ReactNode {
-  const calculation = useCalculation(useOpenProject().project);
-  return calculation && <CalculatedBody catalog={catalog} calculation={calculation} />;
+export function EditorBody(props: EditorBodyProps): ReactNode {
+  const { project } = useProject(props.projectId);
+  return project && <CalculatedBody {...props} project={project} />;
 }

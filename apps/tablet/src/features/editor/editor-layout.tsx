@@ -1,11 +1,11 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { ScrollView, useWindowDimensions, View, type TextInput } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 
 import { createStyles, useLayout } from '../../ui';
 
 /** Below this height, as with a phone's keyboard open, a stacked picture gives its space to the controls. */
 const MIN_STACKED_HEIGHT = 400;
-const MIN_TABLET_HEIGHT = 500;
+const MIN_LINKS_IN_TOTAL_BAR_WIDTH = 768;
 const FOCUSED_INPUT_MARGIN = 116;
 
 interface EditorArrangement {
@@ -14,13 +14,21 @@ interface EditorArrangement {
   hasTwoControlColumns: boolean;
   /** On a phone, either way up. */
   isCompact: boolean;
+  hasLinksInTotalBar: boolean;
+  /** On a sideways phone, whose controls need the whole height. */
+  hasFooterUnderPicture: boolean;
 }
 
 export function useEditorArrangement(): EditorArrangement {
-  const { isWide, isPhone } = useLayout();
-  const isShort = useWindowDimensions().height < MIN_TABLET_HEIGHT;
-  const isSideBySide = isWide || (isShort && !isPhone);
-  return { isSideBySide, hasTwoControlColumns: !isSideBySide && !isPhone, isCompact: isPhone || isShort };
+  const { width, isWide, isPhone, isSidewaysPhone } = useLayout();
+  const isSideBySide = isWide || isSidewaysPhone;
+  return {
+    isSideBySide,
+    hasTwoControlColumns: !isSideBySide && !isPhone,
+    isCompact: isPhone || isSidewaysPhone,
+    hasLinksInTotalBar: width >= MIN_LINKS_IN_TOTAL_BAR_WIDTH && !isSidewaysPhone,
+    hasFooterUnderPicture: isSidewaysPhone,
+  };
 }
 
 export interface EditorLayoutHandle {
@@ -35,6 +43,7 @@ interface EditorLayoutProps {
   isPictureOutdated: boolean;
   /** Stays in sight under the picture. */
   status: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -44,10 +53,11 @@ export function EditorLayout({
   picture,
   isPictureOutdated,
   status,
+  footer,
   children,
 }: EditorLayoutProps): ReactNode {
   const styles = useStyles();
-  const { isSideBySide } = useEditorArrangement();
+  const { isSideBySide, hasFooterUnderPicture } = useEditorArrangement();
   const [isTall, setIsTall] = useState(true);
   const isPictureVisible = isSideBySide || isTall;
 
@@ -73,6 +83,7 @@ export function EditorLayout({
         <View style={[styles.picture, isPictureOutdated && styles.outdated]}>{picture}</View>
       )}
       {status}
+      {hasFooterUnderPicture && footer}
     </View>
   );
   const controlsPane = (
@@ -88,12 +99,15 @@ export function EditorLayout({
     </View>
   );
   return (
-    <View
-      style={[styles.fill, isSideBySide && styles.row]}
-      onLayout={({ nativeEvent }) => setIsTall(nativeEvent.layout.height >= MIN_STACKED_HEIGHT)}
-    >
-      {isSideBySide ? [controlsPane, picturePane] : [picturePane, controlsPane]}
-    </View>
+    <>
+      <View
+        style={[styles.fill, isSideBySide && styles.row]}
+        onLayout={({ nativeEvent }) => setIsTall(nativeEvent.layout.height >= MIN_STACKED_HEIGHT)}
+      >
+        {isSideBySide ? [controlsPane, picturePane] : [picturePane, controlsPane]}
+      </View>
+      {!hasFooterUnderPicture && footer}
+    </>
   );
 }
 
@@ -104,6 +118,6 @@ const useStyles = createStyles((colors) => ({
   picture: { flexGrow: 1, flexBasis: 100, overflow: 'hidden' },
   outdated: { opacity: 0.4 },
   controls: { backgroundColor: colors.surface, borderColor: colors.rule },
-  sideControls: { width: 400, maxWidth: '55%', borderEndWidth: 1 },
+  sideControls: { width: 400, maxWidth: '50%', borderEndWidth: 1 },
   bottomControls: { flex: 1, borderTopWidth: 1 },
 }));

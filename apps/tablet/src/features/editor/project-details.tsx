@@ -26,7 +26,7 @@ function ProjectQuotes({ projectId }: { projectId: string }): ReactNode {
 export function ProjectDetails({ project }: { project: Project }): ReactNode {
   const canViewQuotes = usePermission('quotes.view');
   const navigation = useAppNavigation();
-  const editProject = useEditProject(project);
+  const editProject = useEditProject(project.id);
   return (
     <Screen
       title={project.name}

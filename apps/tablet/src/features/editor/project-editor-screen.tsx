@@ -1,16 +1,17 @@
 import { memo, type ReactNode } from 'react';
 
 import { Screen, type ScreenProps } from '../../navigation';
+import { useCalculator } from '../catalog/use-calculation';
 import { usePermission } from '../session';
 import { ProjectGate } from '../sync';
 import { CatalogGate } from './catalog-gate';
-import { EditorActions } from './editor-actions';
 import { EditorBody } from './editor-body';
-import { OpenProjectContext } from './open-project';
+import { EditorMenu } from './editor-menu';
+import { UndoButtons } from './history/undo-buttons';
 import { ProjectDetails } from './project-details';
 import { StatusLine } from './status-line';
 
-/** A keystroke does not render this frame: its parts read the project from `OpenProjectContext`. */
+/** A keystroke does not render this frame: each of its parts subscribes to what it shows. */
 const EditorFrame = memo(function EditorFrame({
   projectId,
   name,
@@ -18,6 +19,7 @@ const EditorFrame = memo(function EditorFrame({
   projectId: string;
   name: string;
 }): ReactNode {
+  const calculate = useCalculator();
   return (
     <CatalogGate title={name}>
       {(catalog) => (
@@ -25,9 +27,14 @@ const EditorFrame = memo(function EditorFrame({
           layout="fill"
           title={name}
           subtitle={<StatusLine projectId={projectId} />}
-          actions={<EditorActions catalog={catalog} />}
+          actions={
+            <>
+              <UndoButtons projectId={projectId} />
+              <EditorMenu projectId={projectId} catalog={catalog} />
+            </>
+          }
         >
-          <EditorBody catalog={catalog} />
+          {calculate && <EditorBody projectId={projectId} catalog={catalog} calculate={calculate} />}
         </Screen>
       )}
     </CatalogGate>
@@ -40,9 +47,7 @@ export function ProjectEditorScreen({ projectId }: ScreenProps<'ProjectEditor'>)
     <ProjectGate projectId={projectId}>
       {(project) =>
         canViewDesigns && project.designs.length > 0 ? (
-          <OpenProjectContext key={projectId} value={project}>
-            <EditorFrame projectId={projectId} name={project.name} />
-          </OpenProjectContext>
+          <EditorFrame key={projectId} projectId={projectId} name={project.name} />
         ) : (
           <ProjectDetails project={project} />
         )

@@ -16,8 +16,8 @@ export const editorTexts = defineTexts({
   pergolaName: { en: 'Pergola name', he: 'שם הפרגולה' },
   pergolaNameExample: { en: 'For example, Balcony', he: 'למשל: מרפסת' },
   alreadyAccepted: {
-    en: 'The workshop builds the accepted quote. Changes here need a new quote.',
-    he: 'הייצור נעשה לפי ההצעה שאושרה. שינויים כאן מחייבים הצעה חדשה.',
+    en: 'The workshop builds the accepted quote. Changes here need a change order.',
+    he: 'הייצור נעשה לפי ההצעה שאושרה. שינויים כאן מחייבים שינוי הזמנה.',
   },
   duplicateProject: { en: 'Duplicate project', he: 'שכפול הפרויקט' },
   copyName: { en: 'Copy of {{name}}', he: 'עותק של {{name}}' },

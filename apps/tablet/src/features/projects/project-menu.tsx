@@ -11,7 +11,7 @@ import { useSync } from '../sync';
 import { projectListTexts } from './project-list-texts';
 
 interface ProjectMenuProps {
-  project: Project;
+  project: Pick<Project, 'id' | 'name' | 'status' | 'archivedAt'>;
   /** Listed before Archive and Delete. */
   actions?: (MenuAction | false)[];
   onDeleted?: () => void;
