@@ -60,6 +60,25 @@ test('a post is saved with its typed position and height', async ({ page, projec
     .toEqual({ beamIndex: 2, offsetMm: 500, heightMm: 2800 });
 });
 
+test('a post that is dragged along its beam on the plan is saved there', async ({
+  page,
+  project,
+  signIn,
+}) => {
+  await signIn('sales', project.path);
+  const rings = (await page.getByTestId('post-rings').boundingBox())!;
+  const ringRadius = rings.height / 2;
+
+  await page.mouse.move(rings.x + ringRadius, rings.y + ringRadius);
+  await page.mouse.down();
+  await page.mouse.move(rings.x + rings.width / 2, rings.y + ringRadius, { steps: 3 });
+  await page.mouse.up();
+
+  await expect
+    .poll(async () => (await project.fetchStored()).designs[0]?.posts ?? [])
+    .toContainEqual(expect.objectContaining({ beamIndex: 2, offsetMm: 2000 }));
+});
+
 test('a pergola that is added from a saved template adds its price', async ({ page, project, signIn }) => {
   await signIn('sales', project.path);
   await getField(page, 'Width').fill('5000');

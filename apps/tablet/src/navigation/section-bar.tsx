@@ -68,6 +68,7 @@ export function SectionBar({ isRail, sections, currentSection, onSelect }: Secti
             style={({ pressed }) => [
               styles.item,
               isRail ? styles.railItem : styles.barItem,
+              isSidewaysPhone && styles.shortRailItem,
               (isCurrent || pressed) && styles.current,
             ]}
           >
@@ -87,6 +88,7 @@ const useStyles = createStyles((colors) => ({
   bar: { flexDirection: 'row', padding: SPACING.xs, backgroundColor: colors.rail },
   brand: { height: 64, alignItems: 'center', justifyContent: 'center' },
   item: { alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: RADIUS.control },
+  shortRailItem: { minHeight: 52 },
   railItem: { minHeight: 64, paddingHorizontal: SPACING.xs },
   barItem: { minHeight: 52, flexGrow: 1 },
   current: { backgroundColor: colors.railSelected },

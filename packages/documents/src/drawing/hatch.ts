@@ -3,7 +3,7 @@ import type { Point2 } from '@pergola/engine';
 import { LINE_WIDTHS, type Canvas } from './canvas';
 import type { Contour } from './drawing';
 import { createLine, createPolygon } from './polygon';
-import { getDistance, getNormal, getUnitVector, movePoint } from './vector';
+import { getDistance, getNormal, getUnitVector, movePoint, scalePoint } from './vector';
 
 const HATCH_PITCH = 6;
 
@@ -15,12 +15,17 @@ export function createHatch(start: Point2, end: Point2, thickness: number): Cont
   const normal = getNormal(direction);
   const length = getDistance(start, end);
   const lines: Contour[] = [];
-  for (let position = HATCH_PITCH - thickness; position < length; position += HATCH_PITCH) {
+  let position = HATCH_PITCH - thickness;
+  while (position < length) {
     const depths = [Math.max(0, -position), Math.min(thickness, length - position)];
     const ends = depths.map((depth) =>
       movePoint(movePoint(start, direction, position + depth), normal, depth),
     );
-    lines.push(createLine(...ends));
+    // The lines that neither end of the band shortens are one repeated contour.
+    const count = position < 0 ? 1 : Math.max(1, Math.ceil((length - thickness - position) / HATCH_PITCH));
+    const repeat = count > 1 ? { count, step: scalePoint(direction, HATCH_PITCH) } : undefined;
+    lines.push({ ...createLine(...ends), repeat });
+    position += count * HATCH_PITCH;
   }
   return lines;
 }

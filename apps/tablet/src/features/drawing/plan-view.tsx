@@ -11,7 +11,7 @@ import { DimensionButton } from './dimension-button';
 import { DrawingSvg } from './drawing-svg';
 import { MeasuredView } from './measured-view';
 import { PostDragSurface, type BeamPosition } from './post-drag-surface';
-import { PostRings } from './post-rings';
+import { includeRings, PostRings } from './post-rings';
 import { drawingTexts } from './texts';
 
 interface PlanViewProps {
@@ -27,21 +27,22 @@ function SizedPlanView(props: PlanViewProps & { size: Size }): ReactNode {
   const { assembly, size, selectedField, showsEdgeNumbers, onDimensionPress, onPostMove } = props;
   const t = useTexts(drawingTexts);
   const getFieldName = useTexts(designFieldTerms);
-  const { fontSize } = useLayout().isPhone ? TYPOGRAPHY.caption : TYPOGRAPHY.body;
+  const { isPhone, isSidewaysPhone } = useLayout();
+  const { fontSize } = isPhone || isSidewaysPhone ? TYPOGRAPHY.caption : TYPOGRAPHY.body;
   const isEditable = onDimensionPress !== undefined;
   const drawing = useMemo(
     () => layOutPlan(assembly, { ...size, fontSize }, { isEditable, showsEdgeNumbers }),
     [assembly, size, fontSize, isEditable, showsEdgeNumbers],
   );
-  const transform = getViewTransform(drawing.bounds, size, FITTED_CAMERA);
+  const ringCentres = onPostMove ? assembly.posts.map(({ centre }) => scalePoint(centre, drawing.scale)) : [];
+  const bounds = includeRings(drawing.bounds, ringCentres);
+  const transform = getViewTransform(bounds, size, FITTED_CAMERA);
 
   return (
     <>
       <View role="img" aria-label={t('plan')} style={StyleSheet.absoluteFill}>
-        <DrawingSvg drawing={drawing}>
-          {onPostMove && (
-            <PostRings centres={assembly.posts.map(({ centre }) => scalePoint(centre, drawing.scale))} />
-          )}
+        <DrawingSvg drawing={drawing} viewBox={bounds}>
+          {ringCentres.length > 0 && <PostRings centres={ringCentres} />}
         </DrawingSvg>
       </View>
       {onPostMove && (

@@ -80,7 +80,11 @@ export function EditorLayout({
   const picturePane = (
     <View key="picture" style={isSideBySide ? styles.fill : isPictureVisible && styles.topPane}>
       {isPictureVisible && (
-        <View style={[styles.picture, isPictureOutdated && styles.outdated]}>{picture}</View>
+        <View
+          style={[styles.picture, isSideBySide && styles.shrinking, isPictureOutdated && styles.outdated]}
+        >
+          {picture}
+        </View>
       )}
       {status}
       {hasFooterUnderPicture && footer}
@@ -116,8 +120,10 @@ const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row' },
   topPane: { minHeight: '44%' },
   picture: { flexGrow: 1, flexBasis: 100, overflow: 'hidden' },
+  // With the keyboard open, the picture gives way to the total.
+  shrinking: { flexShrink: 1 },
   outdated: { opacity: 0.4 },
   controls: { backgroundColor: colors.surface, borderColor: colors.rule },
-  sideControls: { width: 400, maxWidth: '50%', borderEndWidth: 1 },
+  sideControls: { width: 400, minWidth: 310, maxWidth: '50%', borderEndWidth: 1 },
   bottomControls: { flex: 1, borderTopWidth: 1 },
 }));

@@ -59,7 +59,7 @@ export function TotalBar({ projectId, calculation, links }: TotalBarProps): Reac
   const styles = useStyles();
   if (!links && !isPriced(calculation)) return null;
   return (
-    <Row gap="lg" style={styles.bar}>
+    <Row gap="sm" style={styles.bar}>
       {links}
       {isPriced(calculation) && <Total calculation={calculation} align={links ? 'end' : 'start'} />}
       <QuoteButton projectId={projectId} />

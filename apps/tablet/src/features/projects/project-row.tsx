@@ -6,9 +6,10 @@ import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { useAppNavigation } from '../../navigation';
+import type { ProjectState } from '../../sync/sync-view';
 import { createStyles, Icon, Row, SPACING, Stack, Text, useLanguage, useLayout, useTexts } from '../../ui';
 import { useFormatters } from '../session';
-import { useProject } from '../sync';
+import { useProjectValue } from '../sync';
 import { projectListTexts } from './project-list-texts';
 import { ProjectMenu } from './project-menu';
 import { ProjectStatusBadge } from './project-status-badge';
@@ -34,19 +35,25 @@ function Caption({ text }: { text: string | null }): ReactNode {
   ) : null;
 }
 
+function selectSyncState({ isUnsent, failure }: ProjectState): 'sent' | 'unsent' | 'failed' {
+  if (!isUnsent) return 'sent';
+  return failure === null ? 'unsent' : 'failed';
+}
+
 /** The time of the last update, or the pending mark while that update is only on this device. */
 function LastUpdate({ project }: { project: Project }): ReactNode {
   const t = useTexts(projectListTexts);
   const { isPhone } = useLayout();
   const { formatDate, formatDateTime } = useFormatters();
-  const { isUnsent, failure } = useProject(project.id);
-  if (!isUnsent) return <Caption text={(isPhone ? formatDate : formatDateTime)(project.updatedAt)} />;
-  const color = failure === null ? 'warning' : 'danger';
+  const syncState = useProjectValue(project.id, selectSyncState);
+  if (syncState === 'sent')
+    return <Caption text={(isPhone ? formatDate : formatDateTime)(project.updatedAt)} />;
+  const color = syncState === 'unsent' ? 'warning' : 'danger';
   return (
     <Row gap="xs">
-      <Icon source={failure === null ? CloudUpload : CircleAlert} color={color} size={16} />
+      <Icon source={syncState === 'unsent' ? CloudUpload : CircleAlert} color={color} size={16} />
       <Text variant="caption" color={color}>
-        {t(failure === null ? 'unsent' : 'failed')}
+        {t(syncState)}
       </Text>
     </Row>
   );

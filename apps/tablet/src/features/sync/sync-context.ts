@@ -1,5 +1,5 @@
 import type { Route, RouteInput } from '@pergola/api';
-import { useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import { createContext, useContext, useMemo } from 'react';
 
 import type { SyncEngine, SyncStatus } from '../../sync/sync-engine';
@@ -34,6 +34,12 @@ export function useProject(projectId: string): ProjectState & { isLoading: boole
   const state = useAtomValue(useSync().getProjectAtom(projectId));
   const { isCacheLoaded, hasPulled } = useSyncStatus();
   return { ...state, isLoading: state.project === undefined && (!isCacheLoaded || !hasPulled) };
+}
+
+/** Renders the caller again only when the result of `select`, which must keep its identity, changes. */
+export function useProjectValue<Value>(projectId: string, select: (state: ProjectState) => Value): Value {
+  const projectAtom = useSync().getProjectAtom(projectId);
+  return useAtomValue(useMemo(() => atom((get) => select(get(projectAtom))), [projectAtom, select]));
 }
 
 export interface PendingCall<R extends Route> {
