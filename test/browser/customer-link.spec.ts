@@ -5,6 +5,7 @@ import { expect, PHONE_VIEWPORT, test } from '../support/browser-test';
 import { createTwoOptions, uploadTestPdf } from '../support/customer-links';
 import { createTestProject, getProject, updateProject } from '../support/projects';
 import { acceptQuote, createSentQuote, getQuote } from '../support/quotes';
+import { swipeAcross } from '../support/touch';
 
 test.use({ viewport: PHONE_VIEWPORT, hasTouch: true, userAgent: devices['Pixel 7'].userAgent });
 
@@ -15,19 +16,6 @@ function tapButton(page: Page, name: string) {
 /** Keeps the page on its drawing, which saves seconds of software rendering. */
 function block3dView(page: Page) {
   return page.route('**/page-assets/scene-view-*', (route) => route.abort());
-}
-
-async function swipeAcross(page: Page, selector: string) {
-  await page.locator(selector).hover();
-  const { x, y, height } = (await page.locator(selector).boundingBox())!;
-  const session = await page.context().newCDPSession(page);
-  for (let index = 0; index < 6; index++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: x + 280 - index * 40, y: y + height / 2 }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 async function fillAcceptForm(page: Page) {

@@ -17,17 +17,12 @@ import {
 } from '../support/quotes';
 import { readPdf } from '../support/read-pdf';
 import { addTestPhoto } from '../support/scene';
+import { swipeAcross } from '../support/touch';
+
+test.use({ hasTouch: true });
 
 function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function drawSignature(page: Page) {
-  const { x, y } = (await page.getByTestId('signature-pad').boundingBox())!;
-  await page.mouse.move(x + 40, y + 100);
-  await page.mouse.down();
-  await page.mouse.move(x + 300, y + 40, { steps: 6 });
-  await page.mouse.up();
 }
 
 test('a rep adds a second option, and the customer signs for the first on the tablet', async ({
@@ -49,8 +44,8 @@ test('a rep adds a second option, and the customer signs for the first on the ta
   await clickButton(page, /^Quote 1/);
   await expect(page.getByRole('heading', { name: 'What changed' })).toBeVisible();
   await clickButton(page, 'Sign now');
-  await drawSignature(page);
-  await clickButton(page, 'Accept and sign');
+  await swipeAcross(page, '[data-testid=signature-pad]');
+  await page.getByRole('button', { name: 'Accept and sign' }).tap();
 
   await expect(page.getByText(/Signed by .Dana Cohen/)).toBeVisible();
   expect((await getQuote(api, id)).signedAcceptance?.signature).toHaveLength(1);

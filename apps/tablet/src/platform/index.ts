@@ -9,6 +9,7 @@ import type { AppServices } from '../services';
 import { tokenStore } from './api/token-store';
 import { billingServices } from './billing';
 import { documentServices } from './documents';
+import { preventFling } from './prevent-fling';
 import { sceneServices } from './scene';
 import { storageServices } from './storage';
 import { prepareOfflineStart } from './storage/offline-start';
@@ -22,6 +23,7 @@ export function createPlatformServices(): AppServices {
     ...billingServices,
     WindowOverlay,
     prepareOfflineStart,
+    preventFling,
     // The web build leaves the address unset, and calls the server that served it.
     api: createHttpClient(process.env.EXPO_PUBLIC_API_URL ?? '', tokenStore),
     // crypto.randomUUID is missing on a page that is served over plain HTTP.

@@ -1,6 +1,7 @@
 import type { ApiClient } from '@pergola/api';
 import type { Language } from '@pergola/locale';
-import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
+import { createContext, useContext, type ComponentType, type ReactNode, type RefCallback } from 'react';
+import type { View } from 'react-native';
 
 import type { BillingServices } from './billing';
 import type { DocumentServices } from './documents';
@@ -14,6 +15,8 @@ export interface AppServices extends StorageServices, DocumentServices, SceneSer
   deviceLanguage: Language;
   /** Stores the app itself for a start without a connection, where the platform does not. */
   prepareOfflineStart?(): void;
+  /** The `ref` of a view on which the user draws, where the platform would read a stroke as a fling. */
+  preventFling?: RefCallback<View>;
   WindowOverlay: ComponentType<{ children: ReactNode }> | null;
 }
 

@@ -11,7 +11,7 @@ import { customerTexts } from './texts';
 /** The script sets `src` after the page has loaded, because a photo outweighs everything else on it. */
 function renderPhoto(quote: CustomerQuote): Markup {
   const path = buildQuotePath(customerLinkRoutes.getCustomerPhoto, quote);
-  return html`<figure><img data-deferred-src="${path}" alt="" /></figure>`;
+  return html`<figure><img class="snapshot" data-deferred-src="${path}" alt="" /></figure>`;
 }
 
 /** The plan and specification of each pergola. As in the PDF, the chosen snapshot belongs to the first. */

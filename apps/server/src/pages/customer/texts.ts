@@ -23,7 +23,7 @@ export const customerTexts = defineTexts({
   dragHint: { en: 'Drag to turn', he: 'גררו לסיבוב' },
   corner: { en: 'Corner', he: 'פינה' },
   front: { en: 'Front', he: 'חזית' },
-  top: { en: 'Above', he: 'מלמעלה' },
+  top: { en: 'Top', he: 'מלמעלה' },
   under: { en: 'Under', he: 'מתחת' },
   showInYard: { en: 'See it in your yard', he: 'הצגה בחצר שלכם' },
   showAtRealSize: { en: 'See it in your yard, at real size', he: 'הצגה בחצר שלכם, בגודל אמיתי' },

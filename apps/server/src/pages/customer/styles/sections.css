@@ -27,6 +27,12 @@ figure img {
   object-fit: contain;
 }
 
+figure .snapshot {
+  aspect-ratio: auto 4 / 3;
+  max-height: min(100vw, 480px);
+  object-fit: cover;
+}
+
 .plan {
   padding: 20px;
 }

@@ -101,6 +101,11 @@ export function LedgerPanel({ quote }: { quote: QuoteDetails }): ReactNode {
     })),
     { key: 'owed', label: refundDue ? t('refundDue') : tField('owed'), amount: refundDue ?? balance.owed },
   ];
+  const isDue = {
+    invoice: quote.status === 'accepted' && refundDue === null,
+    payment: false,
+    refund: refundDue !== null,
+  };
   const hasPayment = ledgerEntries.some((entry) => entry.kind === 'payment');
 
   return (
@@ -127,7 +132,7 @@ export function LedgerPanel({ quote }: { quote: QuoteDetails }): ReactNode {
               <Button
                 key={kind}
                 label={t(`${kind}Action`)}
-                variant={kind === 'invoice' && quote.status === 'accepted' ? 'primary' : 'secondary'}
+                variant={isDue[kind] ? 'primary' : 'secondary'}
                 disabled={!isOnline}
                 onPress={() => setNewEntryKind(kind)}
               />

@@ -7,6 +7,7 @@ import {
   quoteFieldTexts,
   type QuoteDetails,
 } from '@pergola/domain/quotes';
+import { isolateText } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -93,7 +94,7 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
   return (
     <Screen
       title={getQuoteTitle(quote, language)}
-      subtitle={quote.customerName}
+      subtitle={`${isolateText(quote.customerName || quote.projectName)} · ${formatMoney(quote.total)}`}
       layout="wide"
       actions={actions}
       footer={!isReadOnly && footer}

@@ -15,6 +15,7 @@ export const listTexts = defineTexts({
   rejected: { en: 'Rejected', he: 'נדחו ובוטלו' },
   validUntil: { en: 'valid until {{date}}', he: 'בתוקף עד {{date}}' },
   owedAmount: { en: '{{amount}} owed', he: 'יתרה {{amount}}' },
+  refundAmount: { en: '{{amount}} to refund', he: 'להחזר {{amount}}' },
   chartTitle: { en: 'Last six months', he: 'חצי השנה האחרונה' },
   quoted: { en: 'Quoted', he: 'הוצע' },
   won: { en: 'Won', he: 'נסגר' },

@@ -22,6 +22,8 @@ export function QuoteRow({ quote }: { quote: Quote }): ReactNode {
   function describeProgress(): string {
     const owed = getOutstandingAmount(quote.balance, 'payment');
     if (owed !== null) return t('owedAmount', { amount: formatMoney(owed) });
+    const refundDue = getOutstandingAmount(quote.balance, 'refund');
+    if (refundDue !== null) return t('refundAmount', { amount: formatMoney(refundDue) });
     if (!isQuoteOpen(quote) || quote.validUntil === null) return formatDate(quote.createdAt);
     return t('validUntil', { date: formatCalendarDate(quote.validUntil, language) });
   }

@@ -9,6 +9,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 
+import { useServices } from '../../../services';
 import { createStyles, RADIUS } from '../../../ui';
 import { SignatureDrawing } from './signature-drawing';
 
@@ -21,6 +22,7 @@ interface SignaturePadProps {
 
 export function SignaturePad({ value, onChange, onDrawingChange }: SignaturePadProps): ReactNode {
   const styles = useStyles();
+  const { preventFling } = useServices();
   const [padSize, setPadSize] = useState(SIGNATURE_BOX);
   const [stroke, setStroke] = useState<SignaturePoint[]>([]);
   const remainingPointCount =
@@ -46,6 +48,7 @@ export function SignaturePad({ value, onChange, onDrawingChange }: SignaturePadP
 
   return (
     <View
+      ref={preventFling}
       testID="signature-pad"
       style={styles.pad}
       onLayout={(event) => setPadSize(event.nativeEvent.layout)}
