@@ -92,6 +92,16 @@ test.describe('with a subscription that is set to renew on day 1', () => {
     await expect(page.getByRole('textbox')).toHaveCount(0);
   });
 
+  test('a read-only project offers no export, which the server would refuse', async ({ page, server }) => {
+    await advanceToDay(page, server, 1.1);
+    await getButton(page, 'View projects').click();
+    await getProjectRow(page, 'Garden').click();
+    await getButton(page, 'Cut list').click();
+
+    await expect(page.getByText('Not released')).toBeVisible();
+    await expect(page.getByRole('button', { name: /PDF|DXF|Excel/ })).toHaveCount(0);
+  });
+
   test('cached projects close at the end of the third day', async ({ page, server }) => {
     await advanceToDay(page, server, 3.99);
     await getButton(page, 'View projects').click();

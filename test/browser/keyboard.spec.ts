@@ -1,3 +1,4 @@
+import { listAccessibilityViolations } from '../support/accessibility';
 import { expect, test } from '../support/browser-test';
 import { getButton, getRadio } from '../support/editor';
 
@@ -25,4 +26,14 @@ test('a form is completed with an arrow key and Enter', async ({ page }) => {
   await page.getByLabel('Email').fill('saw@invited.test');
   await page.keyboard.press('Enter');
   await expect(page.getByText('Invited', { exact: true })).toBeVisible();
+});
+
+test('Escape asks before discarding typed text, in a nested dialog that passes axe', async ({ page }) => {
+  await page.getByLabel('Email').fill('saw@invited.test');
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Discard')).toBeVisible();
+  expect(await listAccessibilityViolations(page)).toEqual([]);
+
+  await page.keyboard.press('Escape');
+  await expect(page.getByLabel('Email')).toBeFocused();
 });

@@ -116,3 +116,15 @@ test('a recut from the rack is ticked offline and reaches the server on reconnec
     .toMatchObject([{ isRecut: true, stockMm: 3000 }]);
   await expect(recutBar).toBeChecked();
 });
+
+test('All ticks every one of a row of identical bars', async ({ page, company, signIn }) => {
+  const owner = await company.signIn('owner');
+  const { id } = await createWorkOrder(owner, { mount: 'freestanding', postCount: 6 });
+  await signIn('production', `/app/workshop/work-orders/${id}`);
+
+  await page.getByRole('checkbox', { name: /^All 3 bars.*Post/ }).click();
+
+  await expect
+    .poll(async () => (await getWorkOrder(owner, id)).bars.filter((bar) => bar.status === 'cut'))
+    .toHaveLength(3);
+});

@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
-/** One "rule: element" for each violation that axe finds. */
+/** One "rule: element" for each violation that axe finds. Previews are frames that allow no script. */
 export async function listAccessibilityViolations(page: Page) {
   if (await page.evaluate('window.axe === undefined')) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>("axe.run({ resultTypes: ['violations'] })");
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    "axe.run({ iframes: false, resultTypes: ['violations'] })",
+  );
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
@@ -28,6 +30,24 @@ export function listClippedElements(page: Page) {
       })
       .map((element) => element.ariaLabel ?? element.textContent),
   );
+}
+
+/** The words and numbers that wrap in the middle, because their container is too narrow. */
+export function listBrokenWords(page: Page) {
+  return page.evaluate(() => {
+    const brokenWords: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    while (walker.nextNode()) {
+      for (const { 0: word, index } of walker.currentNode.textContent!.matchAll(/[\p{L}\d,.]+/gu)) {
+        range.setStart(walker.currentNode, index);
+        range.setEnd(walker.currentNode, index + word.length);
+        const lineTops = new Set(Array.from(range.getClientRects(), ({ top }) => top));
+        if (lineTops.size > 1) brokenWords.push(word);
+      }
+    }
+    return brokenWords;
+  });
 }
 
 /** Changes the font size in the browser's settings, where the default is 16. */

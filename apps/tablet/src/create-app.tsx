@@ -16,7 +16,7 @@ import { SessionProvider } from './features/session/session-provider';
 import { SyncProvider } from './features/sync/sync-provider';
 import { AppNavigator } from './navigation/app-navigator';
 import { ServicesContext, type AppServices } from './services';
-import { DarkModeContext, DirectionView, useColors, WindowOverlayContext } from './ui';
+import { DarkModeContext, DatePickerContext, DirectionView, useColors, WindowOverlayContext } from './ui';
 
 function AppContent(): ReactNode {
   const colors = useColors();
@@ -59,7 +59,9 @@ export function createApp(services: AppServices): () => ReactNode {
             <SafeAreaProvider>
               <StatusBar style="auto" />
               <WindowOverlayContext value={services.WindowOverlay}>
-                <AppContent />
+                <DatePickerContext value={services.DatePicker}>
+                  <AppContent />
+                </DatePickerContext>
               </WindowOverlayContext>
             </SafeAreaProvider>
           </DarkModeContext>

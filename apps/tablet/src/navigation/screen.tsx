@@ -15,6 +15,8 @@ import {
 import { BackButton } from './back-button';
 import { useAppNavigation } from './screen-params';
 
+const MAX_WIDTH_BY_LAYOUT = { ...CONTENT_MAX_WIDTH, list: CONTENT_MAX_WIDTH.wide, fill: undefined };
+
 interface ScreenFrameProps {
   title: string;
   subtitle?: ReactNode;
@@ -22,8 +24,11 @@ interface ScreenFrameProps {
   actions?: ReactNode;
   /** A bar that stays in sight under the content. */
   footer?: ReactNode;
-  /** `narrow` and `wide` scroll a centred column; `fill` leaves the space to a list, a viewer or two panes. */
-  layout?: 'narrow' | 'wide' | 'fill';
+  /**
+   * `narrow` and `wide` scroll a centred column; `list` is a wide column whose content scrolls by itself;
+   * `fill` leaves the whole space to a table, a viewer or two panes.
+   */
+  layout?: keyof typeof MAX_WIDTH_BY_LAYOUT;
   /** Leaving asks first. */
   hasUnsavedChanges?: boolean;
   /** In a browser, Enter in a field presses the screen's primary button. */
@@ -49,6 +54,8 @@ export function Screen({
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
+  const maxWidth = MAX_WIDTH_BY_LAYOUT[layout];
+  const isScrollable = layout === 'narrow' || layout === 'wide';
   const frame = (
     <View style={styles.fill}>
       <Row gap={isPhone ? 'xs' : 'sm'} style={[styles.header, isPhone && styles.phoneHeader]}>
@@ -65,21 +72,30 @@ export function Screen({
         </View>
         {actions}
       </Row>
-      {layout === 'fill' ? (
-        <View style={styles.fill}>{children}</View>
+      {!isScrollable ? (
+        <View style={[styles.fill, styles.centred, { maxWidth }]}>{children}</View>
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.column,
-            isPhone && styles.phoneColumn,
-            { maxWidth: CONTENT_MAX_WIDTH[layout] },
-          ]}
+          contentContainerStyle={[styles.centred, styles.column, isPhone && styles.phoneColumn, { maxWidth }]}
         >
           {children}
         </ScrollView>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={styles.footer}>
+          <View
+            style={[
+              styles.centred,
+              styles.footerContent,
+              isScrollable && !isPhone && styles.columnFooter,
+              { maxWidth },
+            ]}
+          >
+            {footer}
+          </View>
+        </View>
+      ) : null}
       {blockedAction && (
         <DiscardDialog
           onDiscard={() => navigation.dispatch(blockedAction)}
@@ -102,13 +118,10 @@ const useStyles = createStyles((colors) => ({
   },
   phoneHeader: { minHeight: 56, paddingHorizontal: SPACING.sm },
   titles: { flex: 1, paddingHorizontal: SPACING.sm },
-  column: { flexGrow: 1, width: '100%', alignSelf: 'center', padding: SPACING.xl, gap: SPACING.lg },
+  centred: { width: '100%', alignSelf: 'center' },
+  column: { flexGrow: 1, padding: SPACING.xl, gap: SPACING.lg },
   phoneColumn: { padding: SPACING.md, gap: SPACING.md },
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    backgroundColor: colors.surface,
-    borderTopWidth: 1,
-    borderTopColor: colors.rule,
-  },
+  footerContent: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  columnFooter: { paddingHorizontal: SPACING.xl },
+  footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.rule },
 }));

@@ -8,6 +8,7 @@ import { v4 as createUuid } from 'uuid';
 import type { AppServices } from '../services';
 import { tokenStore } from './api/token-store';
 import { billingServices } from './billing';
+import { DatePicker } from './date-picker';
 import { documentServices } from './documents';
 import { preventFling } from './prevent-fling';
 import { sceneServices } from './scene';
@@ -21,6 +22,7 @@ export function createPlatformServices(): AppServices {
     ...documentServices,
     ...sceneServices,
     ...billingServices,
+    DatePicker,
     WindowOverlay,
     prepareOfflineStart,
     preventFling,

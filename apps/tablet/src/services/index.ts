@@ -3,6 +3,7 @@ import type { Language } from '@pergola/locale';
 import { createContext, useContext, type ComponentType, type ReactNode, type RefCallback } from 'react';
 import type { View } from 'react-native';
 
+import type { DatePickerProps } from '../ui';
 import type { BillingServices } from './billing';
 import type { DocumentServices } from './documents';
 import type { SceneServices } from './scene';
@@ -17,6 +18,7 @@ export interface AppServices extends StorageServices, DocumentServices, SceneSer
   prepareOfflineStart?(): void;
   /** The `ref` of a view on which the user draws, where the platform would read a stroke as a fling. */
   preventFling?: RefCallback<View>;
+  DatePicker: ComponentType<DatePickerProps>;
   WindowOverlay: ComponentType<{ children: ReactNode }> | null;
 }
 

@@ -6,7 +6,15 @@ import { Checkable } from './checkable';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
-import { createStyles, DISABLED_OPACITY, PRESSED_OPACITY, RADIUS, SPACING, TOUCH_TARGET } from './theme';
+import {
+  createStyles,
+  DISABLED_OPACITY,
+  INSET_FOCUS_RING,
+  PRESSED_OPACITY,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from './theme';
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -142,8 +150,8 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },
-  segment: { flexGrow: 1, flexShrink: 1 },
-  chip: { paddingHorizontal: SPACING.lg, backgroundColor: colors.surfaceSunken },
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  chip: { ...INSET_FOCUS_RING, paddingHorizontal: SPACING.lg, backgroundColor: colors.surfaceSunken },
   selected: { backgroundColor: colors.text },
   pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
@@ -154,7 +162,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: SPACING.md,
   },
-  toggleTexts: { flexGrow: 1, flexShrink: 1 },
+  toggleTexts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
   checkbox: {
     width: 26,
     height: 26,

@@ -26,6 +26,7 @@ export const formTexts = defineTexts({
   decrease: { en: 'Decrease', he: 'הקטנה' },
   invalidDate: { en: 'Enter a date as day/month/year', he: 'יש להזין תאריך: יום/חודש/שנה' },
   datePlaceholder: { en: 'dd/mm/yyyy', he: 'יום/חודש/שנה' },
+  calendar: { en: 'Calendar', he: 'לוח שנה' },
   noMatches: { en: 'Nothing matches. Try other words.', he: 'לא נמצאו תוצאות. נסו מילים אחרות.' },
   moreMatches: { en: 'Search to see the rest.', he: 'חפשו כדי לראות תוצאות נוספות.' },
   discardTitle: { en: 'Discard your changes?', he: 'לוותר על השינויים?' },

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Icon, type IconSource } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-import { createStyles, SPACING, TOUCH_TARGET } from './theme';
+import { createStyles, INSET_FOCUS_RING, SPACING, TOUCH_TARGET } from './theme';
 
 interface ListRowProps {
   title: string;
@@ -37,7 +37,11 @@ export function ListRow({ title, subtitle, icon, leading, trailing, onPress }: L
   );
   if (onPress === undefined) return content;
   return (
-    <Pressable role="button" onPress={() => onPress()} style={({ pressed }) => pressed && styles.pressed}>
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [INSET_FOCUS_RING, pressed && styles.pressed]}
+    >
       {content}
     </Pressable>
   );

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from './icon';
 import { Divider, Row, Stack } from './layout';
 import { Text } from './text';
-import { createStyles, RADIUS, SPACING, TOUCH_TARGET } from './theme';
+import { createStyles, INSET_FOCUS_RING, RADIUS, SPACING, TOUCH_TARGET } from './theme';
 
 interface PanelProps {
   title?: string;
@@ -75,7 +75,7 @@ export function CollapsiblePanel({
         role="button"
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        style={({ pressed }) => pressed && styles.pressed}
+        style={({ pressed }) => [INSET_FOCUS_RING, pressed && styles.pressed]}
       >
         <Row style={[styles.header, isExpanded && styles.ruled]}>
           <Text variant="heading">{title}</Text>

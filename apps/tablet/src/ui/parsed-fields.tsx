@@ -1,5 +1,12 @@
 import { formatCalendarDate, parseCalendarDate, parseDecimal } from '@pergola/locale';
-import { useState, type ReactNode } from 'react';
+import {
+  createContext,
+  createElement,
+  useContext,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 
 import { formTexts } from './form-texts';
 import { useTexts } from './language';
@@ -59,18 +66,34 @@ export function DecimalField({
   );
 }
 
+export interface DatePickerProps {
+  label: string;
+  /** YYYY-MM-DD */
+  value: string | null;
+  onChange: (value: string) => void;
+}
+
+/** A button that opens the platform's calendar. */
+export const DatePickerContext = createContext<ComponentType<DatePickerProps>>(() => null);
+
 /** `value` is YYYY-MM-DD, or empty. */
 export function DateField(props: ParsedFieldProps): ReactNode {
   const t = useTexts(formTexts);
   const { value, onChange, error, ...fieldProps } = props;
   const [typedText, changeText] = useTypedText(props, parseCalendarDate);
   const isDate = parseCalendarDate(value) === value;
+  const datePicker = createElement(useContext(DatePickerContext), {
+    label: t('calendar'),
+    value: isDate ? value : null,
+    onChange: (date) => onChange(date, parseCalendarDate(date) !== null),
+  });
   return (
     <TextField
       isLtr
       keyboardType="numbers-and-punctuation"
       placeholder={t('datePlaceholder')}
       maxLength={12}
+      trailing={datePicker}
       {...fieldProps}
       value={typedText ?? (isDate ? formatCalendarDate(value, 'he') : value)}
       onChangeText={changeText}

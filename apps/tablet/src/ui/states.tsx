@@ -1,6 +1,7 @@
-import { getErrorMessage } from '@pergola/domain/problems';
-import { commonTexts } from '@pergola/locale';
+import { getErrorMessage, hasProblemCode } from '@pergola/domain/problems';
+import { commonTexts, defineTexts } from '@pergola/locale';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -10,6 +11,14 @@ import { useLanguage, useTexts } from './language';
 import { Stack } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
+
+const stateTexts = defineTexts({
+  lockedTitle: { en: 'This is not saved on the device', he: 'המידע הזה לא שמור במכשיר' },
+  lockedMessage: {
+    en: 'It opens again once the subscription is renewed.',
+    he: 'הוא יוצג שוב לאחר חידוש המנוי.',
+  },
+});
 
 interface EmptyStateProps {
   icon: IconSource;
@@ -48,7 +57,10 @@ export function LoadingState(): ReactNode {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const t = useTexts(commonTexts);
+  const tState = useTexts(stateTexts);
   const language = useLanguage();
+  if (hasProblemCode(error, 'subscription-required'))
+    return <EmptyState icon={Lock} title={tState('lockedTitle')} message={tState('lockedMessage')} />;
   return (
     <EmptyState icon={CloudOff} title={getErrorMessage(error, language)}>
       <Button label={t('retry')} onPress={onRetry} />

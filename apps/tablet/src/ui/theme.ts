@@ -75,6 +75,9 @@ export const CONTENT_MAX_WIDTH = { narrow: 720, wide: 1120 };
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.45;
 
+/** For a control whose container would clip a focus ring outside its edge. */
+export const INSET_FOCUS_RING = { outlineOffset: -2 };
+
 export const FONT_FAMILIES = {
   regular: 'Heebo_400Regular',
   medium: 'Heebo_500Medium',

@@ -1,5 +1,6 @@
 import { commonTexts } from '@pergola/locale';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BrandMark, Row, Text, useTexts } from '../../ui';
 import { LanguageSwitch } from './language-switch';
@@ -13,7 +14,11 @@ export function BrandHeader(): ReactNode {
       <Text variant="title" grow>
         {t('appName')}
       </Text>
-      <LanguageSwitch isLabelHidden />
+      <View style={styles.languageSwitch}>
+        <LanguageSwitch isLabelHidden />
+      </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ languageSwitch: { minWidth: 144 } });

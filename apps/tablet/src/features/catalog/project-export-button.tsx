@@ -2,7 +2,7 @@ import { calculationRoutes } from '@pergola/api/routes/calculations';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
 
-import { IconButton, useTexts } from '../../ui';
+import { Button, IconButton, useTexts } from '../../ui';
 import { usePermission, useSession } from '../session';
 import { useSync } from '../sync';
 import { ExportDialog } from './export-dialog';
@@ -24,7 +24,11 @@ export function ProjectExportButton({ project, sheet }: ProjectExportButtonProps
   if (!usePermission(route.access) || isReadOnly) return null;
   return (
     <>
-      <IconButton icon={FileSpreadsheet} label={t('title')} onPress={() => setIsOpen(true)} />
+      {sheet === 'boq' ? (
+        <IconButton icon={FileSpreadsheet} label={t('title')} onPress={() => setIsOpen(true)} />
+      ) : (
+        <Button label={t('excel')} onPress={() => setIsOpen(true)} />
+      )}
       {isOpen && (
         <ExportDialog
           fileName={`${t(sheet)} - ${project.name}`}

@@ -11,7 +11,7 @@ export const setupTexts = defineTexts({
   prices: { en: 'Set your rates and prices', he: 'עדכון התעריפים והמחירים' },
   'prices-hint': { en: 'Then confirm them in the price list.', he: 'לאחר מכן אשרו אותם במחירון.' },
   terms: { en: 'Check your quote terms', he: 'בדיקת תנאי ההצעה' },
-  'terms-hint': { en: 'Tick this off once they suit you.', he: 'כשהם מתאימים לכם, סמנו כבוצע.' },
+  'terms-hint': { en: 'Payment stages, delivery time and warranty.', he: 'שלבי תשלום, זמן אספקה ואחריות.' },
   'quote-number': { en: 'Set the next quote number', he: 'קביעת מספר ההצעה הבאה' },
   'quote-number-hint': { en: 'Starting from 1? Tick this off.', he: 'מתחילים מ־1? סמנו כבוצע.' },
   confirmPrices: { en: 'Confirm prices', he: 'אישור המחירים' },

@@ -1,3 +1,4 @@
+import { commonTexts } from '@pergola/locale';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
@@ -6,6 +7,7 @@ import { cutListTexts } from './texts';
 
 /** Larger than other targets, for a gloved finger. */
 const BOX_SIZE = 60;
+const MIN_BAR_COUNT_FOR_ALL = 3;
 
 /** A bar is identified by its group's key and its index in the group's `bars`. */
 export interface TickOff {
@@ -21,34 +23,69 @@ interface BarTicksProps {
   tickOff: TickOff;
 }
 
-/** A box to tick for each of a row's identical bars. */
-export function BarTicks({ groupKey, groupName, barIndexes, tickOff }: BarTicksProps): ReactNode {
-  const t = useTexts(cutListTexts);
+interface TickBoxProps {
+  label: string;
+  text: string;
+  isChecked: boolean;
+  disabled?: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+function TickBox({ label, text, isChecked, disabled, onChange }: TickBoxProps): ReactNode {
   const styles = useStyles();
   return (
+    <Checkable
+      role="checkbox"
+      aria-label={label}
+      isChecked={isChecked}
+      disabled={disabled}
+      onPress={() => onChange(!isChecked)}
+      style={({ pressed }) => [styles.box, isChecked && styles.ticked, pressed && styles.pressed]}
+    >
+      {isChecked ? (
+        <Icon source={Check} color="success" size={32} />
+      ) : (
+        <Text variant="title" color="textMuted">
+          {text}
+        </Text>
+      )}
+    </Checkable>
+  );
+}
+
+/** A box to tick for each of a row's identical bars, and one for all of them. */
+export function BarTicks({ groupKey, groupName, barIndexes, tickOff }: BarTicksProps): ReactNode {
+  const t = useTexts(cutListTexts);
+  const tCommon = useTexts(commonTexts);
+  const styles = useStyles();
+  const disabled = tickOff.onChange === undefined;
+
+  function setBarsCut(indexes: number[], isCut: boolean): void {
+    for (const barIndex of indexes) {
+      if (tickOff.isCut(groupKey, barIndex) !== isCut) tickOff.onChange?.(groupKey, barIndex, isCut);
+    }
+  }
+
+  return (
     <Row wrap gap="sm" style={styles.boxes}>
-      {barIndexes.map((barIndex) => {
-        const isCut = tickOff.isCut(groupKey, barIndex);
-        return (
-          <Checkable
-            key={barIndex}
-            role="checkbox"
-            aria-label={t('barNumber', { number: barIndex + 1, groupName })}
-            isChecked={isCut}
-            disabled={tickOff.onChange === undefined}
-            onPress={() => tickOff.onChange?.(groupKey, barIndex, !isCut)}
-            style={({ pressed }) => [styles.box, isCut && styles.ticked, pressed && styles.pressed]}
-          >
-            {isCut ? (
-              <Icon source={Check} color="success" size={32} />
-            ) : (
-              <Text variant="title" color="textMuted">
-                {barIndex + 1}
-              </Text>
-            )}
-          </Checkable>
-        );
-      })}
+      {barIndexes.map((barIndex) => (
+        <TickBox
+          key={barIndex}
+          label={t('barNumber', { number: barIndex + 1, groupName })}
+          text={String(barIndex + 1)}
+          isChecked={tickOff.isCut(groupKey, barIndex)}
+          disabled={disabled}
+          onChange={(isCut) => setBarsCut([barIndex], isCut)}
+        />
+      ))}
+      {!disabled && barIndexes.length >= MIN_BAR_COUNT_FOR_ALL && (
+        <TickBox
+          label={t('allBars', { count: barIndexes.length, groupName })}
+          text={tCommon('all')}
+          isChecked={barIndexes.every((barIndex) => tickOff.isCut(groupKey, barIndex))}
+          onChange={(isCut) => setBarsCut(barIndexes, isCut)}
+        />
+      )}
     </Row>
   );
 }

@@ -75,7 +75,7 @@ function ProjectCutList({ project }: { project: Project }): ReactNode {
     <ExportBar project={project} assembledProject={calculation} />
   );
   return (
-    <Screen title={t('title')} subtitle={project.name} layout="fill" actions={actions} footer={footer}>
+    <Screen title={t('title')} subtitle={project.name} layout="list" actions={actions} footer={footer}>
       <QueryView query={{ data: calculation, error, refetch }}>
         {(assembledProject) =>
           assembledProject.problems.length > 0 ? (

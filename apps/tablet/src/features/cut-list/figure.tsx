@@ -5,7 +5,7 @@ import { Row, SPACING, Stack, Text, useLayout } from '../../ui';
 
 export function Figure({ label, value }: { label: string; value: string | number }): ReactNode {
   return (
-    <Stack gap="none" accessible>
+    <Stack gap="none" accessible style={styles.figure}>
       <Text variant="display">{value}</Text>
       <Text variant="label" color="textMuted">
         {label}
@@ -22,4 +22,4 @@ export function FigureRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: SPACING.sm } });
+const styles = StyleSheet.create({ figure: { minWidth: 64 }, row: { rowGap: SPACING.sm } });

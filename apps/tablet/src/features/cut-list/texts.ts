@@ -15,6 +15,7 @@ export const cutListTexts = defineTexts({
   pergola: { en: 'Pergola', he: 'פרגולה' },
   drawing: { en: 'Drawing', he: 'שרטוט' },
   barNumber: { en: 'Bar {{number}}, {{groupName}}', he: 'מוט {{number}}, {{groupName}}' },
+  allBars: { en: 'All {{count}} bars, {{groupName}}', he: 'הכול: {{count}} מוטות, {{groupName}}' },
   exportPdf: { en: 'Export PDF', he: 'ייצוא PDF' },
   exportDxf: { en: 'DXF', he: 'DXF' },
   pdfNeedsConnection: { en: 'The PDF needs a connection.', he: 'להפקת PDF נדרש חיבור לאינטרנט.' },

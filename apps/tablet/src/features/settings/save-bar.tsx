@@ -2,7 +2,7 @@ import { commonTexts } from '@pergola/locale';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-import { Badge, Button, ErrorNotice, Row, Stack, useTexts } from '../../ui';
+import { Badge, Button, ErrorNotice, Row, Stack, useLayout, useTexts } from '../../ui';
 import { useIsOnline } from '../sync';
 
 interface SaveBarProps {
@@ -14,20 +14,22 @@ interface SaveBarProps {
 /** The footer of a settings form, which saves only with a connection. */
 export function SaveBar({ request, hasUnsavedChanges, onSave }: SaveBarProps): ReactNode {
   const t = useTexts(commonTexts);
+  const { isPhone } = useLayout();
   const isOnline = useIsOnline();
   return (
     <Stack gap="sm">
       <ErrorNotice error={request.error} />
       <Row justify="flex-end">
-        <Row role="status">
-          {!isOnline && <Badge tone="warning" label={t('needsConnection')} />}
-          {request.isSuccess && !hasUnsavedChanges && (
+        {!isOnline && <Badge tone="warning" label={t('needsConnection')} />}
+        {request.isSuccess && !hasUnsavedChanges && (
+          <Row role="alert">
             <Badge tone="success" icon={Check} label={t('saved')} />
-          )}
-        </Row>
+          </Row>
+        )}
         <Button
           variant="primary"
           label={t('save')}
+          grow={isPhone}
           disabled={!isOnline}
           isBusy={request.isPending}
           onPress={onSave}

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { useAppNavigation } from '../../navigation';
-import { Badge, Button, createStyles, Icon, Row, useLanguage, useTexts } from '../../ui';
+import { Badge, Button, createStyles, INSET_FOCUS_RING, Icon, Row, useLanguage, useTexts } from '../../ui';
 import { AccessRow, AccessTable } from './access-table';
 import type { Team } from './team-queries';
 import { teamTexts } from './team-texts';
@@ -23,7 +23,7 @@ export function RoleTable({ members, roles }: Team): ReactNode {
           key={role.id}
           role="button"
           onPress={() => navigation.navigate('Role', { roleId: role.id })}
-          style={({ pressed }) => pressed && styles.pressed}
+          style={({ pressed }) => [INSET_FOCUS_RING, pressed && styles.pressed]}
         >
           <AccessRow
             title={getRoleName(role, language)}

@@ -1,6 +1,7 @@
 import type { ItemChange } from '@pergola/domain/catalog';
 import { getLocalizedName, isolateLtr } from '@pergola/locale';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Panel, Row, Stack, Text, Toggle, useLanguage } from '../../../ui';
 import { useFormatters } from '../../session';
@@ -29,8 +30,8 @@ export function BulkChangePreview({ changes, excludedItemIds, onChange }: BulkCh
   return (
     <Panel title={t('changeCount', { count: includedCount })} isList>
       {changes.slice(0, MAX_LISTED_CHANGES).map(({ before, after }) => (
-        <Row key={before.id} padding="md">
-          <Stack grow>
+        <Row key={before.id} gap="xs" padding="md" justify="flex-end" wrap>
+          <Stack style={styles.item}>
             <Toggle
               role="checkbox"
               label={getLocalizedName(before, language)}
@@ -59,3 +60,5 @@ export function BulkChangePreview({ changes, excludedItemIds, onChange }: BulkCh
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ item: { flexGrow: 1, flexBasis: 150, maxWidth: '100%' } });

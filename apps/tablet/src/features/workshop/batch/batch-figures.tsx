@@ -31,7 +31,7 @@ function SavedCost({ batchId }: { batchId: string }): ReactNode {
   );
 }
 
-export function BatchFigures({ batch: { id, bars, result } }: { batch: Batch }): ReactNode {
+export function BatchFigures({ batch: { id, status, bars, result } }: { batch: Batch }): ReactNode {
   const t = useTexts(batchTexts);
   const canViewCosts = usePermission('boq.pricelist');
   const newBarCount = bars.filter((bar) => bar.source === 'new').length;
@@ -50,7 +50,7 @@ export function BatchFigures({ batch: { id, bars, result } }: { batch: Batch }):
         {result && canViewCosts && <SavedCost batchId={id} />}
       </FigureRow>
       {result === null ? (
-        <Notice tone="warning" message={t('changed')} />
+        status === 'ready' && <Notice tone="warning" message={t('changed')} />
       ) : (
         <Row gap="sm" wrap>
           {result.provenMinimum && (

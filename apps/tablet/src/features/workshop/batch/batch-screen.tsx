@@ -100,7 +100,7 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
       <BatchFooter batch={batch} title={header.title} />
     );
   return (
-    <Screen {...header} layout="fill" footer={footer}>
+    <Screen {...header} layout="list" footer={footer}>
       {heldJobs.map(({ workOrderNumber }) => (
         <Notice
           key={workOrderNumber}

@@ -43,8 +43,8 @@ export const batchTexts = defineTexts({
     he: 'מוטות שלמים בחיתוך כל עבודה בנפרד: {{barCount}}',
   },
   changed: {
-    en: 'Parts have been removed from this batch since it was planned. Replace any printed list.',
-    he: 'מאז התכנון הוסרו חלקים מהסבב. יש להחליף רשימות שכבר הודפסו.',
+    en: 'Parts have been removed from this batch since it was planned, so replace any printed list. To use fewer bars, cancel the batch and start a new one.',
+    he: 'מאז התכנון הוסרו חלקים מהסבב, ויש להחליף רשימות שכבר הודפסו. כדי לחסוך מוטות, בטלו את הסבב ופתחו סבב חדש.',
   },
   changeOrder: {
     en: 'Work order {{number}} has a change order. Do not cut its parts until it is reissued.',

@@ -15,6 +15,7 @@ import {
   Panel,
   QueryView,
   RuledList,
+  useLayout,
   useTexts,
 } from '../../../ui';
 import { useFormatters, usePermission } from '../../session';
@@ -75,16 +76,18 @@ export function BoardScreen(): ReactNode {
   const query = useBoard();
   const canCreateBatch = usePermission('manufacturing.create') && query.data?.jobs.some(canJoinBatch);
   const [isCreatingBatch, setIsCreatingBatch] = useState(false);
+  const { isPhone } = useLayout();
+  const newBatchButton = canCreateBatch && (
+    <Button variant="primary" label={t('cutTogether')} onPress={() => setIsCreatingBatch(true)} />
+  );
   const actions = (
     <>
       <Button icon={Warehouse} label={t('rack')} onPress={() => navigation.navigate('Rack')} />
-      {canCreateBatch && (
-        <Button variant="primary" label={t('cutTogether')} onPress={() => setIsCreatingBatch(true)} />
-      )}
+      {!isPhone && newBatchButton}
     </>
   );
   return (
-    <Screen title={t('title')} layout="wide" actions={actions}>
+    <Screen title={t('title')} layout="wide" actions={actions} footer={isPhone && newBatchButton}>
       <QueryView query={query}>{(board) => <BoardContent board={board} />}</QueryView>
       {isCreatingBatch && query.data && (
         <NewBatchDialog jobs={query.data.jobs} onClose={() => setIsCreatingBatch(false)} />

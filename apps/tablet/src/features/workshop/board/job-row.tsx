@@ -10,6 +10,7 @@ import {
   Badge,
   createStyles,
   IconButton,
+  INSET_FOCUS_RING,
   Row,
   SPACING,
   Stack,
@@ -59,7 +60,11 @@ export function JobRow({ job, onEditDates }: { job: Job; onEditDates: () => void
 
   return (
     <View>
-      <Pressable role="button" onPress={openJob} style={({ pressed }) => pressed && styles.pressed}>
+      <Pressable
+        role="button"
+        onPress={openJob}
+        style={({ pressed }) => [INSET_FOCUS_RING, pressed && styles.pressed]}
+      >
         <Stack gap="sm" padding="lg">
           <Stack gap="none" style={styles.names}>
             <Text variant="heading">{job.projectName}</Text>

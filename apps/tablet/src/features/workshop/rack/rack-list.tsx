@@ -12,6 +12,7 @@ import { Pressable, View } from 'react-native';
 import {
   Badge,
   createStyles,
+  INSET_FOCUS_RING,
   EmptyState,
   Icon,
   PRESSED_OPACITY,
@@ -61,7 +62,11 @@ function RackRow({ item, longestMm, onEdit }: RackRowProps): ReactNode {
   );
   if (onEdit === undefined) return row;
   return (
-    <Pressable role="button" onPress={() => onEdit(item)} style={({ pressed }) => pressed && styles.pressed}>
+    <Pressable
+      role="button"
+      onPress={() => onEdit(item)}
+      style={({ pressed }) => [INSET_FOCUS_RING, pressed && styles.pressed]}
+    >
       {row}
     </Pressable>
   );

@@ -40,7 +40,7 @@ function RackView({ rack: { items, minOffcutMm } }: { rack: Rack }): ReactNode {
     </>
   );
   return (
-    <Screen title={t('title')} subtitle={t('subtitle', { minOffcutMm })} layout="fill" actions={actions}>
+    <Screen title={t('title')} subtitle={t('subtitle', { minOffcutMm })} layout="list" actions={actions}>
       {items.length === 0 ? (
         <EmptyState icon={Warehouse} title={t('empty')} message={t('emptyHint')} />
       ) : (

@@ -8,6 +8,7 @@ export const workOrderTexts = defineTexts({
   dates: { en: 'Due and installation dates', he: 'מועדי אספקה והתקנה' },
   reissue: { en: 'Reissue', he: 'מהדורה חדשה' },
   exportDxf: { en: 'Export DXF', he: 'ייצוא DXF' },
+  openProject: { en: 'Open the project', he: 'מעבר לפרויקט' },
   history: { en: 'History', he: 'היסטוריה' },
   cancelRecuts: { en: 'Cancel the uncut recuts', he: 'ביטול החיתוכים החוזרים שטרם בוצעו' },
   cancelled: { en: 'This order was cancelled. Do not cut.', he: 'ההזמנה בוטלה. אין לחתוך.' },
@@ -16,8 +17,8 @@ export const workOrderTexts = defineTexts({
     he: 'הלקוח אישר שינוי הזמנה. יש לעצור את החיתוך עד להפקת מהדורה חדשה.',
   },
   batchPieces: {
-    en: '{{cutCount}} of this job’s {{pieceCount}} pieces in it are cut.',
-    he: 'נחתכו בו {{cutCount}} מתוך {{pieceCount}} חלקים של העבודה הזו.',
+    en: 'This job’s pieces cut there: {{cutCount}} of {{pieceCount}}',
+    he: 'נחתכו בו {{cutCount}} מתוך {{pieceCount}} חלקים של העבודה הזו',
   },
   recutTitle: { en: 'Recut {{mark}}', he: 'חיתוך חוזר של {{mark}}' },
   recutCount: { en: 'Pieces', he: 'מספר חלקים' },

@@ -7,6 +7,7 @@ import { useMutation } from '@tanstack/react-query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
+import Folder from 'lucide-react-native/icons/folder';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
@@ -72,6 +73,11 @@ export function WorkOrderMenu({
             onPress: () => navigation.navigate('Release', { projectId }),
           },
           { label: t('exportDxf'), icon: DraftingCompass, onPress: exportDxf.mutate },
+          {
+            label: t('openProject'),
+            icon: Folder,
+            onPress: () => navigation.navigate('ProjectEditor', { projectId }),
+          },
           {
             label: t('history'),
             icon: Clock,

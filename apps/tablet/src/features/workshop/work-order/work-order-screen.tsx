@@ -66,7 +66,7 @@ function WorkOrderView({ workOrder }: { workOrder: WorkOrder }): ReactNode {
     <Screen
       title={title}
       subtitle={subtitle}
-      layout="fill"
+      layout="list"
       actions={<WorkOrderMenu workOrder={workOrder} title={title} fileStem={fileStem} />}
       footer={footer}
     >
