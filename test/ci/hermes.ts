@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 
 import { transformSync } from '@babel/core';
 
@@ -28,8 +29,10 @@ const { code } = transformSync(
   },
 )!;
 
-const hermesPath = createRequire(import.meta.url).resolve(
-  `hermes-engine-cli/${BINARY_PATHS[process.platform]}`,
+const require = createRequire(import.meta.url);
+const hermesPath = join(
+  dirname(require.resolve('hermes-engine-cli/package.json')),
+  BINARY_PATHS[process.platform],
 );
 const output = execFileSync(hermesPath, ['-w', '-O', '-'], { input: code!, maxBuffer: Infinity });
 

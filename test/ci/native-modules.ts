@@ -12,7 +12,7 @@ registerDynamicLanguage({ kotlin, swift });
 const LANGUAGES = { '.swift': 'swift', '.kt': 'kotlin', '.ts': Lang.TypeScript };
 type Extension = keyof typeof LANGUAGES;
 
-export const MODULES_DIRECTORY = join(ROOT_DIRECTORY, 'apps/tablet/modules');
+const MODULES_DIRECTORY = join(ROOT_DIRECTORY, 'apps/tablet/modules');
 export const MODULE_NAMES = readdirSync(MODULES_DIRECTORY);
 
 export function parseSource(extension: Extension, source: string) {

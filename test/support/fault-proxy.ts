@@ -18,7 +18,7 @@ export interface ProxiedRequest {
   body: Buffer;
 }
 
-export interface Exchange {
+interface Exchange {
   request: ProxiedRequest;
   response: { status: number; headers: IncomingHttpHeaders; body: Buffer };
 }

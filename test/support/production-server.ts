@@ -11,7 +11,6 @@ import { buildServer } from '../../scripts/build-server';
 import { createTestDatabase } from './template-database';
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
-export type ServerProcess = Awaited<ReturnType<Deployment['startProcess']>>;
 
 /** The production server bundle, with one database and file directory for any number of processes. */
 export async function createDeployment() {

@@ -32,8 +32,6 @@ async function startServer(): Promise<void> {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err }) => {
     if (err) server.log.fatal({ err }, 'uncaught error');
     server.log.info('shutting down');
-    // A keep-alive connection that is busy now would otherwise stay open after its response.
-    setInterval(() => server.server.closeIdleConnections(), 100).unref();
     await server.close();
     await closeServices(services);
   });

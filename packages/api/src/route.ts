@@ -6,7 +6,7 @@ import type { Infer, Schema } from './schema';
 export type MemberAccess = 'member' | 'owner' | Permission | { anyOf: readonly Permission[] };
 
 /** `public` needs no token; `user` needs a token but no company. */
-export type Access = 'public' | 'user' | MemberAccess;
+type Access = 'public' | 'user' | MemberAccess;
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

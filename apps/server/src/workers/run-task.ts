@@ -1,7 +1,10 @@
 import { captureResult, type TaskResult } from './task-result';
 import * as tasks from './tasks';
 
-/** The entry point of worker threads. */
+/**
+ * The entry point of worker threads.
+ * @public
+ */
 export default function runTask({
   name,
   input,

@@ -31,7 +31,7 @@ const TEXT_KEY_BY_JOI_ERROR: Record<string, Parameters<typeof formTexts.en>[0]> 
   'number.min': 'tooSmall',
 };
 
-export function describeValidationError({ type, context }: ValidationErrorItem, language: Language): string {
+function describeValidationError({ type, context }: ValidationErrorItem, language: Language): string {
   const isBlank = String(context?.value ?? '').trim() === '';
   return formTexts[language](isBlank ? 'required' : (TEXT_KEY_BY_JOI_ERROR[type] ?? 'invalid'), {
     limit: context?.limit,

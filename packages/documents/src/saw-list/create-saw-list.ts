@@ -17,7 +17,7 @@ import { productionTexts } from './texts';
 const SCRAP_MARK = '—';
 const PURPOSES = ['recut', 'regular', 'scrap'] as const;
 
-export interface SawGroup extends BarGroup {
+interface SawGroup extends BarGroup {
   /** The record behind each of `bars`. Identical bars are adjacent, so this is also the order of cutting. */
   sawBars: SawBar[];
 }

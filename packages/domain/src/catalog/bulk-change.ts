@@ -4,7 +4,7 @@ import Big from 'big.js';
 import type { CostedItem } from './records';
 
 export const BULK_TARGETS = ['selling', 'cost', 'both'] as const;
-export type BulkTarget = (typeof BULK_TARGETS)[number];
+type BulkTarget = (typeof BULK_TARGETS)[number];
 
 export interface PercentageChange {
   kind: 'percentage';

@@ -49,7 +49,7 @@ export interface QuoteContent extends Omit<QuoteSettings, 'termOverrides'> {
 }
 
 /** What numbering adds. Dates are YYYY-MM-DD in the company's time zone. */
-export interface QuoteIssue {
+interface QuoteIssue {
   number: number;
   issuedOn: string;
   validUntil: string;

@@ -14,7 +14,7 @@ export interface Piece extends Pick<Part, 'mark' | 'role' | 'lengthMm' | 'endAng
 }
 
 /** A bar to buy, a whole bar on the rack, or an offcut on the rack. */
-export type BarSource = 'new' | 'rack-bar' | 'rack-offcut';
+type BarSource = 'new' | 'rack-bar' | 'rack-offcut';
 
 /**
  * `settled` is cut and booked on the rack. `withdrawn` was replaced by another plan before it was cut; it is

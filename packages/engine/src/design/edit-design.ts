@@ -9,12 +9,12 @@ export function applyFix(design: Design, fix: Fix): Design {
 }
 
 /** Returns to automatic posts: one at each open corner, or none under tie rods. */
-export function resetPosts(design: Design): Design {
+function resetPosts(design: Design): Design {
   return { ...design, posts: null, postCount: design.hasTieRods ? 0 : countOpenCorners(design) };
 }
 
 /** With no `wallEdges` the design becomes freestanding. Posts are reset, and a screen on a wall is removed. */
-export function setWallEdges(design: Design, wallEdges: number[]): Design {
+function setWallEdges(design: Design, wallEdges: number[]): Design {
   const hasWall = wallEdges.length > 0;
   const screens = design.extras.screens.filter((screen) => !wallEdges.includes(screen.edgeIndex));
   return resetPosts({

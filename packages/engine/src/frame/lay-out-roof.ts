@@ -8,7 +8,7 @@ import { divideRange, getGaps } from '../geometry/ranges';
 import { createCrossBeam, type Beam, type Frame, type Zone } from './lay-out-frame';
 
 /** A convex part of a zone between cross beams: a louver module, or an area that dividers split into bays. */
-export interface Field {
+interface Field {
   polygon: Polygon;
   zone: Zone;
 }

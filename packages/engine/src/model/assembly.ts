@@ -2,32 +2,10 @@ import type { Coating } from './coating';
 import type { DimensionField, PostPosition, RoofType, WallMaterial } from './design';
 import type { Point2, Point3, Segment } from './geometry';
 import type { DecimalString, Section } from './item';
+import type { ProfileRole } from './series';
 
-export const PART_ROLES = [
-  'post',
-  'front-beam',
-  'wall-beam',
-  'side-beam',
-  'cross-beam',
-  'divider',
-  'angle',
-  'slat',
-  'blade',
-  'link-bar',
-  'infill',
-  'batten',
-  'riser',
-  'sheet',
-  'flashing',
-  'gutter',
-  'downpipe',
-  'tie-rod',
-  'led-strip',
-  'screen-upright',
-  'screen-slat',
-  'zip-screen',
-] as const;
-export type PartRole = (typeof PART_ROLES)[number];
+/** A louver roof's own profiles are cut into parts with the ordinary roles. */
+export type PartRole = Exclude<ProfileRole, `louver-${string}`>;
 
 export const EXTRA_KINDS = ['sheet-over-slats', 'led', 'gutter', 'slat-screen', 'zip-screen'] as const;
 export type ExtraKind = (typeof EXTRA_KINDS)[number];

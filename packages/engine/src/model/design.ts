@@ -10,7 +10,7 @@ export type RoofType = (typeof ROOF_TYPES)[number];
 
 /** The plan axis along which slats or blades run. */
 export const SLAT_DIRECTIONS = ['width', 'depth'] as const;
-export type SlatDirection = (typeof SLAT_DIRECTIONS)[number];
+type SlatDirection = (typeof SLAT_DIRECTIONS)[number];
 
 export const WALL_MATERIALS = ['concrete', 'hollow-block', 'stone-cladding'] as const;
 export type WallMaterial = (typeof WALL_MATERIALS)[number];
@@ -19,10 +19,10 @@ export const OUTLINE_SHAPES = ['rectangle', 'trapezoid', 'l', 'u', 'quadrilatera
 export type OutlineShape = (typeof OUTLINE_SHAPES)[number];
 
 export const NOTCH_CORNERS = ['front-right', 'front-left', 'back-right', 'back-left'] as const;
-export type NotchCorner = (typeof NOTCH_CORNERS)[number];
+type NotchCorner = (typeof NOTCH_CORNERS)[number];
 
 export const NOTCH_SIDES = ['front', 'back'] as const;
-export type NotchSide = (typeof NOTCH_SIDES)[number];
+type NotchSide = (typeof NOTCH_SIDES)[number];
 
 /**
  * The measurements that a shape needs besides the design's `widthMm` and `depthMm`. Those two are the back
@@ -64,7 +64,7 @@ export interface PostPosition {
 }
 
 export const LED_LAYOUTS = ['none', 'perimeter', 'dividers'] as const;
-export type LedLayout = (typeof LED_LAYOUTS)[number];
+type LedLayout = (typeof LED_LAYOUTS)[number];
 
 export const SCREEN_KINDS = ['slat-screen', 'zip-screen'] as const;
 export type ScreenKind = (typeof SCREEN_KINDS)[number];

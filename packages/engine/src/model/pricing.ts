@@ -91,7 +91,7 @@ export interface BoqQuantity {
   explanation: QuantityExplanation;
 }
 
-export interface AppliedOverride {
+interface AppliedOverride {
   calculatedQty: DecimalString;
   calculatedUnitPrice: DecimalString;
   /** Whether a replaced value has changed since the override was made. */

@@ -3,7 +3,7 @@ import type { Design, DesignField } from './design';
 import type { DecimalString } from './item';
 import type { ProfileRole } from './series';
 
-export type FixDetails =
+type FixDetails =
   | { kind: 'add-joints'; addedPostCount: number; addedCrossBeamCount: number }
   | { kind: 'use-longer-bar'; itemCode: string; stockMm: number }
   | { kind: 'add-supports'; addedPostCount: number; addedCrossBeamCount: number }
@@ -47,7 +47,7 @@ export type DesignProblem = DesignProblemDetails & {
   fixes: Fix[];
 };
 
-export type AdviceDetails =
+type AdviceDetails =
   | { code: 'post-span' | 'divider-span' | 'slat-span'; spanMm: number; limitMm: number }
   | { code: 'unsupported-corner'; limitMm: number }
   /** The part with the steepest cut, which is measured from square. */

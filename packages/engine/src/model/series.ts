@@ -79,7 +79,7 @@ export interface HardwareRule {
 }
 
 export const FINISH_SURCHARGES = ['special-ral', 'woodgrain'] as const;
-export type FinishSurcharge = (typeof FINISH_SURCHARGES)[number];
+type FinishSurcharge = (typeof FINISH_SURCHARGES)[number];
 
 /** How a workshop builds with one profile system. */
 export interface Series {

@@ -23,7 +23,7 @@ export interface OptimiserInput extends CuttingInput {
   onProgress?: (fraction: number) => void;
 }
 
-export interface OptimisedBar extends CutBar {
+interface OptimisedBar extends CutBar {
   /** The bar's index in the input's `stock`. */
   stockIndex: number;
 }

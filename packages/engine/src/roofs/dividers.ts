@@ -7,7 +7,7 @@ import { getExtent, getSize, type Polygon, type Range } from '../geometry/polygo
 import { divideRange, getGaps } from '../geometry/ranges';
 import { getShortRange, type Strip } from '../geometry/strip';
 
-export interface Divider {
+interface Divider {
   xRange: Range;
   strip: Strip;
 }

@@ -33,7 +33,7 @@ export function createRandom(seed: number) {
   };
 }
 
-export type Random = ReturnType<typeof createRandom>;
+type Random = ReturnType<typeof createRandom>;
 
 /** Round sizes meet the limits of bars, bays and spans exactly. */
 function pickSize({ pickBoolean, pickInteger }: Random, min = 1000): number {

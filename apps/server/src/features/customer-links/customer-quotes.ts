@@ -18,7 +18,7 @@ export interface LinkParams {
 }
 
 /** `archived` is a quote that would be open, but for its archived project. */
-export type CustomerQuoteState = 'open' | 'expired' | 'archived' | 'accepted' | RejectionReason;
+type CustomerQuoteState = 'open' | 'expired' | 'archived' | 'accepted' | RejectionReason;
 
 export interface CustomerQuote extends Pick<
   QuoteRow,

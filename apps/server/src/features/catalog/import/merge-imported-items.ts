@@ -9,13 +9,13 @@ import Joi from 'joi';
 import { cleanNames } from '../clean-text';
 import { indexStoredItems, type PriceListSnapshot } from './stored-items';
 
-export interface MergeInput {
+interface MergeInput {
   /** A JSON array of the preview's items, completed by the user. */
   file: Uint8Array;
   snapshot: PriceListSnapshot;
 }
 
-export interface MergedItems {
+interface MergedItems {
   /** `CostedItem[]` */
   itemsJson: string;
   addedCount: number;
