@@ -48,6 +48,6 @@ export interface DocumentServices {
   printer: PrintService | null;
   sharing: ShareService;
   picker: PickerService;
-  /** Shows a document's pages, scaled to its parent's width. It fills its parent. */
+  /** Shows a document's pages, scaled to the width of the parent that it fills. Needs an error boundary above it. */
   HtmlPreview: ComponentType<HtmlPreviewProps>;
 }
