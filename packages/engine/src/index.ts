@@ -1,6 +1,7 @@
 export { assembleProject } from './assemble-project';
 export { findItem } from './assembly/find-item';
 export { calculateProject } from './calculate-project';
+export { calculateWastePct } from './cutting/calculate-waste';
 export { firstFitDecreasing } from './cutting/first-fit-decreasing';
 export { foldBars } from './cutting/fold-bars';
 export * from './design/create-design';
@@ -18,4 +19,5 @@ export { convertAmount } from './quantities/material-quantities';
 export * from './solids/piece-solid';
 export { getPlanFootprint } from './solids/plan-footprint';
 export { getSectionOutline } from './solids/section-outline';
+export { getDotProduct as getDotProduct3 } from './solids/vectors';
 export { CALC_VERSION } from './version';

@@ -4,9 +4,9 @@ import pLimit from 'p-limit';
 
 import type { LocalFileStore } from '../services/storage';
 import { convertToRefusal } from './connection';
+import { deduplicateCalls } from './deduplicate-calls';
 import type { RecordStore } from './record-store';
 import { OUTBOX_FORMAT_VERSION, type CallQueue, type QueuedCall, type Refusal } from './records';
-import { shareRuns } from './share-runs';
 
 export interface QueueOptions {
   /** Names the changed thing. Its calls are sent in order, and count as one unsent change. */
@@ -138,7 +138,7 @@ export function createCallOutbox({
 
     update: updateCalls,
 
-    send: shareRuns(async (subjectId) => {
+    send: deduplicateCalls(async (subjectId) => {
       for (let call = findNextCall(subjectId); call !== undefined; call = findNextCall(subjectId)) {
         await sendCall(subjectId, call);
       }

@@ -3,11 +3,11 @@ import type { Project, ProjectConflict } from '@pergola/domain/projects';
 import pLimit from 'p-limit';
 
 import { convertToRefusal, type Connection } from './connection';
+import { deduplicateCalls } from './deduplicate-calls';
 import { applyFailure, applyResponse, getNextWrite, hasUnsentWork } from './pending-project';
 import { getCacheIds, putUnconfirmedRevision } from './project-cache';
 import type { RecordStore } from './record-store';
 import type { Failure, PendingProject, ProjectRequest, Records } from './records';
-import { shareRuns } from './share-runs';
 
 const MAX_CONCURRENT_REQUESTS = 3;
 
@@ -131,7 +131,7 @@ export function createProjectOutbox({
       if (entry?.local.isDeleted && !hasUnsentWork(entry)) await onProjectDeleted(id);
     },
 
-    send: shareRuns(async (id) => {
+    send: deduplicateCalls(async (id) => {
       if (isSendable(id)) await runRequest(sendRequests, id);
     }),
   };

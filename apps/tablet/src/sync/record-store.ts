@@ -26,7 +26,7 @@ export interface RecordStore {
   /** Atomically reads `ids` from disk, lets `mutate` change them, and writes them back. */
   update(ids: RecordIds, mutate: (records: Records) => void): Promise<void>;
   /** Loads the records that other tabs change. Returns the unsubscribe function. */
-  followOtherTabs(): () => void;
+  subscribeToOtherTabs(): () => void;
 }
 
 export function getScopePrefix({ userId, companyId }: AccountScope): string {
@@ -111,7 +111,7 @@ export function createRecordStore(
     listIds: async (collection) => selectIds(collection, await storage.listKeys(getPrefix(collection))),
     load: (ids) => runInOrder(loadRecords, ids),
     update: (ids, mutate) => runInOrder(updateRecords, ids, mutate),
-    followOtherTabs: () =>
+    subscribeToOtherTabs: () =>
       tabChannel.subscribe((keys) => {
         const ids = Object.fromEntries(
           COLLECTIONS.map((collection) => [collection, selectIds(collection, keys)]),

@@ -89,7 +89,7 @@ export function createSyncEngine({
     sendError: null,
   });
   let pendingLoad: Promise<void> | null = null;
-  let unfollowOtherTabs: (() => void) | null = null;
+  let unsubscribeFromOtherTabs: (() => void) | null = null;
   let permissions: readonly Permission[] = [];
 
   const scopeDirectory = `${scope.userId}/${scope.companyId}`;
@@ -121,12 +121,12 @@ export function createSyncEngine({
   }
 
   function stopEngine(): void {
-    unfollowOtherTabs?.();
-    unfollowOtherTabs = null;
+    unsubscribeFromOtherTabs?.();
+    unsubscribeFromOtherTabs = null;
   }
 
   function isStarted(): boolean {
-    return unfollowOtherTabs !== null;
+    return unsubscribeFromOtherTabs !== null;
   }
 
   function canSend(): boolean {
@@ -220,7 +220,7 @@ export function createSyncEngine({
 
     async start(currentPermissions) {
       permissions = currentPermissions;
-      unfollowOtherTabs ??= store.followOtherTabs();
+      unsubscribeFromOtherTabs ??= store.subscribeToOtherTabs();
       pendingLoad = null;
       await runAndRecordError('pullError', ensureLoaded);
     },

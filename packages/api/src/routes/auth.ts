@@ -11,6 +11,7 @@ import {
   type Role,
 } from '@pergola/domain/accounts';
 import { PERMISSIONS, SYSTEM_ROLE_KEYS } from '@pergola/domain/permissions';
+import { MAX_VAT_PCT } from '@pergola/engine/model';
 import { LANGUAGES } from '@pergola/locale';
 import Joi from 'joi';
 
@@ -35,7 +36,7 @@ export const companyProfileFields = {
   phone: s.text(40),
   currency: s.nonBlankText(3),
   timeZone: s.nonBlankText(64),
-  defaultVatPct: s.decimal({ max: 30 }),
+  defaultVatPct: s.decimal({ max: MAX_VAT_PCT }),
   nextQuoteNo: s.integer(1, 999_999_999),
 };
 

@@ -21,6 +21,7 @@ import {
   type Signature,
   type Signer,
 } from '@pergola/domain/quotes';
+import { MAX_DISCOUNT_PCT, MAX_VAT_PCT } from '@pergola/engine/model';
 import { LANGUAGES } from '@pergola/locale';
 import Joi from 'joi';
 
@@ -59,8 +60,8 @@ const termFields = {
 export const quoteTermsSchema = s.record<QuoteTerms>(termFields);
 
 export const quoteSettingsFields = {
-  discountPct: s.decimal({ max: 100, decimalPlaces: MAX_DISCOUNT_DECIMAL_PLACES }),
-  vatPct: s.decimal({ max: 30 }),
+  discountPct: s.decimal({ max: MAX_DISCOUNT_PCT, decimalPlaces: MAX_DISCOUNT_DECIMAL_PLACES }),
+  vatPct: s.decimal({ max: MAX_VAT_PCT }),
   validDays,
   notes: s.text(QUOTE_TEXT_LIMITS.paragraph),
   language: s.oneOf(LANGUAGES),

@@ -1,4 +1,4 @@
-import type { CutGroup, MarkedBar, Part } from '@pergola/engine';
+import { SQUARE_ENDS, type CutGroup, type MarkedBar, type Part } from '@pergola/engine';
 
 /** Bars of one profile and coating: a project's `CutGroup`, or a group of a workshop batch. */
 export type BarGroup = Pick<
@@ -8,8 +8,6 @@ export type BarGroup = Pick<
 
 export type EndAngles = Part['endAnglesDeg'];
 export type EndAnglesByMark = ReadonlyMap<string, EndAngles>;
-
-const SQUARE_ENDS: EndAngles = ['0', '0'];
 
 /** Consecutive identical cuts on a bar. */
 export interface CutRun {

@@ -1,9 +1,8 @@
-import type { DecimalString } from '@pergola/engine';
-import Big from 'big.js';
+import { calculateWastePct, type DecimalString } from '@pergola/engine';
 
 import type { BarGroup } from './bar-group';
 
-/** Totals over every profile. Waste is the share of the bars' length that does not become parts. */
+/** Totals over every profile. */
 export function summarizeBars(groups: BarGroup[]): {
   barCount: number;
   cutCount: number;
@@ -12,7 +11,6 @@ export function summarizeBars(groups: BarGroup[]): {
   const bars = groups.flatMap((group) => group.bars);
   const cutsMm = bars.flatMap((bar) => bar.cutsMm);
   const stockMm = bars.reduce((sum, bar) => sum + bar.stockMm, 0);
-  const wasteMm = cutsMm.reduce((rest, cutMm) => rest - cutMm, stockMm);
-  const wastePct = new Big(wasteMm).times(100).div(stockMm || 1);
-  return { barCount: bars.length, cutCount: cutsMm.length, wastePct: wastePct.toFixed(1, Big.roundHalfUp) };
+  const usedMm = cutsMm.reduce((sum, cutMm) => sum + cutMm, 0);
+  return { barCount: bars.length, cutCount: cutsMm.length, wastePct: calculateWastePct(stockMm, usedMm) };
 }

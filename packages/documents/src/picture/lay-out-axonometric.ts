@@ -1,5 +1,6 @@
 import {
   getAssemblyBounds,
+  getDotProduct3,
   getPieceSolid,
   type Assembly,
   type Part,
@@ -16,7 +17,7 @@ import { createConvexArea, createPolygon, getBoxCorners, getConvexHull } from '.
 import { getDotProduct, getNormal, getUnitVector, interpolatePoint, movePoint } from '../drawing/vector';
 import { getPartColor, getPartStyle } from '../plan/part-style';
 import { projectPlacement } from '../plan/project-placement';
-import { createPrism, getDotProduct3 } from './solid';
+import { createPrism } from './solid';
 import { sortByDepth, type ProjectedSolid } from './sort-by-depth';
 
 const YAW = (28 * Math.PI) / 180;

@@ -1,4 +1,4 @@
-import type { Point3 } from '@pergola/engine';
+import { getDotProduct3, type Point3 } from '@pergola/engine';
 
 interface Face {
   points: Point3[];
@@ -11,10 +11,6 @@ interface Face {
 export interface ConvexSolid {
   corners: Point3[];
   faces: Face[];
-}
-
-export function getDotProduct3(first: Point3, second: Point3): number {
-  return first.x * second.x + first.y * second.y + first.z * second.z;
 }
 
 /** Newell's method. The sign depends on the order of the points. */

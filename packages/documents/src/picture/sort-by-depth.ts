@@ -1,7 +1,7 @@
-import type { Point3 } from '@pergola/engine';
+import { getDotProduct3, type Point3 } from '@pergola/engine';
 
 import { areOverlapping, type ConvexArea } from '../drawing/polygon';
-import { getDotProduct3, type ConvexSolid } from './solid';
+import type { ConvexSolid } from './solid';
 
 export interface ProjectedSolid extends ConvexSolid {
   silhouette: ConvexArea;

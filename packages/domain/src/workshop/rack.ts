@@ -3,7 +3,6 @@ import { STOCK_LENGTH_LIMITS, type CatalogItem } from '@pergola/engine';
 import { getMaterialKey, getOffcutMm } from './materials';
 import type { BarPlan, Material } from './saw-bar';
 
-export const DEFAULT_MIN_OFFCUT_MM = 500;
 export const RACK_LENGTH_LIMITS = { min: 50, max: STOCK_LENGTH_LIMITS.max };
 export const MAX_RACK_COUNT = 9999;
 

@@ -1,9 +1,7 @@
 import type { Micrometres } from '../geometry/fixed-point';
 import type { Strip } from '../geometry/strip';
-import type { Part } from '../model/assembly';
+import { SQUARE_ENDS, type Part } from '../model/assembly';
 import type { Section } from '../model/item';
-
-export const SQUARE_ENDS: Part['endAnglesDeg'] = ['0', '0'];
 
 const TENTHS_PER_RADIAN = 1800 / Math.PI;
 

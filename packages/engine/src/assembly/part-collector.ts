@@ -9,10 +9,10 @@ import {
 import { getExtent, getPointAt, type Direction, type Polygon, type Vertex } from '../geometry/polygon';
 import { getMidpoint } from '../geometry/ranges';
 import { getFittingLengthMm, type Strip } from '../geometry/strip';
-import type { Part, Placement, TipTrim } from '../model/assembly';
+import { SQUARE_ENDS, type Part, type Placement, type TipTrim } from '../model/assembly';
 import type { Point3 } from '../model/geometry';
 import { toPlanPoint3, type Orientation } from '../outline/orientation';
-import { getEndAngles, SQUARE_ENDS } from './end-angles';
+import { getEndAngles } from './end-angles';
 import type { Profile } from './profiles';
 import { UnbuildableDesignError } from './unbuildable-design-error';
 

@@ -1,7 +1,7 @@
-import { divideHalfUp } from '../geometry/fixed-point';
 import type { Part } from '../model/assembly';
 import type { CutGroup } from '../model/cut-list';
 import { KERF_MM } from '../model/cutting';
+import { calculateWastePct } from './calculate-waste';
 import { packFirstFit } from './first-fit-decreasing';
 
 /** Packs parts that all fit a bar of `stockMm`, and labels each cut with its part's mark. */
@@ -13,6 +13,5 @@ export function cutParts(
   const bars = packFirstFit({ parts, stock: [{ lengthMm: stockMm }], kerfMm: KERF_MM, endTrimMm });
   const boughtMm = bars.length * stockMm;
   const usedMm = parts.reduce((sum, part) => sum + part.lengthMm * part.count, 0);
-  const wastePerMille = boughtMm === 0 ? 0 : divideHalfUp((boughtMm - usedMm) * 1000, boughtMm);
-  return { bars, wastePct: (wastePerMille / 10).toFixed(1) };
+  return { bars, wastePct: calculateWastePct(boughtMm, usedMm) };
 }

@@ -39,14 +39,14 @@ function areMainBeamsAlongWidth(design: Design, { edges }: Frame): boolean {
   return walls.length === 0 ? design.widthMm >= design.depthMm : walls.some(runsAlongWidth);
 }
 
-function getUrgency({ length, maxSpan, spanCount, isMain }: Allocation): number {
+function getPostPriority({ length, maxSpan, spanCount, isMain }: Allocation): number {
   if (length > maxSpan * spanCount) return 2;
   return isMain ? 1 : 0;
 }
 
-function needsPostMore(first: Allocation, second: Allocation): boolean {
+function hasHigherPostPriority(first: Allocation, second: Allocation): boolean {
   const difference =
-    getUrgency(first) - getUrgency(second) ||
+    getPostPriority(first) - getPostPriority(second) ||
     first.length * second.spanCount - second.length * first.spanCount ||
     Number(first.isMain) - Number(second.isMain);
   return difference > 0;
@@ -77,7 +77,7 @@ export function distributePosts(
     return [{ beamIndex, length, maxSpan, isMain, spanCount: 1 }];
   });
   for (let count = posts.length; count < design.postCount; count++) {
-    allocations.reduce((best, allocation) => (needsPostMore(allocation, best) ? allocation : best))
+    allocations.reduce((best, allocation) => (hasHigherPostPriority(allocation, best) ? allocation : best))
       .spanCount++;
   }
 

@@ -65,6 +65,8 @@ export interface Part {
   placements: Placement[];
 }
 
+export const SQUARE_ENDS: Part['endAnglesDeg'] = ['0', '0'];
+
 export interface Dimension extends Segment {
   /** The design field that holds this length; null for a length that follows from others. */
   field: DimensionField | null;

@@ -1,4 +1,5 @@
 export const KERF_MM = 4;
+export const DEFAULT_MIN_OFFCUT_MM = 500;
 
 export interface CutDemand {
   lengthMm: number;

@@ -106,6 +106,9 @@ export interface BoqLine extends BoqQuantity {
   override: AppliedOverride | null;
 }
 
+export const MAX_DISCOUNT_PCT = 100;
+export const MAX_VAT_PCT = 30;
+
 export interface QuoteTotals {
   subtotal: DecimalString;
   discount: DecimalString;

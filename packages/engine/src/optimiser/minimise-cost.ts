@@ -1,5 +1,5 @@
 import { getMaterialBound, roundUpCost } from './bounds';
-import { packFirstFit } from './pack-first-fit';
+import { buildFirstFitSolution } from './pack-first-fit';
 import { packMinimumSlack } from './pack-minimum-slack';
 import { countPieces, getSolutionCost, type Problem, type Solution } from './problem';
 import { searchByDiving, type DivingOptions, type SearchState } from './search-by-diving';
@@ -10,7 +10,7 @@ const FREE_STOCK_MAX_NODE_COUNT = 50;
 /** Tries a greedy, a diving and an exhaustive search in turn, until the cost meets the lower bound. */
 export function minimiseCost(problem: Problem, options: DivingOptions): SearchState {
   const greedySolution = packMinimumSlack(problem, problem, { remainingSteps: Infinity });
-  const firstFitSolution = packFirstFit(problem);
+  const firstFitSolution = buildFirstFitSolution(problem);
   const isFirstFitCheaper =
     getSolutionCost(problem, firstFitSolution) < getSolutionCost(problem, greedySolution);
   let state: SearchState = {
@@ -24,7 +24,7 @@ export function minimiseCost(problem: Problem, options: DivingOptions): SearchSt
 }
 
 /** Offcuts cost nothing, so the search is indifferent to wasting them. This recuts their pieces from the least length. */
-export function economiseFreeStock(problem: Problem, solution: Solution): Solution {
+export function minimiseOffcutUse(problem: Problem, solution: Solution): Solution {
   const isFree = (stockIndex: number): boolean => problem.stocks[stockIndex]?.cost === 0;
   const freeUses = solution.filter((use) => isFree(use.stockIndex));
   const freeStockProblem: Problem = {

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 
 import { assertValidInput } from '../cutting/assert-valid-input';
-import type { CutBar, CuttingInput, StockSupply } from '../model/cutting';
+import { DEFAULT_MIN_OFFCUT_MM, type CutBar, type CuttingInput, type StockSupply } from '../model/cutting';
 import type { DecimalString } from '../model/item';
-import { economiseFreeStock, minimiseCost } from './minimise-cost';
+import { minimiseOffcutUse, minimiseCost } from './minimise-cost';
 import { getSolutionCost, sumByIndex, type Pattern, type Problem } from './problem';
 import { reduceScrap } from './reduce-scrap';
 import { reduceSetups } from './reduce-setups';
@@ -17,7 +17,7 @@ export interface OptimiserStock extends StockSupply {
 
 export interface OptimiserInput extends CuttingInput {
   stock: OptimiserStock[];
-  /** A shorter leftover is scrap. The default is 500. */
+  /** A shorter leftover is scrap. The default is `DEFAULT_MIN_OFFCUT_MM`. */
   minOffcutMm?: number;
   /** Receives the share of the work limit used so far. */
   onProgress?: (fraction: number) => void;
@@ -68,7 +68,7 @@ function buildProblem({ parts, stock, kerfMm, endTrimMm = 0 }: OptimiserInput, i
  */
 export function optimiseCuts(input: OptimiserInput): OptimisedPlan {
   assertValidInput(input);
-  const { stock, kerfMm, minOffcutMm = 500, onProgress } = input;
+  const { stock, kerfMm, minOffcutMm = DEFAULT_MIN_OFFCUT_MM, onProgress } = input;
   const isPriced = stock.every(({ price = '0', isOffcut }) => isOffcut || new Big(price).gt(0));
   const problem = buildProblem(input, isPriced);
   const { sizes, stocks } = problem;
@@ -97,7 +97,7 @@ export function optimiseCuts(input: OptimiserInput): OptimisedPlan {
 
   const solution = reduceScrap(
     problem,
-    reduceSetups(problem, economiseFreeStock(problem, cheapestSolution)),
+    reduceSetups(problem, minimiseOffcutUse(problem, cheapestSolution)),
     getScrapMm,
   );
   solution.sort(

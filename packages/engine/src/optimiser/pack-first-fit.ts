@@ -19,7 +19,7 @@ function cutFirstFit({ sizes, demands, stocks, supplies }: Problem): CutBar[] | 
 }
 
 /** The first-fit decreasing plan, which the optimiser must never do worse than. Null when the stock runs out. */
-export function packFirstFit(problem: Problem): Solution | null {
+export function buildFirstFitSolution(problem: Problem): Solution | null {
   const { sizes, stocks } = problem;
   const supplies = [...problem.supplies];
   const uses = cutFirstFit(problem)?.map(({ stockMm, cutsMm }) => {

@@ -5,7 +5,7 @@ import type { BoqLine, BoqQuantity, LineOverride, OverriddenValue } from '../mod
 import { parseListedDecimal } from './money';
 
 /** Two decimal places, or more if the price has more, so that "52.2" and "52.2000" give the same line. */
-function formatUnitPrice(unitPrice: DecimalString): DecimalString {
+function normalizeUnitPrice(unitPrice: DecimalString): DecimalString {
   if (unitPrice.charAt(unitPrice.length - 3) === '.') return unitPrice;
   const price = new Big(unitPrice);
   return price.round(2).eq(price) ? price.toFixed(2) : price.toFixed();
@@ -25,7 +25,7 @@ export function priceLine(quantity: BoqQuantity, unitPrice: DecimalString): BoqL
     coating: quantity.coating,
     qty: quantity.qty,
     explanation: quantity.explanation,
-    unitPrice: formatUnitPrice(unitPrice),
+    unitPrice: normalizeUnitPrice(unitPrice),
     lineTotal: parseListedDecimal(unitPrice).times(quantity.qty).toFixed(2, Big.roundHalfUp),
     override: null,
   };

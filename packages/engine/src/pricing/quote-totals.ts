@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
 import type { DecimalString } from '../model/item';
-import type { QuoteTotals } from '../model/pricing';
+import { MAX_DISCOUNT_PCT, MAX_VAT_PCT, type QuoteTotals } from '../model/pricing';
 import { roundMoney, sumDecimals } from './money';
 
 interface QuoteTotalsInput {
@@ -12,17 +12,15 @@ interface QuoteTotalsInput {
 
 /** No exponent is allowed, because big.js would write out every digit of 1e999999999. */
 const DECIMAL_PATTERN = /^-?(\d{1,40}(\.\d{0,40})?|\.\d{1,40})$/;
-const MAX_DISCOUNT_PCT = 100;
-const MAX_VAT_PCT = 30;
 
-function parseDecimal(name: string, value: DecimalString): Big {
+function parseDecimalArgument(name: string, value: DecimalString): Big {
   if (!DECIMAL_PATTERN.test(value))
     throw new RangeError(`${name} must be a decimal string such as "12.50", got "${value}"`);
   return new Big(value);
 }
 
 function parsePercentage(name: string, value: DecimalString, max: number): Big {
-  const percentage = parseDecimal(name, value);
+  const percentage = parseDecimalArgument(name, value);
   if (percentage.lt(0) || percentage.gt(max))
     throw new RangeError(`${name} must be from 0 to ${max}, got ${value}`);
   return percentage.times('0.01');
@@ -35,7 +33,7 @@ function parsePercentage(name: string, value: DecimalString, max: number): Big {
  */
 export function quoteTotals({ lineTotals, discountPct, vatPct }: QuoteTotalsInput): QuoteTotals {
   const subtotal = sumDecimals(
-    lineTotals.map((lineTotal, index) => roundMoney(parseDecimal(`lineTotals[${index}]`, lineTotal))),
+    lineTotals.map((lineTotal, index) => roundMoney(parseDecimalArgument(`lineTotals[${index}]`, lineTotal))),
   );
   const afterDiscount = roundMoney(
     subtotal.minus(subtotal.times(parsePercentage('discountPct', discountPct, MAX_DISCOUNT_PCT))),

@@ -8,7 +8,7 @@ import { divideRange, subtractRanges } from '../geometry/ranges';
 /** The module's gutter catches what falls through a narrower opening. */
 const MIN_INFILL_SIZE = 20 * MM;
 
-function isWorthFilling(area: Polygon): boolean {
+function needsInfill(area: Polygon): boolean {
   return Math.min(getSize(getExtent(area, 'x')), getSize(getExtent(area, 'y'))) >= MIN_INFILL_SIZE;
 }
 
@@ -16,14 +16,14 @@ function isWorthFilling(area: Polygon): boolean {
 export function addInfill(context: BuildContext, module: Polygon, bladeRanges: Range[]): void {
   const areas = subtractRanges(getExtent(module, 'y'), bladeRanges)
     .map((yRange) => clipPolygon(module, 'y', yRange))
-    .filter(isWorthFilling);
+    .filter(needsInfill);
   for (const area of areas) {
     const profile = getProfile(context, 'infill');
     const underside = { z: context.frame.top - profile.height, slope: 0 };
     const extent = getExtent(area, 'x');
     for (const xRange of divideRange(extent, divideUp(getSize(extent), profile.width))) {
       const plate = clipPolygon(area, 'x', xRange);
-      if (!isWorthFilling(plate)) continue;
+      if (!needsInfill(plate)) continue;
       const lengthMm = floorToMm(getSize(getExtent(plate, 'y')));
       context.collector.addPanel(setProfileWidth(profile, getSize(xRange)), plate, underside, lengthMm);
     }

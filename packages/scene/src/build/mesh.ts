@@ -22,6 +22,10 @@ function roundValues(values: number[]): number[] {
   return values.map((value) => Math.round(value * PRECISION) / PRECISION);
 }
 
+export function createEmptyGeometry(): Geometry {
+  return { positions: [], normals: [], uvs: [], indices: [] };
+}
+
 export function createRow(
   geometry: Geometry,
   fields: Partial<Pick<SceneRow, 'count' | 'step' | 'mark' | 'code'>> = {},

@@ -6,6 +6,7 @@ import {
   type Geometry,
   type Vector3,
 } from '../../format';
+import { createEmptyGeometry } from '../mesh';
 
 const AXES = [0, 1, 2] as const;
 type Axis = (typeof AXES)[number];
@@ -49,7 +50,7 @@ export function buildBox(
   max: Vector3,
   { radius = 0.004, textureSize = 1 }: BoxOptions = {},
 ): Geometry {
-  const geometry: Geometry = { positions: [], normals: [], uvs: [], indices: [] };
+  const geometry = createEmptyGeometry();
   const isAtMax = (corner: number, axis: Axis): boolean => (corner & (1 << axis)) !== 0;
   /** The vertices on `face` of a corner and of its neighbour along `axis`. */
   const getSegment = (corner: number, axis: Axis, face: Axis): [number, number] => [

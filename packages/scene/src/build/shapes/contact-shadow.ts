@@ -1,4 +1,5 @@
 import { UP, type Geometry, type Vector3 } from '../../format';
+import { createEmptyGeometry } from '../mesh';
 
 /** Clear of the floor by more than the depth buffer's resolution. */
 const HEIGHT_ABOVE_FLOOR = 0.003;
@@ -19,7 +20,7 @@ export function buildContactShadow(
   const innerU = Math.sqrt(strength) / 2;
   const isInner = (index: number): boolean => index > 0 && index < GRID_SIZE - 1;
 
-  const geometry: Geometry = { positions: [], normals: [], uvs: [], indices: [] };
+  const geometry = createEmptyGeometry();
   for (const [row, z] of zValues.entries()) {
     for (const [column, x] of xValues.entries()) {
       geometry.positions.push(x, min[1] + HEIGHT_ABOVE_FLOOR, z);

@@ -7,6 +7,7 @@ import {
   type Geometry,
   type Vector3,
 } from '../../format';
+import { createEmptyGeometry } from '../mesh';
 
 const LEAF_COUNT = 260;
 const LEAF_SIZE = { halfLength: 0.042, halfWidth: 0.022 };
@@ -22,7 +23,7 @@ function getRandomDirection(index: number): Vector3 {
 
 /** A shrub around the origin: a ball of two-sided leaves. */
 export function buildShrub(radius: number, leafCount = LEAF_COUNT): Geometry {
-  const geometry: Geometry = { positions: [], normals: [], uvs: [], indices: [] };
+  const geometry = createEmptyGeometry();
   for (let index = 0; index < leafCount; index++) {
     const outward = getRandomDirection(index * 3);
     const centre = scaleVector(outward, radius * (0.45 + 0.65 * getPseudoRandom(-index)));

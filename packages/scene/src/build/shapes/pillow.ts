@@ -1,10 +1,11 @@
 import { normalizeVector, type Geometry, type Vector3 } from '../../format';
+import { createEmptyGeometry } from '../mesh';
 
 const GRID = [-1, -0.8, -0.35, 0.35, 0.8, 1];
 
 /** A square pillow around the origin that faces +Z, and leans back by `lean` for each unit of height. */
 export function buildPillow(halfSize: number, halfThickness: number, lean: number): Geometry {
-  const geometry: Geometry = { positions: [], normals: [], uvs: [], indices: [] };
+  const geometry = createEmptyGeometry();
   for (const side of [1, -1]) {
     for (const [row, v] of GRID.entries()) {
       for (const [column, gridU] of GRID.entries()) {

@@ -11,6 +11,7 @@ import {
   type Geometry,
   type Vector3,
 } from '../../format';
+import { createEmptyGeometry } from '../mesh';
 
 /** One lengthwise edge of a prism. */
 export interface PrismEdge {
@@ -94,7 +95,7 @@ export function buildPrism(sectionEdges: PrismEdge[], uvOffset: [number, number]
   const isCounterClockwise =
     getDotProduct(getPolygonNormal(sectionEdges.map((edge) => edge.start)), axis) > 0;
   const edges = isCounterClockwise ? sectionEdges : [...sectionEdges].reverse();
-  const geometry: Geometry = { positions: [], normals: [], uvs: [], indices: [] };
+  const geometry = createEmptyGeometry();
   appendSides(geometry, edges, axis, uvOffset);
   appendCap(geometry, edges.map((edge) => edge.start).reverse());
   appendCap(

@@ -1,5 +1,5 @@
-import { DEFAULT_MIN_OFFCUT_MM, type Rack } from '@pergola/domain/workshop';
-import { findItem } from '@pergola/engine';
+import type { Rack } from '@pergola/domain/workshop';
+import { DEFAULT_MIN_OFFCUT_MM, findItem } from '@pergola/engine';
 
 import { loadCatalog } from '../../catalog/load-price-list';
 import type { WorkshopContext } from '../lock-workshop';
