@@ -4,7 +4,7 @@ import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { planBatchJob } from '@pergola/server/features/workshop/batches/plan-batch-job';
 import { enqueueJob } from '@pergola/server/jobs/job';
 import { readSheet } from 'read-excel-file/node';
-import { afterEach, describe, expect, vi } from 'vitest';
+import { afterEach, describe, expect, onTestFinished, vi } from 'vitest';
 
 import { changeDesign, updateProject } from '../../support/projects';
 import { createOrder } from '../../support/quotes';
@@ -170,21 +170,20 @@ describe('planning', () => {
 
   test('two batches that are being planned delay neither mail nor an import', async ({ server, company }) => {
     const owner = await company.signIn('owner');
-    const pausedBatches = [];
     for (const workOrder of [await createWorkOrder(owner), await createWorkOrder(owner)]) {
       const pausedTask = pauseNextTask(server);
-      pausedBatches.push({ batchId: await startBatch(owner, [workOrder]), ...(await pausedTask) });
+      const batchId = await startBatch(owner, [workOrder]);
+      const { resume } = await pausedTask;
+      onTestFinished(async () => {
+        resume();
+        await waitForPlan(owner, batchId);
+      });
     }
 
     const email = company.getEmail('sales');
     await owner.call(authRoutes.requestPasswordReset, { body: { email } });
     expect(await waitForMail(server, email)).toBeDefined();
     expect((await previewImport(owner, 'Code,Name,Unit,Price\nFAN-1,Fan,pc,10')).items).toHaveLength(1);
-
-    for (const { batchId, resume } of pausedBatches) {
-      resume();
-      await waitForPlan(owner, batchId);
-    }
   });
 
   test('after a worker error the batch is failed and its jobs can be planned again', async ({
