@@ -1,19 +1,19 @@
+import { PAPER_COLORS } from '@pergola/documents/paper';
 import { layOutAxonometric } from '@pergola/documents/picture';
 import { describeDesign } from '@pergola/domain/descriptions';
 import type { QuoteContent } from '@pergola/domain/quotes';
 import type { Design } from '@pergola/engine';
 import { getPergolaName } from '@pergola/locale';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles, RADIUS, Row, SPACING, Stack, Text, useLanguage } from '../../../ui';
+import { RADIUS, Row, SPACING, Stack, Text, useLanguage } from '../../../ui';
 import { DrawingSvg } from '../../drawing/drawing-svg';
 
 const PICTURE_SIZE = { width: 240, height: 180 };
 
 /** A quoted pergola's picture and specification. */
 export function PergolaSummary({ content, design }: { content: QuoteContent; design: Design }): ReactNode {
-  const styles = useStyles();
   const language = useLanguage();
   const assembly = content.assemblies.find(({ designId }) => designId === design.id);
   const drawing = useMemo(() => assembly && layOutAxonometric(assembly, PICTURE_SIZE.width), [assembly]);
@@ -41,12 +41,13 @@ export function PergolaSummary({ content, design }: { content: QuoteContent; des
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   column: { flexGrow: 1, flexBasis: PICTURE_SIZE.width, maxWidth: '100%' },
   picture: {
     height: PICTURE_SIZE.height,
     padding: SPACING.sm,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.background,
+    // A dark frame would vanish on the dark theme's background.
+    backgroundColor: PAPER_COLORS.tint,
   },
-}));
+});
