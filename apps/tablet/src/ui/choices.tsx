@@ -23,6 +23,13 @@ export interface ChoiceOption<Value> {
   icon?: IconSource;
 }
 
+export function createOptions<Value>(
+  values: readonly Value[],
+  getLabel: (value: Value) => string,
+): ChoiceOption<Value>[] {
+  return values.map((value) => ({ value, label: getLabel(value) }));
+}
+
 export interface ChoiceProps<Value> extends FieldProps {
   options: readonly ChoiceOption<Value>[];
   value: Value;

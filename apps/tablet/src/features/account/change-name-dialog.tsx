@@ -4,9 +4,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { FormField, useSchemaForm, useTexts } from '../../ui';
+import { RequestDialog } from '../requests/request-dialog';
 import { useSession } from '../session';
 import { accountTexts } from './account-texts';
-import { RequestDialog } from './request-dialog';
 
 export function ChangeNameDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useTexts(accountTexts);

@@ -5,10 +5,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Button, Dialog, Notice, useSchemaForm, useTexts } from '../../ui';
+import { RequestDialog } from '../requests/request-dialog';
 import { useApi } from '../session';
 import { accountTexts } from './account-texts';
 import { PasswordField } from './credential-fields';
-import { RequestDialog } from './request-dialog';
 
 export function ChangePasswordDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useTexts(accountTexts);

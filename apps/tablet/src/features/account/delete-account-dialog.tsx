@@ -4,11 +4,11 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Notice, Text, useSchemaForm, useTexts } from '../../ui';
+import { RequestDialog } from '../requests/request-dialog';
 import { useApi, useSignOut } from '../session';
 import { useSync } from '../sync';
 import { accountTexts } from './account-texts';
 import { PasswordField } from './credential-fields';
-import { RequestDialog } from './request-dialog';
 import { UnsentWorkNotice } from './unsent-work-notice';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {

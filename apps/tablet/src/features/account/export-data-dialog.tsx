@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 
 import { useServices } from '../../services';
 import { Text, useTexts } from '../../ui';
+import { RequestDialog } from '../requests/request-dialog';
 import { useSession } from '../session';
 import { accountTexts } from './account-texts';
-import { RequestDialog } from './request-dialog';
 
 export function ExportDataDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useTexts(accountTexts);

@@ -4,9 +4,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Button, Dialog, ErrorNotice, Text, useTexts } from '../../ui';
+import { RequestDialog } from '../requests/request-dialog';
 import { useApi, useSignOut } from '../session';
 import { accountTexts } from './account-texts';
-import { RequestDialog } from './request-dialog';
 import { UnsentWorkNotice } from './unsent-work-notice';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {

@@ -4,7 +4,7 @@ import { getCurrencySymbol, unitTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { ChoiceGroup, FormField, Row, useSchemaForm, useTexts } from '../../ui';
+import { ChoiceGroup, createOptions, FormField, Row, useSchemaForm, useTexts } from '../../ui';
 import { usePermission, useSession } from '../session';
 import { EditDialog, type AdjustmentDialogProps } from './edit-dialog';
 import { DESCRIPTION_FIELD, getPriceDecimalPlaces, PRICE_FIELD, QTY_FIELD } from './line-fields';
@@ -78,7 +78,7 @@ export function FreeLineDialog({
         render={({ field }) => (
           <ChoiceGroup
             label={t('unit')}
-            options={UNITS.map((value) => ({ value, label: tUnit(value) }))}
+            options={createOptions(UNITS, tUnit)}
             disabled={!canSave}
             value={field.value}
             onChange={field.onChange}

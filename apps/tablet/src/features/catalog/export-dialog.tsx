@@ -6,9 +6,9 @@ import type { ReactNode } from 'react';
 
 import { useServices } from '../../services';
 import { Button, Dialog, ErrorNotice, useLanguage, useTexts } from '../../ui';
+import { OfflineNotice } from '../requests/offline-reason';
 import { useIsOnline } from '../sync';
 import { exportTexts } from './export-texts';
-import { OfflineNotice } from './offline-notice';
 
 interface ExportDialogProps {
   /** Without its extension. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, ErrorNotice, Notice, Row, Stack, useTexts } from '../../ui';
-import { OfflineNotice } from './offline-notice';
+import { OfflineNotice } from '../requests/offline-reason';
 
 const texts = defineTexts({
   invalidFields: { en: 'Correct the marked fields, then save.', he: 'תקנו את השדות המסומנים ושמרו.' },

@@ -5,8 +5,8 @@ import { useEffect, type ReactNode } from 'react';
 
 import { Screen } from '../../navigation';
 import { FormField, Panel, Row, useSchemaForm, useTexts } from '../../ui';
+import { SaveBar } from '../requests/save-bar';
 import { useSession } from '../session';
-import { SaveBar } from '../settings/save-bar';
 import { companyTexts } from './company-texts';
 import { LogoPicker } from './logo-picker';
 import { RegionFields } from './region-fields';

@@ -5,7 +5,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../navigation';
-import { Badge, Button, EmptyState, QueryView, Text, useLanguage, useTexts } from '../../ui';
+import { Badge, Button, createOptions, EmptyState, QueryView, Text, useLanguage, useTexts } from '../../ui';
 import { useCalculation } from '../catalog/use-calculation';
 import { useCatalog } from '../catalog/use-catalog';
 import { usePermission, useSession } from '../session';
@@ -48,7 +48,7 @@ function CutListTabs({
   const parts = useMemo(() => assemblies.flatMap((assembly) => assembly.parts), [assemblies]);
   return (
     <>
-      <TabBar options={TABS.map((value) => ({ value, label: t(value) }))} value={tab} onChange={setTab}>
+      <TabBar options={createOptions(TABS, t)} value={tab} onChange={setTab}>
         <Badge tone="warning" label={t('notReleased')} />
         <Text variant="caption" color="textMuted">
           {t('notReleasedHint')}

@@ -2,7 +2,7 @@ import { workshopRoutes } from '@pergola/api/routes/workshop';
 import type { ReactNode } from 'react';
 
 import { useTexts } from '../../ui';
-import { PendingScreen } from '../quotes/pending-screen';
+import { PendingScreen } from '../requests/pending-screen';
 import { useApi } from '../session';
 import { WorkOrderScreen } from '../workshop/work-order/work-order-screen';
 import { useBoard, useLiveQuery, WORKSHOP_KEY } from '../workshop/workshop-queries';

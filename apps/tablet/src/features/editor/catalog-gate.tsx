@@ -1,9 +1,8 @@
 import type { Catalog } from '@pergola/engine';
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../navigation';
-import { ErrorState, LoadingState } from '../../ui';
 import { useCatalog } from '../catalog/use-catalog';
+import { PendingScreen } from '../requests/pending-screen';
 
 interface CatalogGateProps {
   title: string;
@@ -13,9 +12,6 @@ interface CatalogGateProps {
 
 /** Shows a loading or error screen until the device has the catalog. */
 export function CatalogGate({ title, children }: CatalogGateProps): ReactNode {
-  const { data: catalog, error, refetch } = useCatalog();
-  if (catalog !== undefined) return children(catalog);
-  return (
-    <Screen title={title}>{error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}</Screen>
-  );
+  const query = useCatalog();
+  return query.data === undefined ? <PendingScreen title={title} query={query} /> : children(query.data);
 }

@@ -9,6 +9,7 @@ import { Screen, useAppNavigation } from '../../navigation';
 import {
   Button,
   ChoiceGroup,
+  createOptions,
   createStyles,
   SearchField,
   SPACING,
@@ -32,7 +33,7 @@ function useFilterOptions(): ChoiceOption<ProjectFilter>[] {
   const statusText = useTexts(projectStatusTexts);
   return [
     { value: 'all', label: common('all') },
-    ...PROJECT_STATUSES.map((value) => ({ value, label: statusText(value) })),
+    ...createOptions(PROJECT_STATUSES, statusText),
     { value: 'archived', label: t('archived') },
   ];
 }

@@ -1,23 +1,14 @@
 import type { Project } from '@pergola/domain/projects';
 import type { Assembly } from '@pergola/engine';
-import { getPergolaName } from '@pergola/locale';
 import Box from 'lucide-react-native/icons/box';
 import Images from 'lucide-react-native/icons/images';
 import { Fragment, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../navigation';
-import {
-  Button,
-  ChoiceGroup,
-  EmptyState,
-  QueryView,
-  Stack,
-  useLanguage,
-  useLayout,
-  useTexts,
-} from '../../ui';
+import { Button, EmptyState, QueryView, Stack, useLayout, useTexts } from '../../ui';
 import { useCalculation } from '../catalog/use-calculation';
 import { useCatalog } from '../catalog/use-catalog';
+import { PergolaPicker } from '../projects/pergola-picker';
 import { ProjectGate } from '../sync';
 import { sceneTexts } from './scene-texts';
 
@@ -41,7 +32,6 @@ function ProjectDesigns({
   children,
 }: DesignScreenProps & { project: Project }): ReactNode {
   const t = useTexts(sceneTexts);
-  const language = useLanguage();
   const { isPhone } = useLayout();
   const navigation = useAppNavigation();
   const { error, refetch } = useCatalog();
@@ -65,16 +55,10 @@ function ProjectDesigns({
     <Screen title={title} subtitle={project.name} layout="fill" actions={actions}>
       {project.designs.length > 1 && (
         <Stack padding="sm">
-          <ChoiceGroup
-            label={t('pergola')}
-            isLabelHidden
-            appearance="chips"
-            options={project.designs.map(({ id }) => ({
-              value: id,
-              label: getPergolaName(project.designs, id, language),
-            }))}
-            value={assembly?.designId}
-            onChange={(id) => navigation.setParams({ designId: id })}
+          <PergolaPicker
+            designs={project.designs}
+            selectedDesignId={assembly?.designId}
+            onSelect={(id) => navigation.setParams({ designId: id })}
           />
         </Stack>
       )}

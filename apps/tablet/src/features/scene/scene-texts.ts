@@ -4,7 +4,6 @@ export const sceneTexts = defineTexts({
   viewerTitle: { en: '3D', he: 'תלת־ממד' },
   arTitle: { en: 'AR', he: 'מציאות רבודה' },
   model: { en: '3D model of the pergola', he: 'הדמיית תלת־ממד של הפרגולה' },
-  pergola: { en: 'Pergola', he: 'פרגולה' },
   nothingTitle: { en: 'Nothing to show yet', he: 'עדיין אין מה להציג' },
   nothingMessage: {
     en: 'Correct the marked fields in the design first.',

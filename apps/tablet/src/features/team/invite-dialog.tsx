@@ -6,7 +6,7 @@ import { useController } from 'react-hook-form';
 import { ChoiceGroup, useLanguage, useSchemaForm, useTexts } from '../../ui';
 import { EmailField } from '../account/credential-fields';
 import { LANGUAGE_OPTIONS } from '../account/language-switch';
-import { RequestDialog } from '../account/request-dialog';
+import { RequestDialog } from '../requests/request-dialog';
 import { RolePicker } from './role-picker';
 import { useTeamMutation } from './team-queries';
 import { teamTexts } from './team-texts';

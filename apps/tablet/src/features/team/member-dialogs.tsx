@@ -4,7 +4,7 @@ import { commonTexts, isolateLtr, isolateText } from '@pergola/locale';
 import { useState, type ReactNode } from 'react';
 
 import { Text, useTexts } from '../../ui';
-import { RequestDialog } from '../account/request-dialog';
+import { RequestDialog } from '../requests/request-dialog';
 import { RolePicker } from './role-picker';
 import { useTeamMutation } from './team-queries';
 import { teamTexts } from './team-texts';

@@ -8,9 +8,9 @@ import { useController } from 'react-hook-form';
 
 import { Screen, useAppNavigation } from '../../navigation';
 import { FormField, IconButton, Text, Toggle, useSchemaForm, useTexts } from '../../ui';
-import { RequestDialog } from '../account/request-dialog';
+import { RequestDialog } from '../requests/request-dialog';
+import { SaveBar } from '../requests/save-bar';
 import { useSession } from '../session';
-import { SaveBar } from '../settings/save-bar';
 import { PermissionGrid } from './permission-grid';
 import { useTeamMutation } from './team-queries';
 import { teamTexts } from './team-texts';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Notice, QueryView, Select, Text, useLanguage, useSchemaForm, useTexts } from '../../ui';
-import { RequestDialog } from '../account/request-dialog';
+import { RequestDialog } from '../requests/request-dialog';
 import { useTeam, useTeamMutation, type Team } from './team-queries';
 
 export const ownershipTexts = defineTexts({

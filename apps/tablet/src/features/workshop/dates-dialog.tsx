@@ -5,7 +5,7 @@ import { commonTexts } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
 import { FormField, useSchemaForm, useTexts } from '../../ui';
-import { RequestDialog } from '../account/request-dialog';
+import { RequestDialog } from '../requests/request-dialog';
 import { useWorkshopMutation } from './workshop-queries';
 
 export function DatesDialog({

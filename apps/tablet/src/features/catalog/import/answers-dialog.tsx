@@ -7,8 +7,7 @@ import { categoryTerms, commonTexts, unitTerms } from '@pergola/locale';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button, Dialog, FormField, Text, useLanguage, useSchemaForm } from '../../../ui';
-import { createOptions } from '../create-options';
+import { Button, createOptions, Dialog, FormField, Text, useLanguage, useSchemaForm } from '../../../ui';
 import { FormSelect } from '../form-select';
 import { importTexts } from './texts';
 

@@ -3,8 +3,7 @@ import { itemFieldTerms } from '@pergola/domain/catalog-import';
 import { isolateText } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
-import { CollapsiblePanel, Select, useTexts } from '../../../ui';
-import { createOptions } from '../create-options';
+import { CollapsiblePanel, createOptions, Select, useTexts } from '../../../ui';
 import { importTexts } from './texts';
 
 interface ColumnFieldsProps {

@@ -9,8 +9,8 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation } from '../../../navigation';
 import { Button, EmptyState, ErrorNotice, useLayout, useTexts } from '../../../ui';
+import { OfflineNotice } from '../../requests/offline-reason';
 import { useIsOnline } from '../../sync';
-import { OfflineNotice } from '../offline-notice';
 import { useCatalogMutation } from '../use-catalog-mutation';
 import { ApplyBar } from './apply-bar';
 import { ImportReview } from './import-review';

@@ -9,9 +9,8 @@ import {
 import { formatDecimal } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
-import { ChoiceGroup, Select, useLayout, useTexts } from '../../../ui';
+import { ChoiceGroup, createOptions, Select, useLayout, useTexts } from '../../../ui';
 import { useSession } from '../../session';
-import { createOptions } from '../create-options';
 import { ColumnFields } from './column-fields';
 import { importTexts } from './texts';
 

@@ -7,6 +7,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import {
   Button,
   ChoiceGroup,
+  createOptions,
   createStyles,
   Divider,
   Notice,
@@ -15,7 +16,6 @@ import {
   Text,
   useLanguage,
 } from '../../../ui';
-import { createOptions } from '../create-options';
 import { PlannedRowView } from './planned-row-view';
 import { importTexts } from './texts';
 

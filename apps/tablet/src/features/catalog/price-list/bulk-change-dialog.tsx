@@ -8,6 +8,7 @@ import { useServices } from '../../../services';
 import {
   Button,
   ChoiceGroup,
+  createOptions,
   Dialog,
   Notice,
   QueryView,
@@ -16,7 +17,6 @@ import {
   useTexts,
 } from '../../../ui';
 import { useIsOnline } from '../../sync';
-import { createOptions } from '../create-options';
 import { SaveActions } from '../save-actions';
 import { useCatalogMutation } from '../use-catalog-mutation';
 import { useItemCosts } from '../use-item-costs';

@@ -6,9 +6,8 @@ import { categoryTerms, getCurrencySymbol, isolateLtr, unitTerms } from '@pergol
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Divider, FormField, Toggle, useLanguage } from '../../../ui';
+import { createOptions, Divider, FormField, Toggle, useLanguage } from '../../../ui';
 import { useSession } from '../../session';
-import { createOptions } from '../create-options';
 import { FieldGrid } from '../field-grid';
 import { FormSelect } from '../form-select';
 import type { ItemForm } from './item-form-schema';

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import {
   Button,
   ChoiceGroup,
+  createOptions,
   createStyles,
   Divider,
   EmptyState,
@@ -24,7 +25,6 @@ import {
   type ChoiceOption,
 } from '../../../ui';
 import { usePermission } from '../../session';
-import { createOptions } from '../create-options';
 import { useCostVisibility } from '../use-cost-visibility';
 import { useItemCosts } from '../use-item-costs';
 import { filterItems, type ItemFilter } from './filter-items';

@@ -2,8 +2,7 @@ import type { PricedItem, PriceList } from '@pergola/engine';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ChoiceGroup, Row, SPACING, Stack, useLayout, useTexts } from '../../../ui';
-import { createOptions } from '../create-options';
+import { ChoiceGroup, createOptions, Row, SPACING, Stack, useLayout, useTexts } from '../../../ui';
 import { SidePane } from '../side-pane';
 import { useHasStarterPrices } from '../use-setup';
 import { ConfirmPricesNotice } from './confirm-prices-notice';

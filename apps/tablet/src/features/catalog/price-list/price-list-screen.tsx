@@ -1,6 +1,5 @@
 import { catalogRoutes } from '@pergola/api/routes/catalog';
 import type { PricedItem } from '@pergola/engine';
-import { commonTexts } from '@pergola/locale';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Percent from 'lucide-react-native/icons/percent';
@@ -9,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation } from '../../../navigation';
 import { ActionMenu, Button, QueryView, useLayout, useTexts, type MenuAction } from '../../../ui';
+import { useOfflineReason } from '../../requests/offline-reason';
 import { usePermission, useSession } from '../../session';
 import { useIsOnline } from '../../sync';
 import { ExportDialog } from '../export-dialog';
@@ -22,7 +22,6 @@ type OpenDialog = { kind: 'item'; item: PricedItem | null } | { kind: 'bulk-chan
 
 export function PriceListScreen(): ReactNode {
   const t = useTexts(priceListTexts);
-  const tCommon = useTexts(commonTexts);
   const { api, isReadOnly } = useSession();
   const navigation = useAppNavigation();
   const { isWide, isPhone } = useLayout();
@@ -40,7 +39,7 @@ export function PriceListScreen(): ReactNode {
     { label: t('export'), icon: FileSpreadsheet, onPress: () => setDialog({ kind: 'export' }) },
     ...(canEdit ? editActions : []),
   ];
-  const disabledReason = isOnline ? undefined : tCommon('needsConnection');
+  const disabledReason = useOfflineReason();
   const actions = !isReadOnly && (
     <>
       {isWide ? (

@@ -4,8 +4,17 @@ import { commonTexts, sectionShapeTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { createStyles, FormField, RADIUS, Row, Select, Stack, useLanguage, useLayout } from '../../../ui';
-import { createOptions } from '../create-options';
+import {
+  createOptions,
+  createStyles,
+  FormField,
+  RADIUS,
+  Row,
+  Select,
+  Stack,
+  useLanguage,
+  useLayout,
+} from '../../../ui';
 import type { ItemForm } from './item-form-schema';
 import { SectionPicture } from './section-picture';
 import { priceListTexts } from './texts';

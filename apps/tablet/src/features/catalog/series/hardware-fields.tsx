@@ -5,8 +5,15 @@ import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Field, FormField, IconButton, Row, useLanguage, type ChoiceOption } from '../../../ui';
-import { createOptions } from '../create-options';
+import {
+  createOptions,
+  Field,
+  FormField,
+  IconButton,
+  Row,
+  useLanguage,
+  type ChoiceOption,
+} from '../../../ui';
 import { FormSelect } from '../form-select';
 import { AddItemButton } from './item-choice-fields';
 import type { SeriesForm } from './series-form';

@@ -4,9 +4,8 @@ import { roofTypeTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceGroup, LengthField, Notice, Row, Stack, useLanguage } from '../../../ui';
+import { ChoiceGroup, createOptions, LengthField, Notice, Row, Stack, useLanguage } from '../../../ui';
 import { PlanView } from '../../drawing/plan-view';
-import { createOptions } from '../create-options';
 import { SampleParts } from './sample-parts';
 import { seriesTexts } from './texts';
 import type { SampleChoices } from './use-sample';

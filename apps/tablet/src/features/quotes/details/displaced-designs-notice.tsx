@@ -1,9 +1,9 @@
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import type { QuoteDetails } from '@pergola/domain/quotes';
-import { commonTexts } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
-import { Button, ErrorNotice, Notice, Text, useTexts } from '../../../ui';
+import { Button, ErrorNotice, Notice, useTexts } from '../../../ui';
+import { OfflineText } from '../../requests/offline-reason';
 import { usePermission } from '../../session';
 import { useIsOnline } from '../../sync';
 import { useQuoteMutation } from '../use-quote-mutation';
@@ -11,7 +11,6 @@ import { detailsTexts } from './details-texts';
 
 export function DisplacedDesignsNotice({ quote }: { quote: QuoteDetails }): ReactNode {
   const t = useTexts(detailsTexts);
-  const tCommon = useTexts(commonTexts);
   const isOnline = useIsOnline();
   const canEditQuote = usePermission('quotes.edit');
   const canEditDesign = usePermission('design.edit');
@@ -22,7 +21,7 @@ export function DisplacedDesignsNotice({ quote }: { quote: QuoteDetails }): Reac
   return (
     <>
       <Notice message={t('displacedDesigns')}>
-        {!isOnline && <Text color="textMuted">{tCommon('needsConnection')}</Text>}
+        <OfflineText />
         <Button
           label={t('restoreDisplaced')}
           disabled={!isOnline}

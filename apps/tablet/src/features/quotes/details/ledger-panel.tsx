@@ -1,92 +1,24 @@
-import { quoteRoutes } from '@pergola/api/routes/quotes';
 import {
   getOutstandingAmount,
   LEDGER_ENTRY_KINDS,
   quoteFieldTexts,
-  type LedgerEntry,
   type LedgerEntryKind,
   type QuoteDetails,
 } from '@pergola/domain/quotes';
-import { commonTexts, formatCalendarDate, isolateText } from '@pergola/locale';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  ConfirmDialog,
-  IconButton,
-  ListRow,
-  Panel,
-  Row,
-  Stack,
-  Text,
-  useLanguage,
-  useTexts,
-} from '../../../ui';
+import { Button, Panel, Row, Stack, Text, useTexts } from '../../../ui';
+import { OfflineText } from '../../requests/offline-reason';
 import { useFormatters, usePermission } from '../../session';
 import { useIsOnline } from '../../sync';
-import { useQuoteMutation } from '../use-quote-mutation';
 import { LedgerEntryDialog } from './ledger-entry-dialog';
+import { LedgerEntryRow } from './ledger-entry-row';
 import { ledgerTexts } from './ledger-texts';
-
-function LedgerEntryRow({
-  quoteId,
-  entry,
-  canRemove,
-}: {
-  quoteId: string;
-  entry: LedgerEntry;
-  canRemove: boolean;
-}): ReactNode {
-  const t = useTexts(ledgerTexts);
-  const tCommon = useTexts(commonTexts);
-  const language = useLanguage();
-  const { formatMoney } = useFormatters();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const remove = useQuoteMutation((api) =>
-    api.call(quoteRoutes.removeLedgerEntry, { params: { id: quoteId, entryId: entry.id } }),
-  );
-  const name = entry.reference === '' ? t(entry.kind) : `${t(entry.kind)} ${isolateText(entry.reference)}`;
-  const date = formatCalendarDate(entry.date, language);
-  return (
-    <>
-      <ListRow
-        title={name}
-        subtitle={
-          entry.allocationNumber ? `${date} · ${t('allocation', { number: entry.allocationNumber })}` : date
-        }
-        trailing={
-          <>
-            <Text variant="strong">
-              {formatMoney(entry.kind === 'refund' ? `-${entry.amount}` : entry.amount)}
-            </Text>
-            {canRemove && (
-              <IconButton icon={Trash} label={t('remove', { name })} onPress={() => setIsConfirming(true)} />
-            )}
-          </>
-        }
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('remove', { name })}
-          message={t('removeMessage')}
-          confirmLabel={tCommon('remove')}
-          isDestructive
-          isBusy={remove.isPending}
-          error={remove.error}
-          onConfirm={remove.mutate}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
-}
 
 export function LedgerPanel({ quote }: { quote: QuoteDetails }): ReactNode {
   const t = useTexts(ledgerTexts);
   const tField = useTexts(quoteFieldTexts);
-  const tCommon = useTexts(commonTexts);
   const { formatMoney } = useFormatters();
   const canRecord = usePermission('quotes.invoice');
   const isOnline = useIsOnline();
@@ -137,7 +69,7 @@ export function LedgerPanel({ quote }: { quote: QuoteDetails }): ReactNode {
                 onPress={() => setNewEntryKind(kind)}
               />
             ))}
-            {!isOnline && <Text color="textMuted">{tCommon('needsConnection')}</Text>}
+            <OfflineText />
           </Row>
         )}
       </Panel>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Screen, type ScreenProps } from '../../../navigation';
 import { EmptyState, useLanguage, useTexts } from '../../../ui';
-import { PendingScreen } from '../pending-screen';
+import { PendingScreen } from '../../requests/pending-screen';
 import { QuotePreview } from '../quote-preview';
 import { useQuote } from '../quote-queries';
 import { detailsTexts } from './details-texts';

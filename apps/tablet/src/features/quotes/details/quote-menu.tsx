@@ -1,7 +1,6 @@
 import type { ApiClient } from '@pergola/api';
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import { getQuoteTitle, isOrder, isQuoteAcceptable, isQuoteOpen, type Quote } from '@pergola/domain/quotes';
-import { commonTexts } from '@pergola/locale';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -21,8 +20,8 @@ import {
   type IconSource,
   type MenuAction,
 } from '../../../ui';
+import { useOfflineReason } from '../../requests/offline-reason';
 import { usePermission } from '../../session';
-import { useIsOnline } from '../../sync';
 import { useQuoteMutation } from '../use-quote-mutation';
 import { detailsTexts } from './details-texts';
 import { ReasonDialog, type ReasonedAction } from './reason-dialog';
@@ -77,10 +76,9 @@ function Confirmation({ quoteId, action, onClose }: ConfirmationProps): ReactNod
 
 export function QuoteMenu({ quote }: { quote: Quote }): ReactNode {
   const t = useTexts(detailsTexts);
-  const tCommon = useTexts(commonTexts);
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const isNumbered = quote.number !== null;
   const canCreate = usePermission('quotes.create');
   const canEdit = usePermission('quotes.edit') && isNumbered;
@@ -93,7 +91,7 @@ export function QuoteMenu({ quote }: { quote: Quote }): ReactNode {
       label: t(key),
       icon,
       isDestructive: DESTRUCTIVE_ACTIONS.includes(key),
-      disabledReason: isOnline ? undefined : tCommon('needsConnection'),
+      disabledReason: offlineReason,
       onPress: () => setAction(key),
     };
   }

@@ -13,8 +13,8 @@ import { StyleSheet } from 'react-native';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
 import { Button, Panel, Row, Stack, Text, useLanguage, useLayout, useTexts, ValueRow } from '../../../ui';
+import { PendingScreen } from '../../requests/pending-screen';
 import { useFormatters, usePermission, useSession } from '../../session';
-import { PendingScreen } from '../pending-screen';
 import { QuoteListPanel } from '../quote-list-panel';
 import { useProjectQuotes, useQuote } from '../quote-queries';
 import { QuoteStatusBadge } from '../quote-status-badge';

@@ -10,7 +10,7 @@ import { LANGUAGES } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { ChoiceGroup, FormField, Panel, Row, useTexts } from '../../../ui';
+import { ChoiceGroup, createOptions, FormField, Panel, Row, useTexts } from '../../../ui';
 import { editorTexts } from './editor-texts';
 import { PictureField } from './picture-field';
 import { usePictureReset } from './use-picture-reset';
@@ -32,7 +32,7 @@ export function DocumentPanel({ form, project, quotes }: DocumentPanelProps): Re
       <Row align="flex-start">
         <ChoiceGroup
           label={tField('language')}
-          options={LANGUAGES.map((value) => ({ value, label: tField(value) }))}
+          options={createOptions(LANGUAGES, tField)}
           value={language}
           onChange={(value) => setValue('language', value)}
           grow
@@ -41,7 +41,7 @@ export function DocumentPanel({ form, project, quotes }: DocumentPanelProps): Re
       </Row>
       <ChoiceGroup
         label={tField('layout')}
-        options={QUOTE_LAYOUTS.map((value) => ({ value, label: tField(value) }))}
+        options={createOptions(QUOTE_LAYOUTS, tField)}
         value={layout}
         onChange={(value) => setValue('layout', value)}
       />

@@ -1,6 +1,5 @@
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import type { QuoteFilter } from '@pergola/domain/quotes';
-import { commonTexts } from '@pergola/locale';
 import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
@@ -15,6 +14,7 @@ import { useServices } from '../../../services';
 import {
   Button,
   ChoiceGroup,
+  createOptions,
   Divider,
   EmptyState,
   ErrorNotice,
@@ -22,11 +22,11 @@ import {
   SearchField,
   SPACING,
   Stack,
-  Text,
   useLanguage,
   useLayout,
   useTexts,
 } from '../../../ui';
+import { OfflineText } from '../../requests/offline-reason';
 import { useSession } from '../../session';
 import { useIsOnline } from '../../sync';
 import { listTexts } from './list-texts';
@@ -48,7 +48,6 @@ const SEARCH_DELAY_MS = 200;
 
 export function QuotesScreen(): ReactNode {
   const t = useTexts(listTexts);
-  const tCommon = useTexts(commonTexts);
   const language = useLanguage();
   const navigation = useAppNavigation();
   const { api, isReadOnly } = useSession();
@@ -92,7 +91,7 @@ export function QuotesScreen(): ReactNode {
           label={t('filter')}
           isLabelHidden
           appearance="chips"
-          options={FILTER_ORDER.map((value) => ({ value, label: getFilterLabel(value) }))}
+          options={createOptions(FILTER_ORDER, getFilterLabel)}
           value={filter}
           onChange={setFilter}
         />
@@ -121,11 +120,7 @@ export function QuotesScreen(): ReactNode {
       actions={
         !isReadOnly && (
           <>
-            {!isOnline && (
-              <Text variant="caption" color="textMuted">
-                {tCommon('needsConnection')}
-              </Text>
-            )}
+            <OfflineText variant="caption" />
             <Button
               label={t('export')}
               icon={Download}

@@ -16,6 +16,7 @@ import { useState, type ReactNode } from 'react';
 import {
   Button,
   ChoiceGroup,
+  createOptions,
   Dialog,
   ErrorNotice,
   Notice,
@@ -119,7 +120,7 @@ export function ShareActions({ quote, projectQuotes, children }: ShareActionsPro
             <ChoiceGroup
               label={t('modeLabel', { numbers: sentQuotes.map(({ number }) => number).join(', ') })}
               hint={t(`${mode}Hint`)}
-              options={SEND_MODES.map((value) => ({ value, label: t(value) }))}
+              options={createOptions(SEND_MODES, t)}
               value={mode}
               onChange={setMode}
             />

@@ -32,8 +32,8 @@ import {
   useSchemaForm,
   useTexts,
 } from '../../../ui';
+import { PendingScreen } from '../../requests/pending-screen';
 import { useIsOnline } from '../../sync';
-import { PendingScreen } from '../pending-screen';
 import { useQuote } from '../quote-queries';
 import { useQuoteMutation } from '../use-quote-mutation';
 import { LanguageScope } from './language-scope';

@@ -1,26 +1,22 @@
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import { QUOTE_LAYOUTS, quoteFieldTexts, type QuoteDefaults } from '@pergola/domain/quotes';
-import { commonTexts, LANGUAGES } from '@pergola/locale';
+import { LANGUAGES } from '@pergola/locale';
 import { useState, type ReactNode } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 
 import { Screen } from '../../../navigation';
 import {
-  Button,
   ChoiceGroup,
-  ErrorNotice,
+  createOptions,
   FormField,
   Notice,
   Panel,
-  Row,
-  Stack,
-  Text,
   useLanguage,
   useSchemaForm,
   useTexts,
 } from '../../../ui';
-import { useIsOnline } from '../../sync';
-import { PendingScreen } from '../pending-screen';
+import { PendingScreen } from '../../requests/pending-screen';
+import { SaveBar } from '../../requests/save-bar';
 import { useQuoteDefaults } from '../quote-queries';
 import { useQuoteMutation } from '../use-quote-mutation';
 import { TermsFields } from './terms-fields';
@@ -29,8 +25,6 @@ import { termsTexts } from './terms-texts';
 function DefaultsForm({ defaults, isStarter }: { defaults: QuoteDefaults; isStarter: boolean }): ReactNode {
   const t = useTexts(termsTexts);
   const tField = useTexts(quoteFieldTexts);
-  const tCommon = useTexts(commonTexts);
-  const isOnline = useIsOnline();
   const [textLanguage, setTextLanguage] = useState(useLanguage());
   const form = useSchemaForm(quoteRoutes.saveQuoteDefaults.body, defaults);
   const { isDirty } = form.formState;
@@ -40,24 +34,11 @@ function DefaultsForm({ defaults, isStarter }: { defaults: QuoteDefaults; isStar
   );
 
   const footer = (
-    <Stack>
-      <ErrorNotice error={save.error} />
-      <Row justify="flex-end">
-        {!isOnline && <Text color="textMuted">{tCommon('needsConnection')}</Text>}
-        {save.isSuccess && !isDirty && (
-          <Text role="status" color="success">
-            {tCommon('saved')}
-          </Text>
-        )}
-        <Button
-          label={tCommon('save')}
-          variant="primary"
-          disabled={!isOnline}
-          isBusy={save.isPending}
-          onPress={form.handleSubmit((values) => save.mutate(values))}
-        />
-      </Row>
-    </Stack>
+    <SaveBar
+      request={save}
+      hasUnsavedChanges={isDirty}
+      onSave={form.handleSubmit((values) => save.mutate(values))}
+    />
   );
 
   return (
@@ -76,7 +57,7 @@ function DefaultsForm({ defaults, isStarter }: { defaults: QuoteDefaults; isStar
           render={({ field: { value, onChange } }) => (
             <ChoiceGroup
               label={tField('layout')}
-              options={QUOTE_LAYOUTS.map((layout) => ({ value: layout, label: tField(layout) }))}
+              options={createOptions(QUOTE_LAYOUTS, tField)}
               value={value}
               onChange={onChange}
             />
@@ -86,7 +67,7 @@ function DefaultsForm({ defaults, isStarter }: { defaults: QuoteDefaults; isStar
       <Panel title={t('terms')}>
         <ChoiceGroup
           label={t('textLanguage')}
-          options={LANGUAGES.map((language) => ({ value: language, label: tField(language) }))}
+          options={createOptions(LANGUAGES, tField)}
           value={textLanguage}
           onChange={setTextLanguage}
         />

@@ -4,7 +4,7 @@ import { LIFT_RANGE_MM, type ArAction, type ArFlow } from '@pergola/scene/ar';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState, type ReactNode } from 'react';
 
-import { ChoiceGroup, IconButton, Row, useLayout, useTexts } from '../../../ui';
+import { ChoiceGroup, createOptions, IconButton, Row, useLayout, useTexts } from '../../../ui';
 import { CaptureButton, type Capture } from '../capture';
 import { LouverSlider } from '../louver-slider';
 import { OverlayCard } from '../overlay';
@@ -68,7 +68,7 @@ export function AdjustmentCard({
           grow
           label={t('adjustment')}
           isLabelHidden
-          options={adjustments.map((value) => ({ value, label: t(value) }))}
+          options={createOptions(adjustments, t)}
           value={adjustment}
           onChange={setAdjustment}
         />

@@ -6,7 +6,7 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 
 import { useAppNavigation, type ScreenProps } from '../../../navigation';
 import type { CaptureHandle } from '../../../services/scene';
-import { Badge, Button, ChoiceGroup, Row, Toggle, useLayout, useTexts } from '../../../ui';
+import { Badge, Button, ChoiceGroup, createOptions, Row, Toggle, useLayout, useTexts } from '../../../ui';
 import { usePermission } from '../../session';
 import { CaptureButton, CaptureNotice, useCapture } from '../capture';
 import { DesignScreen, type DesignProps } from '../design-screen';
@@ -53,7 +53,7 @@ function Viewer({ project, assembly }: DesignProps): ReactNode {
         <ChoiceGroup
           label={t('view')}
           isLabelHidden
-          options={VIEW_PRESETS.map((preset) => ({ value: preset, label: t(preset) }))}
+          options={createOptions(VIEW_PRESETS, t)}
           value={viewpoint.hasMoved ? null : viewpoint.preset}
           onChange={(preset) => setViewpoint({ preset: preset ?? viewpoint.preset, hasMoved: false })}
         />

@@ -7,9 +7,9 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
-import { ListRow, Notice, Panel, Stack, Text, useTexts } from '../../../ui';
+import { createOptions, ListRow, Notice, Panel, Stack, Text, useTexts } from '../../../ui';
 import { TabBar } from '../../cut-list/tab-bar';
-import { PendingScreen } from '../../quotes/pending-screen';
+import { PendingScreen } from '../../requests/pending-screen';
 import { useApi, useFormatters, usePermission } from '../../session';
 import { FinishButton } from '../saw/finish-button';
 import { SawFooter } from '../saw/saw-footer';
@@ -108,7 +108,7 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
           message={t('changeOrder', { number: workOrderNumber })}
         />
       ))}
-      <TabBar options={tabs.map((value) => ({ value, label: t(value) }))} value={tab} onChange={setTab}>
+      <TabBar options={createOptions(tabs, t)} value={tab} onChange={setTab}>
         {status === 'finished' && <BatchStatusBadge status={status} />}
       </TabBar>
       {tab === 'bars' && (

@@ -3,7 +3,7 @@ import { isBatchOpen, type Batch } from '@pergola/domain/workshop';
 import { useState, type ReactNode } from 'react';
 
 import { Button, Text, useTexts } from '../../../ui';
-import { RequestDialog } from '../../account/request-dialog';
+import { RequestDialog } from '../../requests/request-dialog';
 import { usePermission } from '../../session';
 import { useSync } from '../../sync';
 import { useWorkshopMutation } from '../workshop-queries';

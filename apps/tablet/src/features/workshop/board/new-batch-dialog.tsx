@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation';
 import { useServices } from '../../../services';
 import { Divider, Notice, Text, Toggle, useLanguage, useTexts } from '../../../ui';
-import { RequestDialog } from '../../account/request-dialog';
+import { RequestDialog } from '../../requests/request-dialog';
 import { useSync } from '../../sync';
 import { describeDates } from '../describe-dates';
 import { useWorkshopMutation } from '../workshop-queries';

@@ -17,9 +17,9 @@ import {
   useSchemaForm,
   useTexts,
 } from '../../../ui';
-import { RequestDialog } from '../../account/request-dialog';
 import { useCatalog } from '../../catalog/use-catalog';
 import { SwatchPicker } from '../../editor/design-controls/swatch-picker';
+import { RequestDialog } from '../../requests/request-dialog';
 import { useWorkshopMutation } from '../workshop-queries';
 import { FormLengthField } from './form-length-field';
 import { rackTexts } from './texts';

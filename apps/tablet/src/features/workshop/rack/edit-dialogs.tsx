@@ -4,7 +4,7 @@ import { commonTexts, getLocalizedName } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
 import { FormField, useLanguage, useSchemaForm, useTexts, ValueRow } from '../../../ui';
-import { RequestDialog } from '../../account/request-dialog';
+import { RequestDialog } from '../../requests/request-dialog';
 import { useWorkshopMutation } from '../workshop-queries';
 import { FormLengthField } from './form-length-field';
 import { rackTexts } from './texts';

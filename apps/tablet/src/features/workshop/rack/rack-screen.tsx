@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Screen } from '../../../navigation';
 import { Button, EmptyState, IconButton, useLayout, useTexts } from '../../../ui';
-import { PendingScreen } from '../../quotes/pending-screen';
+import { PendingScreen } from '../../requests/pending-screen';
 import { usePermission } from '../../session';
 import { useRack } from '../workshop-queries';
 import { AddStockDialog } from './add-stock-dialog';

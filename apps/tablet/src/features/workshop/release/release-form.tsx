@@ -10,9 +10,10 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation } from '../../../navigation';
 import { useServices } from '../../../services';
-import { Button, ChoiceGroup, Notice, Stack, useLanguage, useTexts } from '../../../ui';
+import { Button, Notice, Stack, useLanguage, useTexts } from '../../../ui';
 import { MeasurementWorkspace } from '../../editor/measurement-workspace';
 import { useSettledProblems } from '../../editor/use-settled-problems';
+import { PergolaPicker } from '../../projects/pergola-picker';
 import { useWorkshopMutation } from '../workshop-queries';
 import { DifferenceView } from './difference-view';
 import { ReleaseFooter } from './release-footer';
@@ -34,7 +35,7 @@ export function ReleaseForm({ draft }: { draft: ReleaseDraft }): ReactNode {
   const revision = (draft.workOrder?.revision ?? 0) + 1;
   const [idempotencyKey] = useState(useServices().createId);
   const [designs, setDesigns] = useState(draft.designs);
-  const [designIndex, setDesignIndex] = useState(0);
+  const [selectedDesignId, setSelectedDesignId] = useState(designs[0]?.id);
   const measured = useMemo(() => assembleProject(designs, catalog), [designs, catalog]);
   const problems = useSettledProblems(measured.problems);
   const needsChangeOrder = !isRemeasurement(agreedDesigns, designs);
@@ -52,8 +53,8 @@ export function ReleaseForm({ draft }: { draft: ReleaseDraft }): ReactNode {
     if (release.data) navigation.popTo('WorkOrder', release.data);
   }, [navigation, release.data]);
 
-  const design = designs[designIndex];
-  const assembly = measured.assemblies[designIndex];
+  const design = designs.find(({ id }) => id === selectedDesignId);
+  const assembly = measured.assemblies.find(({ designId }) => designId === selectedDesignId);
   if (design === undefined || assembly === undefined) return null;
 
   function getFixedDesigns(fix: Fix): Design[] {
@@ -116,17 +117,7 @@ export function ReleaseForm({ draft }: { draft: ReleaseDraft }): ReactNode {
     >
       {designs.length > 1 && (
         <Stack padding="sm">
-          <ChoiceGroup
-            label={t('pergola')}
-            isLabelHidden
-            appearance="chips"
-            options={designs.map(({ id }, index) => ({
-              value: index,
-              label: getPergolaName(designs, id, language),
-            }))}
-            value={designIndex}
-            onChange={setDesignIndex}
-          />
+          <PergolaPicker designs={designs} selectedDesignId={design.id} onSelect={setSelectedDesignId} />
         </Stack>
       )}
       <MeasurementWorkspace

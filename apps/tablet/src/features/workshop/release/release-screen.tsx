@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { ScreenProps } from '../../../navigation';
 import { useTexts } from '../../../ui';
-import { PendingScreen } from '../../quotes/pending-screen';
+import { PendingScreen } from '../../requests/pending-screen';
 import { useApi } from '../../session';
 import { useSync } from '../../sync';
 import { ReleaseForm } from './release-form';

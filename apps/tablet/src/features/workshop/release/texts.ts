@@ -3,7 +3,6 @@ import { defineTexts } from '@pergola/locale';
 export const releaseTexts = defineTexts({
   title: { en: 'Final measurements', he: 'מידות סופיות' },
   quote: { en: 'Quote {{number}}', he: 'הצעה {{number}}' },
-  pergola: { en: 'Pergola', he: 'פרגולה' },
   difference: { en: 'Difference from the quote', he: 'ההבדל מההצעה' },
   weight: { en: 'Weight, kg', he: 'משקל, ק״ג' },
   barCount: { en: 'Bars', he: 'מוטות' },

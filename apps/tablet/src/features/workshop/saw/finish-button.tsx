@@ -2,7 +2,7 @@ import { isBarCut, type SawBar } from '@pergola/domain/workshop';
 import { useState, type ReactNode } from 'react';
 
 import { Button, Notice, Text, useTexts } from '../../../ui';
-import { RequestDialog } from '../../account/request-dialog';
+import { RequestDialog } from '../../requests/request-dialog';
 import { usePermission } from '../../session';
 import { useSync } from '../../sync';
 import { useWorkshopMutation } from '../workshop-queries';

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../../services';
 import { QueryView, Select, Stepper, useTexts, ValueRow } from '../../../ui';
-import { RequestDialog } from '../../account/request-dialog';
+import { RequestDialog } from '../../requests/request-dialog';
 import { useRack, useWorkshopMutation } from '../workshop-queries';
 import { workOrderTexts } from './texts';
 

@@ -2,7 +2,6 @@ import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { DXF_CONTENT_TYPE } from '@pergola/documents/dxf';
 import { writeWorkOrderDxf } from '@pergola/documents/production';
 import type { WorkOrder } from '@pergola/domain/workshop';
-import { commonTexts } from '@pergola/locale';
 import { useMutation } from '@tanstack/react-query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
@@ -15,8 +14,8 @@ import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation';
 import { useServices } from '../../../services';
 import { ActionMenu, Dialog, ErrorNotice, useTexts } from '../../../ui';
+import { useOfflineReason } from '../../requests/offline-reason';
 import { usePermission } from '../../session';
-import { useIsOnline } from '../../sync';
 import { DatesDialog } from '../dates-dialog';
 import { useWorkshopMutation } from '../workshop-queries';
 import { workOrderTexts } from './texts';
@@ -31,12 +30,11 @@ export function WorkOrderMenu({
   fileStem: string;
 }): ReactNode {
   const t = useTexts(workOrderTexts);
-  const tCommon = useTexts(commonTexts);
   const navigation = useAppNavigation();
   const { sharing } = useServices();
   const canEdit = usePermission('manufacturing.edit');
   const canRelease = usePermission('manufacturing.release');
-  const disabledReason = useIsOnline() ? undefined : tCommon('needsConnection');
+  const disabledReason = useOfflineReason();
   const [isEditingDates, setIsEditingDates] = useState(false);
   const { id, projectId, bars } = workOrder;
 

@@ -7,7 +7,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
 import { Button, Notice, useTexts } from '../../../ui';
-import { PendingScreen } from '../../quotes/pending-screen';
+import { PendingScreen } from '../../requests/pending-screen';
 import { useApi, usePermission } from '../../session';
 import { FinishButton } from '../saw/finish-button';
 import { SawFooter } from '../saw/saw-footer';

@@ -13,6 +13,7 @@ import {
   Badge,
   Button,
   CONTENT_MAX_WIDTH,
+  createOptions,
   ListRow,
   Panel,
   SPACING,
@@ -91,7 +92,7 @@ export function WorkOrderTabs({
   const [tab, setTab] = useState<Tab>('bars');
   const [recutPart, setRecutPart] = useState<SawPart | null>(null);
   const parts = useMemo(() => content.assemblies.flatMap((assembly) => assembly.parts), [content]);
-  const tabs: { value: Tab; label: string }[] = LIST_TABS.map((value) => ({ value, label: tCutList(value) }));
+  const tabs: { value: Tab; label: string }[] = createOptions(LIST_TABS, tCutList);
   if (changes !== null) tabs.push({ value: 'changes', label: t('changes') });
 
   function renderRecutButton({ mark }: Part): ReactNode {
