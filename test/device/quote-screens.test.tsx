@@ -1,7 +1,8 @@
+import { calculateProject } from '@pergola/engine';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createTestProject } from '../support/projects';
+import { createTestProject, updateProject } from '../support/projects';
 import { createSentQuote } from '../support/quotes';
 import { createTestDevice } from './test-device';
 
@@ -13,6 +14,22 @@ test('the quote editor shows no price while the design has a problem', async () 
 
   await screen.findByText('The design has a problem');
   expect(screen.queryAllByText(/₪/)).toHaveLength(0);
+});
+
+test('a stale override shows every decimal place of its unit price', async () => {
+  const device = await createTestDevice();
+  const project = await createTestProject(device.api);
+  const [line] = calculateProject(project, device.tables.priceList).lines;
+  const override = { lineKey: line.key, qty: null, unitPrice: { value: '0.125', replaced: '0.01' } };
+  await updateProject(device.api, project.id, {
+    adjustments: { ...project.adjustments, lineOverrides: [override] },
+  });
+  await device.launchApp({ path: `projects/${project.id}/quote` });
+
+  fireEvent.press(await screen.findByLabelText('Generate'));
+
+  await screen.findByText('Check the overrides');
+  expect(screen.getByText(/₪0\.125/)).toBeOnTheScreen();
 });
 
 test("the signing form is in the quote's language", async () => {

@@ -1,12 +1,12 @@
 import type { PriceList } from '@pergola/engine';
-import { formatUnitPrice, getLocalizedName, unitTerms } from '@pergola/locale';
+import { getLocalizedName, unitTerms } from '@pergola/locale';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../services';
 import { OptionDialog, useLanguage, useTexts } from '../../ui';
-import { useSession } from '../session';
+import { useFormatters } from '../session';
 import type { AdjustmentDialogProps } from './edit-dialog';
 import { FreeLineDialog } from './free-line-dialog';
 import { boqTexts } from './texts';
@@ -20,7 +20,7 @@ export function AddLineDialog({
   const tUnit = useTexts(unitTerms);
   const language = useLanguage();
   const { createId } = useServices();
-  const { currency } = useSession().company;
+  const { formatUnitPrice } = useFormatters();
   const [freeLineId, setFreeLineId] = useState<string | null>(null);
   const { adjustments, onSave, onClose } = dialogProps;
 
@@ -29,7 +29,7 @@ export function AddLineDialog({
     .map((item) => ({
       value: item.id,
       label: getLocalizedName(item, language),
-      description: `${formatUnitPrice(item.unitPrice, currency)} / ${tUnit(item.unit)}`,
+      description: `${formatUnitPrice(item.unitPrice)} / ${tUnit(item.unit)}`,
       icon: Wrench,
     }));
 

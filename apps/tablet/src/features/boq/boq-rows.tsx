@@ -3,7 +3,6 @@ import { EXTRA_KINDS, type BoqLine, type Category, type DecimalString } from '@p
 import {
   categoryTerms,
   formatDecimal,
-  formatUnitPrice,
   getLocalizedName,
   isolateLtr,
   scopeTerms,
@@ -24,7 +23,7 @@ import {
   useLayout,
   useTexts,
 } from '../../ui';
-import { useFormatters, useSession } from '../session';
+import { useFormatters } from '../session';
 import { boqTexts } from './texts';
 
 export function CategoryRow({ category, total }: { category: Category; total: DecimalString }): ReactNode {
@@ -66,9 +65,9 @@ export function LineRow({ line, pergolaName, onPress }: LineRowProps): ReactNode
   const styles = useStyles();
   const language = useLanguage();
   const { isPhone } = useLayout();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatUnitPrice } = useFormatters();
   const qty = `${formatDecimal(line.qty)} ${tUnit(line.unit)}`;
-  const unitPrice = formatUnitPrice(line.unitPrice, useSession().company.currency);
+  const unitPrice = formatUnitPrice(line.unitPrice);
   const details = [
     pergolaName,
     line.itemCode && isolateLtr(line.itemCode),

@@ -23,7 +23,7 @@ interface RateDialogProps {
 function RateDialog({ listRate, overriddenRate, onSave, onClose }: RateDialogProps): ReactNode {
   const t = useTexts(boqTexts);
   const { currency } = useSession().company;
-  const { formatMoney } = useFormatters();
+  const { formatUnitPrice } = useFormatters();
   const currentRate = overriddenRate ?? listRate ?? '';
   const form = useSchemaForm(SCHEMA, { ratePerM2: currentRate });
   const saveRate = form.handleSubmit(({ ratePerM2 }) =>
@@ -46,7 +46,7 @@ function RateDialog({ listRate, overriddenRate, onSave, onClose }: RateDialogPro
         decimalPlaces={getPriceDecimalPlaces(currentRate)}
         label={t('rate')}
         unit={getCurrencySymbol(currency)}
-        hint={t('listRate', { value: listRate === undefined ? t('noRate') : formatMoney(listRate) })}
+        hint={t('listRate', { value: listRate === undefined ? t('noRate') : formatUnitPrice(listRate) })}
         onSubmitEditing={() => saveRate()}
       />
     </EditDialog>
@@ -65,7 +65,7 @@ interface RateRowProps {
 /** One pergola's rate per m², which `boq.edit` can override. */
 export function RateRow({ designId, pergolaName, listRate, adjustments, onSave }: RateRowProps): ReactNode {
   const t = useTexts(boqTexts);
-  const { formatMoney } = useFormatters();
+  const { formatUnitPrice } = useFormatters();
   const canEdit = usePermission('boq.edit');
   const [isEditing, setIsEditing] = useState(false);
   const overriddenRate = adjustments.rateOverrides.find(
@@ -92,7 +92,7 @@ export function RateRow({ designId, pergolaName, listRate, adjustments, onSave }
         trailing={
           <>
             {overriddenRate !== undefined && <Badge tone="accent" label={t('overridden')} />}
-            <Text variant="strong">{rate === undefined ? t('noRate') : formatMoney(rate)}</Text>
+            <Text variant="strong">{rate === undefined ? t('noRate') : formatUnitPrice(rate)}</Text>
           </>
         }
       />

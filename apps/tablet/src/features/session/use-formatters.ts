@@ -1,4 +1,4 @@
-import { formatDate, formatDateTime, formatMoney } from '@pergola/locale';
+import { formatDate, formatDateTime, formatMoney, formatUnitPrice } from '@pergola/locale';
 import { useMemo } from 'react';
 
 import { useLanguage } from '../../ui';
@@ -6,6 +6,8 @@ import { useSession } from './session-context';
 
 export interface Formatters {
   formatMoney(amount: string): string;
+  /** Unlike `formatMoney`, it keeps every decimal place of `amount`. */
+  formatUnitPrice(amount: string): string;
   formatDate(timestamp: string): string;
   formatDateTime(timestamp: string): string;
 }
@@ -17,6 +19,7 @@ export function useFormatters(): Formatters {
   return useMemo(
     () => ({
       formatMoney: (amount) => formatMoney(amount, currency),
+      formatUnitPrice: (amount) => formatUnitPrice(amount, currency),
       formatDate: (timestamp) => formatDate(timestamp, language, timeZone),
       formatDateTime: (timestamp) => formatDateTime(timestamp, language, timeZone),
     }),

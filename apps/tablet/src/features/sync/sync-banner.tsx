@@ -1,11 +1,9 @@
-import { getErrorMessage, hasProblemCode } from '@pergola/domain/problems';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { LazyGate } from '../../navigation/lazy-gate';
-import { getChangeError } from '../../sync/get-change-error';
 import type { UnsentChange } from '../../sync/sync-view';
 import {
   getToneColors,
@@ -16,17 +14,13 @@ import {
   Text,
   TOUCH_TARGET,
   useColors,
-  useLanguage,
   useTexts,
-  type Tone,
 } from '../../ui';
-import { useSyncStatus, useUnsentChanges } from './sync-context';
+import { useUnsentChanges } from './sync-context';
 import { syncTexts } from './sync-texts';
+import { useBannerContent, type BannerContent } from './use-banner-content';
 
-interface BannerProps {
-  tone: Tone;
-  title: string;
-  message: string;
+interface BannerProps extends BannerContent {
   onPress?: () => void;
 }
 
@@ -63,32 +57,6 @@ function Banner({ tone, title, message, onPress }: BannerProps): ReactNode {
   );
 }
 
-/** Null while changes are reaching the server, so that the screen does not shift on each keystroke. */
-function useBannerProps(changes: UnsentChange[]): BannerProps | null {
-  const t = useTexts(syncTexts);
-  const language = useLanguage();
-  const { isOnline, sendError } = useSyncStatus();
-  const [isDelayed, setIsDelayed] = useState(false);
-  // Changes that were delayed stay on the banner after a reconnection, until the last one is sent.
-  const hasDelayedChanges = changes.length > 0 && (isDelayed || !isOnline || sendError !== null);
-  if (hasDelayedChanges !== isDelayed) setIsDelayed(hasDelayedChanges);
-
-  const errors = changes.flatMap((change) => getChangeError(change) ?? []);
-  if (errors.length > 0) {
-    return {
-      tone: 'danger',
-      title: t('failed', { count: errors.length }),
-      message: getErrorMessage(errors[0], language),
-    };
-  }
-  if (hasDelayedChanges) {
-    const isRejected = sendError !== null && !hasProblemCode(sendError, 'offline');
-    const message = isRejected ? getErrorMessage(sendError, language) : t(isOnline ? 'sending' : 'offline');
-    return { tone: 'warning', title: t('pending', { count: changes.length }), message };
-  }
-  return isOnline ? null : { tone: 'neutral', title: t('offline'), message: t('keepWorking') };
-}
-
 function listConflictKeys(changes: UnsentChange[]): string[] {
   return changes.flatMap(({ id, failure }) =>
     failure?.kind === 'conflict' ? `${id}/${failure.project.version}` : [],
@@ -98,7 +66,7 @@ function listConflictKeys(changes: UnsentChange[]): string[] {
 /** Shows the connection and the number of unsent changes. Their list opens on a tap, and on each new conflict. */
 export function SyncBanner(): ReactNode {
   const changes = useUnsentChanges();
-  const bannerProps = useBannerProps(changes);
+  const content = useBannerContent(changes);
   // 0 while closed. Each opening remounts the dialog, because iOS ignores one that opens over another dialog.
   const [dialogKey, setDialogKey] = useState(0);
   const [shownConflictKeys, setShownConflictKeys] = useState<string[]>([]);
@@ -112,11 +80,8 @@ export function SyncBanner(): ReactNode {
 
   return (
     <>
-      {bannerProps && (
-        <Banner
-          {...bannerProps}
-          onPress={changes.length > 0 ? () => setDialogKey(dialogKey + 1) : undefined}
-        />
+      {content && (
+        <Banner {...content} onPress={changes.length > 0 ? () => setDialogKey(dialogKey + 1) : undefined} />
       )}
       {dialogKey > 0 && (
         <LazyGate key={dialogKey}>

@@ -14,6 +14,8 @@ export const syncTexts = defineTexts({
   offline: { en: 'Offline', he: 'אין חיבור' },
   sending: { en: 'Sending', he: 'בסנכרון' },
   keepWorking: { en: 'You can keep working', he: 'אפשר להמשיך לעבוד' },
+  outOfDate: { en: 'Projects may be out of date', he: 'ייתכן שהפרויקטים אינם מעודכנים' },
+  pullFailed: { en: 'Updating failed. The app keeps trying.', he: 'העדכון נכשל. האפליקציה תנסה שוב.' },
   pending: { en: '{{count}} changes pending', he: '{{count}} שינויים ממתינים לסנכרון' },
   pending_one: { en: '1 change pending', he: 'שינוי 1 ממתין לסנכרון' },
   failed: { en: '{{count}} changes need your attention', he: '{{count}} שינויים דורשים טיפול' },

@@ -1,5 +1,5 @@
 import { keepOverride, resetOverride, type BoqLine, type PricingAdjustments } from '@pergola/engine';
-import { formatDecimal, isolateLtr } from '@pergola/locale';
+import { formatDecimal, getLocalizedName, isolateLtr } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
 import { Button, Dialog, Row, Stack, Text, useLanguage, useTexts, ValueRow } from '../../../ui';
@@ -24,7 +24,7 @@ export function StaleOverridesDialog({
 }: StaleOverridesDialogProps): ReactNode {
   const t = useTexts(editorTexts);
   const language = useLanguage();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatUnitPrice } = useFormatters();
   const sync = useSync();
 
   function editAdjustments(edit: (adjustments: PricingAdjustments) => PricingAdjustments): void {
@@ -32,7 +32,7 @@ export function StaleOverridesDialog({
   }
 
   function formatProduct(qty: string, unitPrice: string): string {
-    return isolateLtr(`${formatDecimal(qty)} × ${formatMoney(unitPrice)}`);
+    return isolateLtr(`${formatDecimal(qty)} × ${formatUnitPrice(unitPrice)}`);
   }
 
   return (
@@ -51,7 +51,7 @@ export function StaleOverridesDialog({
       <Text color="textMuted">{t(staleLines.length > 0 ? 'staleMessage' : 'allChecked')}</Text>
       {staleLines.map((line) => (
         <Stack key={line.key} gap="sm">
-          <Text variant="heading">{language === 'he' ? line.nameHe : line.nameEn}</Text>
+          <Text variant="heading">{getLocalizedName(line, language)}</Text>
           <ValueRow label={t('manualValue')} value={formatProduct(line.qty, line.unitPrice)} />
           {line.override && (
             <ValueRow
