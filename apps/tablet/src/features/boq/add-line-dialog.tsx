@@ -1,3 +1,4 @@
+import { addService } from '@pergola/domain/adjustments';
 import type { PriceList } from '@pergola/engine';
 import { getLocalizedName, unitTerms } from '@pergola/locale';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -35,8 +36,7 @@ export function AddLineDialog({
 
   function selectOption(itemId: string | null): void {
     if (itemId === null) setFreeLineId(createId());
-    else
-      onSave({ ...adjustments, services: [...adjustments.services, { id: createId(), itemId, qty: '1' }] });
+    else onSave(addService(adjustments, { id: createId(), itemId }));
   }
 
   return (

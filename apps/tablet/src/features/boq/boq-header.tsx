@@ -1,3 +1,4 @@
+import { removeUnknownServices } from '@pergola/domain/adjustments';
 import { describeAdvice, describeProblem } from '@pergola/domain/descriptions';
 import type { Project } from '@pergola/domain/projects';
 import {
@@ -21,12 +22,18 @@ interface BoqHeaderProps {
   project: Project;
   calculation: Calculation;
   priceList: PriceList;
-  getName: (designId: string | null) => string | undefined;
+  getPergolaLabel: (designId: string | null) => string | undefined;
   onSave: (adjustments: PricingAdjustments) => void;
 }
 
 /** What to know before reading the lines, and each pergola's rate. */
-export function BoqHeader({ project, calculation, priceList, getName, onSave }: BoqHeaderProps): ReactNode {
+export function BoqHeader({
+  project,
+  calculation,
+  priceList,
+  getPergolaLabel,
+  onSave,
+}: BoqHeaderProps): ReactNode {
   const t = useTexts(boqTexts);
   const tCommon = useTexts(commonTexts);
   const language = useLanguage();
@@ -35,19 +42,17 @@ export function BoqHeader({ project, calculation, priceList, getName, onSave }: 
   const { adjustments } = project;
   const [problem] = calculation.problems;
 
-  function removeUnknownServices(): void {
-    const services = adjustments.services.filter(({ itemId }) =>
-      priceList.items.some(({ id }) => id === itemId),
-    );
-    onSave({ ...adjustments, services });
-  }
-
   return (
     <Stack padding="lg">
       {problem && (
         <Notice tone="danger" title={t('incomplete')} message={describeProblem(problem, language)}>
           {problem.designId === null ? (
-            canRemoveLines && <Button label={tCommon('remove')} onPress={removeUnknownServices} />
+            canRemoveLines && (
+              <Button
+                label={tCommon('remove')}
+                onPress={() => onSave(removeUnknownServices(adjustments, priceList))}
+              />
+            )
           ) : (
             <Button
               label={t('openEditor')}
@@ -62,7 +67,7 @@ export function BoqHeader({ project, calculation, priceList, getName, onSave }: 
           <Notice
             key={advice.designId}
             tone="warning"
-            title={getName(advice.designId)}
+            title={getPergolaLabel(advice.designId)}
             message={describeAdvice(advice, language)}
           />
         ))}
@@ -72,7 +77,7 @@ export function BoqHeader({ project, calculation, priceList, getName, onSave }: 
           <RateRow
             key={design.id}
             designId={design.id}
-            pergolaName={getName(design.id)}
+            pergolaName={getPergolaLabel(design.id)}
             listRate={findRoofRate(design, EMPTY_ADJUSTMENTS, priceList)?.ratePerM2}
             adjustments={adjustments}
             onSave={onSave}

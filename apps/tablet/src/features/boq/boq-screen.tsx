@@ -1,13 +1,13 @@
+import { isAddedLine } from '@pergola/domain/adjustments';
 import { isPriced } from '@pergola/domain/catalog';
 import type { Project } from '@pergola/domain/projects';
 import type { BoqLine, Calculation, PriceList, PricingAdjustments } from '@pergola/engine';
-import { getPergolaName, isolateLtr } from '@pergola/locale';
+import { getPergolaName } from '@pergola/locale';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
-import { Screen, useAppNavigation, type ScreenProps } from '../../navigation';
-import { Button, Row, Stack, Text, useLanguage, useLayout, useTexts } from '../../ui';
+import { Screen, type ScreenProps } from '../../navigation';
+import { Stack, useLanguage, useTexts } from '../../ui';
 import { MarginPanel } from '../catalog/margin-panel';
 import { ProjectExportButton } from '../catalog/project-export-button';
 import { useCalculation } from '../catalog/use-calculation';
@@ -15,9 +15,10 @@ import { usePriceList } from '../catalog/use-catalog';
 import { CatalogGate } from '../editor/catalog-gate';
 import { UndoButtons } from '../editor/history/undo-buttons';
 import { useEditProject } from '../editor/history/use-project-edits';
-import { useFormatters, usePermission } from '../session';
+import { usePermission } from '../session';
 import { ProjectGate } from '../sync';
 import { AddLineDialog } from './add-line-dialog';
+import { BoqFooter } from './boq-footer';
 import { BoqHeader } from './boq-header';
 import { CategoryRow, LineRow } from './boq-rows';
 import { FreeLineDialog } from './free-line-dialog';
@@ -34,24 +35,19 @@ interface BoqProps {
 function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
   const t = useTexts(boqTexts);
   const language = useLanguage();
-  const navigation = useAppNavigation();
-  const { isPhone } = useLayout();
-  const { formatMoney } = useFormatters();
-  const canAdd = usePermission('boq.create');
   const canEdit = usePermission('boq.edit');
   const canRemove = usePermission('boq.delete');
-  const canQuote = usePermission('quotes.create');
   const editProject = useEditProject(project.id);
   const [isAdding, setIsAdding] = useState(false);
   const [openLineKey, setOpenLineKey] = useState<string | null>(null);
   const openLine = calculation.lines.find(({ key }) => key === openLineKey);
 
   // Services and free lines are listed last, so the list scrolls to show one that was just added.
-  const list = useRef<FlashListRef<BoqListRow>>(null);
+  const listRef = useRef<FlashListRef<BoqListRow>>(null);
   const addedLineCount = project.adjustments.services.length + project.adjustments.freeLines.length;
   const previousAddedLineCount = useRef(addedLineCount);
   useEffect(() => {
-    if (addedLineCount > previousAddedLineCount.current) list.current?.scrollToEnd();
+    if (addedLineCount > previousAddedLineCount.current) listRef.current?.scrollToEnd();
     previousAddedLineCount.current = addedLineCount;
   }, [addedLineCount]);
 
@@ -66,19 +62,18 @@ function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
   }
 
   /** A project's only pergola needs no name. */
-  function getName(designId: string | null): string | undefined {
+  function getPergolaLabel(designId: string | null): string | undefined {
     return designId !== null && project.designs.length > 1
       ? getPergolaName(project.designs, designId, language)
       : undefined;
   }
 
   function renderLine(line: BoqLine): ReactElement {
-    const isRemovable = line.scope === 'service' || line.scope === 'free';
-    const canOpen = canEdit || (canRemove && isRemovable);
+    const canOpen = canEdit || (canRemove && isAddedLine(line));
     return (
       <LineRow
         line={line}
-        pergolaName={getName(line.designId)}
+        pergolaName={getPergolaLabel(line.designId)}
         onPress={canOpen ? () => setOpenLineKey(line.key) : undefined}
       />
     );
@@ -97,38 +92,11 @@ function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
         </>
       }
       footer={
-        <Row>
-          {canAdd && (
-            <Button
-              label={t('addLine')}
-              icon={Plus}
-              variant="primary"
-              isLabelHidden={isPhone}
-              onPress={() => setIsAdding(true)}
-            />
-          )}
-          <Text variant="caption" color="textMuted" grow>
-            {t('engineVersion', { version: isolateLtr(calculation.calcVersion) })}
-          </Text>
-          <Stack gap="none">
-            <Text variant="caption" color="textMuted" align="end">
-              {t('subtotal')}
-            </Text>
-            <Text variant="title" align="end" testID="boq-subtotal">
-              {formatMoney(calculation.subtotal)}
-            </Text>
-          </Stack>
-          {canQuote && !isPhone && (
-            <Button
-              label={t('quote')}
-              onPress={() => navigation.navigate('QuoteEditor', { projectId: project.id })}
-            />
-          )}
-        </Row>
+        <BoqFooter projectId={project.id} calculation={calculation} onAddLine={() => setIsAdding(true)} />
       }
     >
       <FlashList
-        ref={list}
+        ref={listRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         data={listRows(calculation.lines)}
@@ -146,7 +114,7 @@ function Boq({ project, calculation, priceList }: BoqProps): ReactNode {
             project={project}
             calculation={calculation}
             priceList={priceList}
-            getName={getName}
+            getPergolaLabel={getPergolaLabel}
             onSave={saveAdjustments}
           />
         }

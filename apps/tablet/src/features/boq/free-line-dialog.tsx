@@ -1,4 +1,5 @@
 import { s } from '@pergola/api';
+import { removeAddedLine, saveFreeLine } from '@pergola/domain/adjustments';
 import { UNITS } from '@pergola/engine';
 import { getCurrencySymbol, unitTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
@@ -28,8 +29,7 @@ export function FreeLineDialog({
   const t = useTexts(boqTexts);
   const tUnit = useTexts(unitTerms);
   const { currency } = useSession().company;
-  const { freeLines } = adjustments;
-  const storedLine = freeLines.find(({ id }) => id === lineId);
+  const storedLine = adjustments.freeLines.find(({ id }) => id === lineId);
   const canSave = usePermission(storedLine ? 'boq.edit' : 'boq.create');
   const canRemove = usePermission('boq.delete') && storedLine !== undefined;
   const form = useSchemaForm(
@@ -38,24 +38,13 @@ export function FreeLineDialog({
   );
   const fieldProps = { control: form.control, readOnly: !canSave };
 
-  const saveLine = form.handleSubmit((savedLine) =>
-    onSave({
-      ...adjustments,
-      freeLines: storedLine
-        ? freeLines.map((line) => (line === storedLine ? savedLine : line))
-        : [...freeLines, savedLine],
-    }),
-  );
-
-  function removeLine(): void {
-    onSave({ ...adjustments, freeLines: freeLines.filter((line) => line !== storedLine) });
-  }
+  const saveLine = form.handleSubmit((line) => onSave(saveFreeLine(adjustments, line)));
 
   return (
     <EditDialog
       title={t('freeLine')}
       isDirty={form.formState.isDirty}
-      onRemove={canRemove && removeLine}
+      onRemove={canRemove && (() => onSave(removeAddedLine(adjustments, lineId)))}
       onSubmit={canSave && saveLine}
       onClose={onClose}
     >

@@ -1,24 +1,19 @@
 import { s } from '@pergola/api';
+import { editLine, removeAddedLine } from '@pergola/domain/adjustments';
 import { explainQuantity } from '@pergola/domain/descriptions';
-import { overrideLine, resetOverride, type BoqLine } from '@pergola/engine';
-import {
-  formatDecimal,
-  formatUnitPrice,
-  getCurrencySymbol,
-  getLocalizedName,
-  unitTerms,
-} from '@pergola/locale';
+import { resetOverride, type BoqLine } from '@pergola/engine';
+import { formatDecimal, getCurrencySymbol, getLocalizedName, unitTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
 import { FormField, Notice, Row, Text, useLanguage, useSchemaForm, useTexts } from '../../ui';
-import { usePermission, useSession } from '../session';
+import { useFormatters, usePermission, useSession } from '../session';
 import { EditDialog, type AdjustmentDialogProps } from './edit-dialog';
 import { getPriceDecimalPlaces, PRICE_FIELD, QTY_FIELD } from './line-fields';
 import { boqTexts } from './texts';
 
 const SCHEMA = s.object({ qty: QTY_FIELD, unitPrice: PRICE_FIELD });
 
-/** Edits a calculated line or a service. A service's quantity is its own, so changing it is no override. */
+/** Edits a calculated line or a service. */
 export function OverrideDialog({
   line,
   adjustments,
@@ -29,6 +24,7 @@ export function OverrideDialog({
   const tUnit = useTexts(unitTerms);
   const language = useLanguage();
   const { currency } = useSession().company;
+  const { formatUnitPrice } = useFormatters();
   const canEdit = usePermission('boq.edit');
   const canRemove = usePermission('boq.delete');
   const form = useSchemaForm(SCHEMA, { qty: line.qty, unitPrice: line.unitPrice });
@@ -36,23 +32,13 @@ export function OverrideDialog({
   const isService = line.scope === 'service';
   const fieldProps = { control: form.control, kind: 'decimal', readOnly: !canEdit, grow: true } as const;
 
-  const saveLine = form.handleSubmit(({ qty, unitPrice }) => {
-    if (!isService) return onSave(overrideLine(adjustments, line, { qty, unitPrice }));
-    const services = adjustments.services.map((service) =>
-      service.id === line.key ? { ...service, qty } : service,
-    );
-    return onSave(overrideLine({ ...adjustments, services }, line, { unitPrice }));
-  });
-
-  function removeService(): void {
-    onSave({ ...adjustments, services: adjustments.services.filter(({ id }) => id !== line.key) });
-  }
+  const saveLine = form.handleSubmit((values) => onSave(editLine(adjustments, line, values)));
 
   return (
     <EditDialog
       title={getLocalizedName(line, language)}
       isDirty={form.formState.isDirty}
-      onRemove={isService && canRemove && removeService}
+      onRemove={isService && canRemove && (() => onSave(removeAddedLine(adjustments, line.key)))}
       onReset={canEdit && line.override !== null && (() => onSave(resetOverride(adjustments, line.key)))}
       onSubmit={canEdit && saveLine}
       onClose={onClose}
@@ -78,7 +64,7 @@ export function OverrideDialog({
           decimalPlaces={getPriceDecimalPlaces(line.unitPrice)}
           label={t('unitPrice')}
           unit={getCurrencySymbol(currency)}
-          hint={t('calculated', { value: formatUnitPrice(calculatedUnitPrice, currency) })}
+          hint={t('calculated', { value: formatUnitPrice(calculatedUnitPrice) })}
         />
       </Row>
       {line.explanation.kind === 'bars' && (

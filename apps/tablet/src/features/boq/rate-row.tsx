@@ -1,7 +1,7 @@
 import { s } from '@pergola/api';
+import { overrideRate, resetRate } from '@pergola/domain/adjustments';
 import type { DecimalString, PricingAdjustments } from '@pergola/engine';
 import { getCurrencySymbol } from '@pergola/locale';
-import Big from 'big.js';
 import { useState, type ReactNode } from 'react';
 
 import { Badge, FormField, ListRow, Text, useSchemaForm, useTexts } from '../../ui';
@@ -15,26 +15,24 @@ const SCHEMA = s.object({ ratePerM2: PRICE_FIELD });
 interface RateDialogProps {
   listRate: DecimalString | undefined;
   overriddenRate: DecimalString | undefined;
-  /** Null returns to the price list's rate. */
-  onSave: (ratePerM2: DecimalString | null) => void;
+  onSave: (ratePerM2: DecimalString) => void;
+  onReset: () => void;
   onClose: () => void;
 }
 
-function RateDialog({ listRate, overriddenRate, onSave, onClose }: RateDialogProps): ReactNode {
+function RateDialog({ listRate, overriddenRate, onSave, onReset, onClose }: RateDialogProps): ReactNode {
   const t = useTexts(boqTexts);
   const { currency } = useSession().company;
   const { formatUnitPrice } = useFormatters();
   const currentRate = overriddenRate ?? listRate ?? '';
   const form = useSchemaForm(SCHEMA, { ratePerM2: currentRate });
-  const saveRate = form.handleSubmit(({ ratePerM2 }) =>
-    onSave(listRate !== undefined && new Big(ratePerM2).eq(listRate) ? null : ratePerM2),
-  );
+  const saveRate = form.handleSubmit(({ ratePerM2 }) => onSave(ratePerM2));
   return (
     <EditDialog
       title={t('rate')}
       isDirty={form.formState.isDirty}
       onSubmit={saveRate}
-      onReset={overriddenRate !== undefined && (() => onSave(null))}
+      onReset={overriddenRate !== undefined && onReset}
       onClose={onClose}
     >
       <Text>{t('rateNote')}</Text>
@@ -73,13 +71,8 @@ export function RateRow({ designId, pergolaName, listRate, adjustments, onSave }
   )?.ratePerM2;
   const rate = overriddenRate ?? listRate;
 
-  function saveRate(ratePerM2: DecimalString | null): void {
-    const otherOverrides = adjustments.rateOverrides.filter((override) => override.designId !== designId);
-    const rateOverrides =
-      ratePerM2 === null
-        ? otherOverrides
-        : [...otherOverrides, { designId, ratePerM2, replaced: listRate ?? null }];
-    onSave({ ...adjustments, rateOverrides });
+  function saveAndClose(editedAdjustments: PricingAdjustments): void {
+    onSave(editedAdjustments);
     setIsEditing(false);
   }
 
@@ -100,7 +93,10 @@ export function RateRow({ designId, pergolaName, listRate, adjustments, onSave }
         <RateDialog
           listRate={listRate}
           overriddenRate={overriddenRate}
-          onSave={saveRate}
+          onSave={(ratePerM2) =>
+            saveAndClose(overrideRate(adjustments, { designId, ratePerM2, replaced: listRate ?? null }))
+          }
+          onReset={() => saveAndClose(resetRate(adjustments, designId))}
           onClose={() => setIsEditing(false)}
         />
       )}

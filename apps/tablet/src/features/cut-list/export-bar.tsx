@@ -49,12 +49,7 @@ export function ExportBar({ project, assembledProject }: ExportBarProps): ReactN
     return sharing.exportFile({ name, contentType: DXF_CONTENT_TYPE, bytes });
   }
 
-  const {
-    mutate,
-    error,
-    isPending,
-    variables: format,
-  } = useMutation({ mutationFn: exportPlans, networkMode: 'always' });
+  const { mutate, error, isPending, variables: format } = useMutation({ mutationFn: exportPlans });
   return (
     <Stack gap="sm">
       <ErrorNotice error={error} />

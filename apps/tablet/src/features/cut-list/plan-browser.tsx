@@ -1,10 +1,10 @@
 import { listWorkshopViews } from '@pergola/documents/views';
 import type { Assembly, Design } from '@pergola/engine';
-import { getPergolaName } from '@pergola/locale';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { ChoiceGroup, Stack, Text, useLanguage, useTexts } from '../../ui';
 import { DrawingView } from '../drawing/drawing-view';
+import { PergolaPicker } from '../projects/pergola-picker';
 import { cutListTexts } from './texts';
 
 interface PlanBrowserProps {
@@ -17,26 +17,20 @@ interface PlanBrowserProps {
 export function PlanBrowser({ designs, assemblies }: PlanBrowserProps): ReactNode {
   const t = useTexts(cutListTexts);
   const language = useLanguage();
-  const [designIndex, setDesignIndex] = useState(0);
+  const [selectedDesignId, setSelectedDesignId] = useState<string | null>(null);
   const [viewKey, setViewKey] = useState<string | null>(null);
-  const assembly = assemblies[designIndex] ?? assemblies[0];
+  const assembly = assemblies.find(({ designId }) => designId === selectedDesignId) ?? assemblies[0];
   const views = useMemo(() => (assembly ? listWorkshopViews(assembly, language) : []), [assembly, language]);
   const view = views.find(({ key }) => key === viewKey) ?? views[0];
-  if (view === undefined) return null;
+  if (assembly === undefined || view === undefined) return null;
 
   return (
     <Stack grow gap="sm" padding="lg">
       {designs.length > 1 && (
-        <ChoiceGroup
-          label={t('pergola')}
-          isLabelHidden
-          appearance="chips"
-          options={designs.map((design, index) => ({
-            value: index,
-            label: getPergolaName(designs, design.id, language),
-          }))}
-          value={designIndex}
-          onChange={setDesignIndex}
+        <PergolaPicker
+          designs={designs}
+          selectedDesignId={assembly.designId}
+          onSelect={setSelectedDesignId}
         />
       )}
       <ChoiceGroup
@@ -47,7 +41,7 @@ export function PlanBrowser({ designs, assemblies }: PlanBrowserProps): ReactNod
         value={view.key}
         onChange={setViewKey}
       />
-      <DrawingView key={`${designIndex}/${view.key}`} label={view.title} layOut={view.layOut} />
+      <DrawingView key={`${assembly.designId}/${view.key}`} label={view.title} layOut={view.layOut} />
       <Text variant="caption" color="textMuted">
         {view.note}
       </Text>

@@ -12,7 +12,6 @@ export const cutListTexts = defineTexts({
   hardware: { en: 'Hardware', he: 'פרזול' },
   cuts: { en: 'Pieces', he: 'חלקים' },
   waste: { en: 'Waste', he: 'פחת' },
-  pergola: { en: 'Pergola', he: 'פרגולה' },
   drawing: { en: 'Drawing', he: 'שרטוט' },
   barNumber: { en: 'Bar {{number}}, {{groupName}}', he: 'מוט {{number}}, {{groupName}}' },
   allBars: { en: 'All {{count}} bars, {{groupName}}', he: 'הכול: {{count}} מוטות, {{groupName}}' },

@@ -33,7 +33,7 @@ function Gallery({ project }: { project: Project }): ReactNode {
   const [openId, setOpenId] = useState<string | null>(null);
   const snapshotIds = snapshots.data?.map(({ id }) => id) ?? [];
   const openSnapshot = snapshots.data?.find(({ id }) => id === openId);
-  const addition = useMutation({
+  const addPhoto = useMutation({
     async mutationFn(source: ImageOptions['source']) {
       const image = await picker.pickImage({ source, maxSizePx: SNAPSHOT_SIZE_PX.full, format: 'jpeg' });
       if (image !== null) await addSnapshot({ kind: 'photo' }, image.bytes);
@@ -47,7 +47,7 @@ function Gallery({ project }: { project: Project }): ReactNode {
           label={t('takePhoto')}
           icon={Camera}
           isLabelHidden={isPhone}
-          onPress={() => addition.mutate('camera')}
+          onPress={() => addPhoto.mutate('camera')}
         />
       )}
       <Button
@@ -55,15 +55,15 @@ function Gallery({ project }: { project: Project }): ReactNode {
         variant="primary"
         icon={ImagePlus}
         isLabelHidden={isPhone}
-        onPress={() => addition.mutate('library')}
+        onPress={() => addPhoto.mutate('library')}
       />
     </>
   );
   return (
     <Screen title={t('title')} subtitle={project.name} layout="fill" actions={actions}>
-      {addition.isError && (
+      {addPhoto.isError && (
         <Stack padding="lg">
-          <ErrorNotice error={addition.error} />
+          <ErrorNotice error={addPhoto.error} />
         </Stack>
       )}
       <QueryView query={snapshots}>

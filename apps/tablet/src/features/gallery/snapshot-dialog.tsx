@@ -16,7 +16,7 @@ import { SnapshotImage } from './snapshot-image';
 import { snapshotTexts } from './snapshot-texts';
 import { useSnapshotActions } from './use-snapshot-actions';
 
-const IMAGE_SHARE_OF_WINDOW = 0.56;
+const IMAGE_TO_WINDOW_HEIGHT_RATIO = 0.56;
 
 interface SnapshotDialogProps {
   project: Project;
@@ -70,7 +70,7 @@ export function SnapshotDialog({ project, snapshot, pager, onClose }: SnapshotDi
   return (
     <Dialog title={title} isWide actions={actions} onClose={onClose}>
       <ErrorNotice error={share.error} />
-      <View style={{ height: height * IMAGE_SHARE_OF_WINDOW }}>
+      <View style={{ height: height * IMAGE_TO_WINDOW_HEIGHT_RATIO }}>
         <SnapshotImage snapshot={snapshot} size="full" />
       </View>
       {pager}

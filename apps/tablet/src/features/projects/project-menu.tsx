@@ -19,7 +19,7 @@ interface ProjectMenuProps {
 
 export function ProjectMenu({ project, actions = [], onDeleted }: ProjectMenuProps): ReactNode {
   const t = useTexts(projectListTexts);
-  const common = useTexts(commonTexts);
+  const tCommon = useTexts(commonTexts);
   const { setProjectArchived, deleteProject } = useSync();
   const canArchive = usePermission('project.archive');
   const canDelete = usePermission('project.delete');
@@ -54,7 +54,7 @@ export function ProjectMenu({ project, actions = [], onDeleted }: ProjectMenuPro
         <ConfirmDialog
           title={t('deleteTitle')}
           message={t('deleteMessage', { name: isolateText(project.name) })}
-          confirmLabel={common('delete')}
+          confirmLabel={tCommon('delete')}
           isDestructive
           onConfirm={confirmDelete}
           onClose={() => setIsConfirmingDelete(false)}

@@ -29,11 +29,11 @@ import { useProjectList } from './use-project-list';
 
 function useFilterOptions(): ChoiceOption<ProjectFilter>[] {
   const t = useTexts(projectListTexts);
-  const common = useTexts(commonTexts);
-  const statusText = useTexts(projectStatusTexts);
+  const tCommon = useTexts(commonTexts);
+  const tStatus = useTexts(projectStatusTexts);
   return [
-    { value: 'all', label: common('all') },
-    ...createOptions(PROJECT_STATUSES, statusText),
+    { value: 'all', label: tCommon('all') },
+    ...createOptions(PROJECT_STATUSES, tStatus),
     { value: 'archived', label: t('archived') },
   ];
 }

@@ -24,14 +24,14 @@ export function QuotePreview({ projectId, content, numberedQuoteId }: QuotePrevi
   const t = useTexts(texts);
   const { HtmlPreview } = useServices();
   const documents = useQuoteDocuments(projectId);
-  const [settledContent] = useDebounce(content, PREVIEW_DELAY_MS);
-  const contentHash = useMemo(() => hashQuoteContent(settledContent), [settledContent]);
+  const [debouncedContent] = useDebounce(content, PREVIEW_DELAY_MS);
+  const contentHash = useMemo(() => hashQuoteContent(debouncedContent), [debouncedContent]);
   const quote = useQuote(numberedQuoteId).data;
   const issue = quote?.copy?.issue ?? null;
   const linkUrl = quote?.linkUrl ?? null;
   const preview = useQuery({
     queryKey: ['quote-preview', contentHash, issue, linkUrl],
-    queryFn: () => documents.renderPreviewHtml({ content: settledContent, issue, linkUrl }),
+    queryFn: () => documents.renderPreviewHtml({ content: debouncedContent, issue, linkUrl }),
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { persist: false },

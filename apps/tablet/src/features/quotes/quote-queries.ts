@@ -4,7 +4,7 @@ import type { Quote, QuoteDetails } from '@pergola/domain/quotes';
 import { skipToken, useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi, useSession } from '../session';
-import { getProjectQuotesKey, QUOTES_KEY } from './query-keys';
+import { getProjectQuotesKey, getQuoteKey, QUOTES_KEY } from './query-keys';
 
 /** How often an open screen checks whether the customer has opened or answered. */
 const ANSWER_POLL_INTERVAL_MS = 20_000;
@@ -34,7 +34,7 @@ export function useProjectQuotes(projectId: string): UseQueryResult<Quote[]> {
 export function useQuote(quoteId: string | undefined): UseQueryResult<QuoteDetails> {
   const api = useApi();
   return useQuery({
-    queryKey: [QUOTES_KEY, 'details', quoteId],
+    queryKey: getQuoteKey(quoteId),
     queryFn:
       quoteId === undefined ? skipToken : () => api.call(quoteRoutes.getQuote, { params: { id: quoteId } }),
     staleTime: 0,
@@ -45,7 +45,7 @@ export function useQuote(quoteId: string | undefined): UseQueryResult<QuoteDetai
 /** Caches a new quote at once, so that it can be shared even if the connection drops now. */
 export function cacheNumberedQuote(queryClient: QueryClient, details: QuoteDetails): void {
   const { copy, signedAcceptance, ledgerEntries, hasDisplacedDesigns, ...quote } = details;
-  queryClient.setQueryData([QUOTES_KEY, 'details', quote.id], details);
+  queryClient.setQueryData(getQuoteKey(quote.id), details);
   queryClient.setQueryData<Quote[]>(getProjectQuotesKey(quote.projectId), (quotes = []) => [
     quote,
     ...quotes.filter(({ id }) => id !== quote.id),

@@ -11,7 +11,7 @@ import { useSync } from './sync-context';
 
 export function FailureActions({ change }: { change: UnsentChange }): ReactNode {
   const t = useTexts(changeTexts);
-  const common = useTexts(commonTexts);
+  const tCommon = useTexts(commonTexts);
   const { keepFailedChange, revertFailedChange, createProject } = useSync();
   const navigation = useAppNavigation();
   const canCreate = usePermission('project.create');
@@ -38,7 +38,7 @@ export function FailureActions({ change }: { change: UnsentChange }): ReactNode 
         />
         {!isProjectDeleted && (
           <Button
-            label={isConflict ? t('overwrite') : common('retry')}
+            label={isConflict ? t('overwrite') : tCommon('retry')}
             variant="primary"
             onPress={keep.mutate}
           />

@@ -1,3 +1,4 @@
 export * from './build-content';
 export { describeQuoteChanges } from './describe-changes';
+export * from './find-identical-quote';
 export * from './hash-content';

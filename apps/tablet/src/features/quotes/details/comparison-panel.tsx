@@ -11,11 +11,11 @@ import { detailsTexts } from './details-texts';
 export function ComparisonPanel({ copy, otherQuotes }: { copy: QuoteCopy; otherQuotes: Quote[] }): ReactNode {
   const t = useTexts(detailsTexts);
   const language = useLanguage();
-  const [chosenId, setChosenId] = useState<string>();
+  const [selectedId, setSelectedId] = useState<string>();
   const candidates = otherQuotes.filter((quote) => quote.number !== null);
   const previousQuote =
     candidates.find((quote) => Number(quote.number) < copy.issue.number) ?? candidates.at(-1);
-  const baseId = chosenId ?? copy.content.replacedOrder?.quoteId ?? previousQuote?.id;
+  const baseId = selectedId ?? copy.content.replacedOrder?.quoteId ?? previousQuote?.id;
   const baseQuote = useQuote(baseId);
   if (baseId === undefined) return null;
 
@@ -26,7 +26,7 @@ export function ComparisonPanel({ copy, otherQuotes }: { copy: QuoteCopy; otherQ
         appearance="chips"
         options={candidates.map((quote) => ({ value: quote.id, label: String(quote.number) }))}
         value={baseId}
-        onChange={setChosenId}
+        onChange={setSelectedId}
       />
       <QueryView query={baseQuote}>
         {(base) =>

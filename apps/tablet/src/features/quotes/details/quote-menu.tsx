@@ -24,7 +24,7 @@ import { useOfflineReason } from '../../requests/offline-reason';
 import { usePermission } from '../../session';
 import { useQuoteMutation } from '../use-quote-mutation';
 import { detailsTexts } from './details-texts';
-import { ReasonDialog, type ReasonedAction } from './reason-dialog';
+import { ReasonDialog, type ActionWithReason } from './reason-dialog';
 
 type Write = (api: ApiClient, params: { id: string }) => Promise<unknown>;
 
@@ -38,7 +38,7 @@ const CONFIRMED_WRITES = {
 } satisfies Record<string, Write>;
 
 type ConfirmedAction = keyof typeof CONFIRMED_WRITES;
-type Action = ConfirmedAction | ReasonedAction;
+type Action = ConfirmedAction | ActionWithReason;
 
 const DESTRUCTIVE_ACTIONS: Action[] = ['cancel', 'revokeLink', 'delete'];
 

@@ -83,7 +83,7 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
       <ValueRow label={tField('total')} value={formatMoney(quote.total)} isTotal />
     </Panel>
   );
-  const followUp = (
+  const sidePanels = (
     <>
       {copy && <ProgressPanel quote={quote} />}
       <LinksPanel quote={quote} />
@@ -107,14 +107,14 @@ function QuotePage({ quote }: { quote: QuoteDetails }): ReactNode {
             {contents}
           </Stack>
           <Stack gap="lg" style={styles.sideColumn}>
-            {followUp}
+            {sidePanels}
             {otherQuotesPanel}
           </Stack>
         </Row>
       ) : (
         <>
           {ledger}
-          {followUp}
+          {sidePanels}
           {contents}
           {otherQuotesPanel}
         </>

@@ -6,11 +6,11 @@ import { useQuoteMutation } from '../use-quote-mutation';
 import { detailsTexts } from './details-texts';
 
 const ROUTES = { decline: quoteRoutes.rejectQuote, cancel: quoteRoutes.cancelOrder };
-export type ReasonedAction = keyof typeof ROUTES;
+export type ActionWithReason = keyof typeof ROUTES;
 
 interface ReasonDialogProps {
   quoteId: string;
-  action: ReasonedAction;
+  action: ActionWithReason;
   onClose: () => void;
 }
 

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { ChoiceGroup, createOptions, FormField, Panel, Row, useTexts } from '../../../ui';
-import { editorTexts } from './editor-texts';
+import { quoteEditorTexts } from './editor-texts';
 import { PictureField } from './picture-field';
 import { usePictureReset } from './use-picture-reset';
 
@@ -22,7 +22,7 @@ interface DocumentPanelProps {
 }
 
 export function DocumentPanel({ form, project, quotes }: DocumentPanelProps): ReactNode {
-  const t = useTexts(editorTexts);
+  const t = useTexts(quoteEditorTexts);
   const tField = useTexts(quoteFieldTexts);
   const isPictureOutdated = usePictureReset(form, project, quotes);
   const { control, setValue } = form;

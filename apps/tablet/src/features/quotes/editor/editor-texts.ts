@@ -1,6 +1,6 @@
 import { defineTexts } from '@pergola/locale';
 
-export const editorTexts = defineTexts({
+export const quoteEditorTexts = defineTexts({
   title: { en: 'Quote', he: 'הצעת מחיר' },
   changeOrderTitle: { en: 'Change order', he: 'שינוי הזמנה' },
   price: { en: 'Price', he: 'מחיר' },

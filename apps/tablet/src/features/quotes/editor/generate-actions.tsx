@@ -1,6 +1,5 @@
 import { ProblemError } from '@pergola/domain/problems';
 import { getQuoteTitle, type QuoteContent, type QuoteDetails } from '@pergola/domain/quotes';
-import { describeQuoteChanges } from '@pergola/domain/quotes/content';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
@@ -9,11 +8,11 @@ import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../navigation';
 import { useServices } from '../../../services';
 import type { PrintService } from '../../../services/documents';
-import { Button, Dialog, ErrorNotice, Row, Stack, Text, useLanguage, useLayout, useTexts } from '../../../ui';
+import { Button, ErrorNotice, Row, Stack, Text, useLayout, useTexts } from '../../../ui';
 import { useIsOnline } from '../../sync';
-import { ChangeList } from '../change-list';
 import { toPdfFile, useQuoteDocuments } from '../share/use-quote-documents';
-import { editorTexts } from './editor-texts';
+import { ContentChangedDialog } from './content-changed-dialog';
+import { quoteEditorTexts } from './editor-texts';
 import { StaleOverridesDialog } from './stale-overrides-dialog';
 
 export type BlockingReason = 'designProblem' | 'invalidFields' | 'archived' | 'unchangedOrder';
@@ -36,8 +35,7 @@ export function GenerateActions({
   blockingReason,
   generate,
 }: GenerateActionsProps): ReactNode {
-  const t = useTexts(editorTexts);
-  const language = useLanguage();
+  const t = useTexts(quoteEditorTexts);
   const navigation = useAppNavigation();
   const { isPhone } = useLayout();
   const { printer, sharing } = useServices();
@@ -114,22 +112,12 @@ export function GenerateActions({
         />
       )}
       {serverContent !== null && (
-        <Dialog
-          title={t('differenceTitle')}
+        <ContentChangedDialog
+          shownContent={generate.variables ?? content}
+          serverContent={serverContent}
+          onGenerate={() => generateUpdatedContent(serverContent)}
           onClose={generate.reset}
-          actions={
-            <Button
-              label={t('generateUpdated')}
-              variant="primary"
-              onPress={() => generateUpdatedContent(serverContent)}
-            />
-          }
-        >
-          <Text>{t('differenceMessage')}</Text>
-          <ChangeList
-            changes={describeQuoteChanges(generate.variables ?? content, serverContent, language)}
-          />
-        </Dialog>
+        />
       )}
     </Stack>
   );

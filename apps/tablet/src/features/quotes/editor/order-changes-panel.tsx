@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Panel, Text, useTexts, ValueRow } from '../../../ui';
 import { useFormatters } from '../../session';
 import { ChangeList } from '../change-list';
-import { editorTexts } from './editor-texts';
+import { quoteEditorTexts } from './editor-texts';
 
 /** Renders nothing unless `content` is a change order. */
 export function OrderChangesPanel({
@@ -13,7 +13,7 @@ export function OrderChangesPanel({
 }: {
   content: QuoteContent;
 }): ReactNode {
-  const t = useTexts(editorTexts);
+  const t = useTexts(quoteEditorTexts);
   const { formatMoney } = useFormatters();
   if (replacedOrder === null) return null;
   const difference = new Big(totals.total).minus(replacedOrder.total).toFixed(2);

@@ -16,7 +16,7 @@ import {
 } from '../../../ui';
 import { SnapshotImage, useSnapshots } from '../../gallery';
 import { snapshotTexts } from '../../gallery/snapshot-texts';
-import { editorTexts } from './editor-texts';
+import { quoteEditorTexts } from './editor-texts';
 
 interface PictureFieldProps {
   projectId: string;
@@ -28,7 +28,7 @@ interface PictureFieldProps {
 
 /** Renders nothing while there is nothing to choose. */
 export function PictureField({ projectId, hint, value, onChange }: PictureFieldProps): ReactNode {
-  const t = useTexts(editorTexts);
+  const t = useTexts(quoteEditorTexts);
   const tSnapshot = useTexts(snapshotTexts);
   const label = useTexts(quoteFieldTexts)('picture');
   const styles = useStyles();

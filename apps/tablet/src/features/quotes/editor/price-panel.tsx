@@ -13,7 +13,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { DecimalField, FormField, Panel, Row, useTexts } from '../../../ui';
 import { useFormatters } from '../../session';
 import { TotalsRows } from '../totals-rows';
-import { editorTexts } from './editor-texts';
+import { quoteEditorTexts } from './editor-texts';
 
 interface PricePanelProps {
   form: UseFormReturn<QuoteSettings>;
@@ -28,7 +28,7 @@ interface TypedPrice {
 }
 
 function FinalPriceField({ form, content }: PricePanelProps): ReactNode {
-  const t = useTexts(editorTexts);
+  const t = useTexts(quoteEditorTexts);
   const { formatMoney } = useFormatters();
   const [typedPrice, setTypedPrice] = useState<TypedPrice | null>(null);
   const { subtotal, total } = content.totals;
@@ -63,7 +63,7 @@ function FinalPriceField({ form, content }: PricePanelProps): ReactNode {
 }
 
 export function PricePanel({ form, content }: PricePanelProps): ReactNode {
-  const t = useTexts(editorTexts);
+  const t = useTexts(quoteEditorTexts);
   const tField = useTexts(quoteFieldTexts);
   return (
     <Panel title={t('price')}>

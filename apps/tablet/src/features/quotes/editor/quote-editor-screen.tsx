@@ -1,4 +1,4 @@
-import type { Project } from '@pergola/domain/projects';
+import { APPROVED_STATUSES, type Project } from '@pergola/domain/projects';
 import { isOrder } from '@pergola/domain/quotes';
 import { useMemo, type ReactNode } from 'react';
 
@@ -8,11 +8,11 @@ import { usePriceList } from '../../catalog/use-catalog';
 import { PendingScreen } from '../../requests/pending-screen';
 import { ProjectGate, useIsOnline } from '../../sync';
 import { useProjectQuotes, useQuote, useQuoteDefaults } from '../quote-queries';
-import { editorTexts } from './editor-texts';
+import { quoteEditorTexts } from './editor-texts';
 import { QuoteEditor } from './quote-editor';
 
 function QuoteEditorLoader({ project }: { project: Project }): ReactNode {
-  const title = useTexts(editorTexts)('title');
+  const title = useTexts(quoteEditorTexts)('title');
   const isOnline = useIsOnline();
   const priceList = usePriceList();
   const defaults = useQuoteDefaults();
@@ -28,8 +28,7 @@ function QuoteEditorLoader({ project }: { project: Project }): ReactNode {
   // The form starts from the stored draft, so it waits for a fresh one. Offline it can do without the
   // quotes, unless the project has an order, whose prices apply.
   const isAwaitingQuotes = isOnline && !quotes.isFetchedAfterMount;
-  const isOrderUnknown =
-    quotes.data === undefined && project.status !== 'draft' && project.status !== 'quoted';
+  const isOrderUnknown = quotes.data === undefined && APPROVED_STATUSES.includes(project.status);
   if (isAwaitingQuotes || isOrderUnknown) return <PendingScreen title={title} query={quotes} />;
   if (orderId !== undefined && order === null) return <PendingScreen title={title} query={orderQuery} />;
   if (priceList.data === undefined) return <PendingScreen title={title} query={priceList} />;

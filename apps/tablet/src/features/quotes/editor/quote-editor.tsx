@@ -1,11 +1,11 @@
 import { describeProblem } from '@pergola/domain/descriptions';
 import type { Project } from '@pergola/domain/projects';
-import { isQuoteAcceptable, type Quote, type QuoteDefaults } from '@pergola/domain/quotes';
+import type { Quote, QuoteDefaults } from '@pergola/domain/quotes';
 import {
   buildQuoteContent,
   describeQuoteChanges,
+  findIdenticalQuote,
   getBaseTerms,
-  hashQuoteContent,
   priceQuote,
   type Order,
 } from '@pergola/domain/quotes/content';
@@ -36,7 +36,7 @@ import { QuotePreview } from '../quote-preview';
 import { TermsPanel } from '../terms/terms-panel';
 import { DocumentPanel } from './document-panel';
 import { EditorFooter } from './editor-footer';
-import { editorTexts } from './editor-texts';
+import { quoteEditorTexts } from './editor-texts';
 import type { BlockingReason } from './generate-actions';
 import { OrderChangesPanel } from './order-changes-panel';
 import { PricePanel } from './price-panel';
@@ -51,13 +51,13 @@ interface QuoteEditorProps {
 }
 
 export function QuoteEditor({ project, priceList, defaults, quotes, order }: QuoteEditorProps): ReactNode {
-  const t = useTexts(editorTexts);
+  const t = useTexts(quoteEditorTexts);
   const language = useLanguage();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { isWide, isPhone } = useLayout();
   const { company } = useSession();
-  const [isPreviewChosen, setIsPreviewChosen] = useState(false);
+  const [isPreviewSelected, setIsPreviewSelected] = useState(false);
   const draft = useDraft(project.id, quotes, defaults);
   const { form, settings } = draft;
 
@@ -67,12 +67,7 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
     [project, pricing, company, defaults, settings, order],
   );
   const { problems } = pricing.calculation;
-  const numberedQuote = useMemo(() => {
-    const candidates = quotes.filter(
-      (quote) => isQuoteAcceptable(quote, new Date()) && quote.total === content.totals.total,
-    );
-    return candidates.find((quote) => quote.contentHash === hashQuoteContent(content));
-  }, [quotes, content]);
+  const numberedQuote = useMemo(() => findIdenticalQuote(quotes, content, new Date()), [quotes, content]);
 
   function getBlockingReason(): BlockingReason | null {
     if (problems.length > 0) return 'designProblem';
@@ -85,10 +80,10 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
 
   const previewButton = (
     <Button
-      label={t(isPreviewChosen ? 'backToForm' : 'preview')}
-      icon={isPreviewChosen ? Pencil : Eye}
+      label={t(isPreviewSelected ? 'backToForm' : 'preview')}
+      icon={isPreviewSelected ? Pencil : Eye}
       variant={isPhone ? 'plain' : 'secondary'}
-      onPress={() => setIsPreviewChosen(!isPreviewChosen)}
+      onPress={() => setIsPreviewSelected(!isPreviewSelected)}
     />
   );
   const footer = (
@@ -114,7 +109,7 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
       <View style={styles.panes}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={isWide ? styles.formPane : isPreviewChosen && styles.hidden}
+          style={isWide ? styles.formPane : isPreviewSelected && styles.hidden}
           contentContainerStyle={styles.form}
         >
           <ErrorNotice error={draft.saveError} />
@@ -148,7 +143,7 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
             quotes={quotes.filter((quote) => quote.number !== null)}
           />
         </ScrollView>
-        {(isWide || isPreviewChosen) && (
+        {(isWide || isPreviewSelected) && (
           <View style={styles.previewPane}>
             {problems.length > 0 ? (
               <EmptyState icon={FileX} title={t('noPreview')} />

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Button, Dialog, Row, Stack, Text, useLanguage, useTexts, ValueRow } from '../../../ui';
 import { useFormatters } from '../../session';
 import { useSync } from '../../sync';
-import { editorTexts } from './editor-texts';
+import { quoteEditorTexts } from './editor-texts';
 
 interface StaleOverridesDialogProps {
   projectId: string;
@@ -22,7 +22,7 @@ export function StaleOverridesDialog({
   onGenerate,
   onClose,
 }: StaleOverridesDialogProps): ReactNode {
-  const t = useTexts(editorTexts);
+  const t = useTexts(quoteEditorTexts);
   const language = useLanguage();
   const { formatMoney, formatUnitPrice } = useFormatters();
   const sync = useSync();

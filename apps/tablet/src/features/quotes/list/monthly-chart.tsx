@@ -1,5 +1,5 @@
 import type { MonthlyTotal } from '@pergola/api/routes/quotes';
-import Big from 'big.js';
+import { sumDecimals } from '@pergola/engine';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -35,7 +35,7 @@ export function MonthlyChart({ months }: { months: MonthlyTotal[] }): ReactNode 
                   <Text variant="caption">{t(series)}</Text>
                 </Row>
                 <Text variant="heading">
-                  {formatMoney(months.reduce((sum, month) => sum.plus(month[series]), new Big(0)).toFixed(2))}
+                  {formatMoney(sumDecimals(months.map((month) => month[series])).toFixed(2))}
                 </Text>
               </View>
             ))}

@@ -53,13 +53,13 @@ export function TermsPanel(props: TermsPanelProps): ReactNode {
   const t = useTexts(termsTexts);
   const [isOpen, setIsOpen] = useState(false);
   const { paymentStages, deliveryWorkingDays } = { ...props.defaultTerms, ...props.overrides };
-  const shares = isolateLtr(paymentStages.map((stage) => stage.pct).join('/'));
+  const percentages = isolateLtr(paymentStages.map((stage) => stage.pct).join('/'));
   return (
     <>
       <Panel isList>
         <ListRow
           title={t('terms')}
-          subtitle={`${shares} · ${t('workingDays', { days: deliveryWorkingDays })}`}
+          subtitle={`${percentages} · ${t('workingDays', { days: deliveryWorkingDays })}`}
           trailing={
             Object.keys(props.overrides).length > 0 && <Badge label={t('overridden')} tone="accent" />
           }

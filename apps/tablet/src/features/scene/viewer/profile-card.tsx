@@ -12,7 +12,7 @@ export function ProfileCard({ part, onClose }: { part: Part; onClose: () => void
   const t = useTexts(viewerTexts);
   const tCommon = useTexts(commonTexts);
   const tRole = useTexts(roleTerms);
-  const facts = [
+  const properties = [
     { label: t('code'), value: isolateLtr(part.itemCode) },
     { label: t('length'), value: t('lengthValue', { lengthMm: part.lengthMm }) },
     { label: t('quantity'), value: part.count },
@@ -27,7 +27,7 @@ export function ProfileCard({ part, onClose }: { part: Part; onClose: () => void
         <IconButton icon={X} label={tCommon('close')} onPress={onClose} />
       </Row>
       <Row gap="xl" wrap>
-        {facts.map(({ label, value }) => (
+        {properties.map(({ label, value }) => (
           <View key={label}>
             <Text variant="caption" color="textMuted">
               {label}
