@@ -9,6 +9,7 @@ export { WindowOverlayContext } from './dialog-window';
 export * from './direction-view';
 export * from './field';
 export * from './form';
+export * from './form-controls';
 export * from './icon';
 export * from './language';
 export * from './layout';

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { BillingService, PurchaseOutcome, RestoreOutcome, StorePlan } from '../../services/billing';
 import { Button, ErrorNotice, Notice, QueryView, Row, Stack, Text, useTexts } from '../../ui';
+import { RequestButton } from '../requests/request-button';
 import { useSession } from '../session';
 import { useIsOnline } from '../sync';
 import { billingTexts } from './billing-texts';
@@ -80,10 +81,10 @@ function StoreOffer({ billing }: { billing: BillingService }): ReactNode {
       <ErrorNotice error={request.error} />
       {request.data && <Notice message={t(request.data, { storeName })} />}
       <Row gap="sm" wrap>
-        <Button
+        <RequestButton
           label={t('restore')}
           grow
-          disabled={!isOnline || isBuying}
+          disabled={isBuying}
           isBusy={isRestoring}
           onPress={() => request.mutate('restore')}
         />

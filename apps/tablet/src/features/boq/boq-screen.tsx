@@ -8,11 +8,11 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 
 import { Screen, type ScreenProps } from '../../navigation';
 import { Stack, useLanguage, useTexts } from '../../ui';
+import { CatalogGate } from '../catalog/catalog-gate';
 import { MarginPanel } from '../catalog/margin-panel';
 import { ProjectExportButton } from '../catalog/project-export-button';
 import { useCalculation } from '../catalog/use-calculation';
 import { usePriceList } from '../catalog/use-catalog';
-import { CatalogGate } from '../editor/catalog-gate';
 import { UndoButtons } from '../editor/history/undo-buttons';
 import { useEditProject } from '../editor/history/use-project-edits';
 import { usePermission } from '../session';

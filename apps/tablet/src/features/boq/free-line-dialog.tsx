@@ -3,9 +3,8 @@ import { removeAddedLine, saveFreeLine } from '@pergola/domain/adjustments';
 import { UNITS } from '@pergola/engine';
 import { getCurrencySymbol, unitTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 
-import { ChoiceGroup, createOptions, FormField, Row, useSchemaForm, useTexts } from '../../ui';
+import { createOptions, FormChoiceGroup, FormField, Row, useSchemaForm, useTexts } from '../../ui';
 import { usePermission, useSession } from '../session';
 import { EditDialog, type AdjustmentDialogProps } from './edit-dialog';
 import { DESCRIPTION_FIELD, getPriceDecimalPlaces, PRICE_FIELD, QTY_FIELD } from './line-fields';
@@ -61,18 +60,12 @@ export function FreeLineDialog({
           unit={getCurrencySymbol(currency)}
         />
       </Row>
-      <Controller
+      <FormChoiceGroup
         control={form.control}
         name="unit"
-        render={({ field }) => (
-          <ChoiceGroup
-            label={t('unit')}
-            options={createOptions(UNITS, tUnit)}
-            disabled={!canSave}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t('unit')}
+        options={createOptions(UNITS, tUnit)}
+        disabled={!canSave}
       />
     </EditDialog>
   );

@@ -5,9 +5,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../services';
-import { Button, Dialog, ErrorNotice, useLanguage, useTexts } from '../../ui';
+import { Dialog, ErrorNotice, useLanguage, useTexts } from '../../ui';
 import { OfflineNotice } from '../requests/offline-reason';
-import { useIsOnline } from '../sync';
+import { RequestButton } from '../requests/request-button';
 import { exportTexts } from './export-texts';
 
 interface ExportDialogProps {
@@ -21,7 +21,6 @@ export function ExportDialog({ fileName, fetchFile, onClose }: ExportDialogProps
   const t = useTexts(exportTexts);
   const language = useLanguage();
   const { sharing } = useServices();
-  const isOnline = useIsOnline();
   const exportFile = useMutation({
     mutationFn: async (format: SpreadsheetFormat) =>
       sharing.exportFile({ ...(await fetchFile({ format, language })), name: `${fileName}.${format}` }),
@@ -30,10 +29,9 @@ export function ExportDialog({ fileName, fetchFile, onClose }: ExportDialogProps
   return (
     <Dialog title={t('title')} onClose={onClose}>
       {SPREADSHEET_FORMATS.map((format) => (
-        <Button
+        <RequestButton
           key={format}
           label={t(format)}
-          disabled={!isOnline}
           isBusy={exportFile.isPending && exportFile.variables === format}
           onPress={() => exportFile.mutate(format)}
         />

@@ -4,7 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../services';
-import { Button, ErrorNotice, IconButton, Row, Stack, Text, useTexts } from '../../ui';
+import { ErrorNotice, IconButton, Row, Stack, Text, useTexts } from '../../ui';
+import { RequestButton } from '../requests/request-button';
 import { useSession } from '../session';
 import { useIsOnline } from '../sync';
 import { CompanyLogo } from './company-logo';
@@ -35,9 +36,8 @@ export function LogoPicker(): ReactNode {
         <CompanyLogo isLarge />
         <Stack gap="sm" grow>
           <Row gap="xs" wrap>
-            <Button
+            <RequestButton
               label={t(hasLogo ? 'replaceLogo' : 'addLogo')}
-              disabled={!isOnline}
               isBusy={upload.isPending}
               onPress={upload.mutate}
             />

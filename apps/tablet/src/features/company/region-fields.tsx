@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
-import { ChoiceGroup, Notice, Select, useTexts } from '../../ui';
+import { ChoiceGroup, FormSelect, Notice, useTexts } from '../../ui';
 import { useSession } from '../session';
 import { companyTexts } from './company-texts';
 
@@ -22,7 +22,6 @@ export function RegionFields({
   const t = useTexts(companyTexts);
   const { api, company } = useSession();
   const currency = useController({ control, name: 'currency' });
-  const timeZone = useController({ control, name: 'timeZone' }).field;
   const timeZones = useQuery({
     queryKey: ['company', 'time-zones'],
     queryFn: () => api.call(companyRoutes.listTimeZones),
@@ -43,12 +42,12 @@ export function RegionFields({
         onChange={currency.field.onChange}
       />
       {currency.fieldState.isDirty && <Notice tone="warning" message={t('currencyWarning')} />}
-      <Select
+      <FormSelect
+        control={control}
+        name="timeZone"
         label={t('timeZone')}
         hint={t('timeZoneHint')}
         options={timeZoneOptions}
-        value={timeZone.value}
-        onChange={timeZone.onChange}
       />
     </>
   );

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 
 import { Screen, type ScreenProps } from '../../navigation';
+import { CatalogGate } from '../catalog/catalog-gate';
 import { useCalculator } from '../catalog/use-calculation';
 import { usePermission } from '../session';
 import { ProjectGate } from '../sync';
-import { CatalogGate } from './catalog-gate';
 import { EditorBody } from './editor-body';
 import { EditorMenu } from './editor-menu';
 import { UndoButtons } from './history/undo-buttons';

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Button, Dialog, ErrorNotice, Notice, useTexts } from '../../ui';
 import { useIsOnline } from '../sync';
+import { RequestButton } from './request-button';
 
 interface RequestDialogProps {
   title: string;
@@ -29,10 +30,9 @@ export function RequestDialog({
   const actions = (
     <>
       <Button label={t('cancel')} variant="plain" onPress={dialogProps.onClose} />
-      <Button
+      <RequestButton
         label={submitLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        disabled={!isOnline}
         isBusy={request.isPending}
         onPress={onSubmit}
       />

@@ -2,8 +2,9 @@ import { commonTexts } from '@pergola/locale';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-import { Badge, Button, ErrorNotice, Row, Stack, useLayout, useTexts } from '../../ui';
+import { Badge, ErrorNotice, Row, Stack, useLayout, useTexts } from '../../ui';
 import { useIsOnline } from '../sync';
+import { RequestButton } from './request-button';
 
 interface SaveBarProps {
   request: { isPending: boolean; isSuccess: boolean; error: unknown };
@@ -26,11 +27,10 @@ export function SaveBar({ request, hasUnsavedChanges, onSave }: SaveBarProps): R
             <Badge tone="success" icon={Check} label={t('saved')} />
           </Row>
         )}
-        <Button
+        <RequestButton
           variant="primary"
           label={t('save')}
           grow={isPhone}
-          disabled={!isOnline}
           isBusy={request.isPending}
           onPress={onSave}
         />

@@ -3,7 +3,7 @@ import type { Role } from '@pergola/domain/accounts';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { ChoiceGroup, useLanguage, useSchemaForm, useTexts } from '../../ui';
+import { FormChoiceGroup, useLanguage, useSchemaForm, useTexts } from '../../ui';
 import { EmailField } from '../account/credential-fields';
 import { LANGUAGE_OPTIONS } from '../account/language-switch';
 import { RequestDialog } from '../requests/request-dialog';
@@ -25,7 +25,6 @@ export function InviteDialog({ roles, initialEmail, onClose }: InviteDialogProps
     language: useLanguage(),
   });
   const roleId = useController({ control, name: 'roleId' });
-  const language = useController({ control, name: 'language' }).field;
   const request = useTeamMutation((api) => api.call(teamRoutes.inviteMember, { body: getValues() }), onClose);
 
   return (
@@ -45,11 +44,11 @@ export function InviteDialog({ roles, initialEmail, onClose }: InviteDialogProps
         error={roleId.fieldState.error && t('chooseRole')}
         onChange={roleId.field.onChange}
       />
-      <ChoiceGroup
+      <FormChoiceGroup
+        control={control}
+        name="language"
         label={t('invitationLanguage')}
         options={LANGUAGE_OPTIONS}
-        value={language.value}
-        onChange={language.onChange}
       />
     </RequestDialog>
   );

@@ -82,12 +82,12 @@ export function RoleScreen({ roleId }: ScreenProps<'Role'>): ReactNode {
 
 export function NewRoleScreen({ sourceRoleId }: ScreenProps<'NewRole'>): ReactNode {
   const sourceRole = useRole(sourceRoleId);
-  const heldPermissions = useSession().role.permissions;
+  const ownPermissions = useSession().role.permissions;
   if (sourceRoleId !== undefined && sourceRole === undefined) return <UnavailableRole />;
   const permissions = sourceRole?.permissions ?? NEW_ROLE_PERMISSIONS;
   return (
     <RoleEditor
-      initialPermissions={permissions.filter((permission) => heldPermissions.includes(permission))}
+      initialPermissions={permissions.filter((permission) => ownPermissions.includes(permission))}
     />
   );
 }

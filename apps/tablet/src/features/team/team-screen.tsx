@@ -3,7 +3,8 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactNode } from 'react';
 
 import { Screen } from '../../navigation';
-import { Button, Notice, QueryView, useTexts } from '../../ui';
+import { Notice, QueryView, useTexts } from '../../ui';
+import { RequestButton } from '../requests/request-button';
 import { usePermission } from '../session';
 import { useIsOnline } from '../sync';
 import { InviteDialog } from './invite-dialog';
@@ -42,11 +43,10 @@ export function TeamScreen(): ReactNode {
   }
 
   const inviteButton = canInvite && (
-    <Button
+    <RequestButton
       variant="primary"
       icon={UserRoundPlus}
       label={t('invite')}
-      disabled={!isOnline}
       onPress={() => setInviteeEmail('')}
     />
   );

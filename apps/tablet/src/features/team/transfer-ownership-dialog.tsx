@@ -2,9 +2,8 @@ import { teamRoutes } from '@pergola/api/routes/team';
 import { getRoleName, isOwnerRole } from '@pergola/domain/accounts';
 import { defineTexts, isolateLtr } from '@pergola/locale';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 
-import { Notice, QueryView, Select, Text, useLanguage, useSchemaForm, useTexts } from '../../ui';
+import { FormSelect, Notice, QueryView, Text, useLanguage, useSchemaForm, useTexts } from '../../ui';
 import { RequestDialog } from '../requests/request-dialog';
 import { useTeam, useTeamMutation, type Team } from './team-queries';
 
@@ -36,8 +35,6 @@ export function TransferOwnershipDialog({
     memberId,
     formerOwnerRoleId: '',
   });
-  const successor = useController({ control, name: 'memberId' });
-  const ownRole = useController({ control, name: 'formerOwnerRoleId' });
   const request = useTeamMutation(
     (api) => api.call(teamRoutes.transferOwnership, { body: getValues() }),
     onClose,
@@ -53,20 +50,8 @@ export function TransferOwnershipDialog({
     if (successorOptions.length === 0) return <Notice message={t('noSuccessor')} />;
     return (
       <>
-        <Select
-          label={t('newOwner')}
-          options={successorOptions}
-          value={successor.field.value}
-          error={successor.fieldState.error?.message}
-          onChange={successor.field.onChange}
-        />
-        <Select
-          label={t('ownRole')}
-          options={roleOptions}
-          value={ownRole.field.value}
-          error={ownRole.fieldState.error?.message}
-          onChange={ownRole.field.onChange}
-        />
+        <FormSelect control={control} name="memberId" label={t('newOwner')} options={successorOptions} />
+        <FormSelect control={control} name="formerOwnerRoleId" label={t('ownRole')} options={roleOptions} />
       </>
     );
   }

@@ -7,8 +7,16 @@ import { categoryTerms, commonTexts, unitTerms } from '@pergola/locale';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Button, createOptions, Dialog, FormField, Text, useLanguage, useSchemaForm } from '../../../ui';
-import { FormSelect } from '../form-select';
+import {
+  Button,
+  createOptions,
+  Dialog,
+  FormField,
+  FormSelect,
+  Text,
+  useLanguage,
+  useSchemaForm,
+} from '../../../ui';
 import { importTexts } from './texts';
 
 /** Null is an unanswered field. */

@@ -1,8 +1,8 @@
 import type { ImportPlan } from '@pergola/domain/catalog-import';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Stack, Text, Toggle, useTexts } from '../../../ui';
-import { useIsOnline } from '../../sync';
+import { Stack, Text, Toggle, useTexts } from '../../../ui';
+import { RequestButton } from '../../requests/request-button';
 import { SaveActions } from '../save-actions';
 import { importTexts } from './texts';
 
@@ -20,28 +20,27 @@ export function ApplyBar({
   onApply,
 }: ApplyBarProps): ReactNode {
   const t = useTexts(importTexts);
-  const isOnline = useIsOnline();
-  // The user agrees to a number of rows, so another number asks again.
-  const [agreedSkipCount, setAgreedSkipCount] = useState(0);
-  const isSkipAgreed = skippedRowCount === 0 || agreedSkipCount === skippedRowCount;
+  // The user confirms one `skippedRowCount`, so a different count needs a new confirmation.
+  const [confirmedSkipCount, setConfirmedSkipCount] = useState(0);
+  const isSkipConfirmed = skippedRowCount === 0 || confirmedSkipCount === skippedRowCount;
   return (
     <Stack gap="none">
       {skippedRowCount > 0 && items.length > 0 && (
         <Toggle
           role="checkbox"
           label={t('skipRows', { count: skippedRowCount })}
-          value={isSkipAgreed}
-          onChange={(isAgreed) => setAgreedSkipCount(isAgreed ? skippedRowCount : 0)}
+          value={isSkipConfirmed}
+          onChange={(isConfirmed) => setConfirmedSkipCount(isConfirmed ? skippedRowCount : 0)}
         />
       )}
       <SaveActions error={error}>
         <Text variant="strong" grow>
           {t('changeCount', { count: items.length })}
         </Text>
-        <Button
+        <RequestButton
           label={t('apply')}
           variant="primary"
-          disabled={!isOnline || !isSkipAgreed || items.length === 0}
+          disabled={!isSkipConfirmed || items.length === 0}
           isBusy={isBusy}
           onPress={onApply}
         />

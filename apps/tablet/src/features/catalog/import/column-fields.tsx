@@ -28,9 +28,9 @@ export function ColumnFields({
   const usedCount = columns.filter(({ field }) => field !== null).length;
 
   /** A field has one column, so choosing it releases the column that had it. */
-  function mapColumn(columnIndex: number, chosenField: ImportField | null): void {
-    const fields = columns.map(({ field }) => (field === chosenField ? null : field));
-    fields[columnIndex] = chosenField;
+  function mapColumn(columnIndex: number, selectedField: ImportField | null): void {
+    const fields = columns.map(({ field }) => (field === selectedField ? null : field));
+    fields[columnIndex] = selectedField;
     onChange(fields.join(','));
   }
 
@@ -48,7 +48,7 @@ export function ColumnFields({
           options={fieldOptions}
           value={field}
           disabled={disabled}
-          onChange={(chosenField) => mapColumn(index, chosenField)}
+          onChange={(selectedField) => mapColumn(index, selectedField)}
         />
       ))}
     </CollapsiblePanel>

@@ -10,7 +10,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Screen, useAppNavigation } from '../../../navigation';
 import { Button, EmptyState, ErrorNotice, useLayout, useTexts } from '../../../ui';
 import { OfflineNotice } from '../../requests/offline-reason';
-import { useIsOnline } from '../../sync';
+import { RequestButton } from '../../requests/request-button';
 import { useCatalogMutation } from '../use-catalog-mutation';
 import { ApplyBar } from './apply-bar';
 import { ImportReview } from './import-review';
@@ -24,7 +24,6 @@ export function ImportScreen(): ReactNode {
   const t = useTexts(importTexts);
   const navigation = useAppNavigation();
   const { isPhone } = useLayout();
-  const isOnline = useIsOnline();
   const [answers, setAnswers] = useState(NO_ANSWERS);
   const { result, isLoading, error, chooseFile, changeOptions } = useImportPreview(() =>
     setAnswers(NO_ANSWERS),
@@ -58,13 +57,7 @@ export function ImportScreen(): ReactNode {
         <OfflineNotice />
         <ErrorNotice error={error} />
         <EmptyState icon={FileUp} title={t('introTitle')} message={t('intro')}>
-          <Button
-            label={t('chooseFile')}
-            variant="primary"
-            disabled={!isOnline}
-            isBusy={isLoading}
-            onPress={chooseFile}
-          />
+          <RequestButton label={t('chooseFile')} variant="primary" isBusy={isLoading} onPress={chooseFile} />
         </EmptyState>
       </Screen>
     );

@@ -50,8 +50,8 @@ export function PreviewList({ preview, rows, children, onFillIn }: PreviewListPr
   }, [problems, rows]);
 
   const groups = GROUPS.filter((candidate) => entriesByGroup[candidate].length > 0);
-  const [chosenGroup, setChosenGroup] = useState<Group>();
-  const group = groups.find((candidate) => candidate === chosenGroup) ?? groups[0] ?? 'new';
+  const [selectedGroup, setSelectedGroup] = useState<Group>();
+  const group = groups.find((candidate) => candidate === selectedGroup) ?? groups[0] ?? 'new';
   const countRows = (counted: Group): number =>
     counted === 'unreadable' ? unreadableRowCount : entriesByGroup[counted].length;
   const unlistedRowCount = countRows(group) - entriesByGroup[group].length;
@@ -73,7 +73,7 @@ export function PreviewList({ preview, rows, children, onFillIn }: PreviewListPr
           appearance="chips"
           options={createOptions(groups, (option) => `${t(option)} (${formatDecimal(countRows(option))})`)}
           value={group}
-          onChange={setChosenGroup}
+          onChange={setSelectedGroup}
         />
       )}
       {group === 'incomplete' && countRows(group) > 1 && (

@@ -6,7 +6,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { useServices } from '../../../services';
 import {
-  Button,
   ChoiceGroup,
   createOptions,
   Dialog,
@@ -16,7 +15,7 @@ import {
   useSchemaForm,
   useTexts,
 } from '../../../ui';
-import { useIsOnline } from '../../sync';
+import { RequestButton } from '../../requests/request-button';
 import { SaveActions } from '../save-actions';
 import { useCatalogMutation } from '../use-catalog-mutation';
 import { useItemCosts } from '../use-item-costs';
@@ -37,7 +36,6 @@ export function BulkChangeDialog({
   onClose,
 }: BulkChangeDialogProps): ReactNode {
   const t = useTexts(priceListTexts);
-  const isOnline = useIsOnline();
   // One key for the dialog, so that retrying after a lost reply cannot apply a percentage twice.
   const [idempotencyKey] = useState(useServices().createId);
   const [kind, setKind] = useState<BulkChange['kind']>('percentage');
@@ -72,10 +70,10 @@ export function BulkChangeDialog({
 
   const actions = (
     <SaveActions error={applyChange.error} onCancel={onClose}>
-      <Button
+      <RequestButton
         label={t('apply')}
         variant="primary"
-        disabled={!isOnline || itemChanges.length === 0}
+        disabled={itemChanges.length === 0}
         isBusy={applyChange.isPending}
         onPress={() => change && applyChange.mutate(change, { onSuccess: onClose })}
       />

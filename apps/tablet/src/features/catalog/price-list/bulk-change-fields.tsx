@@ -10,9 +10,8 @@ import { categoryTerms, commonTexts, getCurrencySymbol } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import { createOptions, FormField, Notice, Row, useLanguage, useTexts } from '../../../ui';
+import { createOptions, FormField, FormSelect, Notice, Row, useLanguage, useTexts } from '../../../ui';
 import { useSession } from '../../session';
-import { FormSelect } from '../form-select';
 import { SIGNED_NUMBER_KEYBOARD } from '../signed-number-keyboard';
 import { priceListTexts } from './texts';
 

@@ -5,8 +5,8 @@ import { commonTexts, getLocalizedName, isolateText } from '@pergola/locale';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 
 import { useServices } from '../../../services';
-import { Button, ConfirmDialog, Dialog, QueryView, useLanguage, useSchemaForm } from '../../../ui';
-import { useIsOnline } from '../../sync';
+import { ConfirmDialog, Dialog, QueryView, useLanguage, useSchemaForm } from '../../../ui';
+import { RequestButton } from '../../requests/request-button';
 import { pickChangedFields } from '../pick-changed-fields';
 import { SaveActions } from '../save-actions';
 import { useCatalogMutation } from '../use-catalog-mutation';
@@ -45,7 +45,6 @@ export function ItemDialog({ item, onClose }: ItemDialogProps): ReactNode {
   const language = useLanguage();
   const t = priceListTexts[language];
   const tCommon = commonTexts[language];
-  const isOnline = useIsOnline();
   const [newItemId] = useState(useServices().createId);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
@@ -70,12 +69,7 @@ export function ItemDialog({ item, onClose }: ItemDialogProps): ReactNode {
   );
 
   const deleteButton = item !== null && (
-    <Button
-      label={tCommon('delete')}
-      variant="danger"
-      disabled={!isOnline}
-      onPress={() => setIsConfirmingDelete(true)}
-    />
+    <RequestButton label={tCommon('delete')} variant="danger" onPress={() => setIsConfirmingDelete(true)} />
   );
   const actions = (
     <SaveActions
@@ -84,10 +78,10 @@ export function ItemDialog({ item, onClose }: ItemDialogProps): ReactNode {
       destructiveAction={deleteButton}
       onCancel={onClose}
     >
-      <Button
+      <RequestButton
         label={tCommon('save')}
         variant="primary"
-        disabled={!isOnline || initialValues === undefined}
+        disabled={initialValues === undefined}
         isBusy={saveItem.isPending}
         onPress={form.handleSubmit((values) => saveItem.mutate(values, { onSuccess: onClose }))}
       />

@@ -6,10 +6,9 @@ import { categoryTerms, getCurrencySymbol, isolateLtr, unitTerms } from '@pergol
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { createOptions, Divider, FormField, Toggle, useLanguage } from '../../../ui';
+import { createOptions, Divider, FormField, FormSelect, Toggle, useLanguage } from '../../../ui';
 import { useSession } from '../../session';
 import { FieldGrid } from '../field-grid';
-import { FormSelect } from '../form-select';
 import type { ItemForm } from './item-form-schema';
 import { SectionFields } from './section-fields';
 import { StockLengthFields } from './stock-length-fields';

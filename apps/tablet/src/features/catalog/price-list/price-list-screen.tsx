@@ -7,8 +7,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation } from '../../../navigation';
-import { ActionMenu, Button, QueryView, useLayout, useTexts, type MenuAction } from '../../../ui';
+import { ActionMenu, QueryView, useLayout, useTexts, type MenuAction } from '../../../ui';
 import { useOfflineReason } from '../../requests/offline-reason';
+import { RequestButton } from '../../requests/request-button';
 import { usePermission, useSession } from '../../session';
 import { useIsOnline } from '../../sync';
 import { ExportDialog } from '../export-dialog';
@@ -43,9 +44,7 @@ export function PriceListScreen(): ReactNode {
   const actions = !isReadOnly && (
     <>
       {isWide ? (
-        secondaryActions.map((action) => (
-          <Button key={action.label} {...action} variant="plain" disabled={!isOnline} />
-        ))
+        secondaryActions.map((action) => <RequestButton key={action.label} {...action} variant="plain" />)
       ) : (
         <ActionMenu
           title={t('title')}
@@ -53,12 +52,11 @@ export function PriceListScreen(): ReactNode {
         />
       )}
       {canEdit && (
-        <Button
+        <RequestButton
           label={t('addItem')}
           variant="primary"
           icon={Plus}
           isLabelHidden={isPhone}
-          disabled={!isOnline}
           onPress={() => setDialog({ kind: 'item', item: null })}
         />
       )}

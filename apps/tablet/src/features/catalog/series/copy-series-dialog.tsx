@@ -5,8 +5,8 @@ import { itemFieldTerms } from '@pergola/domain/catalog-import';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '../../../services';
-import { Button, Dialog, FormField, Text, useSchemaForm, useTexts } from '../../../ui';
-import { useIsOnline } from '../../sync';
+import { Dialog, FormField, Text, useSchemaForm, useTexts } from '../../../ui';
+import { RequestButton } from '../../requests/request-button';
 import { SaveActions } from '../save-actions';
 import { useCatalogMutation } from '../use-catalog-mutation';
 import type { SeriesValues } from './series-form';
@@ -23,7 +23,6 @@ interface CopySeriesDialogProps {
 export function CopySeriesDialog({ values, onCreated, onClose }: CopySeriesDialogProps): ReactNode {
   const t = useTexts(seriesTexts);
   const getLabel = useTexts(itemFieldTerms);
-  const isOnline = useIsOnline();
   const [id] = useState(useServices().createId);
   const { control, handleSubmit, formState } = useSchemaForm(namesSchema, {
     code: '',
@@ -38,10 +37,9 @@ export function CopySeriesDialog({ values, onCreated, onClose }: CopySeriesDialo
   );
   const actions = (
     <SaveActions onCancel={onClose} error={createSeries.error}>
-      <Button
+      <RequestButton
         label={t('create')}
         variant="primary"
-        disabled={!isOnline}
         isBusy={createSeries.isPending}
         onPress={handleSubmit((names) => createSeries.mutate(names, { onSuccess: () => onCreated(id) }))}
       />

@@ -4,9 +4,8 @@ import { finishSurchargeTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { Field, Toggle, useLanguage, type ChoiceOption } from '../../../ui';
+import { Field, FormSelect, Toggle, useLanguage, type ChoiceOption } from '../../../ui';
 import { FieldGrid } from '../field-grid';
-import { FormSelect } from '../form-select';
 import type { SeriesForm } from './series-form';
 import { seriesTexts } from './texts';
 

@@ -9,12 +9,12 @@ import {
   createOptions,
   Field,
   FormField,
+  FormSelect,
   IconButton,
   Row,
   useLanguage,
   type ChoiceOption,
 } from '../../../ui';
-import { FormSelect } from '../form-select';
 import { AddItemButton } from './item-choice-fields';
 import type { SeriesForm } from './series-form';
 import { seriesTexts } from './texts';

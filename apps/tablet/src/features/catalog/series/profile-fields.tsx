@@ -3,8 +3,7 @@ import { commonTexts, roleTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FormField, Row, Text, useLanguage } from '../../../ui';
-import { FormSelect } from '../form-select';
+import { FormField, FormSelect, Row, Text, useLanguage } from '../../../ui';
 import { SIGNED_NUMBER_KEYBOARD } from '../signed-number-keyboard';
 import type { SeriesForm } from './series-form';
 import { seriesTexts } from './texts';

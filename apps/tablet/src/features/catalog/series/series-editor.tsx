@@ -7,8 +7,8 @@ import { ScrollView } from 'react-native';
 
 import { Screen, useAppNavigation } from '../../../navigation';
 import { Button, Dialog, Row, Stack, Text, useLanguage, useLayout } from '../../../ui';
+import { RequestButton } from '../../requests/request-button';
 import { useFormatters } from '../../session';
-import { useIsOnline } from '../../sync';
 import { pickChangedFields } from '../pick-changed-fields';
 import { SaveActions } from '../save-actions';
 import { SidePane } from '../side-pane';
@@ -35,7 +35,6 @@ export function SeriesEditor({
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   const { isWide, isPhone } = useLayout();
-  const isOnline = useIsOnline();
   const [isSampleOpen, setIsSampleOpen] = useState(false);
   const [isCopying, setIsCopying] = useState(false);
 
@@ -78,10 +77,10 @@ export function SeriesEditor({
         </Stack>
       )}
       {!isWide && <Button label={t('parts')} onPress={() => setIsSampleOpen(true)} />}
-      <Button
+      <RequestButton
         label={commonTexts[language](updateSeries.isSuccess && !isDirty ? 'saved' : 'save')}
         variant="primary"
-        disabled={!isOnline || !isDirty}
+        disabled={!isDirty}
         isBusy={updateSeries.isPending}
         onPress={form.handleSubmit(saveValues)}
       />

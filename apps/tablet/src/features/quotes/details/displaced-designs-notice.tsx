@@ -2,16 +2,15 @@ import { quoteRoutes } from '@pergola/api/routes/quotes';
 import type { QuoteDetails } from '@pergola/domain/quotes';
 import type { ReactNode } from 'react';
 
-import { Button, ErrorNotice, Notice, useTexts } from '../../../ui';
+import { ErrorNotice, Notice, useTexts } from '../../../ui';
 import { OfflineText } from '../../requests/offline-reason';
+import { RequestButton } from '../../requests/request-button';
 import { usePermission } from '../../session';
-import { useIsOnline } from '../../sync';
 import { useQuoteMutation } from '../use-quote-mutation';
 import { detailsTexts } from './details-texts';
 
 export function DisplacedDesignsNotice({ quote }: { quote: QuoteDetails }): ReactNode {
   const t = useTexts(detailsTexts);
-  const isOnline = useIsOnline();
   const canEditQuote = usePermission('quotes.edit');
   const canEditDesign = usePermission('design.edit');
   const restore = useQuoteMutation((api) =>
@@ -22,12 +21,7 @@ export function DisplacedDesignsNotice({ quote }: { quote: QuoteDetails }): Reac
     <>
       <Notice message={t('displacedDesigns')}>
         <OfflineText />
-        <Button
-          label={t('restoreDisplaced')}
-          disabled={!isOnline}
-          isBusy={restore.isPending}
-          onPress={restore.mutate}
-        />
+        <RequestButton label={t('restoreDisplaced')} isBusy={restore.isPending} onPress={restore.mutate} />
       </Notice>
       <ErrorNotice error={restore.error} />
     </>

@@ -8,8 +8,9 @@ import {
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Panel, Row, Stack, Text, useTexts } from '../../../ui';
+import { Panel, Row, Stack, Text, useTexts } from '../../../ui';
 import { OfflineText } from '../../requests/offline-reason';
+import { RequestButton } from '../../requests/request-button';
 import { useFormatters, usePermission } from '../../session';
 import { useIsOnline } from '../../sync';
 import { LedgerEntryDialog } from './ledger-entry-dialog';
@@ -61,11 +62,10 @@ export function LedgerPanel({ quote }: { quote: QuoteDetails }): ReactNode {
         {canRecord && (
           <Row gap="sm" padding="lg" wrap>
             {LEDGER_ENTRY_KINDS.filter((kind) => kind !== 'refund' || hasPayment).map((kind) => (
-              <Button
+              <RequestButton
                 key={kind}
                 label={t(`${kind}Action`)}
                 variant={isDue[kind] ? 'primary' : 'secondary'}
-                disabled={!isOnline}
                 onPress={() => setNewEntryKind(kind)}
               />
             ))}

@@ -10,7 +10,7 @@ import { LANGUAGES } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { ChoiceGroup, createOptions, FormField, Panel, Row, useTexts } from '../../../ui';
+import { createOptions, FormChoiceGroup, FormField, Panel, Row, useTexts } from '../../../ui';
 import { quoteEditorTexts } from './editor-texts';
 import { PictureField } from './picture-field';
 import { usePictureReset } from './use-picture-reset';
@@ -26,24 +26,24 @@ export function DocumentPanel({ form, project, quotes }: DocumentPanelProps): Re
   const tField = useTexts(quoteFieldTexts);
   const isPictureOutdated = usePictureReset(form, project, quotes);
   const { control, setValue } = form;
-  const [language, layout, snapshotId] = useWatch({ control, name: ['language', 'layout', 'snapshotId'] });
+  const snapshotId = useWatch({ control, name: 'snapshotId' });
   return (
     <Panel title={t('document')}>
       <Row align="flex-start">
-        <ChoiceGroup
+        <FormChoiceGroup
+          control={control}
+          name="language"
           label={tField('language')}
           options={createOptions(LANGUAGES, tField)}
-          value={language}
-          onChange={(value) => setValue('language', value)}
           grow
         />
         <FormField control={control} name="validDays" kind="integer" label={tField('validDays')} grow />
       </Row>
-      <ChoiceGroup
+      <FormChoiceGroup
+        control={control}
+        name="layout"
         label={tField('layout')}
         options={createOptions(QUOTE_LAYOUTS, tField)}
-        value={layout}
-        onChange={(value) => setValue('layout', value)}
       />
       <PictureField
         projectId={project.id}

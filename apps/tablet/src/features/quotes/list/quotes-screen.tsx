@@ -27,8 +27,8 @@ import {
   useTexts,
 } from '../../../ui';
 import { OfflineText } from '../../requests/offline-reason';
+import { RequestButton } from '../../requests/request-button';
 import { useSession } from '../../session';
-import { useIsOnline } from '../../sync';
 import { listTexts } from './list-texts';
 import { MonthlyChart } from './monthly-chart';
 import { QuoteRow } from './quote-row';
@@ -53,7 +53,6 @@ export function QuotesScreen(): ReactNode {
   const { api, isReadOnly } = useSession();
   const { isPhone } = useLayout();
   const { sharing } = useServices();
-  const isOnline = useIsOnline();
   const [filter, setFilter] = useState<QuoteFilter>();
   const [searchText, setSearchText] = useState('');
   const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
@@ -121,11 +120,10 @@ export function QuotesScreen(): ReactNode {
         !isReadOnly && (
           <>
             <OfflineText variant="caption" />
-            <Button
+            <RequestButton
               label={t('export')}
               icon={Download}
               isLabelHidden={isPhone}
-              disabled={!isOnline}
               isBusy={exportList.isPending}
               onPress={exportList.mutate}
             />

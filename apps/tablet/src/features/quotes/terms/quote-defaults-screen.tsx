@@ -2,12 +2,13 @@ import { quoteRoutes } from '@pergola/api/routes/quotes';
 import { QUOTE_LAYOUTS, quoteFieldTexts, type QuoteDefaults } from '@pergola/domain/quotes';
 import { LANGUAGES } from '@pergola/locale';
 import { useState, type ReactNode } from 'react';
-import { Controller, FormProvider } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 
 import { Screen } from '../../../navigation';
 import {
   ChoiceGroup,
   createOptions,
+  FormChoiceGroup,
   FormField,
   Notice,
   Panel,
@@ -51,17 +52,11 @@ function DefaultsForm({ defaults, isStarter }: { defaults: QuoteDefaults; isStar
       {isStarter && <Notice tone="warning" message={t('starter')} />}
       <Panel>
         <FormField control={form.control} name="validDays" kind="integer" label={tField('validDays')} />
-        <Controller
+        <FormChoiceGroup
           control={form.control}
           name="layout"
-          render={({ field: { value, onChange } }) => (
-            <ChoiceGroup
-              label={tField('layout')}
-              options={createOptions(QUOTE_LAYOUTS, tField)}
-              value={value}
-              onChange={onChange}
-            />
-          )}
+          label={tField('layout')}
+          options={createOptions(QUOTE_LAYOUTS, tField)}
         />
       </Panel>
       <Panel title={t('terms')}>

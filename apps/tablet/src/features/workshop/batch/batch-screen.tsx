@@ -92,7 +92,7 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
       </Screen>
     );
   }
-  const heldJobs = jobs.filter((job) => job.needsReissue && status === 'ready');
+  const jobsAwaitingReissue = jobs.filter((job) => job.needsReissue && status === 'ready');
   const footer =
     tab === 'purchases' ? (
       <PurchaseFooter batch={batch} />
@@ -101,7 +101,7 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
     );
   return (
     <Screen {...header} layout="list" footer={footer}>
-      {heldJobs.map(({ workOrderNumber }) => (
+      {jobsAwaitingReissue.map(({ workOrderNumber }) => (
         <Notice
           key={workOrderNumber}
           tone="warning"

@@ -1,27 +1,26 @@
 import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { productionTexts } from '@pergola/documents/saw-list';
 import type { Batch } from '@pergola/domain/workshop';
-import { commonTexts } from '@pergola/locale';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../../services';
-import { Button, ErrorNotice, Row, Stack, Text, useLanguage, useTexts } from '../../../ui';
+import { ErrorNotice, Row, Stack, Text, useLanguage, useTexts } from '../../../ui';
+import { useOfflineReason } from '../../requests/offline-reason';
+import { RequestButton } from '../../requests/request-button';
 import { useApi } from '../../session';
-import { useIsOnline } from '../../sync';
 import { batchTexts } from './texts';
 
 const FORMATS = ['xlsx', 'pdf'] as const;
 
 export function PurchaseFooter({ batch: { id, number } }: { batch: Batch }): ReactNode {
   const t = useTexts(batchTexts);
-  const tCommon = useTexts(commonTexts);
   const tProduction = useTexts(productionTexts);
   const language = useLanguage();
   const api = useApi();
   const { sharing } = useServices();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const exportList = useMutation({
     async mutationFn(format: (typeof FORMATS)[number]) {
       const file = await api.call(workshopRoutes.exportBatchPurchases, {
@@ -39,14 +38,13 @@ export function PurchaseFooter({ batch: { id, number } }: { batch: Batch }): Rea
       <ErrorNotice error={exportList.error} />
       <Row gap="sm" justify="flex-end" wrap>
         <Text variant="caption" color="textMuted" style={styles.hint}>
-          {isOnline ? t('purchaseHint') : tCommon('needsConnection')}
+          {offlineReason ?? t('purchaseHint')}
         </Text>
         {FORMATS.map((format) => (
-          <Button
+          <RequestButton
             key={format}
             variant={format === 'pdf' ? 'primary' : 'secondary'}
             label={t(`export-${format}`)}
-            disabled={!isOnline}
             isBusy={exportList.isPending && exportList.variables === format}
             onPress={() => exportList.mutate(format)}
           />

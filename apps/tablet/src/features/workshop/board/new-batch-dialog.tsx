@@ -61,9 +61,9 @@ export function NewBatchDialog({ jobs, onClose }: { jobs: Job[]; onClose: () => 
             ...describeDates(job, language),
           ])}
           value={workOrderIds.includes(workOrder.id)}
-          onChange={(isChosen) =>
+          onChange={(isSelected) =>
             setWorkOrderIds(
-              isChosen ? [...workOrderIds, workOrder.id] : workOrderIds.filter((id) => id !== workOrder.id),
+              isSelected ? [...workOrderIds, workOrder.id] : workOrderIds.filter((id) => id !== workOrder.id),
             )
           }
         />

@@ -7,10 +7,11 @@ import { useController } from 'react-hook-form';
 
 import { useServices } from '../../../services';
 import {
-  ChoiceGroup,
+  FormChoiceGroup,
   FormField,
+  FormLengthField,
+  FormSelect,
   Row,
-  Select,
   Stack,
   Toggle,
   useLanguage,
@@ -21,7 +22,6 @@ import { useCatalog } from '../../catalog/use-catalog';
 import { SwatchPicker } from '../../editor/design-controls/swatch-picker';
 import { RequestDialog } from '../../requests/request-dialog';
 import { useWorkshopMutation } from '../workshop-queries';
-import { FormLengthField } from './form-length-field';
 import { rackTexts } from './texts';
 
 const DEFAULT_COATING = { finish: RAL_SWATCHES[0].finish, colorCode: RAL_SWATCHES[0].colorCode };
@@ -47,9 +47,7 @@ export function AddStockDialog({ previousStock, onAdded, onClose }: AddStockDial
     lengthMm: undefined,
     count: 1,
   });
-  const itemId = useController({ control, name: 'itemId' }).field;
   const coating = useController({ control, name: 'coating' }).field;
-  const isOffcut = useController({ control, name: 'isOffcut' }).field;
   const add = useWorkshopMutation((api, body: RackStock) =>
     api.call(workshopRoutes.addRackStock, { body, idempotencyKey }),
   );
@@ -74,19 +72,13 @@ export function AddStockDialog({ previousStock, onAdded, onClose }: AddStockDial
       onSubmit={handleSubmit((stock) => add.mutate(stock, { onSuccess: () => onAdded(stock) }))}
       onClose={onClose}
     >
-      <Select
-        label={t('profile')}
-        options={profileOptions}
-        value={itemId.value}
-        error={formState.errors.itemId?.message}
-        onChange={itemId.onChange}
-      />
-      <ChoiceGroup
+      <FormSelect control={control} name="itemId" label={t('profile')} options={profileOptions} />
+      <FormChoiceGroup
+        control={control}
+        name="isOffcut"
         label={t('kind')}
         isLabelHidden
         options={kindOptions}
-        value={isOffcut.value}
-        onChange={isOffcut.onChange}
       />
       <Row align="flex-start">
         <Stack grow>

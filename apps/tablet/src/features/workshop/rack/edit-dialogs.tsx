@@ -3,10 +3,9 @@ import type { RackItem } from '@pergola/domain/workshop';
 import { commonTexts, getLocalizedName } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
-import { FormField, useLanguage, useSchemaForm, useTexts, ValueRow } from '../../../ui';
+import { FormField, FormLengthField, useLanguage, useSchemaForm, useTexts, ValueRow } from '../../../ui';
 import { RequestDialog } from '../../requests/request-dialog';
 import { useWorkshopMutation } from '../workshop-queries';
-import { FormLengthField } from './form-length-field';
 import { rackTexts } from './texts';
 
 export function CountDialog({ item, onClose }: { item: RackItem; onClose: () => void }): ReactNode {

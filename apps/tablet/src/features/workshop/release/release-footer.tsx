@@ -1,11 +1,11 @@
 import type { ReleaseDraft } from '@pergola/api/routes/workshop-work-orders';
-import { commonTexts } from '@pergola/locale';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Button, ErrorNotice, Row, Stack, Text, useLayout, useTexts } from '../../../ui';
+import { Badge, ErrorNotice, Row, Stack, Text, useLayout, useTexts } from '../../../ui';
+import { useOfflineReason } from '../../requests/offline-reason';
+import { RequestButton } from '../../requests/request-button';
 import { useFormatters } from '../../session';
-import { useIsOnline } from '../../sync';
 import { releaseTexts } from './texts';
 
 interface ReleaseFooterProps {
@@ -17,10 +17,9 @@ interface ReleaseFooterProps {
 
 export function ReleaseFooter({ deposit, revision, isBlocked, request }: ReleaseFooterProps): ReactNode {
   const t = useTexts(releaseTexts);
-  const tCommon = useTexts(commonTexts);
   const { formatMoney } = useFormatters();
   const { isPhone } = useLayout();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
 
   function describeDeposit(): string {
     if (deposit.isPaid) return t('depositPaid');
@@ -35,14 +34,14 @@ export function ReleaseFooter({ deposit, revision, isBlocked, request }: Release
         <Row gap="sm" wrap style={styles.status}>
           <Badge tone={deposit.isPaid ? 'success' : 'warning'} label={describeDeposit()} />
           <Text variant="label" color="textMuted">
-            {isOnline ? t('priceStays') : tCommon('needsConnection')}
+            {offlineReason ?? t('priceStays')}
           </Text>
         </Row>
-        <Button
+        <RequestButton
           variant="primary"
           label={revision === 1 ? t('release') : t('reissue', { revision })}
           grow={isPhone}
-          disabled={isBlocked || !isOnline}
+          disabled={isBlocked}
           isBusy={request.isPending}
           onPress={request.mutate}
         />

@@ -26,7 +26,7 @@ export function RecutDialog({ workOrder, part, onAdded, onClose }: RecutDialogPr
   // `part.mark` belongs to the revision that was on screen when the dialog opened.
   const [revision] = useState(workOrder.revision);
   const [count, setCount] = useState(1);
-  const [chosenId, setChosenId] = useState<string | null>();
+  const [selectedId, setSelectedId] = useState<string | null>();
 
   const rackOptions = listRecutSources(workOrder, { ...part, count }, rack.data?.items ?? []).map(
     ({ id, isOffcut, lengthMm }) => ({
@@ -35,7 +35,7 @@ export function RecutDialog({ workOrder, part, onAdded, onClose }: RecutDialogPr
     }),
   );
   const options = [...rackOptions, { value: null, label: t('newBar', { lengthMm: part.stockMm }) }];
-  const rackItemId = (options.find(({ value }) => value === chosenId) ?? rackOptions[0])?.value ?? null;
+  const rackItemId = (options.find(({ value }) => value === selectedId) ?? rackOptions[0])?.value ?? null;
   const body = { revision, mark: part.mark, count, rackItemId };
   const add = useWorkshopMutation(
     (api) => api.call(workshopRoutes.addRecut, { params: { id: workOrder.id }, body, idempotencyKey }),
@@ -65,7 +65,7 @@ export function RecutDialog({ workOrder, part, onAdded, onClose }: RecutDialogPr
             hint={rackOptions.length === 0 ? t('nothingOnRack') : undefined}
             options={options}
             value={rackItemId}
-            onChange={setChosenId}
+            onChange={setSelectedId}
           />
         )}
       </QueryView>

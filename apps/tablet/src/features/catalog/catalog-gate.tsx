@@ -1,8 +1,8 @@
 import type { Catalog } from '@pergola/engine';
 import type { ReactNode } from 'react';
 
-import { useCatalog } from '../catalog/use-catalog';
 import { PendingScreen } from '../requests/pending-screen';
+import { useCatalog } from './use-catalog';
 
 interface CatalogGateProps {
   title: string;
