@@ -5,28 +5,25 @@ import sharp from 'sharp';
 
 import { assignCustomRole, getMailLink, waitForMail } from '../support/accounts';
 import { expect, openSection, submitSignIn, test } from '../support/browser-test';
+import { clickLastButton } from '../support/editor';
 import { createTestCompany, TEST_PASSWORD } from '../support/test-company';
 
-function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function chooseMemberAction(page, email, action) {
-  await clickButton(page.getByTestId(`member-${email}`), /More actions/);
-  await clickButton(page.getByRole('dialog'), action);
+  await clickLastButton(page.getByTestId(`member-${email}`), /More actions/);
+  await clickLastButton(page.getByRole('dialog'), action);
 }
 
 test('a forgotten password is replaced through the mailed link', async ({ page, server, company }) => {
   const email = company.getEmail('sales');
   await page.goto('/');
   await page.getByLabel('Email').fill(email);
-  await clickButton(page, 'Forgot your password?');
-  await clickButton(page, 'Send the link');
+  await clickLastButton(page, 'Forgot your password?');
+  await clickLastButton(page, 'Send the link');
   await expect(page.getByText('Check your email')).toBeVisible();
 
   await page.goto(getMailLink(await waitForMail(server, email)));
   await page.getByLabel('New password').fill('a new long password');
-  await clickButton(page, 'Save the password');
+  await clickLastButton(page, 'Save the password');
   await page.getByRole('link', { name: 'Open Pergola' }).click();
   await submitSignIn(page, email, 'a new long password');
   await expect(page.getByRole('navigation')).toBeVisible();
@@ -38,16 +35,16 @@ test('the owner makes a role and assigns it, and the list shows what it may do',
   signIn,
 }) => {
   await signIn('owner', '/app/settings/team');
-  await clickButton(page, 'New role');
+  await clickLastButton(page, 'New role');
   await expect(page.getByRole('switch')).toHaveCount(30);
   await page.getByLabel('Role name').fill('Estimator');
   await page.getByRole('switch', { name: 'Draft, generate and send quotes' }).click();
   await expect(page.getByRole('switch', { name: 'See the bill of quantities' })).toBeChecked();
-  await clickButton(page, 'Save');
+  await clickLastButton(page, 'Save');
 
   await chooseMemberAction(page, company.getEmail('production'), 'Change role');
   await page.getByRole('radio', { name: 'Estimator' }).click();
-  await clickButton(page, 'Save');
+  await clickLastButton(page, 'Save');
 
   const row = page.getByTestId(`member-${company.getEmail('production')}`);
   await expect(row.getByLabel('Quote: allowed')).toBeVisible();
@@ -63,7 +60,7 @@ test('a member who may only manage the team gets a usable app with no other acti
   await signIn('sales');
   await expect(page.getByRole('navigation').getByRole('button')).toHaveText(['Settings']);
 
-  await clickButton(page, /^Team/);
+  await clickLastButton(page, /^Team/);
   await expect(page.getByTestId(`member-${company.getEmail('production')}`)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Invite|^More actions/ })).toHaveCount(0);
 });
@@ -75,9 +72,9 @@ test('after handing over ownership, the former owner has only their new role', a
 }) => {
   await signIn('owner', '/app/settings/team');
   await chooseMemberAction(page, company.getEmail('sales'), 'Hand over ownership');
-  await clickButton(page, /^Your role afterwards/);
+  await clickLastButton(page, /^Your role afterwards/);
   await page.getByRole('radio', { name: 'Bookkeeper' }).click();
-  await clickButton(page.getByRole('dialog'), 'Hand over ownership');
+  await clickLastButton(page.getByRole('dialog'), 'Hand over ownership');
 
   await openSection(page, 'Settings');
   await expect(page.getByText('Your role: Bookkeeper')).toBeVisible();
@@ -98,13 +95,13 @@ test('saving the profile keeps typed text across a logo upload, and leaves a mov
     .toBuffer();
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    clickButton(page, 'Add a logo'),
+    clickLastButton(page, 'Add a logo'),
   ]);
   await fileChooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
   await expect(page.getByLabel('Company logo')).toBeVisible();
 
   await api.call(companyRoutes.updateCompany, { body: { nextQuoteNo: 7 } });
-  await clickButton(page, 'Save');
+  await clickLastButton(page, 'Save');
   await expect(page.getByText('Saved')).toBeVisible();
   const { memberships } = await api.call(authRoutes.getAccount);
   expect(memberships[0].company).toMatchObject({ defaultVatPct: '17.5', nextQuoteNo: 7 });
@@ -121,12 +118,12 @@ test('a user joins a second company and switches between the two', async ({
   await (await otherCompany.signIn('owner')).call(teamRoutes.inviteMember, { body });
   await signIn('sales');
   await page.goto(getMailLink(await waitForMail(server, body.email)));
-  await clickButton(page, 'Join the team');
+  await clickLastButton(page, 'Join the team');
   await page.getByRole('link', { name: 'Open Pergola' }).click();
 
   await openSection(page, 'Settings');
-  await clickButton(page, 'Switch company');
-  await clickButton(page, /^Other Pergolas/);
+  await clickLastButton(page, 'Switch company');
+  await clickLastButton(page, /^Other Pergolas/);
   await openSection(page, 'Settings');
   await expect(page.getByRole('heading', { name: 'Other Pergolas' })).toBeVisible();
   await expect(page.getByText('Your role: Bookkeeper')).toBeVisible();
@@ -134,17 +131,17 @@ test('a user joins a second company and switches between the two', async ({
 
 test('after a sign-out, the next sign-in opens Projects', async ({ page, company, signIn }) => {
   await signIn('owner', '/app/settings');
-  await clickButton(page, 'Sign out');
-  await clickButton(page.getByRole('dialog'), 'Sign out');
+  await clickLastButton(page, 'Sign out');
+  await clickLastButton(page.getByRole('dialog'), 'Sign out');
   await submitSignIn(page, company.getEmail('sales'));
   await expect(page.getByRole('heading', { name: 'Projects', exact: true })).toBeVisible();
 });
 
 test('a deleted account can no longer sign in', async ({ page, company, signIn }) => {
   await signIn('sales', '/app/settings');
-  await clickButton(page, 'Delete account');
+  await clickLastButton(page, 'Delete account');
   await page.getByLabel('Current password').fill(TEST_PASSWORD);
-  await clickButton(page.getByRole('dialog'), 'Delete account');
+  await clickLastButton(page.getByRole('dialog'), 'Delete account');
   await submitSignIn(page, company.getEmail('sales'));
   await expect(page.getByRole('alert')).toHaveText('Wrong email or password.');
 });

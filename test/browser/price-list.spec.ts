@@ -4,12 +4,9 @@ import { catalogRoutes } from '@pergola/api/routes/catalog';
 
 import { expect, openSection, test } from '../support/browser-test';
 import { getItem, getSeries, updateItem } from '../support/catalog';
+import { getButton } from '../support/editor';
 import { createTestProject } from '../support/projects';
 import { createSentQuote, getQuote } from '../support/quotes';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function chooseOption(page, label, optionName) {
   await page

@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { catalogRoutes } from '@pergola/api/routes/catalog';
 import { calculateProject, overrideLine } from '@pergola/engine';
-import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/browser-test';
+import { clickLastButton } from '../support/editor';
 import { changeDesign, createTestProject, getProject, updateProject } from '../support/projects';
 import {
   createDraft,
@@ -21,10 +21,6 @@ import { swipeAcross } from '../support/touch';
 
 test.use({ hasTouch: true });
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 test('a rep adds a second option, and the customer signs for the first on the tablet', async ({
   page,
   company,
@@ -35,15 +31,15 @@ test('a rep adds a second option, and the customer signs for the first on the ta
   await updateProject(api, projectId, changeDesign({ widthMm: 3500 }));
   await signIn('sales', `/app/projects/${projectId}/quote`);
 
-  await clickButton(page, 'Generate');
-  await clickButton(page, 'Mark as sent');
+  await clickLastButton(page, 'Generate');
+  await clickLastButton(page, 'Mark as sent');
   await page.getByRole('radio', { name: 'Add as an option' }).click();
-  await clickButton(page, 'Mark as sent');
+  await clickLastButton(page, 'Mark as sent');
   await expect(page.getByTestId('quote-footer')).toContainText('Sent');
 
-  await clickButton(page, /^Quote 1/);
+  await clickLastButton(page, /^Quote 1/);
   await expect(page.getByRole('heading', { name: 'What changed' })).toBeVisible();
-  await clickButton(page, 'Sign now');
+  await clickLastButton(page, 'Sign now');
   await swipeAcross(page, '[data-testid=signature-pad]');
   await page.getByRole('button', { name: 'Accept and sign' }).tap();
 
@@ -78,11 +74,11 @@ test('a bookkeeper finds an accepted quote and invoices its deposit', async ({ p
   await signIn('bookkeeper', '/app/quotes');
 
   await page.getByRole('radio', { name: 'Accepted, not invoiced (1)' }).click();
-  await clickButton(page, /Dana Cohen/);
-  await clickButton(page, 'Record an invoice');
+  await clickLastButton(page, /Dana Cohen/);
+  await clickLastButton(page, 'Record an invoice');
   await page.getByLabel('Invoice number').fill('7001');
-  await clickButton(page, /^50%/);
-  await clickButton(page, 'Save');
+  await clickLastButton(page, /^50%/);
+  await clickLastButton(page, 'Save');
 
   await expect(page.getByTestId('balance-invoiced')).toHaveText('₪5,900.00');
   await expect(page.getByTestId('balance-owed')).toHaveText('₪11,800.00');
@@ -97,15 +93,15 @@ test('a price typed offline is kept, a lost reply uses one number, and the PDF s
   const api = await company.signIn('sales');
   const project = await createProjectWithSubtotal(api, '13000');
   await signIn('sales', `/app/projects/${project.id}`);
-  await clickButton(page, 'Quote');
+  await clickLastButton(page, 'Quote');
   await expect(page.getByTitle('Preview')).toBeVisible();
 
   await test.step('type offline, leave at once and return', async () => {
     await context.setOffline(true);
     await page.getByLabel('Final price with VAT').fill('14000');
-    await clickButton(page, 'Back');
+    await clickLastButton(page, 'Back');
     await expect(page.getByText(/1 change/)).toBeVisible();
-    await clickButton(page, 'Quote');
+    await clickLastButton(page, 'Quote');
     await expect(page.getByTestId('quote-total')).toHaveText('₪14,000.00');
     await expect(page.getByText('Numbering needs a connection.')).toBeVisible();
     await context.setOffline(false);
@@ -116,8 +112,8 @@ test('a price typed offline is kept, a lost reply uses one number, and the PDF s
     await page.route('**/quotes/next-number', (route) => route.fetch().then(() => route.abort()), {
       times: 1,
     });
-    await clickButton(page, 'Generate');
-    await Promise.all([page.waitForEvent('download'), clickButton(page, 'Share')]);
+    await clickLastButton(page, 'Generate');
+    await Promise.all([page.waitForEvent('download'), clickLastButton(page, 'Share')]);
     await expect
       .poll(() => listProjectQuotes(api, project.id))
       .toMatchObject([{ number: 1, status: 'sent' }]);
@@ -125,7 +121,7 @@ test('a price typed offline is kept, a lost reply uses one number, and the PDF s
 
   await test.step('share offline', async () => {
     await context.setOffline(true);
-    const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Share')]);
+    const [download] = await Promise.all([page.waitForEvent('download'), clickLastButton(page, 'Share')]);
     expect(download.suggestedFilename()).toBe('Quote 1 - Dana Cohen.pdf');
   });
 });
@@ -148,12 +144,12 @@ test('Generate asks about a stale override, then shows what changed on the serve
     { times: 1 },
   );
 
-  await clickButton(page, 'Generate');
-  await clickButton(page, 'Reset');
-  await clickButton(page, 'Generate');
+  await clickLastButton(page, 'Generate');
+  await clickLastButton(page, 'Reset');
+  await clickLastButton(page, 'Generate');
 
   await expect(page.getByRole('dialog', { name: 'The quote has changed' })).toContainText('Cedar Street');
-  await clickButton(page, 'Generate with these');
+  await clickLastButton(page, 'Generate with these');
   await expect(page.getByRole('heading', { name: 'Quote 1' })).toBeVisible();
   expect((await getProject(api, project.id)).adjustments.lineOverrides).toEqual([]);
 });
@@ -164,14 +160,14 @@ test.describe('in Hebrew', () => {
   test('five taps lead from a new project to a shared, numbered PDF', async ({ page, signIn }) => {
     await signIn('sales');
 
-    await clickButton(page, 'פרויקט חדש');
+    await clickLastButton(page, 'פרויקט חדש');
     await page.getByLabel('שם הפרויקט').fill('פרגולה לחצר');
     await page.getByLabel('שם הלקוח').fill('דנה לוי');
-    await clickButton(page, 'יצירת פרויקט');
+    await clickLastButton(page, 'יצירת פרויקט');
     await page.getByRole('textbox', { name: 'רוחב', exact: true }).fill('5000');
-    await clickButton(page, 'הצעת מחיר');
-    await clickButton(page, 'הפקת הצעה');
-    const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'שיתוף')]);
+    await clickLastButton(page, 'הצעת מחיר');
+    await clickLastButton(page, 'הפקת הצעה');
+    const [download] = await Promise.all([page.waitForEvent('download'), clickLastButton(page, 'שיתוף')]);
 
     const [firstPage] = await readPdf(await readFile(await download.path()));
     expect(firstPage!.text).toContain('הצעת מחיר');
@@ -192,8 +188,8 @@ test("a discount that conflicts with another device's is reloaded, and editing c
   await createDraft(api, projectId, { id, discountPct: '10' });
 
   await discountField.fill('5');
-  await clickButton(page, /changed on another device/);
-  await clickButton(page, 'Reload');
+  await clickLastButton(page, /changed on another device/);
+  await clickLastButton(page, 'Reload');
   await expect(discountField).toHaveValue('10');
 
   await discountField.fill('12');

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { expect, openSection, test } from '../support/browser-test';
+import { getButton } from '../support/editor';
 import { getProject } from '../support/projects';
 import { readPdf } from '../support/read-pdf';
 import {
@@ -15,7 +16,7 @@ import {
 } from '../support/workshop';
 
 function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 async function confirmAction(page: Page, name: string) {

@@ -4,12 +4,9 @@ import { PERMISSIONS, PERMISSIONS_BY_AREA } from '@pergola/domain/permissions';
 import { describe, expect } from 'vitest';
 
 import { assignCustomRole, createEmail, findMember } from '../../support/accounts';
+import { expectProblem } from '../../support/expect-problem';
 import { test } from '../../support/server-test';
 import { createTestCompany } from '../../support/test-company';
-
-function expectProblem(request, code) {
-  return expect(request).rejects.toMatchObject({ code });
-}
 
 async function getMemberParams(api, company, role) {
   return { memberId: (await findMember(api, company.getEmail(role))).id };

@@ -13,6 +13,7 @@ import type { SystemRoleKey } from '@pergola/domain/permissions';
 import { describe, expect } from 'vitest';
 
 import { createAppleTransaction, signAsLocalStore } from '../../support/billing';
+import { expectProblem } from '../../support/expect-problem';
 import { changeDesign, createTestProject, getProject, updateProject } from '../../support/projects';
 import {
   createDraft,
@@ -25,10 +26,6 @@ import {
   listProjectQuotes,
 } from '../../support/quotes';
 import { IMPLEMENTATIONS } from './contract-test';
-
-function expectProblem(request: Promise<unknown>, code: string) {
-  return expect(request).rejects.toMatchObject({ code });
-}
 
 async function getMembership(api: ApiClient) {
   return (await api.call(authRoutes.getAccount)).memberships[0]!;

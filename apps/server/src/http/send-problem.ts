@@ -5,8 +5,8 @@ import { getErrorMessage, ProblemError } from '@pergola/domain/problems';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 
-const UNIQUE_VIOLATION = '23505';
-const DATA_EXCEPTION_CLASS = '22';
+import { DATA_EXCEPTION_CLASS, UNIQUE_VIOLATION } from '../db/error-codes';
+
 const HTTP_PARSE_ERROR_PREFIX = 'HPE_';
 const PROBLEM_CONTENT_TYPE = 'application/problem+json';
 const BYTES_PER_MB = 1024 * 1024;

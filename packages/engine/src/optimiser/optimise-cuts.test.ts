@@ -4,10 +4,10 @@ import { describe, expect, test } from 'vitest';
 import { firstFitDecreasing } from '../cutting/first-fit-decreasing';
 import { optimiseCuts } from './optimise-cuts';
 
-const sum = (values) => values.reduce((total, value) => total + value, 0);
+const sumValues = (values) => values.reduce((total, value) => total + value, 0);
 const listLengths = (parts) => parts.flatMap(({ lengthMm, count }) => Array(count).fill(lengthMm));
 
-function optimise(items, options = {}) {
+function optimiseItems(items, options = {}) {
   const parts = items.map(([count, lengthMm]) => ({ lengthMm, count }));
   return optimiseCuts({ parts, stock: [{ lengthMm: 6000 }], kerfMm: 4, ...options });
 }
@@ -17,7 +17,7 @@ function findLowestCostByBruteForce({ parts, stock, kerfMm, endTrimMm }) {
   const lengths = listLengths(parts);
   function assignPiece(pieceIndex, bars) {
     if (pieceIndex === lengths.length)
-      return sum(bars.map(({ supply }) => (supply.isOffcut ? 0 : Number(supply.price))));
+      return sumValues(bars.map(({ supply }) => (supply.isOffcut ? 0 : Number(supply.price))));
     const newBars = stock
       .filter((supply) => bars.filter((bar) => bar.supply === supply).length < (supply.count ?? Infinity))
       .map((supply) => ({ supply, freeMm: supply.lengthMm - (supply.isOffcut ? 0 : 2 * endTrimMm) }));
@@ -35,29 +35,29 @@ function findLowestCostByBruteForce({ parts, stock, kerfMm, endTrimMm }) {
 }
 
 test('a last piece that reaches the end of the bar needs no kerf', () => {
-  expect(optimise([[2, 2998]]).bars).toMatchObject([{ cutsMm: [2998, 2998], offcutMm: 0 }]);
+  expect(optimiseItems([[2, 2998]]).bars).toMatchObject([{ cutsMm: [2998, 2998], offcutMm: 0 }]);
 });
 
 test('two pieces that leave no room for the kerf take two bars', () => {
-  expect(optimise([[2, 2999]]).bars).toHaveLength(2);
+  expect(optimiseItems([[2, 2999]]).bars).toHaveLength(2);
 });
 
 test('a part fits between the end trims', () => {
-  expect(optimise([[1, 5980]], { endTrimMm: 10 }).bars).toHaveLength(1);
+  expect(optimiseItems([[1, 5980]], { endTrimMm: 10 }).bars).toHaveLength(1);
 });
 
 test('a part that the end trim rules out names the trim', () => {
-  expect(() => optimise([[1, 6000]], { endTrimMm: 10 })).toThrow('endTrimMm 10');
+  expect(() => optimiseItems([[1, 6000]], { endTrimMm: 10 })).toThrow('endTrimMm 10');
 });
 
 test('an offcut is used before a new bar', () => {
   const stock = [{ lengthMm: 6000 }, { lengthMm: 2500, count: 1, isOffcut: true }];
-  expect(optimise([[1, 2000]], { stock }).bars).toMatchObject([{ stockMm: 2500, offcutMm: 496 }]);
+  expect(optimiseItems([[1, 2000]], { stock }).bars).toMatchObject([{ stockMm: 2500, offcutMm: 496 }]);
 });
 
 test('the shortest sufficient offcut is used', () => {
   const stock = [4000, 2100, 3000].map((lengthMm) => ({ lengthMm, count: 1, isOffcut: true }));
-  expect(optimise([[1, 2000]], { stock }).bars).toMatchObject([{ stockMm: 2100 }]);
+  expect(optimiseItems([[1, 2000]], { stock }).bars).toMatchObject([{ stockMm: 2100 }]);
 });
 
 test('a longer bar is chosen when it is cheaper', () => {
@@ -65,11 +65,11 @@ test('a longer bar is chosen when it is cheaper', () => {
     { lengthMm: 6000, price: '120.00' },
     { lengthMm: 7000, price: '99.90' },
   ];
-  expect(optimise([[1, 5000]], { stock })).toMatchObject({ bars: [{ stockMm: 7000 }], cost: '99.90' });
+  expect(optimiseItems([[1, 5000]], { stock })).toMatchObject({ bars: [{ stockMm: 7000 }], cost: '99.90' });
 });
 
 test('30 × 1450 and 132 × 1004 take 27 bars of 7000, proven', () => {
-  const plan = optimise(
+  const plan = optimiseItems(
     [
       [30, 1450],
       [132, 1004],
@@ -81,7 +81,7 @@ test('30 × 1450 and 132 × 1004 take 27 bars of 7000, proven', () => {
 
 test('among plans with the fewest bars, the one with fewer saw set-ups is chosen', () => {
   expect(
-    optimise([
+    optimiseItems([
       [4, 2900],
       [4, 2500],
     ]).bars.map(({ cutsMm }) => cutsMm),
@@ -90,7 +90,7 @@ test('among plans with the fewest bars, the one with fewer saw set-ups is chosen
 
 test('among plans with equal set-ups, the one with less scrap is chosen', () => {
   // 3000 + 2700 would leave 292 of scrap; 3000 + 2000 leaves 992, which is kept.
-  const { bars } = optimise([
+  const { bars } = optimiseItems([
     [1, 3000],
     [1, 2700],
     [1, 2000],
@@ -99,11 +99,11 @@ test('among plans with equal set-ups, the one with less scrap is chosen', () => 
 });
 
 test('no parts need no bars', () => {
-  expect(optimise([])).toMatchObject({ bars: [], isOptimal: true });
+  expect(optimiseItems([])).toMatchObject({ bars: [], isOptimal: true });
 });
 
 test('a fractional length is refused', () => {
-  expect(() => optimise([[1, 10.5]])).toThrow('lengthMm must be a positive integer');
+  expect(() => optimiseItems([[1, 10.5]])).toThrow('lengthMm must be a positive integer');
 });
 
 describe('on generated jobs', () => {
@@ -128,8 +128,8 @@ describe('on generated jobs', () => {
 
   test('no bar is overfilled', () => {
     for (const { stockMm, cutsMm, offcutMm } of cases.flatMap(({ bars }) => bars)) {
-      expect(sum(cutsMm) + 4 * (cutsMm.length - 1)).toBeLessThanOrEqual(stockMm);
-      expect(offcutMm).toBe(Math.max(0, stockMm - sum(cutsMm) - 4 * cutsMm.length));
+      expect(sumValues(cutsMm) + 4 * (cutsMm.length - 1)).toBeLessThanOrEqual(stockMm);
+      expect(offcutMm).toBe(Math.max(0, stockMm - sumValues(cutsMm) - 4 * cutsMm.length));
     }
   });
 
@@ -143,7 +143,7 @@ describe('on generated jobs', () => {
   test('the cost never exceeds that of first-fit decreasing', () => {
     for (const { job, cost } of cases)
       expect(Number(cost)).toBeLessThanOrEqual(
-        sum(firstFitDecreasing(job).bars.map(({ stockMm }) => stockMm)),
+        sumValues(firstFitDecreasing(job).bars.map(({ stockMm }) => stockMm)),
       );
   });
 });

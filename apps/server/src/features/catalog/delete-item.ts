@@ -3,11 +3,10 @@ import { listSeriesItemIds } from '@pergola/engine';
 import { sql } from 'kysely';
 import pg from 'pg';
 
+import { FOREIGN_KEY_VIOLATION } from '../../db/error-codes';
 import type { MemberContext } from '../../http/handle';
 import { lockPriceList, recordPriceListChange } from './change-price-list';
 import { loadPriceList } from './load-price-list';
-
-const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Designs name items inside JSON, where no foreign key protects them. */
 async function isNamedByDesign({ transaction }: MemberContext, itemId: string): Promise<boolean> {

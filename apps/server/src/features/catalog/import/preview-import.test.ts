@@ -19,7 +19,7 @@ const STORED_BEAM = {
   unitCost: '40.00',
 };
 
-function preview(file, options = {}) {
+function previewFile(file, options = {}) {
   return previewImport({
     file: Buffer.from(file),
     options: { currency: 'ILS', defaultVatPct: '18', ...options },
@@ -28,11 +28,11 @@ function preview(file, options = {}) {
 }
 
 async function readFirstItem(file, options) {
-  return (await preview(file, options)).items[0];
+  return (await previewFile(file, options)).items[0];
 }
 
 async function listProblems(file, options) {
-  const { problems } = await preview(file, options);
+  const { problems } = await previewFile(file, options);
   return problems
     .filter(({ code }) => code !== 'incomplete-rows')
     .map(({ rowNumber, code }) => [rowNumber, code]);
@@ -201,12 +201,12 @@ describe('columns and rows', () => {
   });
 
   test('a changed row carries the stored item', async () => {
-    const { rows } = await preview('code,price\n00120,60');
+    const { rows } = await previewFile('code,price\n00120,60');
     expect(rows).toEqual([{ rowNumber: 2, status: 'changed', previous: STORED_BEAM }]);
   });
 
   test('an unclosed quote names its row', async () => {
-    await expect(preview('code,name,price\nA-1,"Beam,5\nA-2,Post,6')).rejects.toMatchObject({
+    await expect(previewFile('code,name,price\nA-1,"Beam,5\nA-2,Post,6')).rejects.toMatchObject({
       code: 'import-unclosed-quote',
       details: { rowNumber: 2 },
     });
@@ -217,12 +217,12 @@ describe('new items', () => {
   const COST_LIST = 'code,cost per kg\nN-1,20';
 
   test('an incomplete item is skipped', async () => {
-    const plan = planImport(await preview(COST_LIST), { forAllRows: {}, byCode: new Map() });
+    const plan = planImport(await previewFile(COST_LIST), { forAllRows: {}, byCode: new Map() });
     expect(plan).toMatchObject({ items: [], skippedRowCount: 1 });
   });
 
   test('answers complete an item and convert its cost', async () => {
-    const { items } = planImport(await preview(COST_LIST), {
+    const { items } = planImport(await previewFile(COST_LIST), {
       forAllRows: { category: 'profiles', unit: 'm', markupPct: '50' },
       byCode: new Map([['N-1', { nameHe: 'קורה', unitWeightKg: '2' }]]),
     });
@@ -243,7 +243,7 @@ describe('workbooks and limits', () => {
       { sheet: 'Profiles', data },
       { sheet: 'Screws', data },
     ]).toBuffer();
-    expect(await preview(workbook)).toMatchObject({
+    expect(await previewFile(workbook)).toMatchObject({
       sheetIndex: 1,
       items: [{ unitPrice: '0.30' }],
       problems: [{ code: 'other-sheets', value: 'Screws' }],
@@ -251,21 +251,23 @@ describe('workbooks and limits', () => {
   });
 
   test('more than 50,000 rows are refused', async () => {
-    await expect(preview(`code,price\n${'A,1\n'.repeat(50_001)}`)).rejects.toThrow('import-too-many-rows');
+    await expect(previewFile(`code,price\n${'A,1\n'.repeat(50_001)}`)).rejects.toThrow(
+      'import-too-many-rows',
+    );
   });
 
   test('a workbook that unpacks past 10 MB is refused', async () => {
     const workbook = await createWorkbook((xml) => xml + ' '.repeat(10 * 1024 * 1024));
-    await expect(preview(workbook)).rejects.toThrow('import-unpacked-too-large');
+    await expect(previewFile(workbook)).rejects.toThrow('import-unpacked-too-large');
   });
 
   test('a workbook with a row number in the billions is refused', async () => {
     const workbook = await createWorkbook((xml) => xml.replace('<row r="2"', '<row r="4000000000"'));
-    await expect(preview(workbook)).rejects.toThrow('import-too-many-rows');
+    await expect(previewFile(workbook)).rejects.toThrow('import-too-many-rows');
   });
 
   test('a truncated workbook is refused', async () => {
     const workbook = await createWorkbook((xml) => xml);
-    await expect(preview(workbook.slice(0, 500))).rejects.toThrow('import-unsupported-format');
+    await expect(previewFile(workbook.slice(0, 500))).rejects.toThrow('import-unsupported-format');
   });
 });

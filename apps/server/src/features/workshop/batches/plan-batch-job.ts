@@ -78,4 +78,4 @@ async function planBatch(reference: BatchReference, services: Services): Promise
   }
 }
 
-export const planBatchJob: Job<BatchReference> = { name: 'plan-batch', isLongRunning: true, run: planBatch };
+export const planBatchJob: Job<BatchReference> = { name: 'plan_batch', isLongRunning: true, run: planBatch };

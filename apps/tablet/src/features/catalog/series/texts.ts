@@ -45,7 +45,6 @@ export const seriesTexts = defineTexts({
   roof: { en: 'Roof', he: 'קירוי' },
   width: { en: 'Width', he: 'רוחב' },
   depth: { en: 'Depth', he: 'יציאה' },
-  materials: { en: 'Materials', he: 'חומרים' },
   parts: { en: 'Parts', he: 'חלקים' },
   invalidDraft: {
     en: 'Correct the marked fields to see the sample.',
