@@ -2,7 +2,7 @@ import type { Assembly, DimensionField, PostPosition } from '@pergola/engine';
 import Box from 'lucide-react-native/icons/box';
 import Grid from 'lucide-react-native/icons/columns-3';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
-import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceGroup, EmptyState, IconButton, SPACING, useTexts } from '../../ui';
@@ -49,16 +49,6 @@ const PictureSwitch = memo(function PictureSwitch({
   );
 });
 
-/** Rebuilds its meshes after the keystroke has been painted. */
-function ModelView({ assembly }: { assembly: Assembly }): ReactNode {
-  const deferredAssembly = useDeferredValue(assembly);
-  return (
-    <View style={StyleSheet.absoluteFill}>
-      <AssemblyPreview assembly={deferredAssembly} />
-    </View>
-  );
-}
-
 interface DesignPictureProps {
   assembly: Assembly;
   isCompact: boolean;
@@ -84,7 +74,9 @@ export const DesignPicture = memo(function DesignPicture({
           <PlanView assembly={assembly} {...planProps} />
         </View>
       ) : (
-        <ModelView assembly={assembly} />
+        <View style={StyleSheet.absoluteFill}>
+          <AssemblyPreview assembly={assembly} />
+        </View>
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { APPROVED_STATUSES, type Project } from '@pergola/domain/projects';
+import { APPROVED_STATUSES, getContent, type ProjectContent } from '@pergola/domain/projects';
 import { applyFix, type Catalog, type Design } from '@pergola/engine';
 import { getPergolaName } from '@pergola/locale';
 import { useAtom } from 'jotai';
@@ -35,21 +35,26 @@ interface EditorBodyProps {
   calculate: Calculator;
 }
 
-// Memoised, because the project's save state changes after each edit.
+type CalculatedBodyProps = EditorBodyProps & ProjectContent & { isAccepted: boolean };
+
+// It takes the project's content alone, so that a save and the server's new version do not render it.
 const CalculatedBody = memo(function CalculatedBody({
-  project,
+  projectId,
   catalog,
   calculate,
-}: EditorBodyProps & { project: Project }): ReactNode {
-  const { name, customerName, customerPhone, siteAddress, designs, adjustments } = project;
+  isAccepted,
+  designs,
+  adjustments,
+  ...details
+}: CalculatedBodyProps): ReactNode {
   const language = useLanguage();
   const { hasLinksInTotalBar } = useEditorArrangement();
   const [selectedDesignId, selectDesign] = useAtom(selectedDesignIdAtom);
-  const editProject = useEditProject(project.id);
+  const editProject = useEditProject(projectId);
   const calculation = useMemo(() => calculate({ designs, adjustments }), [calculate, designs, adjustments]);
   const problems = useSettledProblems(calculation.problems);
 
-  const design = getSelectedDesign(project, selectedDesignId);
+  const design = getSelectedDesign(designs, selectedDesignId);
   const assembly = calculation.assemblies.find(({ designId }) => designId === design.id);
   if (assembly === undefined) throw new Error(`The calculation has no assembly for design ${design.id}`);
 
@@ -63,7 +68,7 @@ const CalculatedBody = memo(function CalculatedBody({
 
   const links = (
     <ProjectLinks
-      projectId={project.id}
+      projectId={projectId}
       designId={designs.length > 1 ? design.id : undefined}
       isInTotalBar={hasLinksInTotalBar}
     />
@@ -77,12 +82,12 @@ const CalculatedBody = memo(function CalculatedBody({
       advice={calculation.advice.filter(({ designId }) => designId === design.id)}
       onChange={replaceDesign}
       footer={
-        <TotalBar projectId={project.id} calculation={calculation} links={hasLinksInTotalBar && links} />
+        <TotalBar projectId={projectId} calculation={calculation} links={hasLinksInTotalBar && links} />
       }
       problemBar={
         problems.length > 0 && (
           <ProblemBar
-            projectId={project.id}
+            projectId={projectId}
             problems={problems}
             selectedDesignId={design.id}
             getDesignName={(designId) => getPergolaName(designs, designId, language)}
@@ -93,8 +98,8 @@ const CalculatedBody = memo(function CalculatedBody({
       }
     >
       {!hasLinksInTotalBar && links}
-      {APPROVED_STATUSES.includes(project.status) && <AcceptedNotice />}
-      <CustomerSection {...{ name, customerName, customerPhone, siteAddress }} editProject={editProject} />
+      {isAccepted && <AcceptedNotice />}
+      <CustomerSection {...details} editProject={editProject} />
       {(designs.length > 1 || design.name !== '') && (
         <PergolaTabs
           options={designs.map(({ id }) => ({ value: id, label: getPergolaName(designs, id, language) }))}
@@ -110,5 +115,13 @@ const CalculatedBody = memo(function CalculatedBody({
 
 export function EditorBody(props: EditorBodyProps): ReactNode {
   const { project } = useProject(props.projectId);
-  return project && <CalculatedBody {...props} project={project} />;
+  return (
+    project && (
+      <CalculatedBody
+        {...props}
+        {...getContent(project)}
+        isAccepted={APPROVED_STATUSES.includes(project.status)}
+      />
+    )
+  );
 }

@@ -75,7 +75,7 @@ export function EditorMenu({ projectId, catalog }: { projectId: string; catalog:
 
   function openDesignDialog(kind: 'remove' | 'template'): void {
     const project = readProject();
-    const design = getSelectedDesign(project, selectedDesignId);
+    const design = getSelectedDesign(project.designs, selectedDesignId);
     setOpenDialog({ kind, design, designName: getPergolaName(project.designs, design.id, language) });
   }
 
@@ -115,7 +115,7 @@ export function EditorMenu({ projectId, catalog }: { projectId: string; catalog:
     canAddPergola && {
       label: t('duplicatePergola'),
       icon: CopyPlus,
-      onPress: () => addPergola(getSelectedDesign(readProject(), selectedDesignId)),
+      onPress: () => addPergola(getSelectedDesign(readProject().designs, selectedDesignId)),
     },
     canRemovePergola && {
       label: t('removePergola'),

@@ -17,7 +17,7 @@ function Total({ calculation, align }: { calculation: Calculation; align: 'start
   const { total } = quoteTotals({ lineTotals: [subtotal], discountPct: '0', vatPct: defaultVatPct });
   return (
     <Stack gap="none" grow>
-      <Row gap="xs" align="baseline" justify={`flex-${align}`}>
+      <Row wrap gap="xs" align="baseline" justify={`flex-${align}`}>
         <Text variant="title" color="onRail" testID="editor-total">
           {isQuotable ? formatMoney(subtotal) : '—'}
         </Text>

@@ -105,9 +105,13 @@ const DimensionInput = memo(function DimensionInput({
   registerInput,
   onFocusChange,
 }: DimensionInputProps): ReactNode {
+  const setInput = useCallback(
+    (input: TextInput | null) => registerInput(field, input),
+    [field, registerInput],
+  );
   return (
     <DesignLengthField
-      ref={(input) => registerInput(field, input)}
+      ref={setInput}
       label={label}
       value={valueMm}
       error={error}
