@@ -1,3 +1,4 @@
+import type { Infer } from '@pergola/api';
 import { companyRoutes } from '@pergola/api/routes/company';
 import type { Company } from '@pergola/domain/accounts';
 import { useMutation } from '@tanstack/react-query';
@@ -5,11 +6,15 @@ import { useEffect, type ReactNode } from 'react';
 
 import { Screen } from '../../navigation';
 import { FormField, Panel, Row, useSchemaForm, useTexts } from '../../ui';
+import { markFormSaved } from '../requests/mark-form-saved';
+import { pickChangedFields } from '../requests/pick-changed-fields';
 import { SaveBar } from '../requests/save-bar';
 import { useSession } from '../session';
 import { companyTexts } from './company-texts';
 import { LogoPicker } from './logo-picker';
 import { RegionFields } from './region-fields';
+
+type ProfileValues = Infer<typeof companyRoutes.updateCompany.body>;
 
 function getProfile({ id, logoUrl, ...profile }: Company): Omit<Company, 'id' | 'logoUrl'> {
   return profile;
@@ -18,22 +23,18 @@ function getProfile({ id, logoUrl, ...profile }: Company): Omit<Company, 'id' | 
 export function CompanyProfileScreen(): ReactNode {
   const t = useTexts(companyTexts);
   const { api, company, refreshAccount } = useSession();
-  const { control, formState, getValues, handleSubmit, reset } = useSchemaForm(
-    companyRoutes.updateCompany.body,
-    getProfile(company),
-  );
-  const { isDirty, dirtyFields } = formState;
+  const form = useSchemaForm(companyRoutes.updateCompany.body, getProfile(company));
+  const { control, handleSubmit, reset } = form;
+  const { isDirty, defaultValues = {} } = form.formState;
 
   // The quote counter moves as the team works, so untouched fields follow the server and are never sent.
   useEffect(() => void refreshAccount(), [refreshAccount]);
   useEffect(() => reset(getProfile(company), { keepDirtyValues: true, keepDirty: true }), [company, reset]);
   const request = useMutation({
-    mutationFn() {
-      const changes = Object.entries(getValues()).filter(([field]) => field in dirtyFields);
-      return api.call(companyRoutes.updateCompany, { body: Object.fromEntries(changes) });
-    },
-    onSuccess(savedCompany) {
-      reset(getProfile(savedCompany));
+    mutationFn: (values: ProfileValues) =>
+      api.call(companyRoutes.updateCompany, { body: pickChangedFields(values, defaultValues) }),
+    onSuccess(savedCompany, submittedValues) {
+      markFormSaved(form, submittedValues, getProfile(savedCompany));
       return refreshAccount();
     },
   });
@@ -48,7 +49,7 @@ export function CompanyProfileScreen(): ReactNode {
         <SaveBar
           request={request}
           hasUnsavedChanges={isDirty}
-          onSave={handleSubmit(() => request.mutate())}
+          onSave={handleSubmit((values) => request.mutate(values))}
         />
       }
     >

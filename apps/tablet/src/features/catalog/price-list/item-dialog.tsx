@@ -6,8 +6,8 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 
 import { useServices } from '../../../services';
 import { ConfirmDialog, Dialog, QueryView, useLanguage, useSchemaForm } from '../../../ui';
+import { pickChangedFields } from '../../requests/pick-changed-fields';
 import { RequestButton } from '../../requests/request-button';
-import { pickChangedFields } from '../pick-changed-fields';
 import { SaveActions } from '../save-actions';
 import { useCatalogMutation } from '../use-catalog-mutation';
 import { useItemCosts } from '../use-item-costs';

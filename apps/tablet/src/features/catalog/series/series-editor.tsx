@@ -7,9 +7,10 @@ import { ScrollView } from 'react-native';
 
 import { Screen, useAppNavigation } from '../../../navigation';
 import { Button, Dialog, Row, Stack, Text, useLanguage, useLayout } from '../../../ui';
+import { markFormSaved } from '../../requests/mark-form-saved';
+import { pickChangedFields } from '../../requests/pick-changed-fields';
 import { RequestButton } from '../../requests/request-button';
 import { useFormatters } from '../../session';
-import { pickChangedFields } from '../pick-changed-fields';
 import { SaveActions } from '../save-actions';
 import { SidePane } from '../side-pane';
 import { useCatalogMutation } from '../use-catalog-mutation';
@@ -38,7 +39,7 @@ export function SeriesEditor({
   const [isSampleOpen, setIsSampleOpen] = useState(false);
   const [isCopying, setIsCopying] = useState(false);
 
-  const { form, markSaved } = useSeriesForm(series);
+  const form = useSeriesForm(series);
   const { isDirty, isSubmitted, defaultValues = {} } = form.formState;
   const values = useValidValues(form, seriesFormSchema);
   const itemOptions = useItemOptions(priceList.items, series);
@@ -54,7 +55,7 @@ export function SeriesEditor({
 
   function saveValues(submittedValues: SeriesValues): void {
     updateSeries.mutate(pickChangedFields(submittedValues, defaultValues), {
-      onSuccess: () => markSaved(submittedValues),
+      onSuccess: () => markFormSaved(form, submittedValues),
     });
   }
 

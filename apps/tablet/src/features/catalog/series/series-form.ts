@@ -15,10 +15,7 @@ function createSeriesValues({ id, ...values }: PricedSeries): SeriesValues {
   return { ...values, cutAllowancesMm: Object.fromEntries(allowances) };
 }
 
-export function useSeriesForm(series: PricedSeries): {
-  form: SeriesForm;
-  markSaved(values: SeriesValues): void;
-} {
+export function useSeriesForm(series: PricedSeries): SeriesForm {
   const form = useSchemaForm(seriesFormSchema, createSeriesValues(series));
 
   // An untouched form follows the stored series, which may be newer than the cached one it opened with.
@@ -26,12 +23,5 @@ export function useSeriesForm(series: PricedSeries): {
     if (!form.formState.isDirty) form.reset(createSeriesValues(series));
   }, [form, series]);
 
-  /** What was typed while the request ran stays in the form, as an unsaved change. */
-  function markSaved(savedValues: SeriesValues): void {
-    const currentValues = form.getValues();
-    form.reset(savedValues);
-    form.reset(currentValues, { keepDefaultValues: true });
-  }
-
-  return { form, markSaved };
+  return form;
 }

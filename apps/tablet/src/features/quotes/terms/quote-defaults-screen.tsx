@@ -16,6 +16,7 @@ import {
   useSchemaForm,
   useTexts,
 } from '../../../ui';
+import { markFormSaved } from '../../requests/mark-form-saved';
 import { PendingScreen } from '../../requests/pending-screen';
 import { SaveBar } from '../../requests/save-bar';
 import { useQuoteDefaults } from '../quote-queries';
@@ -31,7 +32,7 @@ function DefaultsForm({ defaults, isStarter }: { defaults: QuoteDefaults; isStar
   const { isDirty } = form.formState;
   const save = useQuoteMutation<QuoteDefaults>(
     (api, body) => api.call(quoteRoutes.saveQuoteDefaults, { body }),
-    (savedDefaults) => form.reset(savedDefaults),
+    (savedDefaults) => markFormSaved(form, savedDefaults),
   );
 
   const footer = (
