@@ -17,8 +17,8 @@ import {
   Text,
   useTexts,
 } from '../../../ui';
+import { useOfflineReason } from '../../requests/offline-reason';
 import { usePermission } from '../../session';
-import { useIsOnline } from '../../sync';
 import { LinePicture } from '../design-controls/line-picture';
 import { ROOF_PICTURES } from '../design-controls/pictures';
 import { useDeleteTemplate, useTemplates } from './template-queries';
@@ -67,14 +67,14 @@ function TemplateMenu({
   const t = useTexts(templateTexts);
   const tCommon = useTexts(commonTexts);
   const canDelete = usePermission('design.delete');
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const deleteTemplate = useDeleteTemplate(onDeleted);
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteAction = {
     label: tCommon('delete'),
     icon: Trash,
     isDestructive: true,
-    disabledReason: isOnline ? undefined : tCommon('needsConnection'),
+    disabledReason: offlineReason,
     onPress: () => setIsConfirming(true),
   };
   return (
