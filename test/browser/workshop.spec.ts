@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { workshopRoutes } from '@pergola/api/routes/workshop';
 import type { Page } from '@playwright/test';
 
 import { expect, openSection, test } from '../support/browser-test';
@@ -116,6 +117,24 @@ test('a recut from the rack is ticked offline and reaches the server on reconnec
     .poll(async () => (await getWorkOrder(owner, workOrder.id)).bars.filter((bar) => bar.status === 'cut'))
     .toMatchObject([{ isRecut: true, stockMm: 3000 }]);
   await expect(recutBar).toBeChecked();
+});
+
+test('a finished job is done on a board that is next opened offline', async ({ page, company, signIn }) => {
+  await createWorkOrder(await company.signIn('owner'), {}, 'Patio');
+  await signIn('production');
+  await openSection(page, 'Workshop');
+  await pressButton(page, /^Patio/);
+  await expect(page.getByRole('heading', { name: 'Work order 1' })).toBeVisible();
+  const boardResponse = page.waitForResponse((response) =>
+    response.url().endsWith(workshopRoutes.getBoard.path),
+  );
+  await confirmAction(page, 'Finish job');
+  await (await boardResponse).finished();
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('group', { name: 'Done' })).toContainText('Patio');
 });
 
 test('All ticks every one of a row of identical bars', async ({ page, company, signIn }) => {

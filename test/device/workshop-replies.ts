@@ -42,6 +42,7 @@ function createBatch({ issuedAt, bars, content }: WorkOrder): Batch {
   return {
     id: BATCH_ID,
     number: 1,
+    revision: 1,
     status: 'ready',
     progressPct: 100,
     createdAt: issuedAt,

@@ -1,7 +1,7 @@
 import type { ApiClient } from '@pergola/api';
 import { quoteRoutes } from '@pergola/api/routes/quotes';
 import { workshopRoutes } from '@pergola/api/routes/workshop';
-import type { RackStock, WorkOrder } from '@pergola/domain/workshop';
+import type { Batch, RackStock, WorkOrder } from '@pergola/domain/workshop';
 import type { Design, PartRole } from '@pergola/engine';
 
 import { releaseProject } from '../../dev/demo/workshop-steps';
@@ -70,8 +70,8 @@ export function finishWorkOrder(api: ApiClient, { id, revision }: WorkOrder) {
   return api.call(workshopRoutes.finishWorkOrder, { params: { id }, body: { revision } });
 }
 
-export function finishBatch(api: ApiClient, id: string) {
-  return api.call(workshopRoutes.finishBatch, { params: { id } });
+export function finishBatch(api: ApiClient, { id, revision }: Batch) {
+  return api.call(workshopRoutes.finishBatch, { params: { id }, body: { revision } });
 }
 
 export function cancelBatch(api: ApiClient, id: string) {

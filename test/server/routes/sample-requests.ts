@@ -115,7 +115,7 @@ function createQuoteSamples({ project, snapshotId, sentQuote, draft, order, ledg
   };
   return {
     ...shareSample(['getQuoteDefaults', 'getQuoteOverview'], {}),
-    ...shareSample(['getQuotePdf', 'revokeQuoteLink', 'createQuoteLink'], { params }),
+    ...shareSample(['getQuotePdf', 'getQuotePicture', 'revokeQuoteLink', 'createQuoteLink'], { params }),
     saveQuoteDefaults: { body: STARTER_QUOTE_DEFAULTS },
     listQuotes: { query: { projectId: project.id } },
     exportQuotes: { query: { projectId: order.projectId, language } },
@@ -162,7 +162,8 @@ function createWorkshopSamples({ order, workOrder, batch, post, rackItem }) {
     ...shareSample(['getReleaseDraft', 'getProjectWorkOrderId'], job),
     ...shareSample(['getWorkOrder', 'getWorkOrderDxf', 'cancelRecuts'], { params }),
     ...shareSample(['getBatch', 'getBatchSavedCost', 'listBatchPurchases'], { params: batchParams }),
-    ...shareSample(['finishBatch', 'cancelBatch'], { params: batchParams }),
+    finishBatch: { params: batchParams, body: { revision: 1 } },
+    cancelBatch: { params: batchParams },
     setJobDates: { ...job, body: { dueOn: '2027-02-01', installationOn: '2027-02-03' } },
     releaseWorkOrder: {
       ...job,

@@ -12,6 +12,7 @@ import {
   findPart,
   finishWorkOrder,
   getWorkOrder,
+  listBarsWithRole,
   listDrawnPieces,
   listPlannedPieces,
   listRackItems,
@@ -42,6 +43,16 @@ test.for([
   const owner = await company.signIn('owner');
   const { projectId } = await createApprovedJob(owner);
   await expect(releaseProject(owner, projectId, change)).rejects.toMatchObject({ code });
+});
+
+test('a reissue that changes only a bar length repacks that profile', async ({ company }) => {
+  const owner = await company.signIn('owner');
+  const workOrder = await createWorkOrder(owner);
+  const stockLengthsMm = { [findPart(workOrder, 'post').itemId]: 7000 };
+
+  const reissued = await releaseProject(owner, workOrder.projectId, { stockLengthsMm });
+
+  expect(listBarsWithRole(reissued, 'post').map((bar) => bar.stockMm)).toEqual([7000]);
 });
 
 test('a project without an accepted quote cannot be released', async ({ company }) => {

@@ -150,6 +150,14 @@ export const quoteRoutes = {
     params,
     response: 'file',
   }),
+  getQuotePicture: defineRoute({
+    method: 'GET',
+    path: '/quotes/:id/picture',
+    summary: "The picture in a numbered quote's PDF, as a JPEG",
+    access: 'quotes.view',
+    params,
+    response: 'file',
+  }),
   uploadQuotePdf: defineRoute({
     method: 'PUT',
     path: '/quotes/:id/pdf',

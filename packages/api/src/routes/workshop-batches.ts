@@ -38,6 +38,7 @@ export const batchRoutes = {
     response: s.record<Batch>({
       id: s.uuid(),
       number: s.integer(1),
+      revision: s.integer(1),
       status: s.oneOf(BATCH_STATUSES),
       progressPct: s.integer(0, 100),
       createdAt: s.timestamp(),
@@ -95,6 +96,7 @@ export const batchRoutes = {
     summary: 'Record every bar as cut, take the used items off the rack and add the new offcuts',
     access: 'manufacturing.edit',
     params,
+    body: s.object({ revision: s.integer(1).description('The revision whose bars were cut.') }),
   }),
   cancelBatch: defineRoute({
     method: 'POST',

@@ -46,6 +46,11 @@ export const workshopProblems = {
     en: 'A batch holds up to {{limit}} pieces. Choose fewer jobs.',
     he: 'סבב חיתוך מכיל עד {{limit}} חלקים. בחרו פחות עבודות.',
   },
+  'batch-changed': {
+    status: 409,
+    en: 'This batch has been planned again. Check its list before you finish it.',
+    he: 'הסבב תוכנן מחדש. בדקו את הרשימה לפני הסיום.',
+  },
   'batch-not-ready': {
     status: 409,
     en: 'This batch has no cutting plan.',

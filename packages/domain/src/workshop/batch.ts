@@ -36,7 +36,9 @@ export interface BatchSummary {
 }
 
 export interface Batch extends BatchSummary {
-  /** Null until it is planned, and again once pieces have been removed from its bars. */
+  /** Starts at 1, and increases each time the uncut pieces have to be planned again. */
+  revision: number;
+  /** Null until the current revision is planned. */
   result: BatchResult | null;
   bars: SawBar[];
   items: CatalogItem[];

@@ -27,7 +27,12 @@ export function listSawParts({ assemblies, cutList }: AssembledProject): SawPart
   );
 }
 
-/** An item that the rep added is picked like hardware. */
+/** Fabrication and finishes are calculated charges, with nothing to bring or order. */
+function isWorkshopLine({ category, explanation }: BoqLine): boolean {
+  return explanation.kind === 'manual' || (category !== 'services' && category !== 'finishes');
+}
+
+/** A service or a free line is picked like hardware. */
 function toWorkshopQuantity(line: BoqLine): BoqQuantity {
   const { unitPrice, lineTotal, override, ...quantity } = line;
   return {
@@ -45,9 +50,7 @@ export function buildWorkOrderContent(quote: QuoteContent, designs: Design[]): W
   if (calculation.problems.length > 0) throw new ProblemError('release-blocked');
 
   const { items, settings } = removePrices(quote.priceList);
-  const quantities = calculation.lines
-    .filter(({ itemId, category }) => itemId !== null && category !== 'services' && category !== 'finishes')
-    .map(toWorkshopQuantity);
+  const quantities = calculation.lines.filter(isWorkshopLine).map(toWorkshopQuantity);
   return {
     formatVersion: WORK_ORDER_FORMAT_VERSION,
     calcVersion: calculation.calcVersion,

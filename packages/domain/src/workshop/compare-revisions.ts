@@ -47,11 +47,13 @@ function listAddedHardware(
     ...next.quantities,
     ...previous.quantities.map((quantity) => ({ ...quantity, qty: new Big(quantity.qty).neg().toFixed() })),
   ].filter(({ explanation }) => explanation.kind === 'hardware');
-  return groupByKey(signedQuantities, ({ itemId }) => String(itemId)).flatMap((group) => {
-    const [{ nameHe, nameEn, unit }] = group;
-    const addedQty = sumDecimals(group.map(({ qty }) => qty));
-    return addedQty.gt(0) ? { nameHe, nameEn, unit, qty: addedQty.toFixed() } : [];
-  });
+  return groupByKey(signedQuantities, ({ itemId, nameEn, unit }) => itemId ?? `${nameEn}:${unit}`).flatMap(
+    (group) => {
+      const [{ nameHe, nameEn, unit }] = group;
+      const addedQty = sumDecimals(group.map(({ qty }) => qty));
+      return addedQty.gt(0) ? { nameHe, nameEn, unit, qty: addedQty.toFixed() } : [];
+    },
+  );
 }
 
 function countPieces(allocations: Allocation[]): RevisionChanges['relabelledParts'] {

@@ -34,8 +34,10 @@ function listJobRequirements({ assemblies, sawParts, quantities }: WorkOrderCont
       widthMm: getPanelWidthMm(part),
       qty: String(part.count),
     }));
-  const hardware = quantities.flatMap(({ itemId, coating, qty, explanation }): Requirement[] =>
-    itemId !== null && explanation.kind === 'hardware' ? [{ kind: 'hardware', itemId, coating, qty }] : [],
+  const hardware = quantities.flatMap(({ itemId, coating, qty, category, explanation }): Requirement[] =>
+    itemId !== null && category !== 'services' && explanation.kind === 'hardware'
+      ? [{ kind: 'hardware', itemId, coating, qty }]
+      : [],
   );
   return [...cutToSize, ...hardware];
 }

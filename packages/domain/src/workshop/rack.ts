@@ -29,6 +29,16 @@ export function getAvailableCount({ count, reservedCount }: RackItem): number {
   return Math.max(0, count - reservedCount);
 }
 
+/** `rack` without the reservations that `bars` hold. */
+export function releaseReservations(rack: Rack, bars: BarPlan[]): Rack {
+  const rackBars = bars.filter((bar) => bar.rackItemId !== null);
+  const items = rack.items.map((item) => ({
+    ...item,
+    reservedCount: item.reservedCount - rackBars.filter((bar) => bar.rackItemId === item.id).length,
+  }));
+  return { ...rack, items };
+}
+
 /** An offcut's ends are already clean. */
 export function getRackTrimMm({ isOffcut }: RackStock, endTrimMm: number): number {
   return isOffcut ? 0 : endTrimMm;

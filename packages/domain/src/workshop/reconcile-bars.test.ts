@@ -66,13 +66,15 @@ function listLiveBars(bars: SawBar[]) {
 }
 
 function applyReconciliation(bars: SawBar[], sawParts: SawPart[]) {
-  const { changedBars, addedBars } = reconcileBars(listLiveBars(bars), WORK_ORDER_NUMBER, {
+  const { changedBars, addedBars, batchRemainders } = reconcileBars(listLiveBars(bars), WORK_ORDER_NUMBER, {
     sawParts,
     endTrimMm: 0,
   });
   for (const bar of changedBars) bars[Number(bar.id)] = bar;
   for (const bar of addedBars)
     bars.push({ ...bar, id: String(bars.length), status: 'planned', batchId: null });
+  for (const { batchId, bars: remainders } of batchRemainders)
+    for (const bar of remainders) bars.push({ ...bar, id: String(bars.length), status: 'planned', batchId });
 }
 
 test('after any sequence of reissues, ticks and batches, every piece is on exactly one bar', () => {

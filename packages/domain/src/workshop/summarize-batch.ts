@@ -7,7 +7,9 @@ import type { CuttingTask, MaterialPlan } from './plan-batch';
 import type { BarPlan } from './saw-bar';
 
 interface PlannedBatch {
-  /** The bars on the work orders' own lists that the batch replaces. */
+  /** The batch's bars that the savings cover. */
+  bars: BarPlan[];
+  /** The bars that the same pieces would take on the work orders' own lists. */
   separateBars: BarPlan[];
   tasks: CuttingTask[];
   plans: MaterialPlan[];
@@ -24,8 +26,8 @@ function getProvenMinimum({ tasks, plans }: PlannedBatch): BatchResult['provenMi
 }
 
 export function summarizeBatch(batch: PlannedBatch): BatchResult {
-  const { separateBars, plans, items } = batch;
-  const wholeBars = plans.flatMap((plan) => plan.bars).filter((bar) => bar.source !== 'rack-offcut');
+  const { bars: batchBars, separateBars, items } = batch;
+  const wholeBars = batchBars.filter((bar) => bar.source !== 'rack-offcut');
 
   function measureBars(bars: BarPlan[], item: CatalogItem, unit: Unit): Big {
     const lengthsMm = bars.filter((bar) => bar.itemId === item.id).map((bar) => bar.stockMm);

@@ -80,6 +80,8 @@ create table batches (
   status text not null check (status in ('planning', 'failed', 'ready', 'finished', 'cancelled')),
   created_at timestamptz not null,
   uses_other_stock_lengths boolean not null,
+  -- Above 1, the batch has bars even while it is being planned.
+  revision integer not null default 1,
   progress_pct integer not null default 0,
   -- Renewed by the server that is planning the batch. Once it is stale, any server may take over.
   heartbeat_at timestamptz,

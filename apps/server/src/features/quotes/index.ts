@@ -12,6 +12,7 @@ import { addLedgerEntry, removeLedgerEntry } from './ledger';
 import { listProjectHistory } from './list-project-history';
 import { listQuotes } from './list-quotes';
 import { loadQuoteOverview } from './load-quote-overview';
+import { loadQuotePicture } from './load-quote-picture';
 import { loadQuote, loadQuoteDetails } from './load-quotes';
 import { numberQuote } from './number-quote';
 import { loadQuoteDefaults, saveQuoteDefaults } from './quote-defaults';
@@ -46,6 +47,7 @@ export const quotesFeature: Feature = {
     })),
     handle(quoteRoutes.deleteQuote, (context) => deleteQuote(context, context.params.id)),
 
+    handle(quoteRoutes.getQuotePicture, (context) => loadQuotePicture(context, context.params.id)),
     handleLongRunning(quoteRoutes.getQuotePdf, ({ services, member, params }) =>
       loadQuotePdfFile(services, { companyId: member.companyId, quoteId: params.id }),
     ),

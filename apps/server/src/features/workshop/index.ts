@@ -51,7 +51,7 @@ export const workshopFeature: Feature = {
     handle(routes.listBatchPurchases, async (context) => ({
       items: await listBatchPurchases(context, await loadBatch(context, context.params.id)),
     })),
-    handle(routes.finishBatch, (context) => finishBatch(context, context.params.id)),
+    handle(routes.finishBatch, (context) => finishBatch(context, context.params.id, context.body.revision)),
     handle(routes.cancelBatch, (context) => cancelBatch(context, context.params.id)),
 
     handle(routes.getRack, loadRack),

@@ -49,6 +49,7 @@ export interface WorkshopTables {
     status: BatchStatus;
     createdAt: string;
     usesOtherStockLengths: boolean;
+    revision: Generated<number>;
     progressPct: Generated<number>;
     heartbeatAt: string | null;
     attemptCount: Generated<number>;

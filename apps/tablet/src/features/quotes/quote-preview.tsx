@@ -30,8 +30,8 @@ export function QuotePreview({ projectId, content, numberedQuoteId }: QuotePrevi
   const issue = quote?.copy?.issue ?? null;
   const linkUrl = quote?.linkUrl ?? null;
   const preview = useQuery({
-    queryKey: ['quote-preview', contentHash, issue, linkUrl],
-    queryFn: () => documents.renderPreviewHtml({ content: debouncedContent, issue, linkUrl }),
+    queryKey: ['quote-preview', contentHash, numberedQuoteId, issue, linkUrl],
+    queryFn: () => documents.renderPreviewHtml({ content: debouncedContent, issue, linkUrl }, numberedQuoteId),
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { persist: false },

@@ -48,12 +48,12 @@ function getBatchOptions(api: ApiClient, id: string): UseQueryOptions<Batch> {
   return { queryKey: getListKey(id), queryFn: () => api.call(workshopRoutes.getBatch, { params: { id } }) };
 }
 
+function getBoardOptions(api: ApiClient): UseQueryOptions<Board> {
+  return { queryKey: [WORKSHOP_KEY, 'board'], queryFn: () => api.call(workshopRoutes.getBoard) };
+}
+
 export function useBoard(): UseQueryResult<Board> {
-  const api = useApi();
-  return useLiveQuery({
-    queryKey: [WORKSHOP_KEY, 'board'],
-    queryFn: () => api.call(workshopRoutes.getBoard),
-  });
+  return useLiveQuery(getBoardOptions(useApi()));
 }
 
 /** Caches every list that is being cut, so that it opens at a saw with no signal. */
@@ -88,7 +88,7 @@ export function useRack(): UseQueryResult<Rack> {
   return useLiveQuery({ queryKey: [WORKSHOP_KEY, 'rack'], queryFn: () => api.call(workshopRoutes.getRack) });
 }
 
-/** A write that settles once the workshop data on screen and the projects have been fetched again. */
+/** A write that settles once the workshop data on screen, the board and the projects have been fetched again. */
 export function useWorkshopMutation<Result, Input = void>(
   write: (api: ApiClient, input: Input) => Promise<Result>,
   onSuccess?: (result: Result) => void,
@@ -98,7 +98,12 @@ export function useWorkshopMutation<Result, Input = void>(
   const queryClient = useQueryClient();
 
   async function refreshWorkshop(): Promise<void> {
-    await Promise.all([queryClient.invalidateQueries({ queryKey: [WORKSHOP_KEY] }), refreshProjects()]);
+    await Promise.all([
+      queryClient.invalidateQueries({ queryKey: [WORKSHOP_KEY] }),
+      // Invalidation refetches only what is on screen, and the board may next be opened offline.
+      queryClient.prefetchQuery(getBoardOptions(api)),
+      refreshProjects(),
+    ]);
   }
 
   return useMutation({

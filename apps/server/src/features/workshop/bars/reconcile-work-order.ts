@@ -1,6 +1,6 @@
 import { reconcileBars, type SawDemand } from '@pergola/domain/workshop';
-import { sql } from 'kysely';
 
+import { replanBatches } from '../batches/replan-batches';
 import type { WorkshopContext } from '../lock-workshop';
 import { insertBars, listWorkOrderBars, updateBars } from './bar-rows';
 
@@ -17,22 +17,17 @@ export async function reconcileWorkOrder(context: WorkshopContext, number: numbe
     .select(['id', 'status', 'content'])
     .executeTakeFirstOrThrow();
   const bars = await listWorkOrderBars(context, { id, number });
-  const { changedBars, addedBars } = reconcileBars(
+  const { changedBars, addedBars, batchRemainders } = reconcileBars(
     bars,
     number,
     status === 'cancelled' ? NO_DEMAND : content,
   );
   await updateBars(context, changedBars);
   await insertBars(context, { workOrderId: id }, addedBars);
-
-  // A batch that has lost pieces is no longer proven minimal, and its savings no longer apply.
-  const pieceCountByBarId = new Map(bars.map((bar) => [bar.id, bar.pieces.length]));
-  const reducedBatchIds = changedBars
-    .filter((bar) => bar.status === 'withdrawn' || bar.pieces.length !== pieceCountByBarId.get(bar.id))
-    .flatMap((bar) => bar.batchId ?? []);
-  await transaction
-    .updateTable('batches')
-    .set({ result: null })
-    .where(sql<boolean>`id = any(${reducedBatchIds})`)
-    .execute();
+  for (const { batchId, bars: remainders } of batchRemainders)
+    await insertBars(context, { batchId }, remainders);
+  await replanBatches(
+    context,
+    changedBars.filter((bar) => bar.status === 'withdrawn'),
+  );
 }

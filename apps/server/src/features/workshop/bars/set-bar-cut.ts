@@ -1,11 +1,30 @@
 import { ProblemError } from '@pergola/domain/problems';
 import { isBarCut } from '@pergola/domain/workshop';
+import { sql } from 'kysely';
 
 import { recordHistory } from '../../history/record-history';
+import { replanBatches } from '../batches/replan-batches';
 import { lockWorkshop, type WorkshopContext } from '../lock-workshop';
+import { loadRack } from '../rack/load-rack';
 import { selectBars, updateBars } from './bar-rows';
 import { reconcileWorkOrder } from './reconcile-work-order';
 import { IS_LIST_OPEN } from './settle-bars';
+
+/** Of two cut bars with the same pieces, the later one holds the scrap. Undoing its tick then loses no piece. */
+async function moveBarToEnd({ transaction }: WorkshopContext, barId: string): Promise<void> {
+  await sql`update saw_bars set sequence = default where id = ${barId}`.execute(transaction);
+}
+
+/** A withdrawn bar's rack item may have been reserved again before the bar was reported as cut. */
+async function replanOverbookedBatches(context: WorkshopContext, rackItemId: string): Promise<void> {
+  const item = (await loadRack(context)).items.find(({ id }) => id === rackItemId);
+  if (item !== undefined && item.reservedCount <= item.count) return;
+  const bars = await selectBars(context)
+    .where('rackItemId', '=', rackItemId)
+    .where('status', '=', 'planned')
+    .execute();
+  await replanBatches(context, bars);
+}
 
 /**
  * A device that was offline can report a bar that has since been withdrawn. Its pieces exist, so the report is
@@ -24,10 +43,13 @@ export async function setBarCut(context: WorkshopContext, barId: string, isCut: 
   // Reconciliation decides anew whether the pieces of a bar that turns out to be uncut are needed.
   const pieces = bar.pieces.map((piece) => ({ ...piece, isScrap: false }));
   await updateBars(context, [{ ...bar, pieces, status: isCut ? 'cut' : uncutStatus }]);
+  if (bar.status === 'withdrawn') await moveBarToEnd(context, barId);
 
   if (bar.status === 'withdrawn' || !isCut) {
     for (const number of new Set(pieces.map((piece) => piece.workOrderNumber)))
       await reconcileWorkOrder(context, number);
   }
+  if (bar.status === 'withdrawn' && bar.rackItemId !== null)
+    await replanOverbookedBatches(context, bar.rackItemId);
   await recordHistory(context, { action: isCut ? 'bar.cut' : 'bar.reset', details: { barId } });
 }

@@ -11,7 +11,7 @@ import { selectBars } from './bar-rows';
 /** A condition on `saw_bars`: the bar's work order or batch is still being cut. */
 export const IS_LIST_OPEN = sql<boolean>`(
   exists (select from work_orders where id = saw_bars.work_order_id and status = 'in_production')
-  or exists (select from batches where id = saw_bars.batch_id and status = 'ready'))`;
+  or exists (select from batches where id = saw_bars.batch_id and status in ('planning', 'ready')))`;
 
 /**
  * Books the cut bars of every closed list on the rack: removes the items they used, and adds their offcuts.

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { WorkshopContext } from '../lock-workshop';
 
 interface BatchContent {
+  number: number;
   content: WorkOrderContent;
   /** Whether an earlier batch, which was not cancelled, also holds the job. */
   hasEarlierBatch: boolean;
@@ -15,12 +16,13 @@ export async function listBatchContents(
   batchId: string,
 ): Promise<BatchContent[]> {
   const { rows } = await sql<BatchContent>`
-    select content,
+    select work_orders.number, content,
       exists (
         select from batch_work_orders other
         join batches earlier on earlier.id = other.batch_id
         where other.work_order_id = work_orders.id
-          and earlier.number < batches.number and earlier.status in ('ready', 'finished')
+          and earlier.number < batches.number
+          and (earlier.status in ('ready', 'finished') or (earlier.status = 'planning' and earlier.revision > 1))
       ) as has_earlier_batch
     from batches
     join batch_work_orders on batch_work_orders.batch_id = batches.id

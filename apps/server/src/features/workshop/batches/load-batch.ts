@@ -43,7 +43,7 @@ export function listBatches(context: WorkshopContext): Promise<BatchSummary[]> {
 
 export async function loadBatch(context: WorkshopContext, id: string): Promise<Batch> {
   const batch = await selectBatches(context)
-    .select(['result', 'items'])
+    .select(['revision', 'result', 'items'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new ProblemError('not-found'));
   const bars = await selectBars(context)

@@ -41,10 +41,11 @@ async function claimBatch(
   return attemptCount;
 }
 
-async function markBatchFailed({ transaction }: WorkshopContext, batchId: string): Promise<void> {
+/** A batch that was planned before keeps its bars, which still hold each of its pieces once. */
+async function abandonPlanning({ transaction }: WorkshopContext, batchId: string): Promise<void> {
   await transaction
     .updateTable('batches')
-    .set({ status: 'failed' })
+    .set({ status: sql`case when revision > 1 then 'ready' else 'failed' end` })
     .where('id', '=', batchId)
     .where('status', '=', 'planning')
     .execute();
@@ -73,7 +74,7 @@ async function planBatch(reference: BatchReference, services: Services): Promise
       await runTransaction((context) => storeBatchPlan(context, batchId, { tasks: input.tasks, plans }));
     }
   } catch (error) {
-    await runTransaction((context) => markBatchFailed(context, batchId));
+    await runTransaction((context) => abandonPlanning(context, batchId));
     throw error;
   }
 }

@@ -1,12 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import {
+  comparePlans,
   getItem,
   listCuttingTasks,
+  packSeparately,
+  releaseReservations,
   summarizeBatch,
   type CuttingTask,
   type MaterialPlan,
   type SawBar,
+  type WorkOrder,
 } from '@pergola/domain/workshop';
 
 import { loadCatalog } from '../../catalog/load-price-list';
@@ -14,10 +18,12 @@ import { insertBars, selectBars, updateBars } from '../bars/bar-rows';
 import { lockWorkshop, type WorkshopContext } from '../lock-workshop';
 import { loadRack } from '../rack/load-rack';
 import { listBatchContents } from './list-batch-contents';
+import { loadBatch } from './load-batch';
 
 interface BatchInput {
-  /** The uncut bars on the work orders' own lists. */
-  separateBars: SawBar[];
+  /** On the batch's list and on its work orders' own lists. */
+  uncutBars: SawBar[];
+  workOrders: Pick<WorkOrder, 'number' | 'content'>[];
   tasks: CuttingTask[];
 }
 
@@ -37,17 +43,20 @@ export async function loadBatchInput(context: WorkshopContext, batchId: string):
     .selectFrom('batchWorkOrders')
     .select('workOrderId')
     .where('batchId', '=', batchId);
-  const separateBars = await selectBars(context)
-    .where('workOrderId', 'in', workOrderIds)
+  const uncutBars = await selectBars(context)
+    .where((eb) => eb('workOrderId', 'in', workOrderIds).or('batchId', '=', batchId))
     .where('status', '=', 'planned')
     .where('isRecut', '=', false)
     .execute();
   const supplierItems = batch.usesOtherStockLengths ? (await loadCatalog(context)).items : [];
-  return { separateBars, tasks: listCuttingTasks(separateBars, await loadRack(context), supplierItems) };
+  const workOrders = await listBatchContents(context, batchId);
+  const rack = releaseReservations(await loadRack(context), uncutBars);
+  const tasks = listCuttingTasks(packSeparately(uncutBars, workOrders), rack, supplierItems);
+  return { uncutBars, workOrders, tasks };
 }
 
 /**
- * Moves the pieces from the work orders' own lists to the batch, which also reserves its rack items. Stores
+ * Moves the uncut pieces to the bars of `plans`, which also reserves their rack items. Stores
  * nothing if the parts or the rack no longer match `tasks`.
  */
 export async function storeBatchPlan(
@@ -58,22 +67,31 @@ export async function storeBatchPlan(
   const input = await loadBatchInput(context, batchId);
   if (input === null || !isDeepStrictEqual(input.tasks, tasks)) return;
 
-  const { separateBars } = input;
-  await updateBars(
-    context,
-    separateBars.map((bar) => ({ ...bar, status: 'withdrawn' })),
-  );
-  await insertBars(
-    context,
-    { batchId },
+  const { uncutBars, workOrders } = input;
+  const { removedBars, addedBars } = comparePlans(
+    uncutBars,
     plans.flatMap((plan) => plan.bars),
   );
-
-  const jobItems = (await listBatchContents(context, batchId)).flatMap(({ content }) => content.items);
-  const items = [...new Set(separateBars.map((bar) => bar.itemId))].map((itemId) =>
-    getItem(jobItems, itemId),
+  await updateBars(
+    context,
+    removedBars.map((bar) => ({ ...bar, status: 'withdrawn' })),
   );
-  const result = summarizeBatch({ separateBars, tasks, plans, items });
+  await insertBars(context, { batchId }, addedBars);
+
+  const batch = await loadBatch(context, batchId);
+  // A cut bar may be of a profile that no current revision uses.
+  const knownItems = [...workOrders.flatMap(({ content }) => content.items), ...batch.items];
+  const items = [...new Set(batch.bars.map((bar) => bar.itemId))].map((itemId) =>
+    getItem(knownItems, itemId),
+  );
+  const bars = batch.bars.filter((bar) => !bar.pieces.some((piece) => piece.isScrap));
+  const result = summarizeBatch({
+    bars,
+    separateBars: packSeparately(bars, workOrders),
+    tasks,
+    plans,
+    items,
+  });
   await context.transaction
     .updateTable('batches')
     .set({ status: 'ready', progressPct: 100, result: JSON.stringify(result), items: JSON.stringify(items) })

@@ -9,6 +9,7 @@ import { recordHistory } from '../../history/record-history';
 import { lockProject } from '../../projects/load-project';
 import { setProjectStatus } from '../../projects/update-project-as-server';
 import { reconcileWorkOrder } from '../bars/reconcile-work-order';
+import { replanBatches } from '../batches/replan-batches';
 import { lockWorkshop } from '../lock-workshop';
 import { storeJobDates } from './job-dates';
 import { loadJobDetails } from './job-details';
@@ -30,7 +31,8 @@ export async function releaseWorkOrder(
     throw new ProblemError('work-order-changed');
 
   const content = buildWorkOrderContent(order.copy.content, designs);
-  const changes = previous && compareRevisions(await loadWorkOrder(context, previous.id), content);
+  const previousRevision = previous && (await loadWorkOrder(context, previous.id));
+  const changes = previousRevision && compareRevisions(previousRevision, content);
   const pieceCount = content.sawParts.reduce((sum, part) => sum + part.count, 0);
   const columns = { status: 'in_production', revision, quoteId, pieceCount, finishedAt: null } as const;
   const { id: workOrderId, number } = await transaction
@@ -59,6 +61,8 @@ export async function releaseWorkOrder(
     .execute();
 
   await reconcileWorkOrder(context, number);
+  // A batch that lost no piece may still gain some, or have new marks or bar lengths.
+  await replanBatches(context, previousRevision?.bars.filter((bar) => bar.status === 'planned') ?? []);
   // Once stored, the due date no longer moves with a change order.
   const { dueOn, installationOn } = await loadJobDetails(context, quoteId);
   await storeJobDates(context, projectId, { dueOn, installationOn });

@@ -1,3 +1,4 @@
+import { quoteRoutes } from '@pergola/api/routes/quotes';
 import { renderQuoteHtml } from '@pergola/documents/quote';
 import {
   getQuoteTitle,
@@ -19,7 +20,7 @@ import { createQuotePdfStore } from './quote-pdf-store';
 
 interface QuoteDocuments {
   /** Leaves out a logo or picture that cannot be loaded, as can happen offline. */
-  renderPreviewHtml(document: Omit<QuoteDocument, 'images'>): Promise<string>;
+  renderPreviewHtml(document: Omit<QuoteDocument, 'images'>, numberedQuoteId?: string): Promise<string>;
   /** After numbering: a device prints and uploads the PDF, and a browser downloads the server's. */
   preparePdf(quote: QuoteDetails): Promise<void>;
   loadPdf(quote: Quote): Promise<NamedFile>;
@@ -28,6 +29,10 @@ interface QuoteDocuments {
 export function toPdfFile(title: string, customerName: string, bytes: Uint8Array): NamedFile {
   const name = customerName === '' ? title : `${title} - ${customerName}`;
   return { name: `${name}.pdf`, contentType: 'application/pdf', bytes };
+}
+
+function toJpegDataUri(bytes: Uint8Array): string {
+  return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
 }
 
 export function useQuoteDocuments(projectId: string): QuoteDocuments {
@@ -43,14 +48,25 @@ export function useQuoteDocuments(projectId: string): QuoteDocuments {
 
   async function loadPicture({ snapshotId }: QuoteContent): Promise<string | null> {
     if (snapshotId === null) return null;
-    return `data:image/jpeg;base64,${fromByteArray(await readSnapshotImage({ id: snapshotId, projectId }))}`;
+    return toJpegDataUri(await readSnapshotImage({ id: snapshotId, projectId }));
+  }
+
+  /** A numbered quote's own file needs no `design.view` and outlives the snapshot, which serves only offline. */
+  async function loadPreviewPicture(content: QuoteContent, numberedQuoteId?: string): Promise<string | null> {
+    if (numberedQuoteId === undefined || content.snapshotId === null) return loadPicture(content);
+    try {
+      const { bytes } = await api.call(quoteRoutes.getQuotePicture, { params: { id: numberedQuoteId } });
+      return toJpegDataUri(bytes);
+    } catch {
+      return loadPicture(content);
+    }
   }
 
   return {
-    async renderPreviewHtml({ content, issue, linkUrl }) {
+    async renderPreviewHtml({ content, issue, linkUrl }, numberedQuoteId) {
       const images = {
         logoDataUri: await loadLogo(content).catch(() => null),
-        pictureDataUri: await loadPicture(content).catch(() => null),
+        pictureDataUri: await loadPreviewPicture(content, numberedQuoteId).catch(() => null),
       };
       return renderQuoteHtml({ content, issue, linkUrl, images });
     },

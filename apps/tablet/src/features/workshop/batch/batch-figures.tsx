@@ -12,12 +12,12 @@ import { WORKSHOP_KEY } from '../workshop-queries';
 import { batchTexts } from './texts';
 
 /** The amount reveals costs, so it is never written to the device and leaves memory with this component. */
-function SavedCost({ batchId }: { batchId: string }): ReactNode {
+function SavedCost({ batchId, revision }: { batchId: string; revision: number }): ReactNode {
   const t = useTexts(batchTexts);
   const api = useApi();
   const { formatMoney } = useFormatters();
   const { data } = useQuery({
-    queryKey: [WORKSHOP_KEY, 'saved-cost', batchId],
+    queryKey: [WORKSHOP_KEY, 'saved-cost', batchId, revision],
     queryFn: () => api.call(workshopRoutes.getBatchSavedCost, { params: { id: batchId } }),
     gcTime: 0,
     meta: { persist: false },
@@ -31,7 +31,7 @@ function SavedCost({ batchId }: { batchId: string }): ReactNode {
   );
 }
 
-export function BatchFigures({ batch: { id, status, bars, result } }: { batch: Batch }): ReactNode {
+export function BatchFigures({ batch: { id, revision, status, bars, result } }: { batch: Batch }): ReactNode {
   const t = useTexts(batchTexts);
   const canViewCosts = usePermission('boq.pricelist');
   const newBarCount = bars.filter((bar) => bar.source === 'new').length;
@@ -47,11 +47,10 @@ export function BatchFigures({ batch: { id, status, bars, result } }: { batch: B
           />
         )}
         {result && <Figure label={t('kgSaved')} value={formatDecimal(result.savedKg)} />}
-        {result && canViewCosts && <SavedCost batchId={id} />}
+        {result && canViewCosts && <SavedCost batchId={id} revision={revision} />}
       </FigureRow>
-      {result === null ? (
-        status === 'ready' && <Notice tone="warning" message={t('changed')} />
-      ) : (
+      {status === 'ready' && revision > 1 && <Notice tone="warning" message={t('replanned')} />}
+      {result && (
         <Row gap="sm" wrap>
           {result.provenMinimum && (
             <Badge tone="success" icon={BadgeCheck} label={t(`proven-${result.provenMinimum}`)} />

@@ -63,7 +63,9 @@ function BatchFooter({ batch, title }: { batch: Batch; title: string }): ReactNo
         <FinishButton
           label={t('finish')}
           bars={batch.bars}
-          finishList={() => api.call(workshopRoutes.finishBatch, { params })}
+          finishList={() =>
+            api.call(workshopRoutes.finishBatch, { params, body: { revision: batch.revision } })
+          }
         />
       )}
     </SawFooter>

@@ -42,9 +42,9 @@ export const batchTexts = defineTexts({
     en: 'Whole bars if cut job by job: {{barCount}}',
     he: 'מוטות שלמים בחיתוך כל עבודה בנפרד: {{barCount}}',
   },
-  changed: {
-    en: 'Parts have been removed from this batch since it was planned, so replace any printed list. To use fewer bars, cancel the batch and start a new one.',
-    he: 'מאז התכנון הוסרו חלקים מהסבב, ויש להחליף רשימות שכבר הודפסו. כדי לחסוך מוטות, בטלו את הסבב ופתחו סבב חדש.',
+  replanned: {
+    en: 'The uncut parts of this batch were planned again. Replace any printed list and labels.',
+    he: 'החלקים שטרם נחתכו בסבב תוכננו מחדש. יש להחליף רשימות ומדבקות שכבר הודפסו.',
   },
   changeOrder: {
     en: 'Work order {{number}} has a change order. Do not cut its parts until it is reissued.',
