@@ -31,7 +31,8 @@ export function QuotePreview({ projectId, content, numberedQuoteId }: QuotePrevi
   const linkUrl = quote?.linkUrl ?? null;
   const preview = useQuery({
     queryKey: ['quote-preview', contentHash, numberedQuoteId, issue, linkUrl],
-    queryFn: () => documents.renderPreviewHtml({ content: debouncedContent, issue, linkUrl }, numberedQuoteId),
+    queryFn: () =>
+      documents.renderPreviewHtml({ content: debouncedContent, issue, linkUrl }, numberedQuoteId),
     placeholderData: keepPreviousData,
     gcTime: 0,
     meta: { persist: false },
