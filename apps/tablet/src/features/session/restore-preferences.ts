@@ -12,7 +12,10 @@ export async function restorePreferences(
   async function persistAtom<Value>(key: string, valueAtom: PrimitiveAtom<Value>): Promise<void> {
     const storedValue = await storage.getItem(key);
     if (storedValue !== null) store.set(valueAtom, JSON.parse(storedValue));
-    store.sub(valueAtom, () => void storage.setItem(key, JSON.stringify(store.get(valueAtom))));
+    // On a full disk the value lasts until the app closes.
+    store.sub(valueAtom, () =>
+      Promise.allSettled([storage.setItem(key, JSON.stringify(store.get(valueAtom)))]),
+    );
   }
 
   store.set(languageAtom, deviceLanguage);
