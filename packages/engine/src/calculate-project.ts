@@ -1,17 +1,44 @@
+import type { AssembledDesign } from './assemble-design';
 import { assembleDesigns, combineDesigns } from './assemble-project';
 import { findItem } from './assembly/find-item';
 import type { Calculation, ProjectInput } from './model/calculation';
 import type { PriceList } from './model/catalog';
-import type { BoqLine, BoqQuantity } from './model/pricing';
+import type { BoqLine, BoqQuantity, PricingAdjustments } from './model/pricing';
+import type { Advice } from './model/problems';
 import { priceFreeLine, priceService } from './pricing/added-lines';
 import { priceFabrication } from './pricing/fabrication';
 import { sumDecimals } from './pricing/money';
 import { applyOverride, priceLine } from './pricing/price-line';
 
+interface PricedDesign {
+  adjustments: PricingAdjustments;
+  lines: BoqLine[];
+  advice: Advice[];
+}
+
+// An assembled design belongs to one price list, so only the adjustments can make its prices stale.
+const pricedDesignCache = new WeakMap<AssembledDesign, PricedDesign>();
+
 function priceQuantity(quantity: BoqQuantity, priceList: PriceList): BoqLine {
   const item = quantity.itemId === null ? undefined : findItem(priceList.items, quantity.itemId);
   if (item === undefined) throw new Error(`Line ${quantity.key} refers to an item outside priceList`);
   return priceLine(quantity, item.unitPrice);
+}
+
+function priceDesign(
+  result: AssembledDesign,
+  adjustments: PricingAdjustments,
+  priceList: PriceList,
+): PricedDesign {
+  const cached = pricedDesignCache.get(result);
+  if (cached?.adjustments === adjustments) return cached;
+
+  const lines = result.quantities.map((quantity) => priceQuantity(quantity, priceList));
+  const fabrication = priceFabrication(result, lines, adjustments, priceList);
+  if (fabrication !== null) lines.push(fabrication.line);
+  const priced = { adjustments, lines, advice: fabrication?.advice ?? [] };
+  pricedDesignCache.set(result, priced);
+  return priced;
 }
 
 /** Assembles and prices a project. For input that the schemas accept it returns problems and never throws. */
@@ -22,14 +49,10 @@ export function calculateProject({ designs, adjustments }: ProjectInput, priceLi
   const advice = [...assembled.advice];
   const calculatedLines: BoqLine[] = [];
 
-  for (const { design, assembly, quantities } of results) {
-    const designLines = quantities.map((quantity) => priceQuantity(quantity, priceList));
-    calculatedLines.push(...designLines);
-
-    const fabrication = priceFabrication({ design, assembly }, designLines, adjustments, priceList);
-    if (fabrication === null) continue;
-    calculatedLines.push(fabrication.line);
-    advice.push(...fabrication.advice);
+  for (const result of results) {
+    const priced = priceDesign(result, adjustments, priceList);
+    calculatedLines.push(...priced.lines);
+    advice.push(...priced.advice);
   }
 
   for (const service of adjustments.services) {

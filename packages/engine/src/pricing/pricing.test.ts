@@ -169,3 +169,16 @@ test.each(['9016', 'RAL9016', 'ral-9016', ' ral 9016 '])(
     expect(calculateDesign({ colorCode }).subtotal).toBe('10200.00');
   },
 );
+
+test('an unchanged design is priced again when its rate is overridden', () => {
+  const designs = [createSampleDesigns(PRICE_LIST).standard];
+  calculateProject({ designs, adjustments: EMPTY_ADJUSTMENTS }, PRICE_LIST);
+  const rateOverrides = [{ designId: designs[0].id, ratePerM2: '1000', replaced: null }];
+
+  const { subtotal } = calculateProject(
+    { designs, adjustments: { ...EMPTY_ADJUSTMENTS, rateOverrides } },
+    PRICE_LIST,
+  );
+
+  expect(subtotal).toBe('12000.00');
+});
