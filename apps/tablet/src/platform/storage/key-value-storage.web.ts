@@ -23,10 +23,18 @@ async function updateItems(keys: string[], update: (values: StoredValues) => Sto
   await Promise.all([writeValues(), done]);
 }
 
+/** Commits at once. Leaving the page aborts a transaction that is still waiting to commit by itself. */
+async function writeItem(key: string, value: string | null): Promise<void> {
+  const transaction = (await openDatabase()).transaction('values', 'readwrite', STRICT_DURABILITY);
+  const request = value === null ? transaction.store.delete(key) : transaction.store.put(value, key);
+  transaction.commit();
+  await Promise.all([request, transaction.done]);
+}
+
 export const keyValueStorage: KeyValueStorage = {
   getItem: async (key) => (await (await openDatabase()).get('values', key)) ?? null,
-  setItem: (key, value) => updateItems([key], () => [value]),
-  removeItem: (key) => updateItems([key], () => [null]),
+  setItem: writeItem,
+  removeItem: (key) => writeItem(key, null),
   getItems,
   listKeys: async (prefix) => (await openDatabase()).getAllKeys('values', getPrefixRange(prefix)),
   updateItems,
