@@ -1,6 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import { ROOT_DIRECTORY } from './server/environment';
@@ -28,4 +29,18 @@ export function spawnExpo(workspace: string, args: string[], env: Record<string,
 export async function runExpo(workspace: string, args: string[]): Promise<void> {
   const [exitCode] = await once(spawnExpo(workspace, args), 'exit');
   if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} exited with code ${exitCode}`);
+}
+
+export function exportWebBundle(workspace: string, outputDirectory: string): Promise<void> {
+  // Metro's default is a single worker on two cores.
+  const workerCount = String(Math.min(availableParallelism(), 4));
+  return runExpo(workspace, [
+    'export',
+    '--platform',
+    'web',
+    '--output-dir',
+    outputDirectory,
+    '--max-workers',
+    workerCount,
+  ]);
 }

@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { runExpo } from '../dev/expo-cli';
+import { exportWebBundle } from '../dev/expo-cli';
 import { ROOT_DIRECTORY } from '../dev/server/environment';
 import { buildServer } from './build-server';
 import { buildServiceWorker } from './build-service-worker';
@@ -11,7 +11,7 @@ const outputDirectory = join(ROOT_DIRECTORY, 'apps/server/dist');
 const webDirectory = join(outputDirectory, 'web');
 
 await rm(outputDirectory, { recursive: true, force: true });
-await runExpo('apps/tablet', ['export', '--platform', 'web', '--output-dir', webDirectory]);
+await exportWebBundle('apps/tablet', webDirectory);
 await buildServiceWorker(webDirectory);
 await buildServer(outputDirectory);
 await compressAssets(webDirectory);

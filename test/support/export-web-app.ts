@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { runExpo } from '../../dev/expo-cli';
+import { exportWebBundle } from '../../dev/expo-cli';
 import { ROOT_DIRECTORY } from '../../dev/server/environment';
 
 export const TEST_WEB_DIRECTORY = join(ROOT_DIRECTORY, 'dev/app/dist');
@@ -8,5 +8,5 @@ export const TEST_WEB_DIRECTORY = join(ROOT_DIRECTORY, 'dev/app/dist');
 /** Global setup: bundles the app with its stand-ins. Set REUSE_WEB_EXPORT=1 when only tests have changed. */
 export default async function exportWebApp() {
   if (process.env.REUSE_WEB_EXPORT) return;
-  await runExpo('dev/app', ['export', '--platform', 'web', '--output-dir', TEST_WEB_DIRECTORY]);
+  await exportWebBundle('dev/app', TEST_WEB_DIRECTORY);
 }
