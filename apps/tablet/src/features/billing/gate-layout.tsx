@@ -57,13 +57,13 @@ const useStyles = createStyles((colors) => ({
   columns: { flexDirection: 'row' },
   page: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     gap: SPACING.lg,
     padding: SPACING.xxl,
     paddingBottom: SPACING.lg,
   },
   phonePage: { padding: SPACING.lg },
-  content: { width: '100%', maxWidth: 540, alignSelf: 'center' },
+  // Not centred vertically: the plans load late, and would move a button from under a finger.
+  content: { flexGrow: 1, width: '100%', maxWidth: 540, alignSelf: 'center' },
   sheet: {
     width: '46%',
     padding: SPACING.xxl,
