@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDirection } from './language';
-import { useColors, type ColorName } from './theme';
+import { UNCLIPPED_SVG, useColors, type ColorName } from './theme';
 
 export type IconSource = LucideIcon;
 
@@ -25,7 +25,7 @@ export const Icon = memo(function Icon({
   const direction = useDirection();
   return (
     <View aria-hidden style={isDirectional && direction === 'rtl' && styles.mirrored}>
-      <Source color={colors[color]} size={size} strokeWidth={1.8} />
+      <Source color={colors[color]} size={size} strokeWidth={1.8} style={UNCLIPPED_SVG} />
     </View>
   );
 });

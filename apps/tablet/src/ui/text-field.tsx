@@ -8,6 +8,7 @@ import { IconButton } from './button';
 import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
 import { useDirection, useTexts } from './language';
+import { layoutBoundaryStyles } from './layout-boundary';
 import { useSubmitOnEnter } from './submit-scope';
 import { Text } from './text';
 import { scaleWithBrowserFont } from './text-scale';
@@ -62,29 +63,31 @@ export function TextField({
         ]}
       >
         {leading}
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          placeholderTextColor={colors.textMuted}
-          // iOS keeps a multiline field's caret above the keyboard only if the field itself does not scroll.
-          scrollEnabled={false}
-          {...submitProps}
-          {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            styles[direction],
-            isLtr && styles.ltrContent,
-            inputProps.multiline && styles.multiline,
-          ]}
-        />
+        <View style={[styles.inputArea, !inputProps.multiline && layoutBoundaryStyles.parent]}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            placeholderTextColor={colors.textMuted}
+            // iOS keeps a multiline field's caret above the keyboard only if the field itself does not scroll.
+            scrollEnabled={false}
+            {...submitProps}
+            {...inputProps}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              styles[direction],
+              isLtr && styles.ltrContent,
+              inputProps.multiline ? styles.multiline : layoutBoundaryStyles.input,
+            ]}
+          />
+        </View>
         {unit ? (
           <Text variant="caption" color="textMuted" style={styles.unit}>
             {unit}
@@ -135,9 +138,8 @@ const useStyles = createStyles((colors) => ({
   readOnly: { backgroundColor: colors.background, borderColor: colors.rule },
   focused: { borderColor: colors.text, outlineColor: colors.text, outlineStyle: 'solid', outlineWidth: 1 },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+  inputArea: { flex: 1 },
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACING.md,
     color: colors.text,

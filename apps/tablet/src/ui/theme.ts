@@ -78,6 +78,9 @@ export const DISABLED_OPACITY = 0.45;
 /** For a control whose container would clip a focus ring outside its edge. */
 export const INSET_FOCUS_RING = { outlineOffset: -2 };
 
+/** For a picture that stays inside its box. A browser revisits every clipped element on each frame. */
+export const UNCLIPPED_SVG = { overflow: 'visible' } as const;
+
 export const FONT_FAMILIES = {
   regular: 'Heebo_400Regular',
   medium: 'Heebo_500Medium',

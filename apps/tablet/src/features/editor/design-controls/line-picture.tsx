@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { useColors } from '../../../ui';
+import { UNCLIPPED_SVG, useColors } from '../../../ui';
 
 /** SVG path data in a 64 × 44 box. */
 export interface PicturePaths {
@@ -29,6 +29,7 @@ export const LinePicture = memo(function LinePicture({
       fill="none"
       strokeLinecap="round"
       strokeLinejoin="round"
+      style={UNCLIPPED_SVG}
     >
       {shade ? <Path d={shade} fill={colors.text} fillOpacity={0.1} /> : null}
       {fine ? <Path d={fine} stroke={colors.text} strokeWidth={0.7} /> : null}

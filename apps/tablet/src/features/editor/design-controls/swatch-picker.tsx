@@ -102,5 +102,5 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { borderColor: colors.accent },
   pressed: { opacity: PRESSED_OPACITY },
-  swatch: { flex: 1, overflow: 'hidden', borderWidth: 1, borderColor: colors.rule, borderRadius: 3 },
+  swatch: { flex: 1, borderWidth: 1, borderColor: colors.rule, borderRadius: 3 },
 }));
