@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
-const BROWSER_STYLES = {
+const BROWSER_STYLES: Record<string, object> = {
   // A flex item cannot be a layout boundary.
   parent: { display: 'block' },
   input: { position: 'relative', width: '100%', height: '1.5em', display: 'block', contain: 'strict' },
@@ -11,5 +11,5 @@ const BROWSER_STYLES = {
  * for each keystroke. React Native's types do not declare these CSS values, and a device does not need them.
  */
 export const layoutBoundaryStyles: { parent?: ViewStyle; input?: TextStyle } = StyleSheet.create(
-  Platform.OS === 'web' ? (BROWSER_STYLES as object) : {},
+  Platform.OS === 'web' ? BROWSER_STYLES : {},
 );

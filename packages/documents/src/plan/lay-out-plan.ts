@@ -14,7 +14,6 @@ const MARGIN_EM = { width: 6, height: 6 };
 interface PlanOptions {
   /** Shows the dimensions that a design field holds as tags that name the field. */
   isEditable?: boolean;
-  showsEdgeNumbers?: boolean;
 }
 
 /** A canvas on which the outline fits the viewport, with the walls already drawn. */
@@ -34,8 +33,11 @@ export function addEdgeTag(canvas: Canvas, { start, end }: Edge, text: string): 
 }
 
 /** The plan that a customer sees: the design's colours and its main dimensions. `assembly` must have edges. */
-export function layOutPlan(assembly: Assembly, viewport: Viewport, options: PlanOptions = {}): Drawing {
-  const { isEditable, showsEdgeNumbers } = options;
+export function layOutPlan(
+  assembly: Assembly,
+  viewport: Viewport,
+  { isEditable }: PlanOptions = {},
+): Drawing {
   const canvas = createPlanCanvas(assembly, viewport, MARGIN_EM);
   addPlanParts(canvas, assembly, 'color');
   addEdgeDimensions(canvas, assembly.edges, { isEditable });
@@ -44,6 +46,5 @@ export function layOutPlan(assembly: Assembly, viewport: Viewport, options: Plan
       addDimension(canvas, { ...diagonal, offset: 0, editedField: diagonal.field });
     }
   }
-  if (showsEdgeNumbers) assembly.edges.forEach((edge, index) => addEdgeTag(canvas, edge, String(index + 1)));
   return canvas.finish();
 }

@@ -5,36 +5,40 @@ import { designFieldTerms } from '@pergola/locale';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TYPOGRAPHY, useLayout, useTexts } from '../../ui';
+import { Deferred, TYPOGRAPHY, useLayout, useTexts } from '../../ui';
 import { FITTED_CAMERA, getViewTransform } from './camera';
 import { DimensionButton } from './dimension-button';
 import { DrawingSvg } from './drawing-svg';
-import { MeasuredView } from './measured-view';
 import { PostDragSurface, type BeamPosition } from './post-drag-surface';
 import { includeRings, PostRings } from './post-rings';
 import { drawingTexts } from './texts';
 
-interface PlanViewProps {
-  assembly: Assembly;
-  selectedField?: DimensionField | null;
-  showsEdgeNumbers?: boolean;
-  onDimensionPress?: (field: DimensionField) => void;
+export interface PlanEditing {
+  selectedField: DimensionField | undefined;
+  onDimensionPress: (field: DimensionField) => void;
   /** Called once, when a dragged post is released. */
-  onPostMove?: (postIndex: number, position: BeamPosition) => void;
+  onPostMove: (postIndex: number, position: BeamPosition) => void;
 }
 
-function SizedPlanView(props: PlanViewProps & { size: Size }): ReactNode {
-  const { assembly, size, selectedField, showsEdgeNumbers, onDimensionPress, onPostMove } = props;
+interface PlanViewProps {
+  /** Must have edges. */
+  assembly: Assembly;
+  size: Size;
+  editing?: PlanEditing;
+}
+
+/** The plan, laid out for the `size` of the `MeasuredView` that holds it. */
+export function PlanView({ assembly, size, editing }: PlanViewProps): ReactNode {
   const t = useTexts(drawingTexts);
   const getFieldName = useTexts(designFieldTerms);
   const { isPhone, isSidewaysPhone } = useLayout();
   const { fontSize } = isPhone || isSidewaysPhone ? TYPOGRAPHY.caption : TYPOGRAPHY.body;
-  const isEditable = onDimensionPress !== undefined;
+  const isEditable = editing !== undefined;
   const drawing = useMemo(
-    () => layOutPlan(assembly, { ...size, fontSize }, { isEditable, showsEdgeNumbers }),
-    [assembly, size, fontSize, isEditable, showsEdgeNumbers],
+    () => layOutPlan(assembly, { ...size, fontSize }, { isEditable }),
+    [assembly, size, fontSize, isEditable],
   );
-  const ringCentres = onPostMove ? assembly.posts.map(({ centre }) => scalePoint(centre, drawing.scale)) : [];
+  const ringCentres = isEditable ? assembly.posts.map(({ centre }) => scalePoint(centre, drawing.scale)) : [];
   const bounds = includeRings(drawing.bounds, ringCentres);
   const transform = getViewTransform(bounds, size, FITTED_CAMERA);
 
@@ -45,33 +49,29 @@ function SizedPlanView(props: PlanViewProps & { size: Size }): ReactNode {
           {ringCentres.length > 0 && <PostRings centres={ringCentres} />}
         </DrawingSvg>
       </View>
-      {onPostMove && (
-        <PostDragSurface
-          assembly={assembly}
-          size={size}
-          pointsPerMm={drawing.scale * transform.magnification}
-          toViewOffset={(pointMm) => transform.toViewOffset(scalePoint(pointMm, drawing.scale))}
-          onMove={onPostMove}
-        />
-      )}
-      {drawing.labels.map(({ field, ...label }) =>
-        field === undefined ? null : (
-          <DimensionButton
-            key={field}
-            label={label}
-            name={getFieldName(field)}
-            transform={transform}
-            isSelected={field === selectedField}
-            onPress={() => onDimensionPress?.(field)}
+      {isEditable && (
+        <Deferred>
+          <PostDragSurface
+            assembly={assembly}
+            size={size}
+            pointsPerMm={drawing.scale * transform.magnification}
+            toViewOffset={(pointMm) => transform.toViewOffset(scalePoint(pointMm, drawing.scale))}
+            onMove={editing.onPostMove}
           />
-        ),
+          {drawing.labels.map(({ field, ...label }) =>
+            field === undefined ? null : (
+              <DimensionButton
+                key={field}
+                label={label}
+                name={getFieldName(field)}
+                transform={transform}
+                isSelected={field === editing.selectedField}
+                onPress={() => editing.onDimensionPress(field)}
+              />
+            ),
+          )}
+        </Deferred>
       )}
     </>
   );
-}
-
-/** Fills its parent with the plan, laid out for that size. It draws nothing for an unbuildable design. */
-export function PlanView(props: PlanViewProps): ReactNode {
-  const isBuildable = props.assembly.edges.length > 0;
-  return <MeasuredView>{(size) => isBuildable && <SizedPlanView {...props} size={size} />}</MeasuredView>;
 }

@@ -1,6 +1,7 @@
 import { describeAdvice } from '@pergola/domain/descriptions';
-import type { Advice, Assembly, Fix } from '@pergola/engine';
+import { applyFix, type Advice, type Assembly, type Fix } from '@pergola/engine';
 import { formatDecimal, unitTerms } from '@pergola/locale';
+import { useAtomValue } from 'jotai';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
@@ -8,6 +9,7 @@ import { Pressable } from 'react-native';
 import {
   Badge,
   createStyles,
+  Deferred,
   Dialog,
   Notice,
   SPACING,
@@ -17,17 +19,17 @@ import {
   useLanguage,
   useTexts,
 } from '../../ui';
+import { useEditedDesign } from './edited-design';
 import { FixButtons } from './fix-buttons';
 import { editorTexts } from './texts';
 
-interface AdviceBarProps {
+interface AdviceSummaryProps {
   assembly: Assembly;
   advice: Advice[];
   onFix: (fix: Fix) => void;
 }
 
-/** A pergola's area, weight and first piece of advice. Its height is constant, so the picture stays still. */
-export function AdviceBar({ assembly, advice, onFix }: AdviceBarProps): ReactNode {
+function AdviceSummary({ assembly, advice, onFix }: AdviceSummaryProps): ReactNode {
   const t = useTexts(editorTexts);
   const tUnit = useTexts(unitTerms);
   const styles = useStyles();
@@ -40,7 +42,7 @@ export function AdviceBar({ assembly, advice, onFix }: AdviceBarProps): ReactNod
     assembly.openPct !== null && `${formatDecimal(assembly.openPct, 1)}% ${t('openShare')}`,
   ];
 
-  function applyFix(fix: Fix): void {
+  function chooseFix(fix: Fix): void {
     setIsListOpen(false);
     onFix(fix);
   }
@@ -69,7 +71,7 @@ export function AdviceBar({ assembly, advice, onFix }: AdviceBarProps): ReactNod
         <Dialog title={t('advice')} onClose={() => setIsListOpen(false)}>
           {advice.map((entry, index) => (
             <Notice key={index} tone="warning" message={describeAdvice(entry, language)}>
-              {entry.fixes.length > 0 && <FixButtons fixes={entry.fixes} onFix={applyFix} />}
+              {entry.fixes.length > 0 && <FixButtons fixes={entry.fixes} onFix={chooseFix} />}
             </Notice>
           ))}
           <Text variant="caption" color="textMuted">
@@ -78,6 +80,22 @@ export function AdviceBar({ assembly, advice, onFix }: AdviceBarProps): ReactNod
         </Dialog>
       )}
     </>
+  );
+}
+
+/** The edited design's area, weight and first piece of advice. Its height is constant, so the picture stays still. */
+export function AdviceBar(): ReactNode {
+  const { assemblyAtom, adviceAtom, editDesign } = useEditedDesign();
+  const assembly = useAtomValue(assemblyAtom);
+  const advice = useAtomValue(adviceAtom);
+  return (
+    <Deferred>
+      <AdviceSummary
+        assembly={assembly}
+        advice={advice}
+        onFix={(fix) => editDesign((design) => applyFix(design, fix))}
+      />
+    </Deferred>
   );
 }
 

@@ -2,26 +2,35 @@ import { DETAIL_KEYS, type DetailKey, type ProjectContent } from '@pergola/domai
 import { isolateLtr, isolateText } from '@pergola/locale';
 import { memo, useState, type ReactNode } from 'react';
 
+import type { ProjectState } from '../../sync/sync-view';
 import { TextField, useTexts, ValueRow } from '../../ui';
 import { usePermission } from '../session';
+import { useProjectValue } from '../sync';
 import { CollapsibleSection, ControlSection } from './design-controls/control-section';
 import { DETAIL_FIELD_PROPS, detailTexts } from './detail-fields';
-import type { EditProject } from './history/use-project-edits';
+import { useEditProject } from './history/use-project-edits';
 import { editorTexts } from './texts';
 
-interface CustomerSectionProps extends Pick<ProjectContent, DetailKey> {
-  editProject: EditProject;
+function selectDetails({ project }: ProjectState): Pick<ProjectContent, DetailKey> | undefined {
+  if (project === undefined) return undefined;
+  const { name, customerName, customerPhone, siteAddress } = project;
+  return { name, customerName, customerPhone, siteAddress };
 }
 
 export const CustomerSection = memo(function CustomerSection({
-  editProject,
-  ...details
-}: CustomerSectionProps): ReactNode {
+  projectId,
+}: {
+  projectId: string;
+}): ReactNode {
   const t = useTexts(editorTexts);
   const tDetail = useTexts(detailTexts);
   const canEdit = usePermission('project.edit');
+  const details = useProjectValue(projectId, selectDetails);
+  const editProject = useEditProject(projectId);
   // A blank name cannot be saved, so it stays in the field only.
   const [blankName, setBlankName] = useState<string | null>(null);
+  if (details === undefined) return null;
+
   const customerRows = [
     { label: tDetail('customerName'), value: details.customerName && isolateText(details.customerName) },
     { label: tDetail('customerPhone'), value: details.customerPhone && isolateLtr(details.customerPhone) },

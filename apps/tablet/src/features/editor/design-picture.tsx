@@ -1,13 +1,17 @@
-import type { Assembly, DimensionField, PostPosition } from '@pergola/engine';
+import type { Assembly } from '@pergola/engine';
+import { useAtomValue } from 'jotai';
 import Box from 'lucide-react-native/icons/box';
 import Grid from 'lucide-react-native/icons/columns-3';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceGroup, EmptyState, IconButton, SPACING, useTexts } from '../../ui';
-import { PlanView } from '../drawing/plan-view';
+import { ChoiceGroup, EmptyState, IconButton, SPACING, useAtomSlice, useTexts } from '../../ui';
+import { MeasuredView } from '../drawing/measured-view';
 import { AssemblyPreview } from '../scene';
+import { DesignPlan, type DesignPlanProps } from './design-plan';
+import { useEditedDesign } from './edited-design';
+import { useEditorArrangement } from './editor-layout';
 import { editorTexts } from './texts';
 
 type PictureKind = 'plan' | 'model';
@@ -49,38 +53,36 @@ const PictureSwitch = memo(function PictureSwitch({
   );
 });
 
-interface DesignPictureProps {
-  assembly: Assembly;
-  isCompact: boolean;
-  selectedField?: DimensionField;
-  onDimensionPress?: (field: DimensionField) => void;
-  onPostMove?: (postIndex: number, position: Omit<PostPosition, 'heightMm'>) => void;
+function DesignModel(): ReactNode {
+  return <AssemblyPreview assembly={useAtomValue(useEditedDesign().assemblyAtom)} />;
 }
 
-/** The live plan or 3D view of one pergola. */
-export const DesignPicture = memo(function DesignPicture({
-  assembly,
-  isCompact,
-  ...planProps
-}: DesignPictureProps): ReactNode {
+function hasEdges({ edges }: Assembly): boolean {
+  return edges.length > 0;
+}
+
+/** The live plan or 3D view of the edited design. */
+export function DesignPicture(planProps: DesignPlanProps): ReactNode {
   const t = useTexts(editorTexts);
+  const { isCompact } = useEditorArrangement();
+  const isBuilt = useAtomSlice(useEditedDesign().assemblyAtom, hasEdges);
   const [kind, setKind] = useState<PictureKind>('plan');
-  if (assembly.edges.length === 0) return <EmptyState icon={PencilRuler} title={t('noPicture')} />;
+  if (!isBuilt) return <EmptyState icon={PencilRuler} title={t('noPicture')} />;
   return (
     <View style={[styles.fill, isCompact && styles.compact]}>
       <PictureSwitch value={kind} isCompact={isCompact} onChange={setKind} />
       {kind === 'plan' ? (
         <View style={[styles.fill, isCompact ? styles.compactPlan : styles.plan]}>
-          <PlanView assembly={assembly} {...planProps} />
+          <MeasuredView>{(size) => <DesignPlan {...planProps} size={size} />}</MeasuredView>
         </View>
       ) : (
         <View style={StyleSheet.absoluteFill}>
-          <AssemblyPreview assembly={assembly} />
+          <DesignModel />
         </View>
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

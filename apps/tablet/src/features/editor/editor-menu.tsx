@@ -7,15 +7,13 @@ import {
 } from '@pergola/domain/projects';
 import { completeDesign, EMPTY_ADJUSTMENTS, type Catalog, type Design } from '@pergola/engine';
 import { commonTexts, getPergolaName } from '@pergola/locale';
-import { shallowEqual } from 'fast-equals';
-import { useAtom, useAtomValue } from 'jotai';
-import { selectAtom } from 'jotai/utils';
+import { useAtom } from 'jotai';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import SquareMinus from 'lucide-react-native/icons/square-minus';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useAppNavigation } from '../../navigation';
 import { useServices } from '../../services';
@@ -23,7 +21,7 @@ import type { ProjectState } from '../../sync/sync-view';
 import { ConfirmDialog, useLanguage, useTexts, type MenuAction } from '../../ui';
 import { ProjectMenu } from '../projects/project-menu';
 import { useSession } from '../session';
-import { useIsOnline, useSync } from '../sync';
+import { useIsOnline, useProjectValue, useSync } from '../sync';
 import { AddPergolaDialog } from './add-pergola-dialog';
 import { useEditProject } from './history/use-project-edits';
 import { getSelectedDesign, selectedDesignIdAtom } from './selected-design';
@@ -43,13 +41,8 @@ type OpenDialog = { kind: 'add' } | { kind: 'remove' | 'template'; design: Desig
 
 /** The menu of a project and its selected pergola. An action reads the designs when it is chosen, so typing renders no menu. */
 export function EditorMenu({ projectId, catalog }: { projectId: string; catalog: Catalog }): ReactNode {
-  const { getProject, getProjectAtom, createProject } = useSync();
-  const summary = useAtomValue(
-    useMemo(
-      () => selectAtom(getProjectAtom(projectId), selectSummary, shallowEqual),
-      [getProjectAtom, projectId],
-    ),
-  );
+  const { getProject, createProject } = useSync();
+  const summary = useProjectValue(projectId, selectSummary);
   const [selectedDesignId, selectDesign] = useAtom(selectedDesignIdAtom);
   const editProject = useEditProject(projectId);
   const language = useLanguage();

@@ -1,8 +1,8 @@
-import { deepEqual } from 'fast-equals';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { ChoiceGroup, Divider, Stack, TextField, useTexts, type ChoiceOption } from '../../ui';
 import { usePermission } from '../session';
+import { useEditedDesign } from './edited-design';
 import { editorTexts } from './texts';
 
 interface PergolaTabsProps {
@@ -10,19 +10,18 @@ interface PergolaTabsProps {
   selectedDesignId: string;
   designName: string;
   onSelect: (designId: string) => void;
-  onRename: (name: string) => void;
 }
 
 /** Switches between a project's pergolas, and names the selected one. */
-export const PergolaTabs = memo(function PergolaTabs({
+export function PergolaTabs({
   options,
   selectedDesignId,
   designName,
   onSelect,
-  onRename,
 }: PergolaTabsProps): ReactNode {
   const t = useTexts(editorTexts);
   const canEdit = usePermission('design.edit');
+  const { editDesign } = useEditedDesign();
   return (
     <>
       <Stack gap="sm" padding="lg">
@@ -41,11 +40,11 @@ export const PergolaTabs = memo(function PergolaTabs({
             placeholder={t('pergolaNameExample')}
             maxLength={60}
             value={designName}
-            onChangeText={onRename}
+            onChangeText={(name) => editDesign({ name }, 'name')}
           />
         )}
       </Stack>
       <Divider />
     </>
   );
-}, deepEqual);
+}

@@ -1,5 +1,5 @@
 import { describeProblem } from '@pergola/domain/descriptions';
-import type { DesignProblem, Fix } from '@pergola/engine';
+import { applyFix, type DesignProblem } from '@pergola/engine';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
@@ -18,6 +18,7 @@ import {
   useLanguage,
   useTexts,
 } from '../../ui';
+import { useEditedDesign } from './edited-design';
 import { FixButtons } from './fix-buttons';
 import { editorTexts } from './texts';
 
@@ -27,7 +28,6 @@ interface ProblemBarProps {
   selectedDesignId: string;
   getDesignName: (designId: string) => string;
   onSelectDesign: (designId: string) => void;
-  onFix: (fix: Fix) => void;
 }
 
 /** The project's first problem with its fixes, starting with the pergola on screen. The rest open in a dialog. */
@@ -37,12 +37,12 @@ export function ProblemBar({
   selectedDesignId,
   getDesignName,
   onSelectDesign,
-  onFix,
 }: ProblemBarProps): ReactNode {
   const t = useTexts(editorTexts);
   const styles = useStyles();
   const language = useLanguage();
   const navigation = useAppNavigation();
+  const { editDesign } = useEditedDesign();
   const [isListOpen, setIsListOpen] = useState(false);
   const firstProblem = problems.find(({ designId }) => designId === selectedDesignId) ?? problems[0];
   if (firstProblem === undefined) return null;
@@ -64,7 +64,7 @@ export function ProblemBar({
     if (designId === null) return <Button label={t('openBoq')} onPress={openBoq} />;
     if (designId !== selectedDesignId)
       return <Button label={t('showPergola')} onPress={() => onSelectDesign(designId)} />;
-    return <FixButtons fixes={fixes} onFix={onFix} />;
+    return <FixButtons fixes={fixes} onFix={(fix) => editDesign((design) => applyFix(design, fix))} />;
   }
 
   return (

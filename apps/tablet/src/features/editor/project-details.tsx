@@ -8,7 +8,6 @@ import { QuoteListPanel } from '../quotes/quote-list-panel';
 import { useProjectQuotes } from '../quotes/quote-queries';
 import { usePermission } from '../session';
 import { CustomerSection } from './customer-section';
-import { useEditProject } from './history/use-project-edits';
 import { ProjectLinks } from './project-links';
 import { StatusLine } from './status-line';
 import { editorTexts } from './texts';
@@ -26,7 +25,6 @@ function ProjectQuotes({ projectId }: { projectId: string }): ReactNode {
 export function ProjectDetails({ project }: { project: Project }): ReactNode {
   const canViewQuotes = usePermission('quotes.view');
   const navigation = useAppNavigation();
-  const editProject = useEditProject(project.id);
   return (
     <Screen
       title={project.name}
@@ -35,7 +33,7 @@ export function ProjectDetails({ project }: { project: Project }): ReactNode {
     >
       <Panel isList>
         <Stack gap="none">
-          <CustomerSection {...project} editProject={editProject} />
+          <CustomerSection projectId={project.id} />
           <ProjectLinks projectId={project.id} />
         </Stack>
       </Panel>

@@ -1,10 +1,11 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Screen, type ScreenProps } from '../../navigation';
+import type { ProjectState } from '../../sync/sync-view';
 import { CatalogGate } from '../catalog/catalog-gate';
 import { useCalculator } from '../catalog/use-calculation';
 import { usePermission } from '../session';
-import { ProjectGate } from '../sync';
+import { ProjectGate, useProjectValue } from '../sync';
 import { EditorBody } from './editor-body';
 import { EditorMenu } from './editor-menu';
 import { UndoButtons } from './history/undo-buttons';
@@ -12,13 +13,7 @@ import { ProjectDetails } from './project-details';
 import { StatusLine } from './status-line';
 
 /** A keystroke does not render this frame: each of its parts subscribes to what it shows. */
-const EditorFrame = memo(function EditorFrame({
-  projectId,
-  name,
-}: {
-  projectId: string;
-  name: string;
-}): ReactNode {
+function EditorFrame({ projectId, name }: { projectId: string; name: string }): ReactNode {
   const calculate = useCalculator();
   return (
     <CatalogGate title={name}>
@@ -39,19 +34,17 @@ const EditorFrame = memo(function EditorFrame({
       )}
     </CatalogGate>
   );
-});
+}
+
+/** Undefined unless the project is on the device and has a design. */
+function selectEditorTitle({ project }: ProjectState): string | undefined {
+  return project?.designs.length ? project.name : undefined;
+}
 
 export function ProjectEditorScreen({ projectId }: ScreenProps<'ProjectEditor'>): ReactNode {
   const canViewDesigns = usePermission('design.view');
-  return (
-    <ProjectGate projectId={projectId}>
-      {(project) =>
-        canViewDesigns && project.designs.length > 0 ? (
-          <EditorFrame key={projectId} projectId={projectId} name={project.name} />
-        ) : (
-          <ProjectDetails project={project} />
-        )
-      }
-    </ProjectGate>
-  );
+  const name = useProjectValue(projectId, selectEditorTitle);
+  if (canViewDesigns && name !== undefined)
+    return <EditorFrame key={projectId} projectId={projectId} name={name} />;
+  return <ProjectGate projectId={projectId}>{(project) => <ProjectDetails project={project} />}</ProjectGate>;
 }

@@ -1,16 +1,25 @@
 import { isPriced } from '@pergola/domain/catalog';
-import { quoteTotals, type AssembledProject, type Calculation } from '@pergola/engine';
+import { quoteTotals, type AssembledProject } from '@pergola/engine';
+import { useAtomValue, type Atom } from 'jotai';
 import { memo, type ReactNode } from 'react';
 
 import { useAppNavigation } from '../../navigation';
-import { Button, createStyles, Row, SPACING, Stack, Text, useTexts } from '../../ui';
+import { Button, createStyles, Row, SPACING, Stack, Text, useAtomSlice, useTexts } from '../../ui';
 import { useFormatters, usePermission, useSession } from '../session';
 import { editorTexts } from './texts';
 
-function Total({ calculation, align }: { calculation: Calculation; align: 'start' | 'end' }): ReactNode {
+function Total({
+  calculationAtom,
+  align,
+}: {
+  calculationAtom: Atom<AssembledProject>;
+  align: 'start' | 'end';
+}): ReactNode {
   const t = useTexts(editorTexts);
   const { formatMoney } = useFormatters();
   const { defaultVatPct } = useSession().company;
+  const calculation = useAtomValue(calculationAtom);
+  if (!isPriced(calculation)) return null;
   const { subtotal, problems } = calculation;
   // With a problem the subtotal lacks parts, and the customer may be watching.
   const isQuotable = problems.length === 0;
@@ -49,19 +58,20 @@ const QuoteButton = memo(function QuoteButton({ projectId }: { projectId: string
 
 interface TotalBarProps {
   projectId: string;
-  calculation: AssembledProject;
+  calculationAtom: Atom<AssembledProject>;
   /** Given where the window has room for them. */
   links: ReactNode;
 }
 
 /** The project's price, for a member who may see it, and the Quote button. */
-export function TotalBar({ projectId, calculation, links }: TotalBarProps): ReactNode {
+export function TotalBar({ projectId, calculationAtom, links }: TotalBarProps): ReactNode {
   const styles = useStyles();
-  if (!links && !isPriced(calculation)) return null;
+  const hasPrice = useAtomSlice(calculationAtom, isPriced);
+  if (!links && !hasPrice) return null;
   return (
     <Row gap="sm" style={styles.bar}>
       {links}
-      {isPriced(calculation) && <Total calculation={calculation} align={links ? 'end' : 'start'} />}
+      <Total calculationAtom={calculationAtom} align={links ? 'end' : 'start'} />
       <QuoteButton projectId={projectId} />
     </Row>
   );

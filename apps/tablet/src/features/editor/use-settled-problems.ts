@@ -2,7 +2,7 @@ import type { DesignProblem } from '@pergola/engine';
 import { useEffect, useState } from 'react';
 
 const TYPING_PAUSE_MS = 600;
-const NO_PROBLEMS: DesignProblem[] = [];
+export const NO_PROBLEMS: DesignProblem[] = [];
 
 /** Holds back new problems until typing pauses, so that "5", "50" and "500" raise no error on the way to "5000". */
 export function useSettledProblems(problems: DesignProblem[]): DesignProblem[] {

@@ -13,12 +13,13 @@ import {
   SPACING,
   Text,
   TOUCH_TARGET,
+  useAtomSlice,
   useColors,
   useTexts,
 } from '../../ui';
-import { useUnsentChanges } from './sync-context';
+import { useSync } from './sync-context';
 import { syncTexts } from './sync-texts';
-import { useBannerContent, type BannerContent } from './use-banner-content';
+import { useBannerContent, type BannerContent, type ChangeStatus } from './use-banner-content';
 
 interface BannerProps extends BannerContent {
   onPress?: () => void;
@@ -57,7 +58,15 @@ function Banner({ tone, title, message, onPress }: BannerProps): ReactNode {
   );
 }
 
-function listConflictKeys(changes: UnsentChange[]): string[] {
+function selectStatuses(changes: UnsentChange[]): ChangeStatus[] {
+  return changes.map((change) => ({
+    id: change.id,
+    failure: change.failure,
+    saveState: change.kind === 'project' && change.saveState === 'disk-full' ? 'disk-full' : undefined,
+  }));
+}
+
+function listConflictKeys(changes: ChangeStatus[]): string[] {
   return changes.flatMap(({ id, failure }) =>
     failure?.kind === 'conflict' ? `${id}/${failure.project.version}` : [],
   );
@@ -65,7 +74,7 @@ function listConflictKeys(changes: UnsentChange[]): string[] {
 
 /** Shows the connection and the number of unsent changes. Their list opens on a tap, and on each new conflict. */
 export function SyncBanner(): ReactNode {
-  const changes = useUnsentChanges();
+  const changes = useAtomSlice(useSync().unsentChangesAtom, selectStatuses);
   const content = useBannerContent(changes);
   // 0 while closed. Each opening remounts the dialog, because iOS ignores one that opens over another dialog.
   const [dialogKey, setDialogKey] = useState(0);
@@ -85,9 +94,7 @@ export function SyncBanner(): ReactNode {
       )}
       {dialogKey > 0 && (
         <LazyGate key={dialogKey}>
-          {({ UnsentChangesDialog }) => (
-            <UnsentChangesDialog changes={changes} onClose={() => setDialogKey(0)} />
-          )}
+          {({ UnsentChangesDialog }) => <UnsentChangesDialog onClose={() => setDialogKey(0)} />}
         </LazyGate>
       )}
     </>

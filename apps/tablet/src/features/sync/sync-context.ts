@@ -1,9 +1,10 @@
 import type { Route, RouteInput } from '@pergola/api';
-import { atom, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import { createContext, useContext, useMemo } from 'react';
 
 import type { SyncEngine, SyncStatus } from '../../sync/sync-engine';
 import type { ProjectState, UnsentChange } from '../../sync/sync-view';
+import { useAtomSlice } from '../../ui';
 
 export const SyncContext = createContext<SyncEngine | null>(null);
 
@@ -36,10 +37,9 @@ export function useProject(projectId: string): ProjectState & { isLoading: boole
   return { ...state, isLoading: state.project === undefined && (!isCacheLoaded || !hasPulled) };
 }
 
-/** Renders the caller again only when the result of `select`, which must keep its identity, changes. */
+/** See `useAtomSlice`. */
 export function useProjectValue<Value>(projectId: string, select: (state: ProjectState) => Value): Value {
-  const projectAtom = useSync().getProjectAtom(projectId);
-  return useAtomValue(useMemo(() => atom((get) => select(get(projectAtom))), [projectAtom, select]));
+  return useAtomSlice(useSync().getProjectAtom(projectId), select);
 }
 
 export interface PendingCall<R extends Route> {

@@ -10,6 +10,7 @@ import { changeTexts } from './change-texts';
 import { ConflictTable } from './conflict-table';
 import { describeChange } from './describe-change';
 import { FailureActions } from './failure-actions';
+import { useUnsentChanges } from './sync-context';
 import { useDescriptionContext } from './use-description-context';
 
 function getChangeKey({ kind, id }: UnsentChange): string {
@@ -47,14 +48,9 @@ function ChangeRow({ change, onSelect }: { change: UnsentChange; onSelect: () =>
 }
 
 /** Lists the unsent changes. One failed change at a time is shown in full, with the ways to resolve it. */
-export function UnsentChangesDialog({
-  changes,
-  onClose,
-}: {
-  changes: UnsentChange[];
-  onClose: () => void;
-}): ReactNode {
+export function UnsentChangesDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useTexts(changeTexts);
+  const changes = useUnsentChanges();
   const failedChanges = changes.filter((change) => getChangeError(change) !== null);
   // The next failure is not selected automatically, so a double tap cannot resolve it unseen.
   const [selectedKey, setSelectedKey] = useState(failedChanges.map(getChangeKey)[0]);

@@ -13,11 +13,14 @@ export interface BannerContent {
   message: string;
 }
 
+/** What the banner shows of an unsent change. Further edits of the same project leave it equal. */
+export type ChangeStatus = Pick<UnsentChange, 'id' | 'failure'> & { saveState?: 'disk-full' };
+
 /** Pull errors that lead to the offline banner, the sign-in screen or the subscription gate. */
 const CODES_SHOWN_ELSEWHERE: ProblemCode[] = ['offline', 'unauthenticated', 'subscription-required'];
 
 /** Null while changes are reaching the server, so that the screen does not shift on each keystroke. */
-export function useBannerContent(changes: UnsentChange[]): BannerContent | null {
+export function useBannerContent(changes: ChangeStatus[]): BannerContent | null {
   const t = useTexts(syncTexts);
   const language = useLanguage();
   const { isOnline, sendError, pullError } = useSyncStatus();

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceGroup, createOptions, LengthField, Notice, Row, Stack, useLanguage } from '../../../ui';
+import { MeasuredView } from '../../drawing/measured-view';
 import { PlanView } from '../../drawing/plan-view';
 import { SampleParts } from './sample-parts';
 import { seriesTexts } from './texts';
@@ -62,7 +63,7 @@ export function SamplePane({ choices, onChange, saved, edited }: SamplePaneProps
       </Row>
       {assembly !== undefined && assembly.edges.length > 0 && (
         <View style={styles.drawing}>
-          <PlanView assembly={assembly} />
+          <MeasuredView>{(size) => <PlanView assembly={assembly} size={size} />}</MeasuredView>
         </View>
       )}
       {saved === null || edited === null ? (

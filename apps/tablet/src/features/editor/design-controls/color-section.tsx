@@ -1,21 +1,22 @@
+import type { Catalog } from '@pergola/engine';
 import { designFieldTerms } from '@pergola/locale';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Toggle, useTexts } from '../../../ui';
+import { useDesignFields, useEditedDesign } from '../edited-design';
 import { ControlSection } from './control-section';
-import { memoizeSection, type SectionProps } from './memoize-section';
 import { SwatchPicker } from './swatch-picker';
 import { controlTexts } from './texts';
 
-const FIELDS = ['finish', 'colorCode', 'roofCoating', 'roofType'] as const;
+const FIELDS = ['seriesId', 'finish', 'colorCode', 'roofCoating', 'roofType'] as const;
 
-interface ColorControlsProps extends SectionProps<typeof FIELDS> {
-  standardColorCodes: string[];
-}
-
-function ColorControls({ design, standardColorCodes, editDesign }: ColorControlsProps): ReactNode {
+export const ColorSection = memo(function ColorSection({ catalog }: { catalog: Catalog }): ReactNode {
   const t = useTexts(controlTexts);
   const tField = useTexts(designFieldTerms);
+  const design = useDesignFields(FIELDS);
+  const { editDesign } = useEditedDesign();
+  const standardColorCodes =
+    catalog.series.find(({ id }) => id === design.seriesId)?.standardColorCodes ?? [];
   const frameCoating = { finish: design.finish, colorCode: design.colorCode };
   const offersRoofColor = design.roofType !== 'solid' || design.roofCoating !== null;
   return (
@@ -43,6 +44,4 @@ function ColorControls({ design, standardColorCodes, editDesign }: ColorControls
       )}
     </ControlSection>
   );
-}
-
-export const ColorSection = memoizeSection(FIELDS, ColorControls);
+});

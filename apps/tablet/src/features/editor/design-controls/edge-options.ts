@@ -1,6 +1,9 @@
-import type { Edge, Point2 } from '@pergola/engine';
+import type { Assembly, Edge, Point2 } from '@pergola/engine';
 import { sideTerms, type Language } from '@pergola/locale';
+import { useCallback } from 'react';
 
+import { useAtomSlice, useLanguage } from '../../../ui';
+import { useEditedDesign } from '../edited-design';
 import type { PicturePaths } from './line-picture';
 
 export interface EdgeOption {
@@ -35,7 +38,7 @@ function getSchematicCorners(edges: Edge[]): Point2[] {
 }
 
 /** Names each edge by the side that it faces, numbered where several face the same way. */
-export function listEdgeOptions(edges: Edge[], language: Language): EdgeOption[] {
+function listEdgeOptions(edges: Edge[], language: Language): EdgeOption[] {
   const points = getSchematicCorners(edges).map(({ x, y }) => `${x} ${y}`);
   const outline = `M${points.join('L')}Z`;
   return edges.map((edge, edgeIndex) => {
@@ -47,4 +50,10 @@ export function listEdgeOptions(edges: Edge[], language: Language): EdgeOption[]
       picture: { outline, highlight: `M${points[edgeIndex]}L${points[(edgeIndex + 1) % points.length]}` },
     };
   });
+}
+
+export function useEdgeOptions(): EdgeOption[] {
+  const language = useLanguage();
+  const selectOptions = useCallback(({ edges }: Assembly) => listEdgeOptions(edges, language), [language]);
+  return useAtomSlice(useEditedDesign().assemblyAtom, selectOptions);
 }

@@ -1,25 +1,24 @@
 import { LED_LAYOUTS, SCREEN_KINDS, type Extras, type ScreenKind } from '@pergola/engine';
 import { designFieldTerms, ledLayoutTerms, scopeTerms } from '@pergola/locale';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ChoiceGroup, Toggle, useTexts } from '../../../ui';
+import { useDesignFields, useEditedDesign } from '../edited-design';
 import { CollapsibleSection } from './control-section';
-import type { EdgeOption } from './edge-options';
+import { useEdgeOptions } from './edge-options';
 import { EdgePicker } from './edge-picker';
-import { memoizeSection, type SectionProps } from './memoize-section';
 import { controlTexts } from './texts';
 
 const FIELDS = ['extras', 'roofType', 'mount', 'wallEdges'] as const;
 
-interface ExtrasControlsProps extends SectionProps<typeof FIELDS> {
-  edgeOptions: EdgeOption[];
-}
-
-function ExtrasControls({ design, edgeOptions, editDesign }: ExtrasControlsProps): ReactNode {
+export const ExtrasSection = memo(function ExtrasSection(): ReactNode {
   const t = useTexts(controlTexts);
   const tField = useTexts(designFieldTerms);
   const tScope = useTexts(scopeTerms);
   const tLedLayout = useTexts(ledLayoutTerms);
+  const design = useDesignFields(FIELDS);
+  const { editDesign } = useEditedDesign();
+  const edgeOptions = useEdgeOptions();
   const { led, hasGutter, screens } = design.extras;
   const hasLouvers = design.roofType === 'louvers';
   const ledLayouts = LED_LAYOUTS.filter((layout) => layout !== 'dividers' || !hasLouvers);
@@ -72,6 +71,4 @@ function ExtrasControls({ design, edgeOptions, editDesign }: ExtrasControlsProps
       ))}
     </CollapsibleSection>
   );
-}
-
-export const ExtrasSection = memoizeSection(FIELDS, ExtrasControls);
+});

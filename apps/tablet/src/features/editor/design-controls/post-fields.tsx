@@ -1,21 +1,15 @@
-import {
-  POST_HEIGHT_LIMITS,
-  setPosts,
-  type Assembly,
-  type BeamLine,
-  type Design,
-  type PostPosition,
-} from '@pergola/engine';
+import { POST_HEIGHT_LIMITS, setPosts, type BeamLine, type PostPosition } from '@pergola/engine';
 import { commonTexts } from '@pergola/locale';
 import { deepEqual } from 'fast-equals';
+import { useAtomValue } from 'jotai';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { Button, IconButton, Row, Select, Stack, Text, useTexts, type ChoiceOption } from '../../../ui';
+import { useEditedDesign } from '../edited-design';
 import { DesignLengthField } from './design-length-field';
-import type { EdgeOption } from './edge-options';
-import type { EditDesign } from './memoize-section';
+import { useEdgeOptions } from './edge-options';
 import { controlTexts } from './texts';
 
 const STEP_MM = 50;
@@ -90,22 +84,12 @@ const PostRow = memo(function PostRow({
   );
 }, deepEqual);
 
-interface PostFieldsProps {
-  design: Design;
-  assembly: Assembly;
-  edgeOptions: EdgeOption[];
-  showsErrors: boolean;
-  editDesign: EditDesign;
-}
-
-export function PostFields({
-  design,
-  assembly,
-  edgeOptions,
-  showsErrors,
-  editDesign,
-}: PostFieldsProps): ReactNode {
+export function PostFields({ showsErrors }: { showsErrors: boolean }): ReactNode {
   const t = useTexts(controlTexts);
+  const { designAtom, assemblyAtom, editDesign } = useEditedDesign();
+  const design = useAtomValue(designAtom);
+  const assembly = useAtomValue(assemblyAtom);
+  const edgeOptions = useEdgeOptions();
   const posts = design.posts ?? assembly.posts.map(({ position }) => position);
   const beamOptions = assembly.beamLines.flatMap(({ isWall }, beamIndex) => {
     const label =

@@ -26,10 +26,10 @@ import {
   useTexts,
   type ChoiceOption,
 } from '../../../ui';
+import { useDesignFields, useEditedDesign } from '../edited-design';
 import { ControlSection } from './control-section';
 import { DesignLengthField, MISSING_LENGTH_MM } from './design-length-field';
 import { LinePicture } from './line-picture';
-import { memoizeSection, type EditDesign, type SectionProps } from './memoize-section';
 import { ROOF_PICTURES } from './pictures';
 import { SlatPatternFields } from './slat-pattern-fields';
 import { controlTexts } from './texts';
@@ -45,15 +45,10 @@ const FIELDS = [
 ] as const;
 const GAP_STEPPER = { ...DESIGN_LIMITS.slatGapMm, step: 5 };
 
-const RoofTiles = memo(function RoofTiles({
-  roofType,
-  editDesign,
-}: {
-  roofType: RoofType;
-  editDesign: EditDesign;
-}): ReactNode {
+const RoofTiles = memo(function RoofTiles({ roofType }: { roofType: RoofType }): ReactNode {
   const t = useTexts(controlTexts);
   const tRoofType = useTexts(roofTypeTerms);
+  const { editDesign } = useEditedDesign();
   return (
     <TileGroup
       label={t('roofType')}
@@ -69,18 +64,24 @@ const RoofTiles = memo(function RoofTiles({
   );
 });
 
-interface RoofControlsProps extends SectionProps<typeof FIELDS> {
+interface RoofSectionProps {
   catalog: Catalog;
   seriesError: string | undefined;
   gapError: string | undefined;
 }
 
-function RoofControls({ design, catalog, seriesError, gapError, editDesign }: RoofControlsProps): ReactNode {
+export const RoofSection = memo(function RoofSection({
+  catalog,
+  seriesError,
+  gapError,
+}: RoofSectionProps): ReactNode {
   const t = useTexts(controlTexts);
   const tField = useTexts(designFieldTerms);
   const tDirection = useTexts(slatDirectionTerms);
   const tScope = useTexts(scopeTerms);
   const language = useLanguage();
+  const design = useDesignFields(FIELDS);
+  const { editDesign } = useEditedDesign();
   const series = catalog.series.find(({ id }) => id === design.seriesId);
   const hasSlats = design.roofType === 'slats';
   const hasSheet = design.roofType === 'solid' || (hasSlats && design.hasSheetOverSlats);
@@ -105,7 +106,7 @@ function RoofControls({ design, catalog, seriesError, gapError, editDesign }: Ro
 
   return (
     <ControlSection title={tField('roofType')}>
-      <RoofTiles roofType={design.roofType} editDesign={editDesign} />
+      <RoofTiles roofType={design.roofType} />
       <Stack gap="sm">
         <Select
           isInline
@@ -161,6 +162,4 @@ function RoofControls({ design, catalog, seriesError, gapError, editDesign }: Ro
       </Stack>
     </ControlSection>
   );
-}
-
-export const RoofSection = memoizeSection(FIELDS, RoofControls);
+});

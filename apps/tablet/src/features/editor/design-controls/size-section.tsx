@@ -13,17 +13,19 @@ import {
   type OutlineShape,
 } from '@pergola/engine';
 import { designFieldTerms, outlineTerms, sideTerms } from '@pergola/locale';
-import { memo, useCallback, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Select, Stack, TileGroup, useTexts } from '../../../ui';
+import { Select, Stack, TileGroup, useAtomSlice, useTexts } from '../../../ui';
+import { useDesignFields, useEditedDesign } from '../edited-design';
 import { ControlSection } from './control-section';
 import { DesignLengthField, MISSING_LENGTH_MM } from './design-length-field';
 import type { FieldErrors } from './field-errors';
 import { LinePicture } from './line-picture';
-import type { EditDesign } from './memoize-section';
 import { OUTLINE_PICTURES } from './pictures';
 import { controlTexts } from './texts';
+
+const FIELDS = ['outline'] as const;
 
 /** In the order in which they are measured. */
 const FIELDS_BY_SHAPE: Record<OutlineShape, DimensionField[]> = {
@@ -62,15 +64,10 @@ const STEPPERS: Record<DimensionField, { min: number; max: number; step: number 
   'outline.notchDepthMm': { ...DEPTH_STEPPER, min: MIN_ARM_MM },
 };
 
-const ShapeTiles = memo(function ShapeTiles({
-  shape,
-  editDesign,
-}: {
-  shape: OutlineShape;
-  editDesign: EditDesign;
-}): ReactNode {
+const ShapeTiles = memo(function ShapeTiles({ shape }: { shape: OutlineShape }): ReactNode {
   const tField = useTexts(designFieldTerms);
   const tOutline = useTexts(outlineTerms);
+  const { editDesign } = useEditedDesign();
   return (
     <TileGroup
       label={tField('outline')}
@@ -86,67 +83,55 @@ const ShapeTiles = memo(function ShapeTiles({
   );
 });
 
+export type DimensionInputs = Map<DimensionField, TextInput | null>;
+
+/** Connects the size fields to the dimensions on the plan. */
+export interface DimensionFocus {
+  inputs: DimensionInputs;
+  onChange: (focusedField: DimensionField | undefined) => void;
+}
+
 interface DimensionInputProps {
   field: DimensionField;
   label: string;
-  valueMm: number;
   error: string | undefined;
-  editDesign: EditDesign;
-  registerInput: (field: DimensionField, input: TextInput | null) => void;
-  onFocusChange?: (field: DimensionField | undefined) => void;
+  focus: DimensionFocus;
 }
 
 const DimensionInput = memo(function DimensionInput({
   field,
   label,
-  valueMm,
   error,
-  editDesign,
-  registerInput,
-  onFocusChange,
+  focus,
 }: DimensionInputProps): ReactNode {
-  const setInput = useCallback(
-    (input: TextInput | null) => registerInput(field, input),
-    [field, registerInput],
+  const { designAtom, editDesign } = useEditedDesign();
+  const selectDimension = useCallback((design: Design) => getDimension(design, field), [field]);
+  const valueMm = useAtomSlice(designAtom, selectDimension);
+  const registerInput = useCallback(
+    (input: TextInput | null) => void focus.inputs.set(field, input),
+    [field, focus],
   );
   return (
     <DesignLengthField
-      ref={setInput}
+      ref={registerInput}
       label={label}
-      value={valueMm}
+      value={valueMm ?? MISSING_LENGTH_MM}
       error={error}
       stepper={STEPPERS[field]}
       onChange={(lengthMm) => editDesign((design) => setDimension(design, field, lengthMm), field)}
-      onFocus={() => onFocusChange?.(field)}
-      onBlur={() => onFocusChange?.(undefined)}
+      onFocus={() => focus.onChange(field)}
+      onBlur={() => focus.onChange(undefined)}
     />
   );
 });
 
-export interface DimensionInputs {
-  getInput(field: DimensionField): TextInput | null;
-}
-
-interface SizeSectionProps {
-  ref?: Ref<DimensionInputs>;
-  design: Design;
-  errors: FieldErrors;
-  editDesign: EditDesign;
-  onFocusChange?: (field: DimensionField | undefined) => void;
-}
-
-export function SizeSection({ ref, design, errors, editDesign, onFocusChange }: SizeSectionProps): ReactNode {
+export function SizeSection({ errors, focus }: { errors: FieldErrors; focus: DimensionFocus }): ReactNode {
   const t = useTexts(controlTexts);
   const tField = useTexts(designFieldTerms);
   const tSide = useTexts(sideTerms);
-  const { outline } = design;
+  const { outline } = useDesignFields(FIELDS);
+  const { editDesign } = useEditedDesign();
   const fields = FIELDS_BY_SHAPE[outline.shape];
-
-  const inputs = useRef<Partial<Record<DimensionField, TextInput | null>>>({});
-  const registerInput = useCallback((field: DimensionField, input: TextInput | null) => {
-    inputs.current[field] = input;
-  }, []);
-  useImperativeHandle(ref, () => ({ getInput: (field) => inputs.current[field] ?? null }), []);
 
   function getLabel(field: DimensionField): string {
     if (field === 'widthMm' && fields.includes('outline.frontWidthMm')) return t('backWidth');
@@ -156,18 +141,15 @@ export function SizeSection({ ref, design, errors, editDesign, onFocusChange }: 
 
   return (
     <ControlSection title={t('size')}>
-      <ShapeTiles shape={outline.shape} editDesign={editDesign} />
+      <ShapeTiles shape={outline.shape} />
       <Stack gap="sm">
         {fields.map((field) => (
           <DimensionInput
             key={field}
             field={field}
             label={getLabel(field)}
-            valueMm={getDimension(design, field) ?? MISSING_LENGTH_MM}
             error={errors[field]}
-            editDesign={editDesign}
-            registerInput={registerInput}
-            onFocusChange={onFocusChange}
+            focus={focus}
           />
         ))}
         {outline.shape === 'l' && (
@@ -176,7 +158,9 @@ export function SizeSection({ ref, design, errors, editDesign, onFocusChange }: 
             label={t('notch')}
             value={outline.notchCorner}
             options={NOTCH_CORNERS.map((value) => ({ value, label: tSide(value) }))}
-            onChange={(notchCorner) => editDesign(setOutline(design, { ...outline, notchCorner }))}
+            onChange={(notchCorner) =>
+              editDesign((design) => setOutline(design, { ...outline, notchCorner }))
+            }
           />
         )}
         {outline.shape === 'u' && (
@@ -185,7 +169,7 @@ export function SizeSection({ ref, design, errors, editDesign, onFocusChange }: 
             label={t('notch')}
             value={outline.notchSide}
             options={NOTCH_SIDES.map((value) => ({ value, label: tSide(value) }))}
-            onChange={(notchSide) => editDesign(setOutline(design, { ...outline, notchSide }))}
+            onChange={(notchSide) => editDesign((design) => setOutline(design, { ...outline, notchSide }))}
           />
         )}
       </Stack>

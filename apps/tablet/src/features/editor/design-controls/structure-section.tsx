@@ -7,11 +7,11 @@ import {
   wallMaterialTerms,
 } from '@pergola/locale';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { IconButton, Row, Select, Stepper, Text, Toggle, useLanguage, useTexts } from '../../../ui';
+import { useDesignFields, useEditedDesign } from '../edited-design';
 import { CollapsibleSection } from './control-section';
-import { memoizeSection, type SectionProps } from './memoize-section';
 import { controlTexts } from './texts';
 
 const FIELDS = [
@@ -23,16 +23,14 @@ const FIELDS = [
   'stockLengthsMm',
 ] as const;
 
-interface StructureControlsProps extends SectionProps<typeof FIELDS> {
-  catalog: Catalog;
-}
-
-function StructureControls({ design, catalog, editDesign }: StructureControlsProps): ReactNode {
+export const StructureSection = memo(function StructureSection({ catalog }: { catalog: Catalog }): ReactNode {
   const t = useTexts(controlTexts);
   const tField = useTexts(designFieldTerms);
   const tCommon = useTexts(commonTexts);
   const tWallMaterial = useTexts(wallMaterialTerms);
   const language = useLanguage();
+  const design = useDesignFields(FIELDS);
+  const { editDesign } = useEditedDesign();
   const isOnWall = design.mount === 'wall';
   const longerBars = Object.entries(design.stockLengthsMm);
   const chosenNames = [
@@ -95,6 +93,4 @@ function StructureControls({ design, catalog, editDesign }: StructureControlsPro
       {longerBars.map(renderLongerBar)}
     </CollapsibleSection>
   );
-}
-
-export const StructureSection = memoizeSection(FIELDS, StructureControls);
+});

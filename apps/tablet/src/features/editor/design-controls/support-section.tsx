@@ -1,36 +1,34 @@
-import { DESIGN_LIMITS, MOUNTS, setMount, toggleWallEdge } from '@pergola/engine';
+import { MOUNTS, setMount, toggleWallEdge } from '@pergola/engine';
 import { designFieldTerms, mountTerms } from '@pergola/locale';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
-import { Stepper, TileGroup, useTexts } from '../../../ui';
+import { TileGroup, useTexts } from '../../../ui';
+import { useDesignFields, useEditedDesign } from '../edited-design';
 import { ControlSection } from './control-section';
-import type { EdgeOption } from './edge-options';
+import { useEdgeOptions } from './edge-options';
 import { EdgePicker } from './edge-picker';
 import { LinePicture } from './line-picture';
-import { memoizeSection, type SectionProps } from './memoize-section';
 import { MOUNT_PICTURES } from './pictures';
+import { PostCountStepper } from './post-count-stepper';
 import { controlTexts } from './texts';
 
-const FIELDS = ['mount', 'wallEdges', 'postCount'] as const;
+const FIELDS = ['mount', 'wallEdges'] as const;
 
-interface SupportControlsProps extends SectionProps<typeof FIELDS> {
-  edgeOptions: EdgeOption[];
+interface SupportSectionProps {
   wallError: string | undefined;
   postCountError: string | undefined;
-  onPostCountChange: (postCount: number) => void;
 }
 
-function SupportControls({
-  design,
-  edgeOptions,
+export const SupportSection = memo(function SupportSection({
   wallError,
   postCountError,
-  editDesign,
-  onPostCountChange,
-}: SupportControlsProps): ReactNode {
+}: SupportSectionProps): ReactNode {
   const t = useTexts(controlTexts);
   const tField = useTexts(designFieldTerms);
   const tMount = useTexts(mountTerms);
+  const design = useDesignFields(FIELDS);
+  const { editDesign } = useEditedDesign();
+  const edgeOptions = useEdgeOptions();
   return (
     <ControlSection title={t('support')}>
       <TileGroup
@@ -53,16 +51,7 @@ function SupportControls({
           onToggle={(edgeIndex) => editDesign((current) => toggleWallEdge(current, edgeIndex))}
         />
       )}
-      <Stepper
-        isInline
-        label={tField('postCount')}
-        value={design.postCount}
-        error={postCountError}
-        {...DESIGN_LIMITS.postCount}
-        onChange={onPostCountChange}
-      />
+      <PostCountStepper error={postCountError} />
     </ControlSection>
   );
-}
-
-export const SupportSection = memoizeSection(FIELDS, SupportControls);
+});

@@ -6,12 +6,15 @@ import { getErrorMessage, ProblemError } from '@pergola/domain/problems';
 import { isRemeasurement } from '@pergola/domain/workshop';
 import { applyFix, assembleProject, type Design, type Fix } from '@pergola/engine';
 import { getPergolaName } from '@pergola/locale';
+import { atom, useAtom, useAtomValue } from 'jotai';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation } from '../../../navigation';
 import { useServices } from '../../../services';
 import { Button, Notice, Stack, useLanguage, useTexts } from '../../../ui';
-import { MeasurementWorkspace } from '../../editor/measurement-workspace';
+import { MeasurementControls } from '../../editor/design-controls/measurement-controls';
+import { DesignWorkspace } from '../../editor/design-workspace';
+import { EditedDesignProvider } from '../../editor/edited-design';
 import { useSettledProblems } from '../../editor/use-settled-problems';
 import { PergolaPicker } from '../../projects/pergola-picker';
 import { useWorkshopMutation } from '../workshop-queries';
@@ -34,9 +37,14 @@ export function ReleaseForm({ draft }: { draft: ReleaseDraft }): ReactNode {
   const { projectId, quoteId, catalog, agreedDesigns } = draft;
   const revision = (draft.workOrder?.revision ?? 0) + 1;
   const [idempotencyKey] = useState(useServices().createId);
-  const [designs, setDesigns] = useState(draft.designs);
+  const [designsAtom] = useState(() => atom(draft.designs));
+  const [designs, setDesigns] = useAtom(designsAtom);
   const [selectedDesignId, setSelectedDesignId] = useState(designs[0]?.id);
-  const measured = useMemo(() => assembleProject(designs, catalog), [designs, catalog]);
+  const measuredAtom = useMemo(
+    () => atom((get) => assembleProject(get(designsAtom), catalog)),
+    [designsAtom, catalog],
+  );
+  const measured = useAtomValue(measuredAtom);
   const problems = useSettledProblems(measured.problems);
   const needsChangeOrder = !isRemeasurement(agreedDesigns, designs);
   const isBlocked = needsChangeOrder || measured.problems.length > 0;
@@ -54,8 +62,8 @@ export function ReleaseForm({ draft }: { draft: ReleaseDraft }): ReactNode {
   }, [navigation, release.data]);
 
   const design = designs.find(({ id }) => id === selectedDesignId);
-  const assembly = measured.assemblies.find(({ designId }) => designId === selectedDesignId);
-  if (design === undefined || assembly === undefined) return null;
+  if (design === undefined) return null;
+  const designProblems = problems.filter(({ designId }) => designId === design.id);
 
   function getFixedDesigns(fix: Fix): Design[] {
     return designs.map((other) => (other.id === fix.designId ? applyFix(other, fix) : other));
@@ -120,19 +128,21 @@ export function ReleaseForm({ draft }: { draft: ReleaseDraft }): ReactNode {
           <PergolaPicker designs={designs} selectedDesignId={design.id} onSelect={setSelectedDesignId} />
         </Stack>
       )}
-      <MeasurementWorkspace
+      <EditedDesignProvider
         key={design.id}
-        design={design}
-        assembly={assembly}
-        catalog={catalog}
-        problems={problems.filter((problem) => problem.designId === design.id)}
-        onChange={(changed) =>
-          setDesigns(designs.map((other) => (other.id === changed.id ? changed : other)))
-        }
-        status={renderStatus()}
+        designsAtom={designsAtom}
+        calculationAtom={measuredAtom}
+        designId={design.id}
+        onChange={setDesigns}
       >
-        {!isBlocked && <DifferenceView draft={draft} designs={designs} measured={measured} />}
-      </MeasurementWorkspace>
+        <DesignWorkspace isEditable hasProblems={designProblems.length > 0} status={renderStatus()}>
+          {(dimensionFocus) => (
+            <MeasurementControls catalog={catalog} problems={designProblems} dimensionFocus={dimensionFocus}>
+              {!isBlocked && <DifferenceView draft={draft} designs={designs} measured={measured} />}
+            </MeasurementControls>
+          )}
+        </DesignWorkspace>
+      </EditedDesignProvider>
     </Screen>
   );
 }
