@@ -57,3 +57,10 @@ export async function updateBars({ transaction }: WorkshopContext, bars: SawBar[
     from jsonb_to_recordset(${JSON.stringify(bars)}) as changed (id uuid, status text, pieces jsonb)
     where saw_bars.id = changed.id`.execute(transaction);
 }
+
+export function withdrawBars(context: WorkshopContext, bars: SawBar[]): Promise<void> {
+  return updateBars(
+    context,
+    bars.map((bar) => ({ ...bar, status: 'withdrawn' })),
+  );
+}

@@ -1,12 +1,11 @@
 import { ProblemError } from '@pergola/domain/problems';
-import { isBarCut } from '@pergola/domain/workshop';
+import { isBarCut, listDuplicateRecuts, type SawBar } from '@pergola/domain/workshop';
 import { sql } from 'kysely';
 
 import { recordHistory } from '../../history/record-history';
-import { replanBatches } from '../batches/replan-batches';
 import { lockWorkshop, type WorkshopContext } from '../lock-workshop';
-import { loadRack } from '../rack/load-rack';
-import { selectBars, updateBars } from './bar-rows';
+import { resolveOverbooking } from '../rack/resolve-overbooking';
+import { selectBars, updateBars, withdrawBars } from './bar-rows';
 import { reconcileWorkOrder } from './reconcile-work-order';
 import { IS_LIST_OPEN } from './settle-bars';
 
@@ -15,15 +14,13 @@ async function moveBarToEnd({ transaction }: WorkshopContext, barId: string): Pr
   await sql`update saw_bars set sequence = default where id = ${barId}`.execute(transaction);
 }
 
-/** A withdrawn bar's rack item may have been reserved again before the bar was reported as cut. */
-async function replanOverbookedBatches(context: WorkshopContext, rackItemId: string): Promise<void> {
-  const item = (await loadRack(context)).items.find(({ id }) => id === rackItemId);
-  if (item !== undefined && item.reservedCount <= item.count) return;
-  const bars = await selectBars(context)
-    .where('rackItemId', '=', rackItemId)
+/** Recut pieces count toward no part's quantity, so reconciliation does not remove their duplicates. */
+async function withdrawDuplicateRecuts(context: WorkshopContext, cutRecut: SawBar): Promise<void> {
+  const plannedRecuts = await selectBars(context)
+    .where('isRecut', '=', true)
     .where('status', '=', 'planned')
     .execute();
-  await replanBatches(context, bars);
+  await withdrawBars(context, listDuplicateRecuts(cutRecut, plannedRecuts));
 }
 
 /**
@@ -44,12 +41,13 @@ export async function setBarCut(context: WorkshopContext, barId: string, isCut: 
   const pieces = bar.pieces.map((piece) => ({ ...piece, isScrap: false }));
   await updateBars(context, [{ ...bar, pieces, status: isCut ? 'cut' : uncutStatus }]);
   if (bar.status === 'withdrawn') await moveBarToEnd(context, barId);
+  if (bar.status === 'withdrawn' && bar.isRecut) await withdrawDuplicateRecuts(context, bar);
 
   if (bar.status === 'withdrawn' || !isCut) {
     for (const number of new Set(pieces.map((piece) => piece.workOrderNumber)))
       await reconcileWorkOrder(context, number);
+    // A withdrawn bar's rack item may have been reserved again before the bar was reported as cut.
+    if (bar.rackItemId !== null) await resolveOverbooking(context, bar.rackItemId);
   }
-  if (bar.status === 'withdrawn' && bar.rackItemId !== null)
-    await replanOverbookedBatches(context, bar.rackItemId);
   await recordHistory(context, { action: isCut ? 'bar.cut' : 'bar.reset', details: { barId } });
 }

@@ -14,7 +14,7 @@ import {
 } from '@pergola/domain/workshop';
 
 import { loadCatalog } from '../../catalog/load-price-list';
-import { insertBars, selectBars, updateBars } from '../bars/bar-rows';
+import { insertBars, selectBars, withdrawBars } from '../bars/bar-rows';
 import { lockWorkshop, type WorkshopContext } from '../lock-workshop';
 import { loadRack } from '../rack/load-rack';
 import { listBatchContents } from './list-batch-contents';
@@ -72,10 +72,7 @@ export async function storeBatchPlan(
     uncutBars,
     plans.flatMap((plan) => plan.bars),
   );
-  await updateBars(
-    context,
-    removedBars.map((bar) => ({ ...bar, status: 'withdrawn' })),
-  );
+  await withdrawBars(context, removedBars);
   await insertBars(context, { batchId }, addedBars);
 
   const batch = await loadBatch(context, batchId);
