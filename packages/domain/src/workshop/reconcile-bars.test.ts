@@ -6,6 +6,16 @@ import { isBarReplaceable, type SawBar } from './saw-bar';
 import type { SawPart } from './work-order';
 
 const WORK_ORDER_NUMBER = 1;
+const SLAT: SawPart = {
+  mark: 'A1',
+  role: 'slat',
+  itemId: 'slat',
+  coating: null,
+  lengthMm: 900,
+  endAnglesDeg: ['0', '0'],
+  count: 1,
+  stockMm: 6000,
+};
 
 // Few lengths, so that revisions share shapes under different marks.
 const partsArbitrary = fc
@@ -103,21 +113,25 @@ test('after any sequence of reissues, ticks and batches, every piece is on exact
 });
 
 test('a cut piece is kept under its new mark when a reissue renumbers the parts', () => {
-  const part: SawPart = {
-    mark: 'A1',
-    role: 'slat',
-    itemId: 'slat',
-    coating: null,
-    lengthMm: 900,
-    endAnglesDeg: ['0', '0'],
-    count: 1,
-    stockMm: 6000,
-  };
   const bars: SawBar[] = [];
-  applyReconciliation(bars, [part]);
+  applyReconciliation(bars, [SLAT]);
   applyEvent(bars, { type: 'tick', barIndex: 0 });
 
-  applyReconciliation(bars, [{ ...part, mark: 'A2' }]);
+  applyReconciliation(bars, [{ ...SLAT, mark: 'A2' }]);
 
   expect(bars).toMatchObject([{ status: 'cut', pieces: [{ mark: 'A2', isScrap: false }] }]);
+});
+
+test("a late tick on a batch's withdrawn bar keeps its needed piece and withdraws the remainder", () => {
+  const bars: SawBar[] = [];
+  applyReconciliation(bars, [{ ...SLAT, count: 2 }]);
+  applyEvent(bars, { type: 'batch' });
+  applyReconciliation(bars, [SLAT]);
+  applyEvent(bars, { type: 'tick', barIndex: 1 });
+
+  applyReconciliation(bars, [SLAT]);
+
+  expect(listLiveBars(bars)).toMatchObject([
+    { status: 'cut', pieces: [{ isScrap: false }, { isScrap: true }] },
+  ]);
 });

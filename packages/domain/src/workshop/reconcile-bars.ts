@@ -54,7 +54,8 @@ function applyAllocations(allocations: Allocation[]): BarChange[] {
   return [...new Set(changes.map(({ bar }) => bar))].map((bar) => {
     const pieces = bar.pieces.flatMap((piece) => {
       const part = partByPiece.get(piece);
-      if (part === undefined) return piece;
+      // Copied, because `partByPiece` tells pieces apart by identity and a remainder must not share them.
+      if (part === undefined) return { ...piece };
       if (part !== null) return { ...piece, mark: part.mark, role: part.role };
       return isBarCut(bar) ? { ...piece, isScrap: true } : [];
     });
