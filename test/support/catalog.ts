@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { ApiClient } from '@pergola/api';
 import { catalogRoutes } from '@pergola/api/routes/catalog';
 import type { CostedItem, ImportOptions, ImportPreview } from '@pergola/domain/catalog';
+import type { Edit } from '@pergola/domain/edits';
 
 export function getPriceListFixturePath(fileName: string) {
   return join(import.meta.dirname, '../server/catalog/fixtures', fileName);
@@ -19,7 +20,7 @@ export async function getSeries(api: ApiClient, code = 'plain-120') {
   return series.find((candidate) => candidate.code === code)!;
 }
 
-export async function updateItem(api: ApiClient, code: string, body: Partial<CostedItem>) {
+export async function updateItem(api: ApiClient, code: string, body: Edit<CostedItem>) {
   const { id } = await getItem(api, code);
   await api.call(catalogRoutes.updateItem, { params: { itemId: id }, body });
 }

@@ -33,6 +33,16 @@ test('every member receives the saved profile', async ({ company }) => {
   expect(memberships[0].company).toMatchObject(profile);
 });
 
+test('the second edit of the default VAT is refused', async ({ server }) => {
+  const api = await (await createTestCompany(server)).signIn('owner');
+  const { memberships } = await api.call(authRoutes.getAccount);
+  const base = { defaultVatPct: memberships[0].company.defaultVatPct };
+  await api.call(companyRoutes.updateCompany, { body: { defaultVatPct: '19', base } });
+  await expect(
+    api.call(companyRoutes.updateCompany, { body: { defaultVatPct: '17', base } }),
+  ).rejects.toThrow('edit-conflict');
+});
+
 test('the next quote number cannot go down', async ({ server }) => {
   const api = await (await createTestCompany(server, { nextQuoteNo: 41 })).signIn('owner');
   await expect(api.call(companyRoutes.updateCompany, { body: { nextQuoteNo: 40 } })).rejects.toMatchObject({

@@ -17,7 +17,6 @@ import {
   SECTION_SHAPES,
   STOCK_LENGTH_LIMITS,
   UNITS,
-  type CatalogSettings,
   type Section,
 } from '@pergola/engine/model';
 import Joi from 'joi';
@@ -108,8 +107,8 @@ export const bulkChangeSchema = s.fromJoi<BulkChange>(
   Joi.alternatives(percentageChangeSchema.optional(), aluminiumPriceChangeSchema.optional()),
 );
 
-export const catalogSettingsSchema = s.record<CatalogSettings>({
+export const catalogSettingsFields = {
   endTrimMm: createRangeSchema(CATALOG_SETTING_LIMITS.endTrimMm),
   permitMaxAreaM2: createRangeSchema(CATALOG_SETTING_LIMITS.permitMaxAreaM2),
   permitMinOpenPct: createRangeSchema(CATALOG_SETTING_LIMITS.permitMinOpenPct),
-});
+};

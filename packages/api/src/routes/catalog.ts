@@ -13,11 +13,12 @@ import * as s from '../schema';
 import {
   priceSchema,
   bulkChangeSchema,
-  catalogSettingsSchema,
+  catalogSettingsFields,
   costedItemFields,
   importOptionsSchema,
   pricedItemFields,
 } from './catalog-schemas';
+import { createEditSchema } from './edit-schema';
 import { seriesFields } from './series-fields';
 import { spreadsheetFields } from './spreadsheet-fields';
 
@@ -56,11 +57,11 @@ export const catalogRoutes = {
     response: s.described<WithRevision<PriceList>>('The revision, items, series and settings'),
   }),
   updateCatalogSettings: defineRoute({
-    method: 'PUT',
+    method: 'PATCH',
     path: '/catalog/settings',
-    summary: 'Set the end trim and the permit thresholds',
+    summary: 'Change the end trim or the permit thresholds',
     access: 'boq.pricelist',
-    body: catalogSettingsSchema,
+    body: createEditSchema(catalogSettingsFields),
   }),
 
   listItems: defineRoute({
@@ -91,7 +92,7 @@ export const catalogRoutes = {
     summary: 'Change, retire or restore an item',
     access: 'boq.pricelist',
     params: itemParams,
-    body: s.partial(costedItemFields),
+    body: createEditSchema(costedItemFields),
   }),
   deleteItem: defineRoute({
     method: 'DELETE',
@@ -162,9 +163,9 @@ export const catalogRoutes = {
   updateSeries: defineRoute({
     method: 'PATCH',
     path: '/series/:seriesId',
-    summary: 'Change, retire or restore a series. Each given field is replaced whole',
+    summary: 'Change, retire or restore a series. Without `base`, each given field is replaced whole',
     access: 'boq.pricelist',
     params: s.object({ seriesId: s.uuid() }),
-    body: s.partial(seriesFields),
+    body: createEditSchema(seriesFields),
   }),
 };

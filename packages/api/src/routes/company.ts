@@ -3,6 +3,7 @@ import Joi from 'joi';
 import { defineRoute } from '../route';
 import * as s from '../schema';
 import { companyProfileFields, companySchema } from './auth';
+import { createEditSchema } from './edit-schema';
 
 /** 300 dpi at a printed width of 68 mm. */
 export const MAX_LOGO_SIZE_PX = 800;
@@ -13,7 +14,7 @@ export const companyRoutes = {
     path: '/company',
     summary: 'Change the company profile; the next quote number can only go up',
     access: 'team.manage',
-    body: s.partial(companyProfileFields),
+    body: createEditSchema(companyProfileFields),
     response: companySchema,
   }),
   listTimeZones: defineRoute({

@@ -72,7 +72,7 @@ export const quoteSettingsFields = {
 
 export const quoteSettingsSchema = s.record<QuoteSettings>(quoteSettingsFields);
 
-export const quoteDefaultsSchema = s.record<QuoteDefaults>({
+export const quoteDefaultsFields = {
   validDays,
   layout: s.oneOf(QUOTE_LAYOUTS),
   paymentStages: createStageListSchema(
@@ -82,7 +82,9 @@ export const quoteDefaultsSchema = s.record<QuoteDefaults>({
   warranty: createBilingualTextSchema(QUOTE_TEXT_LIMITS.paragraph),
   exclusions: createBilingualTextSchema(QUOTE_TEXT_LIMITS.paragraph),
   otherTerms: createBilingualTextSchema(QUOTE_TEXT_LIMITS.paragraph),
-});
+};
+
+export const quoteDefaultsSchema = s.record<QuoteDefaults>(quoteDefaultsFields);
 
 const { maxStrokeCount, minPointCount, maxPointCount } = SIGNATURE_LIMITS;
 const pointSchema = s.object({ x: s.integer(0, SIGNATURE_BOX.width), y: s.integer(0, SIGNATURE_BOX.height) });

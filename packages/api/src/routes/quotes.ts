@@ -3,9 +3,11 @@ import { LANGUAGES } from '@pergola/locale';
 
 import { defineRoute } from '../route';
 import * as s from '../schema';
+import { createEditSchema } from './edit-schema';
 import {
   signedAmountSchema,
   ledgerEntrySchema,
+  quoteDefaultsFields,
   quoteDefaultsSchema,
   quoteDetailsSchema,
   quoteSchema,
@@ -65,11 +67,11 @@ export const quoteRoutes = {
     response: s.object({ defaults: quoteDefaultsSchema, isStarter: s.boolean() }),
   }),
   saveQuoteDefaults: defineRoute({
-    method: 'PUT',
+    method: 'PATCH',
     path: '/quote-defaults',
-    summary: "Replace the company's quote defaults",
+    summary: "Change the company's quote defaults",
     access: 'team.manage',
-    body: quoteDefaultsSchema,
+    body: createEditSchema(quoteDefaultsFields),
   }),
   listQuotes: defineRoute({
     method: 'GET',

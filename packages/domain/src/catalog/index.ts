@@ -1,5 +1,6 @@
 export * from './bulk-change';
 export * from './calculate-margin';
+export * from './complete-cut-allowances';
 export * from './import-records';
 export * from './profiles';
 export * from './records';

@@ -5,6 +5,7 @@ import {
   MAX_ITEM_COUNT,
   type CostedItem,
 } from '@pergola/domain/catalog';
+import { mergeEdit, type Edit } from '@pergola/domain/edits';
 import { ProblemError } from '@pergola/domain/problems';
 import type { PriceList } from '@pergola/engine';
 
@@ -38,7 +39,7 @@ export async function createItem(context: MemberContext, item: CostedItem): Prom
 export async function updateItem(
   context: MemberContext,
   itemId: string,
-  changes: Partial<CostedItem>,
+  edit: Edit<CostedItem>,
 ): Promise<void> {
   await lockPriceList(context);
   const priceList = await loadPriceList(context);
@@ -49,6 +50,8 @@ export async function updateItem(
     .select('unitCost')
     .where('itemId', '=', itemId)
     .executeTakeFirst();
-  await storeItem(context, priceList, cleanNames({ ...item, unitCost: cost?.unitCost ?? null, ...changes }));
+  const costedItem = { ...item, unitCost: cost?.unitCost ?? null };
+  const changes = mergeEdit(costedItem, edit);
+  await storeItem(context, priceList, cleanNames({ ...costedItem, ...changes }));
   await recordPriceListChange(context, 'item.updated', { code: item.code, fields: Object.keys(changes) });
 }

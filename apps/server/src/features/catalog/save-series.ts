@@ -1,4 +1,11 @@
-import { getCodeKey, isCuttable, listProfileItemIds, MAX_SERIES_COUNT } from '@pergola/domain/catalog';
+import {
+  completeCutAllowances,
+  getCodeKey,
+  isCuttable,
+  listProfileItemIds,
+  MAX_SERIES_COUNT,
+} from '@pergola/domain/catalog';
+import { mergeEdit, type Edit } from '@pergola/domain/edits';
 import { ProblemError } from '@pergola/domain/problems';
 import { listSeriesItemIds, type PricedSeries, type PriceList } from '@pergola/engine';
 
@@ -48,12 +55,13 @@ export async function createSeries(context: MemberContext, series: PricedSeries)
 export async function updateSeries(
   context: MemberContext,
   seriesId: string,
-  changes: Partial<PricedSeries>,
+  edit: Edit<PricedSeries>,
 ): Promise<void> {
   await lockPriceList(context);
   const priceList = await loadPriceList(context);
   const series = priceList.series.find(({ id }) => id === seriesId);
   if (series === undefined) throw new ProblemError('not-found');
+  const changes = mergeEdit(completeCutAllowances(series), edit);
   await storeSeries(context, priceList, cleanNames({ ...series, ...changes }));
   await recordPriceListChange(context, 'series.updated', { code: series.code, fields: Object.keys(changes) });
 }

@@ -1,4 +1,5 @@
 import type { Company } from '@pergola/domain/accounts';
+import { mergeEdit, type Edit } from '@pergola/domain/edits';
 import { ProblemError } from '@pergola/domain/problems';
 
 import type { MemberContext } from '../../http/handle';
@@ -27,20 +28,21 @@ async function assertCurrencyUnused({ transaction }: MemberContext, currency: st
 
 export async function updateCompany(
   context: MemberContext,
-  changes: Partial<Omit<Company, 'id'>>,
+  edit: Edit<Omit<Company, 'id'>>,
 ): Promise<Company> {
   const { transaction, member } = context;
-  const { timeZone, currency } = changes;
+  const { timeZone, currency } = edit;
   if (timeZone !== undefined) assertSupported('timeZone', timeZone, await listTimeZones(transaction));
   if (currency !== undefined) assertSupported('currency', currency, CURRENCIES);
 
   // The lock keeps a quote from taking a number between the check and the update.
   const company = await lockCompany(context);
+  const changes = mergeEdit(company, edit);
   if (changes.nextQuoteNo !== undefined && changes.nextQuoteNo < company.nextQuoteNo) {
     throw new ProblemError('quote-number-too-low', { nextQuoteNo: company.nextQuoteNo });
   }
 
-  if (currency !== undefined && currency !== company.currency)
+  if (changes.currency !== undefined && changes.currency !== company.currency)
     await assertCurrencyUnused(context, company.currency);
 
   await recordHistory(context, { action: 'company.updated', details: changes });

@@ -1,8 +1,10 @@
+import { mergeEdit, type Edit } from '@pergola/domain/edits';
 import { STARTER_QUOTE_DEFAULTS, type QuoteDefaults } from '@pergola/domain/quotes';
 
 import type { Transaction } from '../../db/database';
 import type { MemberContext } from '../../http/handle';
 import { completeSetupStep } from '../catalog/setup-steps';
+import { lockCompany } from '../company/load-company';
 import { recordHistory } from '../history/record-history';
 
 export async function loadQuoteDefaults(
@@ -12,8 +14,11 @@ export async function loadQuoteDefaults(
   return { defaults: row?.defaults ?? STARTER_QUOTE_DEFAULTS, isStarter: row === undefined };
 }
 
-export async function saveQuoteDefaults(context: MemberContext, defaults: QuoteDefaults): Promise<void> {
-  const columns = { defaults: JSON.stringify(defaults) };
+export async function saveQuoteDefaults(context: MemberContext, edit: Edit<QuoteDefaults>): Promise<void> {
+  // quote_defaults has no row to lock before the first save.
+  await lockCompany(context);
+  const { defaults } = await loadQuoteDefaults(context.transaction);
+  const columns = { defaults: JSON.stringify({ ...defaults, ...mergeEdit(defaults, edit) }) };
   await context.transaction
     .insertInto('quoteDefaults')
     .values({ companyId: context.member.companyId, ...columns })

@@ -1,43 +1,39 @@
-import type { Infer } from '@pergola/api';
 import { companyRoutes } from '@pergola/api/routes/company';
-import type { Company } from '@pergola/domain/accounts';
+import type { Edit } from '@pergola/domain/edits';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 
 import { Screen } from '../../navigation';
-import { FormField, Panel, Row, useSchemaForm, useTexts } from '../../ui';
+import { FormField, Panel, Row, useTexts } from '../../ui';
+import { createEdit } from '../requests/create-edit';
+import { EditConflictDialog } from '../requests/edit-conflict-dialog';
 import { markFormSaved } from '../requests/mark-form-saved';
-import { pickChangedFields } from '../requests/pick-changed-fields';
 import { SaveBar } from '../requests/save-bar';
 import { useSession } from '../session';
 import { companyTexts } from './company-texts';
 import { LogoPicker } from './logo-picker';
+import { getProfile, useProfileForm, type ProfileValues } from './profile-form';
 import { RegionFields } from './region-fields';
-
-type ProfileValues = Infer<typeof companyRoutes.updateCompany.body>;
-
-function getProfile({ id, logoUrl, ...profile }: Company): Omit<Company, 'id' | 'logoUrl'> {
-  return profile;
-}
 
 export function CompanyProfileScreen(): ReactNode {
   const t = useTexts(companyTexts);
   const { api, company, refreshAccount } = useSession();
-  const form = useSchemaForm(companyRoutes.updateCompany.body, getProfile(company));
-  const { control, handleSubmit, reset } = form;
+  const form = useProfileForm(company);
+  const { control, handleSubmit } = form;
   const { isDirty, defaultValues = {} } = form.formState;
 
-  // The quote counter moves as the team works, so untouched fields follow the server and are never sent.
+  // The quote counter moves as the team works.
   useEffect(() => void refreshAccount(), [refreshAccount]);
-  useEffect(() => reset(getProfile(company), { keepDirtyValues: true, keepDirty: true }), [company, reset]);
   const request = useMutation({
-    mutationFn: (values: ProfileValues) =>
-      api.call(companyRoutes.updateCompany, { body: pickChangedFields(values, defaultValues) }),
-    onSuccess(savedCompany, submittedValues) {
-      markFormSaved(form, submittedValues, getProfile(savedCompany));
-      return refreshAccount();
-    },
+    mutationFn: (body: Edit<ProfileValues>) => api.call(companyRoutes.updateCompany, { body }),
+    onSettled: refreshAccount,
   });
+
+  function saveValues(values: ProfileValues, { overwrite = false } = {}): void {
+    request.mutate(createEdit(values, defaultValues, overwrite), {
+      onSuccess: (savedCompany) => markFormSaved(form, values, getProfile(savedCompany)),
+    });
+  }
 
   return (
     <Screen
@@ -49,7 +45,7 @@ export function CompanyProfileScreen(): ReactNode {
         <SaveBar
           request={request}
           hasUnsavedChanges={isDirty}
-          onSave={handleSubmit((values) => request.mutate(values))}
+          onSave={handleSubmit((values) => saveValues(values))}
         />
       }
     >
@@ -90,6 +86,11 @@ export function CompanyProfileScreen(): ReactNode {
         </Row>
         <RegionFields control={control} />
       </Panel>
+      <EditConflictDialog
+        request={request}
+        onReload={form.reset}
+        onOverwrite={handleSubmit((values) => saveValues(values, { overwrite: true }))}
+      />
     </Screen>
   );
 }

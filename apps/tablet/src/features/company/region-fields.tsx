@@ -1,4 +1,3 @@
-import type { Infer } from '@pergola/api';
 import { companyRoutes } from '@pergola/api/routes/company';
 import { getCurrencySymbol, isolateLtr } from '@pergola/locale';
 import { useQuery } from '@tanstack/react-query';
@@ -8,17 +7,14 @@ import { useController, type Control } from 'react-hook-form';
 import { ChoiceGroup, FormSelect, Notice, useTexts } from '../../ui';
 import { useSession } from '../session';
 import { companyTexts } from './company-texts';
+import type { ProfileValues } from './profile-form';
 
 const CURRENCY_OPTIONS = ['ILS', 'USD', 'EUR', 'GBP'].map((currency) => ({
   value: currency,
   label: isolateLtr(`${getCurrencySymbol(currency)} ${currency}`),
 }));
 
-export function RegionFields({
-  control,
-}: {
-  control: Control<Infer<typeof companyRoutes.updateCompany.body>>;
-}): ReactNode {
+export function RegionFields({ control }: { control: Control<ProfileValues> }): ReactNode {
   const t = useTexts(companyTexts);
   const { api, company } = useSession();
   const currency = useController({ control, name: 'currency' });

@@ -8,7 +8,7 @@ import { QUOTES_KEY } from './query-keys';
 /** A write that settles once the quotes and projects on screen have been fetched again. */
 export function useQuoteMutation<Input = void>(
   write: (api: ApiClient, input: Input) => Promise<unknown>,
-  onSuccess?: (input: Input) => void,
+  onSuccess?: () => void,
 ): UseMutationResult<unknown, Error, Input> {
   const api = useApi();
   const sync = useSync();
@@ -20,9 +20,9 @@ export function useQuoteMutation<Input = void>(
 
   return useMutation({
     mutationFn: (input: Input) => write(api, input),
-    async onSuccess(_result, input) {
+    async onSuccess() {
       await refreshQuotes();
-      onSuccess?.(input);
+      onSuccess?.();
     },
     // A refusal usually means that someone else has changed the quote.
     onError: () => void refreshQuotes(),

@@ -6,7 +6,8 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 
 import { useServices } from '../../../services';
 import { ConfirmDialog, Dialog, QueryView, useLanguage, useSchemaForm } from '../../../ui';
-import { pickChangedFields } from '../../requests/pick-changed-fields';
+import { createEdit } from '../../requests/create-edit';
+import { EditConflictDialog } from '../../requests/edit-conflict-dialog';
 import { RequestButton } from '../../requests/request-button';
 import { SaveActions } from '../save-actions';
 import { useCatalogMutation } from '../use-catalog-mutation';
@@ -50,23 +51,31 @@ export function ItemDialog({ item, onClose }: ItemDialogProps): ReactNode {
 
   const costsQuery = useItemCosts(item !== null);
   const form = useSchemaForm(itemFormSchema, NEW_ITEM);
-  // Set once, so that a later refetch of the costs cannot replace what was typed.
+  // Set on opening and on Reload only, so that a refetch cannot replace what was typed.
   const [initialValues, setInitialValues] = useState<Partial<ItemValues>>();
   const costs = item === null ? [] : costsQuery.data;
   if (initialValues === undefined && costs !== undefined) setInitialValues(getInitialValues(item, costs));
   useLayoutEffect(() => initialValues && form.reset(initialValues), [form, initialValues]);
 
-  const saveItem = useCatalogMutation((api, values: ItemValues) =>
-    item === null || initialValues === undefined
-      ? api.call(catalogRoutes.createItem, { body: { id: newItemId, ...values }, idempotencyKey: newItemId })
-      : api.call(catalogRoutes.updateItem, {
-          params: { itemId: item.id },
-          body: pickChangedFields(values, initialValues),
-        }),
+  const saveItem = useCatalogMutation(
+    (api, { values, overwrite }: { values: ItemValues; overwrite: boolean }) =>
+      item === null || initialValues === undefined
+        ? api.call(catalogRoutes.createItem, {
+            body: { id: newItemId, ...values },
+            idempotencyKey: newItemId,
+          })
+        : api.call(catalogRoutes.updateItem, {
+            params: { itemId: item.id },
+            body: createEdit(values, initialValues, overwrite),
+          }),
   );
   const deleteItem = useCatalogMutation((api, itemId: string) =>
     api.call(catalogRoutes.deleteItem, { params: { itemId } }),
   );
+
+  function saveValues(values: ItemValues, { overwrite = false } = {}): void {
+    saveItem.mutate({ values, overwrite }, { onSuccess: onClose });
+  }
 
   const deleteButton = item !== null && (
     <RequestButton label={tCommon('delete')} variant="danger" onPress={() => setIsConfirmingDelete(true)} />
@@ -83,7 +92,7 @@ export function ItemDialog({ item, onClose }: ItemDialogProps): ReactNode {
         variant="primary"
         disabled={initialValues === undefined}
         isBusy={saveItem.isPending}
-        onPress={form.handleSubmit((values) => saveItem.mutate(values, { onSuccess: onClose }))}
+        onPress={form.handleSubmit((values) => saveValues(values))}
       />
     </SaveActions>
   );
@@ -96,6 +105,11 @@ export function ItemDialog({ item, onClose }: ItemDialogProps): ReactNode {
       onClose={onClose}
     >
       <QueryView query={{ ...costsQuery, data: initialValues }}>{() => <ItemFields form={form} />}</QueryView>
+      <EditConflictDialog
+        request={saveItem}
+        onReload={() => setInitialValues(undefined)}
+        onOverwrite={form.handleSubmit((values) => saveValues(values, { overwrite: true }))}
+      />
       {isConfirmingDelete && item !== null && (
         <ConfirmDialog
           title={t('deleteTitle', { name: isolateText(getLocalizedName(item, language)) })}

@@ -75,7 +75,12 @@ export function PriceListScreen(): ReactNode {
           <PriceListContent priceList={priceList} onEditItem={(item) => setDialog({ kind: 'item', item })} />
         )}
       </QueryView>
-      {dialog?.kind === 'item' && <ItemDialog item={dialog.item} onClose={closeDialog} />}
+      {dialog?.kind === 'item' && (
+        <ItemDialog
+          item={query.data?.items.find(({ id }) => id === dialog.item?.id) ?? dialog.item}
+          onClose={closeDialog}
+        />
+      )}
       {dialog?.kind === 'bulk-change' && query.data && (
         <BulkChangeDialog priceList={query.data} onClose={closeDialog} />
       )}

@@ -1,13 +1,21 @@
+import { s } from '@pergola/api';
 import { catalogRoutes } from '@pergola/api/routes/catalog';
+import { catalogSettingsFields } from '@pergola/api/routes/catalog-schemas';
+import type { Edit } from '@pergola/domain/edits';
 import type { CatalogSettings } from '@pergola/engine';
 import { commonTexts, unitTerms } from '@pergola/locale';
 import type { ReactNode } from 'react';
 
-import { Dialog, FormField, useLanguage, useSchemaForm } from '../../../ui';
+import { Dialog, FormField, useLanguage } from '../../../ui';
+import { createEdit } from '../../requests/create-edit';
+import { EditConflictDialog } from '../../requests/edit-conflict-dialog';
 import { RequestButton } from '../../requests/request-button';
+import { useRecordForm } from '../../requests/use-record-form';
 import { SaveActions } from '../save-actions';
 import { useCatalogMutation } from '../use-catalog-mutation';
 import { priceListTexts } from './texts';
+
+const settingsSchema = s.record<CatalogSettings>(catalogSettingsFields);
 
 export function SettingsDialog({
   settings,
@@ -18,25 +26,28 @@ export function SettingsDialog({
 }): ReactNode {
   const language = useLanguage();
   const t = priceListTexts[language];
-  const { control, handleSubmit, formState } = useSchemaForm(
-    catalogRoutes.updateCatalogSettings.body,
-    settings,
-  );
-  const saveSettings = useCatalogMutation((api, body: CatalogSettings) =>
+  const { control, handleSubmit, reset, formState } = useRecordForm(settingsSchema, settings);
+  const { isDirty, defaultValues = {} } = formState;
+  const saveSettings = useCatalogMutation((api, body: Edit<CatalogSettings>) =>
     api.call(catalogRoutes.updateCatalogSettings, { body }),
   );
+
+  function saveValues(values: CatalogSettings, { overwrite = false } = {}): void {
+    saveSettings.mutate(createEdit(values, defaultValues, overwrite), { onSuccess: onClose });
+  }
+
   const actions = (
     <SaveActions error={saveSettings.error} onCancel={onClose}>
       <RequestButton
         label={commonTexts[language]('save')}
         variant="primary"
         isBusy={saveSettings.isPending}
-        onPress={handleSubmit((values) => saveSettings.mutate(values, { onSuccess: onClose }))}
+        onPress={handleSubmit((values) => saveValues(values))}
       />
     </SaveActions>
   );
   return (
-    <Dialog title={t('settings')} actions={actions} hasUnsavedChanges={formState.isDirty} onClose={onClose}>
+    <Dialog title={t('settings')} actions={actions} hasUnsavedChanges={isDirty} onClose={onClose}>
       <FormField
         control={control}
         name="endTrimMm"
@@ -59,6 +70,11 @@ export function SettingsDialog({
         label={t('permitMinOpenPct')}
         hint={t('permitHint')}
         unit="%"
+      />
+      <EditConflictDialog
+        request={saveSettings}
+        onReload={reset}
+        onOverwrite={handleSubmit((values) => saveValues(values, { overwrite: true }))}
       />
     </Dialog>
   );

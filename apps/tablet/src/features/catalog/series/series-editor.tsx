@@ -1,4 +1,5 @@
 import { catalogRoutes } from '@pergola/api/routes/catalog';
+import type { Edit } from '@pergola/domain/edits';
 import type { PricedSeries, PriceList } from '@pergola/engine';
 import { commonTexts, getLocalizedName } from '@pergola/locale';
 import Copy from 'lucide-react-native/icons/copy';
@@ -7,8 +8,9 @@ import { ScrollView } from 'react-native';
 
 import { Screen, useAppNavigation } from '../../../navigation';
 import { Button, Dialog, Row, Stack, Text, useLanguage, useLayout } from '../../../ui';
+import { createEdit } from '../../requests/create-edit';
+import { EditConflictDialog } from '../../requests/edit-conflict-dialog';
 import { markFormSaved } from '../../requests/mark-form-saved';
-import { pickChangedFields } from '../../requests/pick-changed-fields';
 import { RequestButton } from '../../requests/request-button';
 import { useFormatters } from '../../session';
 import { SaveActions } from '../save-actions';
@@ -49,12 +51,12 @@ export function SeriesEditor({
   const savedSample = useSample(priceList, series, choices);
   const editedSample = useSample(priceList, editedSeries, choices);
 
-  const updateSeries = useCatalogMutation((api, body: Partial<SeriesValues>) =>
+  const updateSeries = useCatalogMutation((api, body: Edit<SeriesValues>) =>
     api.call(catalogRoutes.updateSeries, { params: { seriesId: series.id }, body }),
   );
 
-  function saveValues(submittedValues: SeriesValues): void {
-    updateSeries.mutate(pickChangedFields(submittedValues, defaultValues), {
+  function saveValues(submittedValues: SeriesValues, { overwrite = false } = {}): void {
+    updateSeries.mutate(createEdit(submittedValues, defaultValues, overwrite), {
       onSuccess: () => markFormSaved(form, submittedValues),
     });
   }
@@ -83,7 +85,7 @@ export function SeriesEditor({
         variant="primary"
         disabled={!isDirty}
         isBusy={updateSeries.isPending}
-        onPress={form.handleSubmit(saveValues)}
+        onPress={form.handleSubmit((submittedValues) => saveValues(submittedValues))}
       />
     </SaveActions>
   );
@@ -124,6 +126,11 @@ export function SeriesEditor({
       ) : (
         fields
       )}
+      <EditConflictDialog
+        request={updateSeries}
+        onReload={form.reset}
+        onOverwrite={form.handleSubmit((submittedValues) => saveValues(submittedValues, { overwrite: true }))}
+      />
       {isSampleOpen && (
         <Dialog title={t('sample')} onClose={() => setIsSampleOpen(false)}>
           {sample}

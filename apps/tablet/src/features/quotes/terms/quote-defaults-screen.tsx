@@ -1,4 +1,6 @@
+import { quoteDefaultsSchema } from '@pergola/api/routes/quote-schemas';
 import { quoteRoutes } from '@pergola/api/routes/quotes';
+import type { Edit } from '@pergola/domain/edits';
 import { QUOTE_LAYOUTS, quoteFieldTexts, type QuoteDefaults } from '@pergola/domain/quotes';
 import { LANGUAGES } from '@pergola/locale';
 import { useState, type ReactNode } from 'react';
@@ -13,12 +15,14 @@ import {
   Notice,
   Panel,
   useLanguage,
-  useSchemaForm,
   useTexts,
 } from '../../../ui';
+import { createEdit } from '../../requests/create-edit';
+import { EditConflictDialog } from '../../requests/edit-conflict-dialog';
 import { markFormSaved } from '../../requests/mark-form-saved';
 import { PendingScreen } from '../../requests/pending-screen';
 import { SaveBar } from '../../requests/save-bar';
+import { useRecordForm } from '../../requests/use-record-form';
 import { useQuoteDefaults } from '../quote-queries';
 import { useQuoteMutation } from '../use-quote-mutation';
 import { TermsFields } from './terms-fields';
@@ -28,18 +32,23 @@ function DefaultsForm({ defaults, isStarter }: { defaults: QuoteDefaults; isStar
   const t = useTexts(termsTexts);
   const tField = useTexts(quoteFieldTexts);
   const [textLanguage, setTextLanguage] = useState(useLanguage());
-  const form = useSchemaForm(quoteRoutes.saveQuoteDefaults.body, defaults);
-  const { isDirty } = form.formState;
-  const save = useQuoteMutation<QuoteDefaults>(
-    (api, body) => api.call(quoteRoutes.saveQuoteDefaults, { body }),
-    (savedDefaults) => markFormSaved(form, savedDefaults),
+  const form = useRecordForm(quoteDefaultsSchema, defaults);
+  const { isDirty, defaultValues = {} } = form.formState;
+  const save = useQuoteMutation<Edit<QuoteDefaults>>((api, body) =>
+    api.call(quoteRoutes.saveQuoteDefaults, { body }),
   );
+
+  function saveValues(values: QuoteDefaults, { overwrite = false } = {}): void {
+    save.mutate(createEdit(values, defaultValues, overwrite), {
+      onSuccess: () => markFormSaved(form, values),
+    });
+  }
 
   const footer = (
     <SaveBar
       request={save}
       hasUnsavedChanges={isDirty}
-      onSave={form.handleSubmit((values) => save.mutate(values))}
+      onSave={form.handleSubmit((values) => saveValues(values))}
     />
   );
 
@@ -71,6 +80,11 @@ function DefaultsForm({ defaults, isStarter }: { defaults: QuoteDefaults; isStar
           <TermsFields textLanguage={textLanguage} />
         </FormProvider>
       </Panel>
+      <EditConflictDialog
+        request={save}
+        onReload={form.reset}
+        onOverwrite={form.handleSubmit((values) => saveValues(values, { overwrite: true }))}
+      />
     </Screen>
   );
 }
@@ -78,9 +92,6 @@ function DefaultsForm({ defaults, isStarter }: { defaults: QuoteDefaults; isStar
 export function QuoteDefaultsScreen(): ReactNode {
   const t = useTexts(termsTexts);
   const query = useQuoteDefaults();
-  // The form takes its values once, so it waits for a refetch of cached ones.
-  if (query.data === undefined || (query.isFetching && !query.isFetchedAfterMount)) {
-    return <PendingScreen title={t('defaultsTitle')} query={query} />;
-  }
+  if (query.data === undefined) return <PendingScreen title={t('defaultsTitle')} query={query} />;
   return <DefaultsForm {...query.data} />;
 }
