@@ -9,7 +9,7 @@ import { WORKSHOP_REPLIES } from './workshop-replies';
 
 const SNAPSHOT_ID = '00000000-0000-4000-8000-000000000001';
 const CREATED_AT = '2027-01-08T10:00:00.000Z';
-const PHOTO = { kind: 'photo', lidar: false, createdAt: CREATED_AT } as const;
+const PHOTO = { kind: 'photo', lidar: false, designHash: null, createdAt: CREATED_AT } as const;
 
 /** Replies for the routes that screens call and the in-memory client lacks. */
 export const CANNED_REPLIES = [

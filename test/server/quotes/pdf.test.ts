@@ -66,7 +66,7 @@ test('a sent quote and its PDF ignore a later price, VAT default, logo and site 
 test('a quote keeps its picture after the snapshot is deleted', async ({ company }) => {
   const api = await company.signIn('owner');
   const params = { projectId: (await createTestProject(api)).id, snapshotId: randomUUID() };
-  const query = { kind: '3d' as const, createdAt: new Date().toISOString() };
+  const query = { kind: 'photo' as const, createdAt: new Date().toISOString() };
   await api.call(snapshotRoutes.uploadPhoto, { params, query, file: await createImage(77) });
   const quote = await createNumberedQuote(api, params.projectId, { snapshotId: params.snapshotId });
 

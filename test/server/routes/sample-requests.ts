@@ -97,7 +97,7 @@ function createProjectSamples({ project, design, snapshotId, template, image: fi
     getProjectPlansPdf: { params, query: { language } },
     getModelLinks: { params: { projectId: id, designId: design.id } },
     listSnapshots: { params: { projectId: id } },
-    uploadArSnapshot: { ...upload, query: { lidar: true, createdAt } },
+    uploadArSnapshot: { ...upload, query: { lidar: true, designHash: 'a'.repeat(64), createdAt } },
     uploadPhoto: { ...upload, query: { kind: 'photo', createdAt } },
     saveTemplate: { params: { templateId: NEW_ID }, body: { name: 'Patio', design } },
     deleteTemplate: { params: { templateId: template.id } },

@@ -22,13 +22,24 @@ function expectFileCount(server, { companyId }, count) {
     .toHaveLength(count);
 }
 
-test('an AR snapshot is listed with its LiDAR flag and the time it was taken', async ({ api, project }) => {
+test('an AR snapshot is listed with its LiDAR flag, design hash and the time it was taken', async ({
+  api,
+  project,
+}) => {
   const params = { projectId: project.id, snapshotId: randomUUID() };
-  const query = { lidar: true, createdAt: '2026-05-01T09:00:00.000Z' };
+  const query = { lidar: true, designHash: 'a'.repeat(64), createdAt: '2026-05-01T09:00:00.000Z' };
   await api.call(snapshotRoutes.uploadArSnapshot, { params, query, file: await createPhoto() });
   expect(await listSnapshots(api, project.id)).toEqual([
     { id: params.snapshotId, projectId: project.id, kind: 'ar', ...query },
   ]);
+});
+
+test('a 3D picture without a design hash is refused', async ({ api, project }) => {
+  const params = { projectId: project.id, snapshotId: randomUUID() };
+  const query = { kind: '3d', createdAt: '2026-05-01T09:00:00.000Z' };
+  await expect(
+    api.call(snapshotRoutes.uploadPhoto, { params, query, file: await createPhoto() }),
+  ).rejects.toThrow('invalid-request');
 });
 
 test.for([

@@ -17,7 +17,11 @@ async function queueSnapshot(app: SyncApp, projectId: string, file: Uint8Array =
   const snapshotId = randomUUID();
   await app.queueCall(
     snapshotRoutes.uploadArSnapshot,
-    { params: { projectId, snapshotId }, query: { lidar: true, createdAt: new Date().toISOString() }, file },
+    {
+      params: { projectId, snapshotId },
+      query: { lidar: true, designHash: 'a'.repeat(64), createdAt: new Date().toISOString() },
+      file,
+    },
     { subjectId: snapshotId, projectId, label: { en: 'Snapshot', he: 'צילום' } },
   );
   return snapshotId;

@@ -1,7 +1,9 @@
 import { SNAPSHOT_KINDS, SNAPSHOT_SIZES, type Snapshot } from '@pergola/domain/snapshots';
+import Joi from 'joi';
 
 import { defineRoute } from '../route';
 import * as s from '../schema';
+import { sha256Schema } from './quote-schemas';
 
 const MAX_IMAGE_BYTES = 20 * 1024 * 1024;
 
@@ -10,6 +12,7 @@ const snapshotSchema = s.record<Snapshot>({
   projectId: s.uuid(),
   kind: s.oneOf(SNAPSHOT_KINDS),
   lidar: s.boolean(),
+  designHash: s.nullable(sha256Schema),
   createdAt: s.timestamp(),
 });
 
@@ -40,7 +43,7 @@ export const snapshotRoutes = {
     access: 'design.ar',
     maxUploadBytes: MAX_IMAGE_BYTES,
     params: snapshotParams,
-    query: s.object({ lidar: s.boolean(), createdAt: s.timestamp() }),
+    query: s.object({ lidar: s.boolean(), designHash: sha256Schema, createdAt: s.timestamp() }),
   }),
   uploadPhoto: defineRoute({
     method: 'PUT',
@@ -49,7 +52,14 @@ export const snapshotRoutes = {
     access: 'project.edit',
     maxUploadBytes: MAX_IMAGE_BYTES,
     params: snapshotParams,
-    query: s.object({ kind: s.oneOf(['photo', '3d']), createdAt: s.timestamp() }),
+    query: s.object({
+      kind: s.oneOf(['photo', '3d']),
+      designHash: s
+        .optional(sha256Schema)
+        .when('kind', { is: '3d', then: Joi.required(), otherwise: Joi.forbidden() })
+        .description('Required for a 3D picture, and refused for a site photo.'),
+      createdAt: s.timestamp(),
+    }),
   }),
   deleteSnapshot: defineRoute({
     method: 'DELETE',

@@ -1,5 +1,5 @@
 export const SNAPSHOT_KINDS = ['ar', '3d', 'photo'] as const;
-export type SnapshotKind = (typeof SNAPSHOT_KINDS)[number];
+type SnapshotKind = (typeof SNAPSHOT_KINDS)[number];
 
 /** One picture in a project's gallery. */
 export interface Snapshot {
@@ -8,6 +8,8 @@ export interface Snapshot {
   kind: SnapshotKind;
   /** Whether an AR snapshot was placed with LiDAR. */
   lidar: boolean;
+  /** `hashDesign` of the pergola as it was when captured; null for a site photo. */
+  designHash: string | null;
   /** When it was taken, which may be long before its upload. */
   createdAt: string;
 }

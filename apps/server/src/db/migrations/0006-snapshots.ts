@@ -7,6 +7,7 @@ create table snapshots (
   image_path text not null,
   thumbnail_path text not null,
   lidar boolean not null,
+  design_hash text check ((design_hash is null) = (kind = 'photo')),
   created_at timestamptz not null,
   -- The row stays, so that a resent upload does not bring a deleted picture back.
   deleted_at timestamptz,

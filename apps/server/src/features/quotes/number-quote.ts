@@ -9,11 +9,13 @@ import {
 } from '@pergola/domain/quotes';
 import { buildQuoteContent, hashQuoteContent } from '@pergola/domain/quotes/content';
 import { calculateValidity } from '@pergola/domain/quotes/dates';
+import { resolveQuoteSnapshotId } from '@pergola/domain/snapshots/pictured-design';
 import { CALC_VERSION } from '@pergola/engine';
 
 import { getCompanyFilePath } from '../../files/file-store';
 import type { MemberContext } from '../../http/handle';
 import { lockCompany } from '../company/load-company';
+import { listSnapshots } from '../snapshots/list-snapshots';
 import { readSnapshotImage } from '../snapshots/read-snapshot-image';
 import { lockQuote } from './lock-quote';
 import { priceDraft } from './price-draft';
@@ -70,7 +72,8 @@ export async function numberQuote(context: MemberContext, input: NumberingInput)
     throw new ProblemError('app-update-required');
   }
 
-  const { snapshotId } = quote;
+  const snapshots = await listSnapshots(context.transaction, project.id);
+  const snapshotId = resolveQuoteSnapshotId(quote.snapshotId, snapshots, project.designs);
   const picture =
     snapshotId === null ? null : await readSnapshotImage(context, { projectId: project.id, snapshotId });
   const settings = { ...getQuoteSettings(quote), snapshotId: picture === null ? null : snapshotId };

@@ -37,7 +37,7 @@ export const snapshotsFeature: Feature = {
     handleLongRunning(snapshotRoutes.uploadPhoto, ({ params, query, file, ...context }) =>
       addSnapshot(
         context,
-        { id: params.snapshotId, projectId: params.projectId, lidar: false, ...query },
+        { id: params.snapshotId, projectId: params.projectId, lidar: false, designHash: null, ...query },
         file,
       ),
     ),

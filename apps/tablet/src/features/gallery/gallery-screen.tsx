@@ -1,5 +1,6 @@
 import type { Project } from '@pergola/domain/projects';
 import { SNAPSHOT_SIZE_PX } from '@pergola/domain/snapshots';
+import { listOutdatedSnapshotIds } from '@pergola/domain/snapshots/pictured-design';
 import { useMutation } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
@@ -33,6 +34,7 @@ function Gallery({ project }: { project: Project }): ReactNode {
   const [openId, setOpenId] = useState<string | null>(null);
   const snapshotIds = snapshots.data?.map(({ id }) => id) ?? [];
   const openSnapshot = snapshots.data?.find(({ id }) => id === openId);
+  const outdatedIds = listOutdatedSnapshotIds(snapshots.data ?? [], project.designs);
   const addPhoto = useMutation({
     async mutationFn(source: ImageOptions['source']) {
       const image = await picker.pickImage({ source, maxSizePx: SNAPSHOT_SIZE_PX.full, format: 'jpeg' });
@@ -71,7 +73,7 @@ function Gallery({ project }: { project: Project }): ReactNode {
           items.length === 0 ? (
             <EmptyState icon={Images} title={t('emptyTitle')} message={t('emptyMessage')} />
           ) : (
-            <SnapshotGrid snapshots={items} onOpen={setOpenId} />
+            <SnapshotGrid snapshots={items} outdatedIds={outdatedIds} onOpen={setOpenId} />
           )
         }
       </QueryView>
@@ -79,6 +81,7 @@ function Gallery({ project }: { project: Project }): ReactNode {
         <SnapshotDialog
           project={project}
           snapshot={openSnapshot}
+          isOutdated={outdatedIds.includes(openSnapshot.id)}
           pager={<SnapshotPager snapshotIds={snapshotIds} value={openSnapshot.id} onChange={setOpenId} />}
           onClose={() => setOpenId(null)}
         />

@@ -11,6 +11,7 @@ export const galleryTexts = defineTexts({
   },
   pending: { en: 'Waiting to upload', he: 'ממתינה להעלאה' },
   refused: { en: 'Not uploaded', he: 'לא הועלתה' },
+  outdated: { en: 'Earlier design', he: 'תכנון ישן' },
   previous: { en: 'Previous picture', he: 'התמונה הקודמת' },
   next: { en: 'Next picture', he: 'התמונה הבאה' },
   position: { en: '{{position}} of {{pictureCount}}', he: '{{position}} מתוך {{pictureCount}}' },

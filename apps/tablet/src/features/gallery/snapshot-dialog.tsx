@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../services';
-import { Button, ConfirmDialog, Dialog, ErrorNotice, useTexts } from '../../ui';
+import { Badge, Button, ConfirmDialog, Dialog, ErrorNotice, Row, useTexts } from '../../ui';
 import { usePermission } from '../session';
 import { galleryTexts } from './gallery-texts';
 import { SNAPSHOT_CONTENT_TYPE, useReadSnapshotImage } from './snapshot-files';
@@ -21,12 +21,19 @@ const IMAGE_TO_WINDOW_HEIGHT_RATIO = 0.56;
 interface SnapshotDialogProps {
   project: Project;
   snapshot: Snapshot;
+  isOutdated: boolean;
   /** Shown under the picture. */
   pager: ReactNode;
   onClose: () => void;
 }
 
-export function SnapshotDialog({ project, snapshot, pager, onClose }: SnapshotDialogProps): ReactNode {
+export function SnapshotDialog({
+  project,
+  snapshot,
+  isOutdated,
+  pager,
+  onClose,
+}: SnapshotDialogProps): ReactNode {
   const t = useTexts(galleryTexts);
   const tCommon = useTexts(commonTexts);
   const title = useTexts(snapshotTexts)(snapshot.kind);
@@ -70,6 +77,11 @@ export function SnapshotDialog({ project, snapshot, pager, onClose }: SnapshotDi
   return (
     <Dialog title={title} isWide actions={actions} onClose={onClose}>
       <ErrorNotice error={share.error} />
+      {isOutdated && (
+        <Row>
+          <Badge label={t('outdated')} tone="warning" />
+        </Row>
+      )}
       <View style={{ height: height * IMAGE_TO_WINDOW_HEIGHT_RATIO }}>
         <SnapshotImage snapshot={snapshot} size="full" />
       </View>

@@ -19,7 +19,13 @@ import { SnapshotImage } from './snapshot-image';
 import { snapshotTexts } from './snapshot-texts';
 import type { GallerySnapshot } from './use-snapshots';
 
-function SnapshotTile({ snapshot, onPress }: { snapshot: GallerySnapshot; onPress: () => void }): ReactNode {
+interface SnapshotTileProps {
+  snapshot: GallerySnapshot;
+  isOutdated: boolean;
+  onPress: () => void;
+}
+
+function SnapshotTile({ snapshot, isOutdated, onPress }: SnapshotTileProps): ReactNode {
   const t = useTexts(galleryTexts);
   const styles = useStyles();
   const title = useTexts(snapshotTexts)(snapshot.kind);
@@ -39,14 +45,15 @@ function SnapshotTile({ snapshot, onPress }: { snapshot: GallerySnapshot; onPres
           {time}
         </Text>
       </Row>
-      {snapshot.isPending && (
-        <View style={styles.badge}>
+      <View style={styles.badges}>
+        {isOutdated && <Badge label={t('outdated')} tone="warning" />}
+        {snapshot.isPending && (
           <Badge
             label={t(snapshot.isRefused ? 'refused' : 'pending')}
             tone={snapshot.isRefused ? 'danger' : 'warning'}
           />
-        </View>
-      )}
+        )}
+      </View>
     </Pressable>
   );
 }
@@ -54,9 +61,11 @@ function SnapshotTile({ snapshot, onPress }: { snapshot: GallerySnapshot; onPres
 /** The list has one column of rows, because FlashList's own columns do not mirror in Hebrew. */
 export function SnapshotGrid({
   snapshots,
+  outdatedIds,
   onOpen,
 }: {
   snapshots: GallerySnapshot[];
+  outdatedIds: string[];
   onOpen: (id: string) => void;
 }): ReactNode {
   const styles = useStyles();
@@ -75,7 +84,12 @@ export function SnapshotGrid({
         <Row gap="lg" align="flex-start" style={styles.row}>
           {row.map((snapshot, index) =>
             snapshot ? (
-              <SnapshotTile key={index} snapshot={snapshot} onPress={() => onOpen(snapshot.id)} />
+              <SnapshotTile
+                key={index}
+                snapshot={snapshot}
+                isOutdated={outdatedIds.includes(snapshot.id)}
+                onPress={() => onOpen(snapshot.id)}
+              />
             ) : (
               <View key={index} style={styles.cell} />
             ),
@@ -98,6 +112,12 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.rule,
   },
   caption: { columnGap: SPACING.sm },
-  badge: { position: 'absolute', top: SPACING.sm, start: SPACING.sm },
+  badges: {
+    position: 'absolute',
+    top: SPACING.sm,
+    start: SPACING.sm,
+    gap: SPACING.xs,
+    alignItems: 'flex-start',
+  },
   pressed: { opacity: PRESSED_OPACITY },
 }));

@@ -1,7 +1,6 @@
 import { snapshotRoutes } from '@pergola/api/routes/snapshots';
 import { ProblemError } from '@pergola/domain/problems';
 import type { Project } from '@pergola/domain/projects';
-import type { SnapshotKind } from '@pergola/domain/snapshots';
 import { isolateText } from '@pergola/locale';
 
 import { useServices } from '../../services';
@@ -11,10 +10,8 @@ import { getSnapshotFileName, removeSnapshotFiles } from './snapshot-files';
 import { snapshotTexts } from './snapshot-texts';
 import { getSnapshotsQueryKey } from './use-snapshots';
 
-export interface SnapshotSource {
-  kind: SnapshotKind;
-  lidar?: boolean;
-}
+type SnapshotSource =
+  { kind: 'photo' } | { kind: '3d'; designHash: string } | { kind: 'ar'; designHash: string; lidar: boolean };
 
 /** Both actions resolve once the change is on disk. The outbox sends it, also after a restart. */
 interface SnapshotActions {
@@ -38,16 +35,20 @@ export function useSnapshotActions({ id: projectId, name }: Project): SnapshotAc
   }
 
   return {
-    async addSnapshot({ kind, lidar = false }, file) {
+    async addSnapshot(source, file) {
       const params = { projectId, snapshotId: createId() };
       const createdAt = new Date().toISOString();
       const options = getQueueOptions(params.snapshotId, 'addedChange');
       await files.write(getSnapshotFileName(params.snapshotId, 'full'), file).catch((cause: unknown) => {
         throw new ProblemError('device-storage-full', {}, { cause });
       });
-      await (kind === 'ar'
-        ? queueCall(snapshotRoutes.uploadArSnapshot, { params, query: { lidar, createdAt }, file }, options)
-        : queueCall(snapshotRoutes.uploadPhoto, { params, query: { kind, createdAt }, file }, options));
+      if (source.kind === 'ar') {
+        const query = { lidar: source.lidar, designHash: source.designHash, createdAt };
+        await queueCall(snapshotRoutes.uploadArSnapshot, { params, query, file }, options);
+      } else {
+        const query = { ...source, createdAt };
+        await queueCall(snapshotRoutes.uploadPhoto, { params, query, file }, options);
+      }
     },
 
     async deleteSnapshot(snapshotId) {

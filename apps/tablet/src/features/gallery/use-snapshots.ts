@@ -48,6 +48,7 @@ function useQueuedSnapshots(projectId: string): GallerySnapshot[] {
       projectId,
       kind: 'ar',
       lidar: false,
+      designHash: null,
       ...input.query,
       isPending: true,
       isRefused,

@@ -1,23 +1,26 @@
 import { ProblemError } from '@pergola/domain/problems';
 import type { Project } from '@pergola/domain/projects';
+import { hashDesign } from '@pergola/domain/snapshots/pictured-design';
+import type { Design } from '@pergola/engine';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import { useEffect, type ReactNode, type RefObject } from 'react';
 
 import type { CaptureHandle } from '../../services/scene';
 import { Button, ErrorNotice, Notice, useTexts, type ButtonProps } from '../../ui';
-import { useSnapshotActions, type SnapshotSource } from '../gallery/use-snapshot-actions';
+import { useSnapshotActions } from '../gallery/use-snapshot-actions';
 import { sceneTexts } from './scene-texts';
 
 const CONFIRMATION_DURATION_MS = 4000;
 
 export type Capture = UseMutationResult<void, Error, void>;
 
-/** Saves what a view shows to the project's gallery. */
+/** Saves a view of `design` to the project's gallery. */
 export function useCapture(
   project: Project,
+  design: Design,
   viewRef: RefObject<CaptureHandle | null>,
-  source: SnapshotSource,
+  source: { kind: '3d' } | { kind: 'ar'; lidar: boolean },
 ): Capture {
   const { addSnapshot } = useSnapshotActions(project);
   const capture = useMutation({
@@ -26,7 +29,7 @@ export function useCapture(
         throw new ProblemError('capture-failed', {}, { cause });
       });
       if (jpeg === undefined) throw new ProblemError('capture-failed');
-      await addSnapshot(source, jpeg);
+      await addSnapshot({ ...source, designHash: hashDesign(design) }, jpeg);
     },
   });
 

@@ -1,5 +1,5 @@
 import type { Project } from '@pergola/domain/projects';
-import type { Assembly } from '@pergola/engine';
+import type { Assembly, Design } from '@pergola/engine';
 import Box from 'lucide-react-native/icons/box';
 import Images from 'lucide-react-native/icons/images';
 import { Fragment, type ReactNode } from 'react';
@@ -14,6 +14,7 @@ import { sceneTexts } from './scene-texts';
 
 export interface DesignProps {
   project: Project;
+  design: Design;
   assembly: Assembly;
 }
 
@@ -37,6 +38,7 @@ function ProjectDesigns({
   const { error, refetch } = useCatalog();
   const assemblies = useCalculation(project)?.assemblies;
   const assembly = assemblies?.find((candidate) => candidate.designId === designId) ?? assemblies?.[0];
+  const design = project.designs.find(({ id }) => id === assembly?.designId);
   const params = { projectId: project.id };
 
   const actions = (
@@ -64,8 +66,8 @@ function ProjectDesigns({
       )}
       <QueryView query={{ data: assemblies, error, refetch }}>
         {() =>
-          assembly?.parts.length ? (
-            <Fragment key={assembly.designId}>{children({ project, assembly })}</Fragment>
+          design && assembly?.parts.length ? (
+            <Fragment key={assembly.designId}>{children({ project, design, assembly })}</Fragment>
           ) : (
             <EmptyState icon={Box} title={t('nothingTitle')} message={t('nothingMessage')}>
               <Button label={t('openDesign')} onPress={() => navigation.popTo('ProjectEditor', params)} />

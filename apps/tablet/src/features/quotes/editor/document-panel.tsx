@@ -3,7 +3,6 @@ import {
   QUOTE_LAYOUTS,
   QUOTE_TEXT_LIMITS,
   quoteFieldTexts,
-  type Quote,
   type QuoteSettings,
 } from '@pergola/domain/quotes';
 import { LANGUAGES } from '@pergola/locale';
@@ -13,18 +12,15 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { createOptions, FormChoiceGroup, FormField, Panel, Row, useTexts } from '../../../ui';
 import { quoteEditorTexts } from './editor-texts';
 import { PictureField } from './picture-field';
-import { usePictureReset } from './use-picture-reset';
 
 interface DocumentPanelProps {
   form: UseFormReturn<QuoteSettings>;
   project: Project;
-  quotes: Quote[];
 }
 
-export function DocumentPanel({ form, project, quotes }: DocumentPanelProps): ReactNode {
+export function DocumentPanel({ form, project }: DocumentPanelProps): ReactNode {
   const t = useTexts(quoteEditorTexts);
   const tField = useTexts(quoteFieldTexts);
-  const isPictureOutdated = usePictureReset(form, project, quotes);
   const { control, setValue } = form;
   const snapshotId = useWatch({ control, name: 'snapshotId' });
   return (
@@ -46,8 +42,7 @@ export function DocumentPanel({ form, project, quotes }: DocumentPanelProps): Re
         options={createOptions(QUOTE_LAYOUTS, tField)}
       />
       <PictureField
-        projectId={project.id}
-        hint={isPictureOutdated ? t('outdatedPicture') : undefined}
+        project={project}
         value={snapshotId}
         onChange={(value) => setValue('snapshotId', value)}
       />

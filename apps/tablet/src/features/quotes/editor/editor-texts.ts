@@ -16,9 +16,9 @@ export const quoteEditorTexts = defineTexts({
   },
   document: { en: 'Document', he: 'המסמך' },
   drawnPicture: { en: 'Drawing', he: 'שרטוט' },
-  outdatedPicture: {
-    en: 'The picture on the last quote shows an earlier design.',
-    he: 'בתמונה מההצעה הקודמת מופיע תכנון ישן.',
+  unquotablePictures: {
+    en: 'Pictures of an earlier design, or of a pergola other than the first, are left out. Capture a new one in 3D or AR.',
+    he: 'תמונות של תכנון ישן, או של פרגולה שאינה הראשונה, אינן מוצגות. אפשר לצלם הדמיה חדשה.',
   },
   preview: { en: 'Preview', he: 'תצוגה מקדימה' },
   noPreview: {

@@ -1,4 +1,6 @@
+import type { Project } from '@pergola/domain/projects';
 import { quoteFieldTexts } from '@pergola/domain/quotes';
+import { listUnquotableSnapshotIds, resolveQuoteSnapshotId } from '@pergola/domain/snapshots/pictured-design';
 import Box from 'lucide-react-native/icons/box';
 import type { ReactNode } from 'react';
 
@@ -19,21 +21,23 @@ import { snapshotTexts } from '../../gallery/snapshot-texts';
 import { quoteEditorTexts } from './editor-texts';
 
 interface PictureFieldProps {
-  projectId: string;
-  hint: string | undefined;
+  project: Project;
   /** A snapshot's id, or null for the drawn picture. */
   value: string | null;
   onChange: (snapshotId: string | null) => void;
 }
 
 /** Renders nothing while there is nothing to choose. */
-export function PictureField({ projectId, hint, value, onChange }: PictureFieldProps): ReactNode {
+export function PictureField({ project, value, onChange }: PictureFieldProps): ReactNode {
   const t = useTexts(quoteEditorTexts);
   const tSnapshot = useTexts(snapshotTexts);
   const label = useTexts(quoteFieldTexts)('picture');
   const styles = useStyles();
-  const snapshots = useSnapshots(projectId).data ?? [];
+  const snapshots = useSnapshots(project.id).data ?? [];
   if (snapshots.length === 0 && value === null) return null;
+  const unquotableIds = listUnquotableSnapshotIds(snapshots, project.designs);
+  const quotableSnapshots = snapshots.filter(({ id }) => !unquotableIds.includes(id));
+  const selectedId = resolveQuoteSnapshotId(value, snapshots, project.designs);
 
   function renderTile(snapshotId: string | null, tileLabel: string, picture: ReactNode): ReactNode {
     return (
@@ -41,11 +45,11 @@ export function PictureField({ projectId, hint, value, onChange }: PictureFieldP
         key={snapshotId}
         role="radio"
         aria-label={tileLabel}
-        isChecked={snapshotId === value}
+        isChecked={snapshotId === selectedId}
         onPress={() => onChange(snapshotId)}
         style={({ pressed }) => [
           styles.tile,
-          snapshotId === value && styles.selected,
+          snapshotId === selectedId && styles.selected,
           pressed && styles.pressed,
         ]}
       >
@@ -55,7 +59,7 @@ export function PictureField({ projectId, hint, value, onChange }: PictureFieldP
   }
 
   return (
-    <Field label={label} hint={hint}>
+    <Field label={label} hint={unquotableIds.length > 0 ? t('unquotablePictures') : undefined}>
       <Row role="radiogroup" aria-label={label} gap="sm" wrap>
         {renderTile(
           null,
@@ -65,7 +69,7 @@ export function PictureField({ projectId, hint, value, onChange }: PictureFieldP
             <Text variant="caption">{t('drawnPicture')}</Text>
           </Stack>,
         )}
-        {snapshots.map((snapshot, index) =>
+        {quotableSnapshots.map((snapshot, index) =>
           renderTile(
             snapshot.id,
             `${tSnapshot(snapshot.kind)} ${index + 1}`,

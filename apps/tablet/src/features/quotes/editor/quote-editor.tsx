@@ -9,6 +9,7 @@ import {
   priceQuote,
   type Order,
 } from '@pergola/domain/quotes/content';
+import { resolveQuoteSnapshotId } from '@pergola/domain/snapshots/pictured-design';
 import type { PriceList } from '@pergola/engine';
 import Eye from 'lucide-react-native/icons/eye';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -30,6 +31,7 @@ import {
 } from '../../../ui';
 import { MarginPanel } from '../../catalog/margin-panel';
 import { StarterPricesNotice } from '../../catalog/starter-prices-notice';
+import { useSnapshots } from '../../gallery';
 import { useSession } from '../../session';
 import { QuoteListPanel } from '../quote-list-panel';
 import { QuotePreview } from '../quote-preview';
@@ -59,7 +61,10 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
   const { company } = useSession();
   const [isPreviewSelected, setIsPreviewSelected] = useState(false);
   const draft = useDraft(project.id, quotes, defaults);
-  const { form, settings } = draft;
+  const { form } = draft;
+  const snapshots = useSnapshots(project.id).data ?? [];
+  const snapshotId = resolveQuoteSnapshotId(draft.settings.snapshotId, snapshots, project.designs);
+  const settings = useMemo(() => ({ ...draft.settings, snapshotId }), [draft.settings, snapshotId]);
 
   const pricing = useMemo(() => priceQuote(project, priceList, order), [project, priceList, order]);
   const content = useMemo(
@@ -132,7 +137,7 @@ export function QuoteEditor({ project, priceList, defaults, quotes, order }: Quo
               <MarginPanel lines={content.lines} revenue={content.totals.afterDiscount} />
             </>
           )}
-          <DocumentPanel form={form} project={project} quotes={quotes} />
+          <DocumentPanel form={form} project={project} />
           <TermsPanel
             defaultTerms={getBaseTerms(defaults, settings.language, order)}
             overrides={form.getValues('termOverrides')}

@@ -27,6 +27,7 @@ export interface ArSessionProps extends DesignProps {
 
 export function ArSession({
   project,
+  design,
   assembly,
   service,
   hasLidar,
@@ -39,7 +40,7 @@ export function ArSession({
   const [hasMissedSurface, setHasMissedSurface] = useState(false);
   const [bladeAngleDeg, setBladeAngleDeg] = useState(DEFAULT_BLADE_ANGLE_DEG);
   const viewRef = useRef<CaptureHandle>(null);
-  const capture = useCapture(project, viewRef, { kind: 'ar', lidar: hasLidar });
+  const capture = useCapture(project, design, viewRef, { kind: 'ar', lidar: hasLidar });
   const step = getArStep(flow);
   const placement = useMemo(() => getArPlacement(flow), [flow]);
 

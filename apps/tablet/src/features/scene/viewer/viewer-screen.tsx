@@ -22,7 +22,7 @@ import { useProfileSelection } from './use-profile-selection';
 import { ToolbarGroup, ViewerLayout } from './viewer-layout';
 import { viewerTexts } from './viewer-texts';
 
-function Viewer({ project, assembly }: DesignProps): ReactNode {
+function Viewer({ project, design, assembly }: DesignProps): ReactNode {
   const t = useTexts(viewerTexts);
   const [viewpoint, setViewpoint] = useState(DEFAULT_VIEWPOINT);
   const [bladeAngleDeg, setBladeAngleDeg] = useState(DEFAULT_BLADE_ANGLE_DEG);
@@ -38,7 +38,7 @@ function Viewer({ project, assembly }: DesignProps): ReactNode {
   );
   const { part, highlight, selectProfile } = useProfileSelection(assembly, scene);
   const viewRef = useRef<CaptureHandle>(null);
-  const capture = useCapture(project, viewRef, { kind: '3d' });
+  const capture = useCapture(project, design, viewRef, { kind: '3d' });
   const canCapture = usePermission('project.edit');
 
   function captureWithoutHighlight(): void {
