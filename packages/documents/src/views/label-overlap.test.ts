@@ -108,3 +108,18 @@ test.each(cases)('no label overlaps a label or a dimension: %s outline, %s roof'
   });
   fc.assert(property, { numRuns: 8, endOnFailure: true });
 });
+
+test("no label covers a wall anchor on an L's setting-out", () => {
+  const outline = { shape: 'l', notchCorner: 'front-right', notchWidthMm: 2400, notchDepthMm: 1500 };
+  const design = completeDesign({ widthMm: 6000, depthMm: 4000, outline }, catalog);
+  const views = listWorkshopViews(assembleProject([design], catalog).assemblies[0], 'en');
+
+  const { labels, shapes } = views.find((view) => view.kind === 'settingOut').layOut(SHEET);
+
+  const anchors = shapes.find((shape) => shape.layer === 'walls' && shape.fill === 'accent').contours;
+  const anchorSides = anchors.flatMap(({ points }) => listSides(points));
+  const coveringLabels = labels.filter((label) =>
+    anchorSides.some((side) => doesSegmentEnterBox(side, listSides(getLabelCorners(label)))),
+  );
+  expect(coveringLabels).toEqual([]);
+});

@@ -10,6 +10,11 @@ import { DIMENSION_OFFSET_EM } from '../plan/add-edge-dimensions';
 const MARGIN_EM = { width: 11, height: 5 };
 const MARK_FRACTIONS = [0.3, 0.7, 0.15, 0.85];
 
+/** A cassette must fit its bay, so its sizes round down as its parts' do. Coordinates have 3 decimal places. */
+function roundDownMm(lengthMm: number): number {
+  return Math.floor(lengthMm + 0.001);
+}
+
 function getAngleCorners({ start, end, widthMm }: CassetteAngle): Point2[] {
   const size = { width: getDistance(start, end), height: widthMm };
   return getBoxCorners(interpolatePoint(start, end, 0.5), size, getUnitVector(start, end));
@@ -84,8 +89,13 @@ export function layOutJig(cassette: Cassette, viewport: Viewport): Drawing {
   const { x, y, width, height } = getBounds(cassette.angles.flatMap(getAngleCorners));
   const offset = DIMENSION_OFFSET_EM * fontSize;
   const topRight = { x: x + width, y };
-  addDimension(canvas, { start: { x, y }, end: topRight, lengthMm: Math.floor(width + 0.001), offset });
-  addDimension(canvas, { start: topRight, end: { ...topRight, y: y + height }, lengthMm: height, offset });
+  addDimension(canvas, { start: { x, y }, end: topRight, lengthMm: roundDownMm(width), offset });
+  addDimension(canvas, {
+    start: topRight,
+    end: { ...topRight, y: y + height },
+    lengthMm: roundDownMm(height),
+    offset,
+  });
   const maxLabelCount = (cassette.lengthMm * scale) / (RUNNING_PITCH_EM * fontSize);
   addRunningDimension(canvas, {
     origin: { x: x * scale - offset, y: getJigDatumMm(cassette) * scale },

@@ -18,6 +18,7 @@ export function getWallName(edgeIndex: number): string {
 export function addAnchors(canvas: Canvas, centres: Point2[]): void {
   const diamonds = centres.map((centre) => createPolygon(getBoxCorners(centre, ANCHOR_SIZE, DIAGONAL)));
   canvas.addShape({ layer: 'walls', fill: 'accent' }, diamonds);
+  for (const { points } of diamonds) canvas.reserveArea(points);
 }
 
 /** One wall seen from under the pergola: a strip for each level of anchors, measured from its left end. */

@@ -40,3 +40,9 @@ test('a jig sheet gives a tape reading for every slat', () => {
   const readings = Array.from({ length: 32 }, (_, index) => 23 + 90 * index);
   expect(listFigures('jig')).toEqual(expect.arrayContaining([...readings, 950, 2905]));
 });
+
+test("a jig sheet's overall length rounds down, as its longest angle does", () => {
+  const outline = { shape: 'quadrilateral', rightDepthMm: 3150, frontWidthMm: 4250, diagonalMm: 5200 };
+  // The first cassette's longest angle has 2938.87 mm of room.
+  expect(listFigures('jig', { outline }).at(-1)).toBe(2938);
+});

@@ -17,7 +17,7 @@ import { workshopTexts } from './texts';
 import { createCassetteTable, createPostTable } from './view-tables';
 
 const FONT_SIZE = 11;
-// A longer table continues on the next page instead of shrinking its drawing.
+// A longer table continues on the next page, under the view's title, instead of shrinking its drawing.
 const MAX_SHARED_TABLE_HEIGHT = 330;
 /** Of a drawing together with its table. */
 const MAX_HEIGHTS: Record<ViewKind, number> = {
@@ -63,7 +63,7 @@ export function layOutViews(assembly: Assembly, pergolaName: string | null, lang
       ...(startsPage ? [PAGE_BREAK] : []),
       ...layOutHeading(title, view.note),
       drawView(view, table),
-      createSpace(6),
+      ...(sumHeights(table) > MAX_SHARED_TABLE_HEIGHT ? layOutHeading(title) : [createSpace(6)]),
       ...table,
     ];
   });
