@@ -57,6 +57,10 @@ test('a production worker takes released jobs through a batch, its PDF and label
   await expect(page.getByRole('progressbar', { name: /^1 of \d+ bars cut$/ })).toBeVisible();
   await confirmAction(page, 'Finish batch');
 
+  await page.getByRole('radio', { name: 'To buy' }).click();
+  await confirmAction(page, 'Mark as ordered');
+  await expect(page.getByRole('heading', { name: 'Already ordered' })).toBeVisible();
+
   await pressButton(page, 'Back');
   for (const { projectName, projectId } of workOrders) {
     await pressButton(page, new RegExp(`^${projectName}`));

@@ -46,6 +46,8 @@ function createBatch({ issuedAt, bars, content }: WorkOrder): Batch {
     status: 'ready',
     progressPct: 100,
     createdAt: issuedAt,
+    orderedAt: null,
+    hasPurchaseChanges: false,
     jobs: [{ ...JOB, workOrderId: WORK_ORDER_ID, workOrderNumber: 1, needsReissue: false }],
     result: null,
     bars: bars.map((bar) => ({ ...bar, batchId: BATCH_ID })),

@@ -5,6 +5,7 @@ import { companyRoutes, getLogoHash } from '@pergola/api/routes/company';
 import { modelRoutes } from '@pergola/api/routes/models';
 import { teamRoutes } from '@pergola/api/routes/team';
 import { templateRoutes } from '@pergola/api/routes/templates';
+import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { PERMISSIONS } from '@pergola/domain/permissions';
 
 import { assignCustomRole, createEmail, findMember, getMailLink, waitForMail } from '../../support/accounts';
@@ -98,10 +99,11 @@ async function populateWorkshop(api, project, batchedProject) {
   const workOrder = await releaseProject(api, project.id);
   await quotes.createOrder(api, batchedProject.id);
   const batch = await planBatch(api, [await releaseProject(api, batchedProject.id)]);
+  const purchaseList = await api.call(workshopRoutes.listBatchPurchases, { params: { id: batch.id } });
   const post = findPart(workOrder, 'post');
   await addRackStock(api, post, 4000);
   const [rackItem] = await listRackItems(api, post);
-  return { order, ledgerEntryId, workOrder, batch, post, rackItem };
+  return { order, ledgerEntryId, workOrder, batch, purchaseList, post, rackItem };
 }
 
 /** A company with one of everything. Its `sales` member has `customRole`, and its records carry `name`. */

@@ -152,7 +152,7 @@ function createLinkSamples({ quoteToken: token, sentQuote, modelToken, pageAsset
   };
 }
 
-function createWorkshopSamples({ order, workOrder, batch, post, rackItem }) {
+function createWorkshopSamples({ order, workOrder, batch, purchaseList, post, rackItem }) {
   const job = { params: { id: order.projectId } };
   const params = { id: workOrder.id };
   const batchParams = { id: batch.id };
@@ -162,6 +162,10 @@ function createWorkshopSamples({ order, workOrder, batch, post, rackItem }) {
     ...shareSample(['getReleaseDraft', 'getProjectWorkOrderId'], job),
     ...shareSample(['getWorkOrder', 'getWorkOrderDxf', 'cancelRecuts'], { params }),
     ...shareSample(['getBatch', 'getBatchSavedCost', 'listBatchPurchases'], { params: batchParams }),
+    markBatchOrdered: {
+      params: batchParams,
+      body: { contentHash: purchaseList.contentHash, addsSurplusToRack: true },
+    },
     finishBatch: { params: batchParams, body: { revision: 1 } },
     cancelBatch: { params: batchParams },
     setJobDates: { ...job, body: { dueOn: '2027-02-01', installationOn: '2027-02-03' } },

@@ -5,6 +5,8 @@ import {
   type BatchJob,
   type BatchResult,
   type PurchaseLine,
+  type PurchaseList,
+  type PurchaseOrder,
 } from '@pergola/domain/workshop';
 import type { CatalogItem } from '@pergola/engine';
 import { LANGUAGES } from '@pergola/locale';
@@ -15,6 +17,9 @@ import { SPREADSHEET_FORMATS } from './spreadsheet-fields';
 import { printQuerySchema, sawBarsSchema } from './workshop-work-orders';
 
 const params = s.object({ id: s.uuid() });
+const purchaseLinesSchema = s.array(
+  s.described<PurchaseLine>('`kind`, `code`, `coating`, `lengthMm`, `qty` and `weightKg`'),
+);
 
 export const batchRoutes = {
   createBatch: defineRoute({
@@ -42,6 +47,8 @@ export const batchRoutes = {
       status: s.oneOf(BATCH_STATUSES),
       progressPct: s.integer(0, 100),
       createdAt: s.timestamp(),
+      orderedAt: s.nullable(s.timestamp()),
+      hasPurchaseChanges: s.boolean(),
       jobs: s.array(
         s.described<BatchJob>('`workOrderId`, `workOrderNumber`, `projectName` and `customerName`'),
       ),
@@ -76,9 +83,28 @@ export const batchRoutes = {
     summary: "The bars that the rack lacks for a batch, and its jobs' sheets, motors and hardware",
     access: 'manufacturing.create',
     params,
-    response: s.itemList(
-      s.described<PurchaseLine>('`kind`, `code`, `coating`, `lengthMm`, `qty` and `weightKg`'),
-    ),
+    response: s.record<PurchaseList>({
+      items: purchaseLinesSchema,
+      order: s.nullable(
+        s.record<PurchaseOrder>({
+          ordered: purchaseLinesSchema,
+          missing: purchaseLinesSchema,
+          surplus: purchaseLinesSchema,
+        }),
+      ),
+      contentHash: s.text(64),
+    }),
+  }),
+  markBatchOrdered: defineRoute({
+    method: 'POST',
+    path: '/batches/:id/purchases/order',
+    summary: "Record a batch's current purchase list as ordered. Later lists are compared with it",
+    access: 'manufacturing.create',
+    params,
+    body: s.object({
+      contentHash: s.text(64).description('Of the purchase list that the user saw.'),
+      addsSurplusToRack: s.boolean().description('Add the bars that are no longer needed to the rack.'),
+    }),
   }),
   exportBatchPurchases: defineRoute({
     method: 'GET',

@@ -1,6 +1,12 @@
 import { describeCoating } from '@pergola/domain/descriptions';
-import { PURCHASE_KINDS, sumBarWeightsKg, type Batch, type PurchaseLine } from '@pergola/domain/workshop';
-import { formatDecimal, getLocalizedName, unitTerms, type Language } from '@pergola/locale';
+import {
+  listPurchaseSections,
+  sumBarWeightsKg,
+  type Batch,
+  type PurchaseLine,
+  type PurchaseList,
+} from '@pergola/domain/workshop';
+import { formatDateTime, formatDecimal, getLocalizedName, unitTerms, type Language } from '@pergola/locale';
 
 import type { TableCell, TableColumn } from '../page';
 import { productionTexts } from '../saw-list';
@@ -33,26 +39,22 @@ function createTable(title: string, lines: PurchaseLine[], language: Language): 
 }
 
 /** It names no customer and no price, so it can go to a supplier as it is. */
-export function renderPurchaseListHtml(
-  input: PrintContext & { batch: Batch; lines: PurchaseLine[] },
-): string {
-  const { batch, lines, language } = input;
+export function renderPurchaseListHtml(input: PrintContext & { batch: Batch; list: PurchaseList }): string {
+  const { batch, list, company, language } = input;
   const t = productionTexts[language];
-  const barWeightKg = sumBarWeightsKg(lines);
+  const barWeightKg = sumBarWeightsKg(list.order?.missing ?? list.items);
+  const orderedAt = batch.orderedAt && formatDateTime(batch.orderedAt, language, company.timeZone);
   const header = createHeader(input, {
     title: t('purchaseList'),
     subject: t('batch', { number: batch.number }),
-    facts: [{ label: t('barWeightKg'), value: formatDecimal(barWeightKg) }],
+    facts: [
+      { label: t('barWeightKg'), value: formatDecimal(barWeightKg) },
+      { label: t('orderedAt'), value: orderedAt },
+    ],
     isReleased: true,
   });
   return renderTablesHtml(
     header,
-    PURCHASE_KINDS.map((kind) =>
-      createTable(
-        t(kind),
-        lines.filter((line) => line.kind === kind),
-        language,
-      ),
-    ),
+    listPurchaseSections(list).map(({ name, lines }) => createTable(t(name), lines, language)),
   );
 }

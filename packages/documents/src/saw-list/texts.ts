@@ -21,6 +21,11 @@ export const productionTexts = defineTexts({
   bars: { en: 'Whole bars', he: 'מוטות שלמים' },
   'cut-to-size': { en: 'Sheets and cut-to-size items', he: 'לוחות ופריטים לפי מידה' },
   hardware: { en: 'Motors and hardware', he: 'מנועים ופרזול' },
+  missing: { en: 'Still to order', he: 'נותר להזמין' },
+  surplus: { en: 'Ordered, no longer needed', he: 'הוזמן ואינו נדרש עוד' },
+  ordered: { en: 'Already ordered', he: 'כבר הוזמן' },
+  orderedAt: { en: 'Ordered', he: 'הוזמן' },
+  status: { en: 'Status', he: 'סטטוס' },
   kind: { en: 'Type', he: 'סוג' },
   code: { en: 'Code', he: 'מק״ט' },
   item: { en: 'Item', he: 'פריט' },
@@ -30,5 +35,5 @@ export const productionTexts = defineTexts({
   qty: { en: 'Qty', he: 'כמות' },
   unit: { en: 'Unit', he: 'יחידה' },
   weightKg: { en: 'Weight, kg', he: 'משקל, ק״ג' },
-  barWeightKg: { en: 'Weight of bars, kg', he: 'משקל המוטות, ק״ג' },
+  barWeightKg: { en: 'Bars to order, kg', he: 'מוטות להזמנה, ק״ג' },
 });

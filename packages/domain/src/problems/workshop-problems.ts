@@ -61,6 +61,16 @@ export const workshopProblems = {
     en: 'This batch is already finished.',
     he: 'הסבב הזה כבר הסתיים.',
   },
+  'batch-order-unconfirmed': {
+    status: 409,
+    en: 'Batch {{batchNumber}} was ordered and then cancelled. Open it and confirm its purchase changes first, so that nothing is ordered twice.',
+    he: 'סבב חיתוך {{batchNumber}} בוטל אחרי שהרכש שלו הוזמן. פתחו אותו ואשרו תחילה את שינויי הרכש, כדי שלא להזמין פעמיים.',
+  },
+  'purchase-list-changed': {
+    status: 409,
+    en: 'The purchase list has just changed. Close this window and compare the list with what you ordered.',
+    he: 'רשימת הרכש השתנתה זה עתה. סגרו את החלון והשוו את הרשימה למה שהזמנתם.',
+  },
   'bar-settled': {
     status: 409,
     en: 'This list is finished, so its bars count as cut. Recut any part that is missing.',

@@ -32,6 +32,10 @@ export interface BatchSummary {
   status: BatchStatus;
   progressPct: number;
   createdAt: string;
+  /** When its purchase list was last marked as ordered. */
+  orderedAt: string | null;
+  /** Whether its purchase list has changed since `orderedAt`. */
+  hasPurchaseChanges: boolean;
   jobs: BatchJob[];
 }
 
@@ -46,4 +50,9 @@ export interface Batch extends BatchSummary {
 
 export function isBatchOpen({ status }: Pick<Batch, 'status'>): boolean {
   return status !== 'finished' && status !== 'cancelled';
+}
+
+/** A cancelled batch keeps its list if it was ordered, because the goods still arrive. */
+export function hasPurchaseList({ status, orderedAt }: BatchSummary): boolean {
+  return status === 'ready' || status === 'finished' || (status === 'cancelled' && orderedAt !== null);
 }

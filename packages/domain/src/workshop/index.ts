@@ -10,6 +10,7 @@ export * from './pack-separately';
 export * from './plan-batch';
 export * from './plan-recut';
 export * from './purchase-list';
+export * from './purchase-order';
 export * from './rack';
 export * from './reconcile-bars';
 export * from './saw-bar';

@@ -1,4 +1,5 @@
-import { sumDecimals, type CatalogItem, type Coating, type DecimalString, type Unit } from '@pergola/engine';
+import { sumDecimals, type CatalogItem, type DecimalString, type Unit } from '@pergola/engine';
+import type Big from 'big.js';
 
 import type { Batch } from './batch';
 import { groupByKey } from './group-by-key';
@@ -8,16 +9,16 @@ import type { WorkOrderContent } from './work-order';
 
 export const PURCHASE_KINDS = ['bars', 'cut-to-size', 'hardware'] as const;
 
-export interface PurchaseLine extends Pick<CatalogItem, 'code' | 'nameHe' | 'nameEn'> {
+export interface PurchaseLine extends Material, Pick<CatalogItem, 'code' | 'nameHe' | 'nameEn'> {
   kind: (typeof PURCHASE_KINDS)[number];
-  coating: Coating | null;
   /** Omitted for hardware. */
   lengthMm?: number;
   /** Only sheets and zip screens have one. */
   widthMm?: number;
   qty: DecimalString;
   unit: Unit;
-  /** Null when the price list gives no weight. */
+  /** Of one `unit`, unrounded. Both weights are null when the price list gives none. */
+  unitWeightKg: DecimalString | null;
   weightKg: DecimalString | null;
 }
 
@@ -42,23 +43,26 @@ function listJobRequirements({ assemblies, sawParts, quantities }: WorkOrderCont
   return [...cutToSize, ...hardware];
 }
 
+/** Lines with the same key are the same article to a supplier. */
+export function getPurchaseKey({ kind, lengthMm, widthMm, ...material }: Requirement): string {
+  return [kind, getMaterialKey(material), lengthMm, widthMm].join(':');
+}
+
+export function setLineQuantity(line: Omit<PurchaseLine, 'qty' | 'weightKg'>, qty: Big): PurchaseLine {
+  const { unitWeightKg } = line;
+  return { ...line, qty: qty.toFixed(), weightKg: unitWeightKg && qty.times(unitWeightKg).toFixed(1) };
+}
+
 function createLine(requirements: [Requirement, ...Requirement[]], items: CatalogItem[]): PurchaseLine {
   const [{ kind, itemId, coating, lengthMm, widthMm }] = requirements;
   const item = getItem(items, itemId);
-  const { code, nameHe, nameEn, unitWeightKg } = item;
+  const { code, nameHe, nameEn, unit, unitWeightKg } = item;
   const qty = sumDecimals(requirements.map((requirement) => requirement.qty));
-  const line = { kind, code, nameHe, nameEn, coating, qty: qty.toFixed() };
-  if (lengthMm === undefined)
-    return { ...line, unit: item.unit, weightKg: unitWeightKg && qty.times(unitWeightKg).toFixed(1) };
+  const line = { kind, itemId, code, nameHe, nameEn, coating };
+  if (lengthMm === undefined) return setLineQuantity({ ...line, unit, unitWeightKg }, qty);
 
-  const pieceWeightKg = measureLengths(item, [lengthMm], 'kg', widthMm);
-  return {
-    ...line,
-    lengthMm,
-    widthMm,
-    unit: 'pc',
-    weightKg: unitWeightKg && qty.times(pieceWeightKg).toFixed(1),
-  };
+  const pieceWeightKg = unitWeightKg && measureLengths(item, [lengthMm], 'kg', widthMm).toFixed();
+  return setLineQuantity({ ...line, lengthMm, widthMm, unit: 'pc', unitWeightKg: pieceWeightKg }, qty);
 }
 
 /** A batch's new bars, then the cut-to-size items and hardware of `jobs`. */
@@ -70,11 +74,9 @@ export function listPurchases(
   const barRequirements = batch.bars
     .filter((bar) => bar.source === 'new')
     .map((bar): Requirement => ({ ...bar, kind: 'bars', lengthMm: bar.stockMm, qty: '1' }));
-  const lines = groupByKey(
-    [...barRequirements, ...jobs.flatMap(listJobRequirements)],
-    ({ kind, lengthMm, widthMm, ...material }) =>
-      [kind, getMaterialKey(material), lengthMm, widthMm].join(':'),
-  ).map((group) => createLine(group, items));
+  const lines = groupByKey([...barRequirements, ...jobs.flatMap(listJobRequirements)], getPurchaseKey).map(
+    (group) => createLine(group, items),
+  );
   const linesByItem = groupByKey(lines, (line) => line.code).flat();
   return PURCHASE_KINDS.flatMap((kind) => linesByItem.filter((line) => line.kind === kind));
 }

@@ -88,8 +88,14 @@ create table batches (
   attempt_count integer not null default 0,
   result jsonb,
   items jsonb not null default '[]',
+  ordered_at timestamptz,
+  -- The purchase list at ordered_at.
+  ordered_lines jsonb,
+  -- Stored so that the board need not calculate every batch's purchase list.
+  has_purchase_changes boolean not null default false,
   primary key (company_id, id),
-  unique (company_id, number)
+  unique (company_id, number),
+  check ((ordered_at is null) = (ordered_lines is null))
 );
 call isolate_by_company('batches');
 

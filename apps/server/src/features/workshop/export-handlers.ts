@@ -1,6 +1,7 @@
 import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { DXF_CONTENT_TYPE } from '@pergola/documents/dxf';
 import { renderPurchaseListHtml, type PrintContext } from '@pergola/documents/production';
+import { ProblemError } from '@pergola/domain/problems';
 import type { Language } from '@pergola/locale';
 
 import {
@@ -12,9 +13,9 @@ import {
 import type { Services } from '../../services';
 import { writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
 import { loadCompany } from '../company/load-company';
-import { createPurchaseSheet } from './batches/create-purchase-sheet';
-import { assertBatchPlanned, listBatchPurchases } from './batches/list-batch-purchases';
 import { loadBatch } from './batches/load-batch';
+import { createPurchaseSheet } from './purchases/create-purchase-sheet';
+import { loadPurchaseList } from './purchases/load-purchase-list';
 import { loadWorkOrder } from './work-orders/load-work-order';
 
 async function loadPrintContext(
@@ -55,7 +56,7 @@ export const exportHandlers: RouteHandler[] = [
   handleLongRunning(workshopRoutes.getBatchPdf, async (context) => {
     const { runTransaction, services, params, query } = context;
     const batch = await runTransaction((memberContext) => loadBatch(memberContext, params.id));
-    assertBatchPlanned(batch);
+    if (batch.status !== 'ready' && batch.status !== 'finished') throw new ProblemError('batch-not-ready');
     const printContext = await loadPrintContext(context, query.language);
     const html = await services.workerPool.run('renderBatchHtml', { ...printContext, ...query, batch });
     return renderPdf(services, html, `batch-${batch.number}-${query.document}`);
@@ -64,13 +65,13 @@ export const exportHandlers: RouteHandler[] = [
   handleLongRunning(workshopRoutes.exportBatchPurchases, async (context) => {
     const { runTransaction, services, params, query } = context;
     const batch = await runTransaction((memberContext) => loadBatch(memberContext, params.id));
-    const lines = await runTransaction((memberContext) => listBatchPurchases(memberContext, batch));
+    const list = await runTransaction((memberContext) => loadPurchaseList(memberContext, batch));
     if (query.format !== 'pdf')
-      return writeSpreadsheet(createPurchaseSheet(batch, lines, query.language), query.format);
+      return writeSpreadsheet(createPurchaseSheet(batch, list, query.language), query.format);
     const html = renderPurchaseListHtml({
       ...(await loadPrintContext(context, query.language)),
       batch,
-      lines,
+      list,
     });
     return renderPdf(services, html, `batch-${batch.number}-purchases`);
   }),

@@ -8,10 +8,11 @@ import { calculateSavedCost } from './batches/calculate-saved-cost';
 import { cancelBatch } from './batches/cancel-batch';
 import { createBatch } from './batches/create-batch';
 import { finishBatch } from './batches/finish-batch';
-import { listBatchPurchases } from './batches/list-batch-purchases';
 import { listBatches, loadBatch } from './batches/load-batch';
 import { planBatchJob } from './batches/plan-batch-job';
 import { exportHandlers } from './export-handlers';
+import { loadPurchaseList } from './purchases/load-purchase-list';
+import { markBatchOrdered } from './purchases/mark-batch-ordered';
 import { addRackStock, setMinOffcutMm, setRackCount } from './rack/edit-rack';
 import { loadRack } from './rack/load-rack';
 import { finishWorkOrder } from './work-orders/finish-work-order';
@@ -48,9 +49,10 @@ export const workshopFeature: Feature = {
     handle(routes.createBatch, (context) => createBatch(context, context.body)),
     handle(routes.getBatch, (context) => loadBatch(context, context.params.id)),
     handle(routes.getBatchSavedCost, (context) => calculateSavedCost(context, context.params.id)),
-    handle(routes.listBatchPurchases, async (context) => ({
-      items: await listBatchPurchases(context, await loadBatch(context, context.params.id)),
-    })),
+    handle(routes.listBatchPurchases, async (context) =>
+      loadPurchaseList(context, await loadBatch(context, context.params.id)),
+    ),
+    handle(routes.markBatchOrdered, (context) => markBatchOrdered(context, context.params.id, context.body)),
     handle(routes.finishBatch, (context) => finishBatch(context, context.params.id, context.body.revision)),
     handle(routes.cancelBatch, (context) => cancelBatch(context, context.params.id)),
 

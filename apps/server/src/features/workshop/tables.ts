@@ -3,6 +3,7 @@ import type {
   BatchResult,
   BatchStatus,
   JobDates,
+  PurchaseLine,
   RackItem,
   RevisionChanges,
   SawBar,
@@ -55,6 +56,9 @@ export interface WorkshopTables {
     attemptCount: Generated<number>;
     result: JsonColumn<BatchResult | null>;
     items: ColumnType<CatalogItem[], never, string>;
+    orderedAt: string | null;
+    orderedLines: JsonColumn<PurchaseLine[] | null>;
+    hasPurchaseChanges: Generated<boolean>;
   };
   batchWorkOrders: { companyId: string; batchId: string; workOrderId: string };
   sawBars: Omit<SawBar, 'id' | 'status' | 'coating' | 'pieces'> & {

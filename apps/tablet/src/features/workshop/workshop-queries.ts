@@ -1,6 +1,6 @@
 import type { ApiClient, RouteOutput } from '@pergola/api';
 import { workshopRoutes } from '@pergola/api/routes/workshop';
-import type { Batch, Rack, WorkOrder } from '@pergola/domain/workshop';
+import type { Batch, PurchaseList, Rack, WorkOrder } from '@pergola/domain/workshop';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
@@ -80,6 +80,15 @@ export function useBatch(id: string): UseQueryResult<Batch> {
     ...getBatchOptions(useApi(), id),
     refetchInterval: ({ state }) =>
       state.data?.status === 'planning' ? PLANNING_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
+  });
+}
+
+export function usePurchaseList({ id, revision, hasPurchaseChanges }: Batch): UseQueryResult<PurchaseList> {
+  const api = useApi();
+  return useLiveQuery({
+    // A cached list is not shown once the batch says that it has changed.
+    queryKey: [WORKSHOP_KEY, 'purchases', id, revision, hasPurchaseChanges],
+    queryFn: () => api.call(workshopRoutes.listBatchPurchases, { params: { id } }),
   });
 }
 

@@ -6,7 +6,7 @@ import { recordHistory } from '../../history/record-history';
 import { lockWorkshop, type WorkshopContext } from '../lock-workshop';
 import { resolveOverbooking } from '../rack/resolve-overbooking';
 import { selectBars, updateBars, withdrawBars } from './bar-rows';
-import { reconcileWorkOrder } from './reconcile-work-order';
+import { reconcileWorkOrders } from './reconcile-work-orders';
 import { IS_LIST_OPEN } from './settle-bars';
 
 /** Of two cut bars with the same pieces, the later one holds the scrap. Undoing its tick then loses no piece. */
@@ -44,8 +44,10 @@ export async function setBarCut(context: WorkshopContext, barId: string, isCut: 
   if (bar.status === 'withdrawn' && bar.isRecut) await withdrawDuplicateRecuts(context, bar);
 
   if (bar.status === 'withdrawn' || !isCut) {
-    for (const number of new Set(pieces.map((piece) => piece.workOrderNumber)))
-      await reconcileWorkOrder(context, number);
+    await reconcileWorkOrders(
+      context,
+      pieces.map((piece) => piece.workOrderNumber),
+    );
     // A withdrawn bar's rack item may have been reserved again before the bar was reported as cut.
     if (bar.rackItemId !== null) await resolveOverbooking(context, bar.rackItemId);
   }

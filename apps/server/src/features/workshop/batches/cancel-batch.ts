@@ -1,6 +1,6 @@
 import { ProblemError } from '@pergola/domain/problems';
 
-import { reconcileWorkOrder } from '../bars/reconcile-work-order';
+import { reconcileWorkOrders } from '../bars/reconcile-work-orders';
 import { lockWorkshop, type WorkshopContext } from '../lock-workshop';
 import { closeBatch } from './close-batch';
 import { loadBatch } from './load-batch';
@@ -12,5 +12,8 @@ export async function cancelBatch(context: WorkshopContext, id: string): Promise
   if (batch.status === 'cancelled') return;
   if (batch.status === 'finished') throw new ProblemError('batch-finished');
   await closeBatch(context, batch, 'cancelled');
-  for (const job of batch.jobs) await reconcileWorkOrder(context, job.workOrderNumber);
+  await reconcileWorkOrders(
+    context,
+    batch.jobs.map((job) => job.workOrderNumber),
+  );
 }

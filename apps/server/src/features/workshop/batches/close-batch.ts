@@ -2,6 +2,7 @@ import type { Batch } from '@pergola/domain/workshop';
 
 import { settleClosedBars } from '../bars/settle-bars';
 import type { WorkshopContext } from '../lock-workshop';
+import { flagPurchaseChanges } from '../purchases/flag-purchase-changes';
 import { recordBatchHistory } from './record-batch-history';
 
 /** Unticked bars count as cut when the batch is finished, and are withdrawn when it is cancelled. */
@@ -19,5 +20,6 @@ export async function closeBatch(
     .execute();
   await transaction.updateTable('batches').set({ status }).where('id', '=', batch.id).execute();
   await settleClosedBars(context, batch.items);
+  await flagPurchaseChanges(context, [batch.id]);
   await recordBatchHistory(context, batch, `batch.${status}`);
 }

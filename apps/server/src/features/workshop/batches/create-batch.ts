@@ -15,13 +15,18 @@ import { recordBatchHistory } from './record-batch-history';
 
 async function assertCanBatch(context: MemberContext, workOrders: WorkOrderRow[]): Promise<void> {
   const uncutCounts = await countUncutPieces(context);
-  const planningBatches = (await listBatches(context)).filter((batch) => batch.status === 'planning');
+  const batches = await listBatches(context);
   let totalPieceCount = 0;
   for (const workOrder of workOrders) {
     const { id, number } = workOrder;
     assertInProduction(workOrder);
-    const otherBatch = planningBatches.find(({ jobs }) => jobs.some((job) => job.workOrderId === id));
-    if (otherBatch) throw new ProblemError('work-order-in-batch', { number, batchNumber: otherBatch.number });
+    for (const batch of batches.filter(({ jobs }) => jobs.some((job) => job.workOrderId === id))) {
+      const batchNumber = batch.number;
+      if (batch.status === 'planning') throw new ProblemError('work-order-in-batch', { number, batchNumber });
+      // Its surplus bars are not on the rack yet, so the new batch would buy them again.
+      if (batch.status === 'cancelled' && batch.hasPurchaseChanges)
+        throw new ProblemError('batch-order-unconfirmed', { batchNumber });
+    }
     const pieceCount = uncutCounts.get(number)?.unbatchedPieceCount ?? 0;
     if (pieceCount === 0) throw new ProblemError('nothing-to-batch', { number });
     totalPieceCount += pieceCount;

@@ -6,7 +6,7 @@ import type { WorkshopContext } from '../lock-workshop';
 interface BatchContent {
   number: number;
   content: WorkOrderContent;
-  /** Whether an earlier batch, which was not cancelled, also holds the job. */
+  /** Whether an earlier batch's purchase list covers the job. */
   hasEarlierBatch: boolean;
 }
 
@@ -22,7 +22,9 @@ export async function listBatchContents(
         join batches earlier on earlier.id = other.batch_id
         where other.work_order_id = work_orders.id
           and earlier.number < batches.number
-          and (earlier.status in ('ready', 'finished') or (earlier.status = 'planning' and earlier.revision > 1))
+          and (earlier.status in ('ready', 'finished')
+            or earlier.ordered_at is not null
+            or (earlier.status = 'planning' and earlier.revision > 1))
       ) as has_earlier_batch
     from batches
     join batch_work_orders on batch_work_orders.batch_id = batches.id

@@ -24,10 +24,11 @@ function selectBatches({
 }: WorkshopContext): SelectQueryBuilder<Tables, 'batches', BatchSummary> {
   return transaction
     .selectFrom('batches')
-    .select(['id', 'number', 'status', 'progressPct', 'createdAt', BATCH_JOBS.as('jobs')]);
+    .select(['id', 'number', 'status', 'progressPct', 'createdAt', 'orderedAt', 'hasPurchaseChanges'])
+    .select(BATCH_JOBS.as('jobs'));
 }
 
-/** The open batches and the latest finished ones, newest first. */
+/** The open batches, the latest finished ones and any with purchase changes, newest first. */
 export function listBatches(context: WorkshopContext): Promise<BatchSummary[]> {
   const recentlyFinishedIds = context.transaction
     .selectFrom('batches')
@@ -36,7 +37,11 @@ export function listBatches(context: WorkshopContext): Promise<BatchSummary[]> {
     .orderBy('number', 'desc')
     .limit(FINISHED_BATCH_COUNT);
   return selectBatches(context)
-    .where((eb) => eb('status', 'not in', ['finished', 'cancelled']).or('id', 'in', recentlyFinishedIds))
+    .where((eb) =>
+      eb('status', 'not in', ['finished', 'cancelled'])
+        .or('id', 'in', recentlyFinishedIds)
+        .or('hasPurchaseChanges', '=', true),
+    )
     .orderBy('number', 'desc')
     .execute();
 }

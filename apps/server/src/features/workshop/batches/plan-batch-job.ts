@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { runCompanyTransaction } from '../../../db/database';
 import { enqueueJob, type Job } from '../../../jobs/job';
 import type { Services } from '../../../services';
-import type { WorkshopContext } from '../lock-workshop';
+import { lockWorkshop, type WorkshopContext } from '../lock-workshop';
+import { flagPurchaseChanges } from '../purchases/flag-purchase-changes';
 import { optimiseBatch, type BatchReference } from './optimise-batch';
 import { loadBatchInput, storeBatchPlan } from './store-batch-plan';
 
@@ -42,13 +43,15 @@ async function claimBatch(
 }
 
 /** A batch that was planned before keeps its bars, which still hold each of its pieces once. */
-async function abandonPlanning({ transaction }: WorkshopContext, batchId: string): Promise<void> {
-  await transaction
+async function abandonPlanning(context: WorkshopContext, batchId: string): Promise<void> {
+  await lockWorkshop(context);
+  await context.transaction
     .updateTable('batches')
     .set({ status: sql`case when revision > 1 then 'ready' else 'failed' end` })
     .where('id', '=', batchId)
     .where('status', '=', 'planning')
     .execute();
+  await flagPurchaseChanges(context, [batchId]);
 }
 
 async function planBatch(reference: BatchReference, services: Services): Promise<void> {

@@ -16,6 +16,7 @@ import {
 import { loadCatalog } from '../../catalog/load-price-list';
 import { insertBars, selectBars, withdrawBars } from '../bars/bar-rows';
 import { lockWorkshop, type WorkshopContext } from '../lock-workshop';
+import { flagPurchaseChanges } from '../purchases/flag-purchase-changes';
 import { loadRack } from '../rack/load-rack';
 import { listBatchContents } from './list-batch-contents';
 import { loadBatch } from './load-batch';
@@ -76,11 +77,10 @@ export async function storeBatchPlan(
   await insertBars(context, { batchId }, addedBars);
 
   const batch = await loadBatch(context, batchId);
-  // A cut bar may be of a profile that no current revision uses.
+  // A bar that is cut, or is withdrawn and ticked late, may be of a profile that no current revision uses.
   const knownItems = [...workOrders.flatMap(({ content }) => content.items), ...batch.items];
-  const items = [...new Set(batch.bars.map((bar) => bar.itemId))].map((itemId) =>
-    getItem(knownItems, itemId),
-  );
+  const itemIds = new Set([...batch.bars.map((bar) => bar.itemId), ...batch.items.map((item) => item.id)]);
+  const items = [...itemIds].map((itemId) => getItem(knownItems, itemId));
   const bars = batch.bars.filter((bar) => !bar.pieces.some((piece) => piece.isScrap));
   const result = summarizeBatch({
     bars,
@@ -94,4 +94,5 @@ export async function storeBatchPlan(
     .set({ status: 'ready', progressPct: 100, result: JSON.stringify(result), items: JSON.stringify(items) })
     .where('id', '=', batchId)
     .execute();
+  await flagPurchaseChanges(context, [batchId]);
 }

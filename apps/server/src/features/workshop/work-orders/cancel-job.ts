@@ -1,7 +1,7 @@
 import { isBatchOpen } from '@pergola/domain/workshop';
 
 import { recordHistory } from '../../history/record-history';
-import { reconcileWorkOrder } from '../bars/reconcile-work-order';
+import { reconcileWorkOrders } from '../bars/reconcile-work-orders';
 import { settleClosedBars } from '../bars/settle-bars';
 import { cancelBatch } from '../batches/cancel-batch';
 import { listBatches } from '../batches/load-batch';
@@ -25,7 +25,7 @@ export async function cancelJob(context: WorkshopContext, projectId: string): Pr
 
   const { id, number, content } = await loadWorkOrder(context, row.id);
   await transaction.updateTable('workOrders').set({ status: 'cancelled' }).where('id', '=', id).execute();
-  await reconcileWorkOrder(context, number);
+  await reconcileWorkOrders(context, [number]);
   await cancelEmptyBatches(context);
   await settleClosedBars(context, content.items);
   await recordHistory(context, { action: 'work-order.cancelled', projectId, details: { number } });

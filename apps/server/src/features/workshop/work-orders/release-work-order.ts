@@ -8,7 +8,7 @@ import type { MemberContext } from '../../../http/handle';
 import { recordHistory } from '../../history/record-history';
 import { lockProject } from '../../projects/load-project';
 import { setProjectStatus } from '../../projects/update-project-as-server';
-import { reconcileWorkOrder } from '../bars/reconcile-work-order';
+import { reconcileWorkOrders } from '../bars/reconcile-work-orders';
 import { replanBatches } from '../batches/replan-batches';
 import { lockWorkshop } from '../lock-workshop';
 import { storeJobDates } from './job-dates';
@@ -60,7 +60,7 @@ export async function releaseWorkOrder(
     })
     .execute();
 
-  await reconcileWorkOrder(context, number);
+  await reconcileWorkOrders(context, [number]);
   // A batch that lost no piece may still gain some, or have new marks or bar lengths.
   await replanBatches(context, previousRevision?.bars.filter((bar) => bar.status === 'planned') ?? []);
   // Once stored, the due date no longer moves with a change order.

@@ -2,7 +2,7 @@ import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { joinDetails } from '@pergola/documents/details';
 import { renderBatchHtml } from '@pergola/documents/production';
 import { productionTexts } from '@pergola/documents/saw-list';
-import type { Batch } from '@pergola/domain/workshop';
+import { hasPurchaseList, type Batch } from '@pergola/domain/workshop';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -19,7 +19,7 @@ import { BatchFigures } from './batch-figures';
 import { BatchStatusBadge } from './batch-status-badge';
 import { CancelBatchButton } from './cancel-batch-button';
 import { PurchaseFooter } from './purchase-footer';
-import { PurchaseList } from './purchase-list';
+import { PurchaseListView } from './purchase-list-view';
 import { batchTexts } from './texts';
 import { UnplannedBatch } from './unplanned-batch';
 
@@ -76,10 +76,9 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
   const t = useTexts(batchTexts);
   const tProduction = useTexts(productionTexts);
   const { formatDate } = useFormatters();
-  const tabs: Tab[] = usePermission('manufacturing.create')
-    ? ['bars', 'jobs', 'purchases']
-    : ['bars', 'jobs'];
-  const [tab, setTab] = useState<Tab>('bars');
+  const canPurchase = usePermission('manufacturing.create');
+  const tabs: Tab[] = canPurchase ? ['bars', 'jobs', 'purchases'] : ['bars', 'jobs'];
+  const [tab, setTab] = useState<Tab>(batch.hasPurchaseChanges && canPurchase ? 'purchases' : 'bars');
   const { id, number, status, bars, items, jobs } = batch;
   const header = {
     title: tProduction('batch', { number }),
@@ -87,6 +86,14 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
     actions: <CancelBatchButton batch={batch} />,
   };
 
+  if (status === 'cancelled' && hasPurchaseList(batch) && canPurchase) {
+    return (
+      <Screen {...header} layout="list" footer={<PurchaseFooter batch={batch} />}>
+        <Notice tone={batch.hasPurchaseChanges ? 'warning' : 'info'} message={t('cancelledAfterOrder')} />
+        <PurchaseListView batch={batch} />
+      </Screen>
+    );
+  }
   if (status !== 'ready' && status !== 'finished') {
     return (
       <Screen {...header}>
@@ -110,6 +117,7 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
           message={t('changeOrder', { number: workOrderNumber })}
         />
       ))}
+      {batch.hasPurchaseChanges && <Notice tone="warning" message={t('purchaseChangesMessage')} />}
       <TabBar options={createOptions(tabs, t)} value={tab} onChange={setTab}>
         {status === 'finished' && <BatchStatusBadge status={status} />}
       </TabBar>
@@ -123,7 +131,7 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
         />
       )}
       {tab === 'jobs' && <BatchJobs batch={batch} />}
-      {tab === 'purchases' && <PurchaseList batchId={id} />}
+      {tab === 'purchases' && <PurchaseListView batch={batch} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { isBatchOpen, type Batch } from '@pergola/domain/workshop';
 import { useState, type ReactNode } from 'react';
 
-import { Button, Text, useTexts } from '../../../ui';
+import { Button, Notice, Text, useTexts } from '../../../ui';
 import { RequestDialog } from '../../requests/request-dialog';
 import { usePermission } from '../../session';
 import { useSync } from '../../sync';
@@ -31,6 +31,7 @@ export function CancelBatchButton({ batch }: { batch: Batch }): ReactNode {
           onSubmit={cancel.mutate}
           onClose={() => setIsConfirming(false)}
         >
+          {batch.orderedAt !== null && <Notice tone="warning" message={t('cancelOrderedMessage')} />}
           <Text>{t('cancelMessage')}</Text>
         </RequestDialog>
       )}

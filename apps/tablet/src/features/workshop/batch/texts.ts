@@ -56,6 +56,47 @@ export const batchTexts = defineTexts({
     en: "What the rack lacks. A job's sheets and hardware are listed with its first batch.",
     he: 'מה שחסר במלאי. לוחות ופרזול של עבודה מופיעים בסבב הראשון שלה.',
   },
+  barWeight: { en: '{{weightKg}} kg of bars', he: '{{weightKg}} ק״ג מוטות' },
+  markOrdered: { en: 'Mark as ordered', he: 'סימון כהוזמן' },
+  markOrderedMessage: {
+    en: 'Have you ordered everything on this list? Once it is marked, any change is flagged on the board, with what to add or cancel.',
+    he: 'הזמנתם את כל מה שברשימה? לאחר הסימון, כל שינוי יופיע בלוח הייצור, עם מה שיש להוסיף או לבטל.',
+  },
+  orderedHint: {
+    en: 'Ordered on {{date}}. Do not add these bars to the rack when they arrive.',
+    he: 'הוזמן בתאריך {{date}}. אין להוסיף את המוטות האלה למלאי כשיגיעו.',
+  },
+  replannedBeforeOrder: {
+    en: 'This batch was planned again. If you ordered from an earlier list, compare it with this one.',
+    he: 'הסבב תוכנן מחדש. אם הזמנתם לפי רשימה קודמת, השוו אותה לרשימה הזו.',
+  },
+  purchaseChanges: { en: 'Purchases changed', he: 'הרכש השתנה' },
+  purchaseChangesMessage: {
+    en: 'The purchase list has changed since it was ordered.',
+    he: 'רשימת הרכש השתנתה מאז ההזמנה.',
+  },
+  confirmChanges: { en: 'Confirm changes', he: 'אישור השינויים' },
+  confirmChangesMessage: {
+    en: 'The order on record will be updated to what the batch needs now.',
+    he: 'ההזמנה הרשומה תעודכן למה שהסבב צריך עכשיו.',
+  },
+  orderMissingFirst: {
+    en: 'Confirm only after ordering everything under "Still to order".',
+    he: 'אשרו רק אחרי שהזמנתם את כל מה שמופיע תחת ״נותר להזמין״.',
+  },
+  addSurplus: { en: 'Add the spare bars to the rack', he: 'הוספת המוטות העודפים למלאי' },
+  addSurplusHint: {
+    en: 'The next batch uses them first. Switch this off if you cancelled them with the supplier.',
+    he: 'הסבב הבא ישתמש בהם קודם. כבו את האפשרות אם ביטלתם אותם אצל הספק.',
+  },
+  cancelOrderedMessage: {
+    en: 'Its purchases are already ordered. After cancelling, you can add the spare bars to the rack.',
+    he: 'הרכש של הסבב כבר הוזמן. לאחר הביטול תוכלו להוסיף את המוטות העודפים למלאי.',
+  },
+  cancelledAfterOrder: {
+    en: "This batch was cancelled after it was ordered. Its jobs' sheets and hardware stay on this list.",
+    he: 'הסבב בוטל אחרי שהרכש הוזמן. הלוחות והפרזול של העבודות שבו נשארים ברשימה הזו.',
+  },
   nothingToBuy: { en: 'Nothing to buy', he: 'אין צורך ברכש' },
   'export-pdf': { en: 'Purchase list PDF', he: 'רשימת רכש PDF' },
   'export-xlsx': { en: 'Excel', he: 'Excel' },

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Screen, useAppNavigation } from '../../../navigation';
 import {
+  Badge,
   Button,
   CollapsiblePanel,
   EmptyState,
@@ -20,6 +21,7 @@ import {
 } from '../../../ui';
 import { useFormatters, usePermission } from '../../session';
 import { BatchStatusBadge } from '../batch/batch-status-badge';
+import { batchTexts } from '../batch/texts';
 import { useBoard, usePrefetchedLists, type Board } from '../workshop-queries';
 import { JobColumns } from './job-columns';
 import { NewBatchDialog } from './new-batch-dialog';
@@ -27,6 +29,7 @@ import { boardTexts } from './texts';
 
 function BatchRow({ batch }: { batch: BatchSummary }): ReactNode {
   const t = useTexts(productionTexts);
+  const tBatch = useTexts(batchTexts);
   const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
   return (
@@ -34,7 +37,13 @@ function BatchRow({ batch }: { batch: BatchSummary }): ReactNode {
       icon={Layers}
       title={t('batch', { number: batch.number })}
       subtitle={joinDetails([formatDate(batch.createdAt), ...batch.jobs.map((job) => job.projectName)])}
-      trailing={<BatchStatusBadge status={batch.status} />}
+      trailing={
+        batch.hasPurchaseChanges ? (
+          <Badge tone="warning" label={tBatch('purchaseChanges')} />
+        ) : (
+          <BatchStatusBadge status={batch.status} />
+        )
+      }
       onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
     />
   );
@@ -43,15 +52,15 @@ function BatchRow({ batch }: { batch: BatchSummary }): ReactNode {
 function BoardContent({ board }: { board: Board }): ReactNode {
   const t = useTexts(boardTexts);
   usePrefetchedLists(board);
-  const openBatches = board.batches.filter(isBatchOpen);
-  const finishedBatches = board.batches.filter((batch) => !isBatchOpen(batch));
-  if (board.jobs.length === 0)
+  const activeBatches = board.batches.filter((batch) => isBatchOpen(batch) || batch.hasPurchaseChanges);
+  const finishedBatches = board.batches.filter((batch) => !activeBatches.includes(batch));
+  if (board.jobs.length === 0 && activeBatches.length === 0)
     return <EmptyState icon={Factory} title={t('empty')} message={t('emptyHint')} />;
   return (
     <>
-      {openBatches.length > 0 && (
+      {activeBatches.length > 0 && (
         <Panel title={t('openBatches')} isList>
-          {openBatches.map((batch) => (
+          {activeBatches.map((batch) => (
             <BatchRow key={batch.id} batch={batch} />
           ))}
         </Panel>

@@ -1,21 +1,35 @@
 import { productionTexts } from '@pergola/documents/saw-list';
 import { describeCoating } from '@pergola/domain/descriptions';
-import type { Batch, PurchaseLine } from '@pergola/domain/workshop';
+import {
+  listPurchaseSections,
+  type Batch,
+  type PurchaseLine,
+  type PurchaseList,
+  type PurchaseSection,
+} from '@pergola/domain/workshop';
 import { getLocalizedName, stripBidiMarks, unitTerms, type Language } from '@pergola/locale';
 
 import type { Sheet } from '../../../spreadsheets/sheet';
 
+type PurchaseRow = PurchaseLine & { sectionName: PurchaseSection['name'] };
+
 export function createPurchaseSheet(
   { number }: Batch,
-  rows: PurchaseLine[],
+  list: PurchaseList,
   language: Language,
-): Sheet<PurchaseLine> {
+): Sheet<PurchaseRow> {
   const t = productionTexts[language];
+  const statusColumns: Sheet<PurchaseRow>['columns'] = list.order
+    ? [{ heading: t('status'), type: 'text', getValue: (line) => t(line.sectionName) }]
+    : [];
   return {
     title: `${t('purchaseList')} - ${t('batch', { number })}`,
     language,
-    rows,
+    rows: listPurchaseSections(list).flatMap(({ name, lines }) =>
+      lines.map((line) => ({ ...line, sectionName: name })),
+    ),
     columns: [
+      ...statusColumns,
       { heading: t('code'), type: 'text', getValue: (line) => line.code },
       { heading: t('item'), type: 'text', getValue: (line) => getLocalizedName(line, language) },
       {

@@ -1,17 +1,22 @@
-import { workshopRoutes } from '@pergola/api/routes/workshop';
 import { joinDetails } from '@pergola/documents/details';
 import { productionTexts } from '@pergola/documents/saw-list';
 import { describeCoating } from '@pergola/domain/descriptions';
-import { sumBarWeightsKg, type PurchaseLine } from '@pergola/domain/workshop';
+import {
+  listPurchaseSections,
+  sumBarWeightsKg,
+  type Batch,
+  type PurchaseLine,
+  type PurchaseList,
+  type PurchaseSection,
+} from '@pergola/domain/workshop';
 import { formatDecimal, formatSize, getLocalizedName, unitTerms } from '@pergola/locale';
 import { FlashList } from '@shopify/flash-list';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
 
-import { EmptyState, QueryView, Stack, Text, useLanguage, useTexts } from '../../../ui';
+import { EmptyState, Notice, QueryView, Stack, Text, useLanguage, useTexts } from '../../../ui';
 import { GroupHeading, RuledRow } from '../../cut-list/ruled-row';
-import { useApi } from '../../session';
-import { useLiveQuery, WORKSHOP_KEY } from '../workshop-queries';
+import { usePurchaseList } from '../workshop-queries';
 import { batchTexts } from './texts';
 
 function PurchaseRow({ line }: { line: PurchaseLine }): ReactNode {
@@ -40,23 +45,39 @@ function PurchaseRow({ line }: { line: PurchaseLine }): ReactNode {
   );
 }
 
-function PurchaseLines({ lines }: { lines: PurchaseLine[] }): ReactNode {
+function SectionHeading({ section: { name, lines } }: { section: PurchaseSection }): ReactNode {
   const t = useTexts(batchTexts);
   const tProduction = useTexts(productionTexts);
-  const barWeight = t('kg', { weightKg: sumBarWeightsKg(lines) });
-  if (lines.length === 0) return <EmptyState icon={PackageCheck} title={t('nothingToBuy')} />;
+  const hasBars = lines.some((line) => line.kind === 'bars');
+  return (
+    <GroupHeading
+      title={tProduction(name)}
+      details={hasBars ? t('barWeight', { weightKg: sumBarWeightsKg(lines) }) : undefined}
+    />
+  );
+}
+
+function PurchaseLines({ batch, list }: { batch: Batch; list: PurchaseList }): ReactNode {
+  const t = useTexts(batchTexts);
+  const rows = listPurchaseSections(list).flatMap((section) =>
+    section.lines.map((line) => ({ section, line })),
+  );
+  if (rows.length === 0) return <EmptyState icon={PackageCheck} title={t('nothingToBuy')} />;
   return (
     <FlashList
+      key={list.contentHash}
       tabIndex={0}
-      data={lines}
-      renderItem={({ item: line, index }) => (
+      data={rows}
+      ListHeaderComponent={
+        list.order === null && batch.revision > 1 ? (
+          <Stack padding="lg">
+            <Notice tone="warning" message={t('replannedBeforeOrder')} />
+          </Stack>
+        ) : null
+      }
+      renderItem={({ item: { section, line } }) => (
         <>
-          {line.kind !== lines[index - 1]?.kind && (
-            <GroupHeading
-              title={tProduction(line.kind)}
-              details={line.kind === 'bars' ? barWeight : undefined}
-            />
-          )}
+          {line === section.lines[0] && <SectionHeading section={section} />}
           <PurchaseRow line={line} />
         </>
       )}
@@ -64,11 +85,7 @@ function PurchaseLines({ lines }: { lines: PurchaseLine[] }): ReactNode {
   );
 }
 
-export function PurchaseList({ batchId }: { batchId: string }): ReactNode {
-  const api = useApi();
-  const query = useLiveQuery({
-    queryKey: [WORKSHOP_KEY, 'purchases', batchId],
-    queryFn: () => api.call(workshopRoutes.listBatchPurchases, { params: { id: batchId } }),
-  });
-  return <QueryView query={query}>{({ items }) => <PurchaseLines lines={items} />}</QueryView>;
+export function PurchaseListView({ batch }: { batch: Batch }): ReactNode {
+  const query = usePurchaseList(batch);
+  return <QueryView query={query}>{(list) => <PurchaseLines batch={batch} list={list} />}</QueryView>;
 }
