@@ -137,6 +137,22 @@ test('after a sign-out, the next sign-in opens Projects', async ({ page, company
   await expect(page.getByRole('heading', { name: 'Projects', exact: true })).toBeVisible();
 });
 
+test('an offline sign-out leaves no tab or cookie with access', async ({ page, context, signIn }) => {
+  await signIn('sales', '/app/settings');
+  const otherTab = await context.newPage();
+  await Promise.all([otherTab.waitForResponse(authRoutes.getAccount.path), otherTab.goto('/')]);
+
+  await page.route(authRoutes.signOut.path, (route) => route.abort('internetdisconnected'));
+  await clickLastButton(page, 'Sign out');
+  await clickLastButton(page.getByRole('dialog'), 'Sign out');
+  await expect(page.getByLabel('Email')).toBeVisible();
+
+  await otherTab.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(otherTab.getByLabel('Email')).toBeVisible();
+  const response = await context.request.post(authRoutes.refreshTokens.path, { data: { useCookie: true } });
+  expect(response.status()).toBe(401);
+});
+
 test('a deleted account can no longer sign in', async ({ page, company, signIn }) => {
   await signIn('sales', '/app/settings');
   await clickLastButton(page, 'Delete account');

@@ -86,6 +86,12 @@ const accountSchema = s.record<Account>({
   ),
 });
 
+/**
+ * A script cannot delete the HttpOnly refresh cookie, so its token is valid only with the secret in this
+ * cookie, which is not HttpOnly. Deleting it signs a browser out without a connection.
+ */
+export const BROWSER_SECRET_COOKIE = 'pergola_browser_secret';
+
 const refreshToken = s.optional(s.text(1000));
 const useCookie = s.optional(s.boolean()).description('Keep the refresh token in an HttpOnly cookie.');
 

@@ -7,7 +7,11 @@ import { findInvitationForUser } from '../team/find-invitation';
 import { startSession, type TokenPair } from './sessions';
 import { verifyCredentials } from './verify-credentials';
 
-export async function signIn(context: RequestContext, credentials: Credentials): Promise<TokenPair> {
+export async function signIn(
+  context: RequestContext,
+  credentials: Credentials,
+  browserSecret?: string,
+): Promise<TokenPair> {
   const { services } = context;
   const userId = await verifyCredentials(context, credentials);
   if (userId === null) throw new ProblemError('invalid-credentials');
@@ -24,5 +28,5 @@ export async function signIn(context: RequestContext, credentials: Credentials):
     if (invitation === undefined) throw new ProblemError('no-membership');
     await acceptInvitation(services, invitation, null);
   }
-  return startSession(services, userId);
+  return startSession(services, userId, browserSecret);
 }

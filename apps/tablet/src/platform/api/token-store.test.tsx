@@ -1,3 +1,4 @@
+import { createHttpClient } from '@pergola/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { tokenStore } from './token-store';
@@ -22,8 +23,9 @@ test('tokens never reach AsyncStorage', async () => {
   expect(JSON.stringify(entries)).not.toContain('secret');
 });
 
-test('signing out empties the keychain', async () => {
-  await tokenStore.write(null);
+test('signing out offline empties the keychain', async () => {
+  jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+  await createHttpClient('', tokenStore).signOut();
   expect(mockKeychain.size).toBe(0);
 });
 
