@@ -44,12 +44,21 @@ test('no store is configured by default', () => {
 
 test('a store that is partly configured is refused, with each missing setting named', () => {
   expect(() => readSettings({ ...environment, APPLE_BUNDLE_ID: 'app.pergola.quoting' }, 'web')).toThrow(
-    /APPLE_APP_ID.*APPLE_ROOT_CERTIFICATE_FILE.*TERMS_URL.*PRIVACY_URL/s,
+    /APPLE_APP_ID.*APPLE_ROOT_CERTIFICATE_FILE.*APPLE_ISSUER_ID.*APPLE_KEY_ID.*APPLE_PRIVATE_KEY_FILE.*TERMS_URL.*PRIVACY_URL/s,
   );
 });
 
 test.for([
-  ['APPLE_ROOT_CERTIFICATE_FILE', { APPLE_BUNDLE_ID: 'app.pergola.quoting', APPLE_APP_ID: '1' }],
+  [
+    'APPLE_ROOT_CERTIFICATE_FILE',
+    {
+      APPLE_BUNDLE_ID: 'app.pergola.quoting',
+      APPLE_APP_ID: '1',
+      APPLE_ISSUER_ID: crypto.randomUUID(),
+      APPLE_KEY_ID: 'TESTKEY123',
+      APPLE_PRIVATE_KEY_FILE: 'key.p8',
+    },
+  ],
   ['GOOGLE_SERVICE_ACCOUNT_FILE', { GOOGLE_PACKAGE_NAME: 'app.pergola.quoting' }],
 ] as const)('%s is refused when it names a file of another kind', ([name, storeVariables]) => {
   const links = {

@@ -5,6 +5,14 @@ import Joi from 'joi';
 
 import { createDependentVariable } from './read-environment';
 
+/** An In-App Purchase key from App Store Connect. */
+interface AppleApiKey {
+  issuerId: string;
+  keyId: string;
+  /** PEM. */
+  privateKey: string;
+}
+
 export interface AppleSettings {
   bundleId: string;
   /** The app's numeric Apple ID in App Store Connect. */
@@ -13,6 +21,8 @@ export interface AppleSettings {
   rootCertificate: Buffer;
   /** Asks Apple whether the signing certificates have been revoked. */
   hasOnlineChecks: boolean;
+  /** Signs requests to the App Store Server API. Null sends none, for a `rootCertificate` that is not Apple's. */
+  apiKey: AppleApiKey | null;
 }
 
 export interface GoogleSettings {
@@ -42,6 +52,9 @@ export const STORE_VARIABLES = {
   APPLE_BUNDLE_ID: Joi.string(),
   APPLE_APP_ID: createDependentVariable('APPLE_BUNDLE_ID').pattern(/^\d{1,15}$/, 'a number'),
   APPLE_ROOT_CERTIFICATE_FILE: createDependentVariable('APPLE_BUNDLE_ID'),
+  APPLE_ISSUER_ID: createDependentVariable('APPLE_BUNDLE_ID').guid(),
+  APPLE_KEY_ID: createDependentVariable('APPLE_BUNDLE_ID').alphanum(),
+  APPLE_PRIVATE_KEY_FILE: createDependentVariable('APPLE_BUNDLE_ID'),
   APPLE_ONLINE_CHECKS: Joi.string().valid('on', 'off').default('on'),
   GOOGLE_PACKAGE_NAME: Joi.string(),
   GOOGLE_SERVICE_ACCOUNT_FILE: createDependentVariable('GOOGLE_PACKAGE_NAME'),
@@ -60,6 +73,18 @@ function readRootCertificate(path: string): Buffer {
     return new X509Certificate(readFileSync(path)).raw;
   } catch (cause) {
     throw new Error('APPLE_ROOT_CERTIFICATE_FILE must name a readable DER or PEM certificate', { cause });
+  }
+}
+
+function readApplePrivateKey(path: string): string {
+  try {
+    const privateKey = readFileSync(path, 'utf8');
+    // Requests are signed with ES256, so any other kind of key would fail only at the first check.
+    const curve = createPrivateKey(privateKey).asymmetricKeyDetails?.namedCurve;
+    Joi.assert(curve, Joi.valid('prime256v1').required());
+    return privateKey;
+  } catch (cause) {
+    throw new Error('APPLE_PRIVATE_KEY_FILE must name a readable P-256 private key (.p8)', { cause });
   }
 }
 
@@ -83,6 +108,11 @@ export function readStoreSettings(variables: StoreVariables): StoreSettings {
           appId: Number(variables.APPLE_APP_ID),
           rootCertificate: readRootCertificate(variables.APPLE_ROOT_CERTIFICATE_FILE),
           hasOnlineChecks: variables.APPLE_ONLINE_CHECKS === 'on',
+          apiKey: {
+            issuerId: variables.APPLE_ISSUER_ID,
+            keyId: variables.APPLE_KEY_ID,
+            privateKey: readApplePrivateKey(variables.APPLE_PRIVATE_KEY_FILE),
+          },
         }
       : null,
     google: variables.GOOGLE_PACKAGE_NAME

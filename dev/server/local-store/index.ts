@@ -17,7 +17,7 @@ export async function createLocalStoreSettings(publicUrl: string): Promise<Store
   const { rootCertificate } = await pendingLocalSigner;
   const { bundleId, appAppleId } = LOCAL_STORE_APP;
   return {
-    apple: { bundleId, appId: appAppleId, rootCertificate, hasOnlineChecks: false },
+    apple: { bundleId, appId: appAppleId, rootCertificate, hasOnlineChecks: false, apiKey: null },
     google: null,
     sandboxCompanyIds: [],
     termsUrl: `${publicUrl}/local-store/terms`,

@@ -2,10 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { catalogRoutes } from '@pergola/api/routes/catalog';
 import { PRODUCT_IDS } from '@pergola/domain/billing';
-import {
-  checkGoogleSubscriptionJob,
-  queueGoogleChecksJob,
-} from '@pergola/server/features/billing/check-google-subscriptions';
+import { checkGoogleSubscriptionJob } from '@pergola/server/features/billing/check-google-subscription';
+import { queueStoreChecksJob } from '@pergola/server/features/billing/queue-store-checks';
 import { describe, expect, vi } from 'vitest';
 
 import { getDayTimestamp, getEntitlement, verifyReceipt } from '../../support/billing';
@@ -162,7 +160,7 @@ describe('the scheduled check', () => {
     const token = await buySubscription(play, owner);
     play.updateSubscription(token, { subscriptionState: `SUBSCRIPTION_STATE_${state}` }, itemFields);
     setDay(server, 2);
-    await queueGoogleChecksJob.run({}, server.services);
+    await queueStoreChecksJob.run({}, server.services);
     await expect.poll(() => getEntitlement(owner.api), WAIT_OPTIONS).toMatchObject(expected);
   });
 
@@ -175,7 +173,7 @@ describe('the scheduled check', () => {
     const recovery = { latestSuccessfulOrderId: 'GPA.1..0', expiryTime: getDayTimestamp(33) };
     play.updateSubscription(purchaseToken, { subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE' }, recovery);
     setDay(server, 3);
-    await queueGoogleChecksJob.run({}, server.services);
+    await queueStoreChecksJob.run({}, server.services);
     await expect.poll(() => getEntitlement(owner.api), WAIT_OPTIONS).toMatchObject({ active: true });
   });
 

@@ -1,9 +1,12 @@
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { catalogRoutes } from '@pergola/api/routes/catalog';
 import { endGrant, grantUntilDate } from '@pergola/server/admin/entitlement-commands';
+import { readEnvironment } from '@pergola/server/read-environment';
+import { readStoreSettings, STORE_VARIABLES } from '@pergola/server/store-settings';
 import { describe, expect, onTestFinished } from 'vitest';
 
 import { LOCAL_STORE_APP } from '../../../dev/server/local-store';
@@ -71,6 +74,42 @@ test('a store that is not configured refuses', async ({ owner }) => {
   });
 });
 
+/** Writes a new root certificate and API key, and returns the variables that name them. */
+async function createAppleVariables(namedCurve = 'P-256') {
+  const directory = await mkdtemp(join(tmpdir(), 'pergola-certificate-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  await writeFile(join(directory, 'root.cer'), (await createStoreSigner()).rootCertificate);
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve });
+  await writeFile(join(directory, 'key.p8'), privateKey.export({ type: 'pkcs8', format: 'pem' }));
+  return {
+    APPLE_BUNDLE_ID: LOCAL_STORE_APP.bundleId,
+    APPLE_APP_ID: String(LOCAL_STORE_APP.appAppleId),
+    APPLE_ROOT_CERTIFICATE_FILE: join(directory, 'root.cer'),
+    APPLE_ISSUER_ID: randomUUID(),
+    APPLE_KEY_ID: 'TESTKEY123',
+    APPLE_PRIVATE_KEY_FILE: join(directory, 'key.p8'),
+    APPLE_ONLINE_CHECKS: 'off',
+    TERMS_URL: 'https://pergola.test/terms',
+    PRIVACY_URL: 'https://pergola.test/privacy',
+  };
+}
+
+describe("the App Store's API key", () => {
+  test('is read from its variables', async () => {
+    const variables = await createAppleVariables();
+    expect(readStoreSettings(readEnvironment(STORE_VARIABLES, variables)).apple?.apiKey).toEqual({
+      issuerId: variables.APPLE_ISSUER_ID,
+      keyId: 'TESTKEY123',
+      privateKey: expect.stringContaining('BEGIN PRIVATE KEY'),
+    });
+  });
+
+  test('is refused at start when it cannot sign ES256', async () => {
+    const variables = readEnvironment(STORE_VARIABLES, await createAppleVariables('P-384'));
+    expect(() => readStoreSettings(variables)).toThrow('APPLE_PRIVATE_KEY_FILE must name');
+  });
+});
+
 describe("the production entry refuses the local store's receipt", () => {
   deploymentTest('with no store settings', async ({ deployment }) => {
     const { api, companyId } = await createUnsubscribedOwner(await deployment.startProcess());
@@ -80,17 +119,8 @@ describe("the production entry refuses the local store's receipt", () => {
   });
 
   deploymentTest("with the same app ids and the operator's own root certificate", async ({ deployment }) => {
-    const directory = await mkdtemp(join(tmpdir(), 'pergola-certificate-'));
-    onTestFinished(() => rm(directory, { recursive: true }));
-    await writeFile(join(directory, 'root.cer'), (await createStoreSigner()).rootCertificate);
-    const server = await deployment.startProcess({
-      APPLE_BUNDLE_ID: LOCAL_STORE_APP.bundleId,
-      APPLE_APP_ID: String(LOCAL_STORE_APP.appAppleId),
-      APPLE_ROOT_CERTIFICATE_FILE: join(directory, 'root.cer'),
-      APPLE_ONLINE_CHECKS: 'off',
-      TERMS_URL: 'https://pergola.test/terms',
-      PRIVACY_URL: 'https://pergola.test/privacy',
-    });
+    // This server stores no App Store subscription, so it never has one to ask Apple about.
+    const server = await deployment.startProcess(await createAppleVariables());
     const { api, companyId } = await createUnsubscribedOwner(server);
     await expect(verifyAppleTransaction(api, createAppleTransaction(companyId))).rejects.toMatchObject({
       code: 'receipt-invalid',

@@ -1,4 +1,5 @@
 import {
+  AppStoreServerAPIClient,
   AutoRenewStatus,
   Environment,
   InAppOwnershipType,
@@ -8,17 +9,26 @@ import {
   VerificationException,
   VerificationStatus,
   type JWSTransactionDecodedPayload,
+  type LastTransactionsItem,
 } from '@apple/app-store-server-library';
 import { findPlan } from '@pergola/domain/billing';
 import { ProblemError } from '@pergola/domain/problems';
 
 import type { AppleSettings } from '../../store-settings';
+import { fetchSubscriptionStatuses } from './apple-server-api';
+import {
+  ACTIVE_CHECK_INTERVAL_MS,
+  ENDED_CHECK_INTERVAL_MS,
+  SUSPENDED_CHECK_INTERVAL_MS,
+} from './check-intervals';
 import type { Purchase } from './purchase';
 
 export interface AppleStore {
   readPurchase(signedTransaction: string): Promise<Purchase>;
   /** Null for a notification that concerns none of the app's plans, such as TEST. */
   readNotification(signedPayload: string): Promise<Purchase | null>;
+  /** Asks Apple for the latest purchase in each subscription of the account that made `transactionId`. */
+  fetchLatestPurchases(transactionId: string, isSandbox: boolean): Promise<Purchase[]>;
 }
 
 /** A sandbox notification has no app id, so the production verifier reports it as another app's. */
@@ -28,13 +38,11 @@ function formatTimestamp(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
 
-/** A transaction does not say whether it renews. New ones do, and any notification overrides this. */
-const ASSUMED_RENEWAL: Purchase['renewal'] = {
-  willRenew: true,
-  graceExpiresAt: null,
-  nextCheckAt: null,
-  reportedAt: formatTimestamp(0),
-};
+function getNextCheckMs(status: Status | undefined, accessEndMs: number, reportedMs: number): number {
+  if (status === Status.EXPIRED || status === Status.REVOKED) return reportedMs + ENDED_CHECK_INTERVAL_MS;
+  if (status === Status.BILLING_RETRY) return reportedMs + SUSPENDED_CHECK_INTERVAL_MS;
+  return Math.min(accessEndMs, reportedMs + ACTIVE_CHECK_INTERVAL_MS);
+}
 
 /** Null unless the transaction is a period of one of the app's plans, held by the account that paid. */
 function convertTransaction(payload: JWSTransactionDecodedPayload): Purchase | null {
@@ -60,7 +68,37 @@ function convertTransaction(payload: JWSTransactionDecodedPayload): Purchase | n
       revokedAt: revocationDate ? formatTimestamp(revocationDate) : null,
       reportedAt: formatTimestamp(signedDate),
     },
-    renewal: ASSUMED_RENEWAL,
+    // A transaction does not say whether it renews. New ones do, and any notification or check overrides this.
+    renewal: {
+      willRenew: true,
+      graceExpiresAt: null,
+      nextCheckAt: formatTimestamp(signedDate),
+      reportedAt: formatTimestamp(0),
+    },
+  };
+}
+
+/** Verifies and converts a subscription's state, which has the same fields in a notification and in the API. */
+async function decodeSubscription(
+  verifier: SignedDataVerifier,
+  { status, signedTransactionInfo, signedRenewalInfo }: LastTransactionsItem,
+): Promise<Purchase | null> {
+  if (signedTransactionInfo === undefined) return null;
+  const purchase = convertTransaction(await verifier.verifyAndDecodeTransaction(signedTransactionInfo));
+  if (purchase === null || signedRenewalInfo === undefined) return purchase;
+
+  const renewalInfo = await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo);
+  const graceEndMs = status === Status.EXPIRED ? undefined : renewalInfo.gracePeriodExpiresDate;
+  const accessEndMs = Math.max(Date.parse(purchase.period.expiresAt), graceEndMs ?? 0);
+  const reportedMs = renewalInfo.signedDate ?? 0;
+  return {
+    ...purchase,
+    renewal: {
+      willRenew: renewalInfo.autoRenewStatus === AutoRenewStatus.ON,
+      graceExpiresAt: graceEndMs ? formatTimestamp(graceEndMs) : null,
+      nextCheckAt: formatTimestamp(getNextCheckMs(status, accessEndMs, reportedMs)),
+      reportedAt: formatTimestamp(reportedMs),
+    },
   };
 }
 
@@ -69,23 +107,9 @@ async function decodeNotification(
   verifier: SignedDataVerifier,
   signedPayload: string,
 ): Promise<Purchase | null> {
-  const { data } = await verifier.verifyAndDecodeNotification(signedPayload);
-  if (data?.signedTransactionInfo === undefined) return null;
+  const { data = {} } = await verifier.verifyAndDecodeNotification(signedPayload);
   // Verifying a notification does not verify the signed values inside it.
-  const purchase = convertTransaction(await verifier.verifyAndDecodeTransaction(data.signedTransactionInfo));
-  if (purchase === null || data.signedRenewalInfo === undefined) return purchase;
-
-  const renewalInfo = await verifier.verifyAndDecodeRenewalInfo(data.signedRenewalInfo);
-  const graceEndMs = data.status === Status.EXPIRED ? undefined : renewalInfo.gracePeriodExpiresDate;
-  return {
-    ...purchase,
-    renewal: {
-      willRenew: renewalInfo.autoRenewStatus === AutoRenewStatus.ON,
-      graceExpiresAt: graceEndMs ? formatTimestamp(graceEndMs) : null,
-      nextCheckAt: null,
-      reportedAt: formatTimestamp(renewalInfo.signedDate ?? 0),
-    },
-  };
+  return decodeSubscription(verifier, data);
 }
 
 function convertVerificationError(error: unknown): unknown {
@@ -95,12 +119,11 @@ function convertVerificationError(error: unknown): unknown {
   return new ProblemError(isRetryable ? 'store-unavailable' : 'receipt-invalid', details, { cause: error });
 }
 
-export function createAppleStore({
-  rootCertificate,
-  hasOnlineChecks,
-  bundleId,
-  appId,
-}: AppleSettings): AppleStore {
+/** Every request to the App Store Server API goes through an instance of `ServerApiClient`. */
+export function createAppleStore(
+  { rootCertificate, hasOnlineChecks, bundleId, appId, apiKey }: AppleSettings,
+  ServerApiClient = AppStoreServerAPIClient,
+): AppleStore {
   // The environments are fixed here, because a verifier for Xcode or LocalTesting accepts unsigned data.
   const productionVerifier = createVerifier(Environment.PRODUCTION);
   const sandboxVerifier = createVerifier(Environment.SANDBOX);
@@ -136,5 +159,17 @@ export function createAppleStore({
 
     readNotification: (signedPayload) =>
       runVerification((verifier) => decodeNotification(verifier, signedPayload)),
+
+    async fetchLatestPurchases(transactionId, isSandbox) {
+      if (apiKey === null) return [];
+      const { privateKey, keyId, issuerId } = apiKey;
+      const environment = isSandbox ? Environment.SANDBOX : Environment.PRODUCTION;
+      const client = new ServerApiClient(privateKey, keyId, issuerId, bundleId, environment);
+      const items = await fetchSubscriptionStatuses(client, transactionId);
+      const purchases = await Promise.all(
+        items.map((item) => runVerification((verifier) => decodeSubscription(verifier, item))),
+      );
+      return purchases.filter((purchase) => purchase !== null);
+    },
   };
 }

@@ -4,6 +4,7 @@ import { ProblemError } from '@pergola/domain/problems';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { GoogleSettings } from '../../store-settings';
+import { ACTIVE_CHECK_INTERVAL_MS, SUSPENDED_CHECK_INTERVAL_MS } from './check-intervals';
 import type { Purchase } from './purchase';
 
 type LineItem = androidpublisher_v3.Schema$SubscriptionPurchaseLineItem;
@@ -19,8 +20,6 @@ export interface GoogleStore {
 }
 
 const REQUEST_TIMEOUT_MS = 20_000;
-const ACTIVE_CHECK_INTERVAL_MS = 6 * millisecondsInHour;
-const SUSPENDED_CHECK_INTERVAL_MS = millisecondsInHour;
 /** Google renews at the moment of expiry, so access must last until a scheduled check has seen the renewal. */
 const RENEWAL_MARGIN_MS = millisecondsInHour;
 

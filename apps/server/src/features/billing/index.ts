@@ -5,7 +5,9 @@ import { ProblemError } from '@pergola/domain/problems';
 import { handle, handleLongRunning, handlePublic } from '../../http/handle';
 import type { Feature } from '../feature';
 import { applyStoreUpdate } from './apply-store-update';
-import { checkGoogleSubscriptionJob, queueGoogleChecksJob } from './check-google-subscriptions';
+import { checkAppleSubscriptionJob } from './check-apple-subscription';
+import { checkGoogleSubscriptionJob } from './check-google-subscription';
+import { queueStoreChecksJob } from './queue-store-checks';
 import { verifyPurchase } from './verify-purchase';
 
 export const billingFeature: Feature = {
@@ -24,5 +26,5 @@ export const billingFeature: Feature = {
       if (purchase !== null) await applyStoreUpdate(services, purchase);
     }),
   ],
-  jobs: [checkGoogleSubscriptionJob, queueGoogleChecksJob],
+  jobs: [checkAppleSubscriptionJob, checkGoogleSubscriptionJob, queueStoreChecksJob],
 };

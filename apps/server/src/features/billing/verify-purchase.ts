@@ -5,7 +5,7 @@ import pTimeout from 'p-timeout';
 
 import type { LongRunningContext } from '../../http/handle';
 import { enqueueJob } from '../../jobs/job';
-import { checkGoogleSubscriptionJob } from './check-google-subscriptions';
+import { checkGoogleSubscriptionJob } from './check-google-subscription';
 import { findPurchaseCompany } from './find-purchase-company';
 import { isRefusedSandboxPurchase } from './purchase';
 import { listSubscriptions, savePurchase } from './save-purchase';
