@@ -10,7 +10,7 @@ function compileCss(source: string): string {
 export default {
   compilers: { css: compileCss },
   // System programs that .ci/run installs.
-  ignoreBinaries: ['pg_restore', 'weed'],
+  ignoreBinaries: ['pg_restore', 'pg_virtualenv', 'weed'],
   treatConfigHintsAsErrors: true,
   workspaces: {
     '.': {
