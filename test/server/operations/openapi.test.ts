@@ -19,3 +19,8 @@ test('a request body is described from its joi schema', async ({ server }) => {
   const { schema } = document.paths['/auth/sign-in'].post.requestBody.content['application/json'];
   expect(schema.required).toEqual(['email', 'password']);
 });
+
+test("a route's rate limit is stated", async ({ server }) => {
+  const document = await (await fetch(`${server.url}/openapi.json`)).json();
+  expect(document.paths['/company/export'].get['x-max-requests-per-minute']).toBe(20);
+});

@@ -78,6 +78,7 @@ export function buildOpenApiDocument(serverUrl: string): object {
       summary: route.summary,
       tags: [group],
       'x-access': route.access,
+      'x-max-requests-per-minute': route.maxRequestsPerMinute,
       security: route.access === 'public' ? [] : [{ bearerAuth: [] }],
       parameters: [
         ...describeParameters('path', route.params),
