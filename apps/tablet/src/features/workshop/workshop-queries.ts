@@ -83,11 +83,12 @@ export function useBatch(id: string): UseQueryResult<Batch> {
   });
 }
 
-export function usePurchaseList({ id, revision, hasPurchaseChanges }: Batch): UseQueryResult<PurchaseList> {
+export function usePurchaseList(batch: Batch): UseQueryResult<PurchaseList> {
+  const { id, revision, orderedAt, hasPurchaseChanges } = batch;
   const api = useApi();
   return useLiveQuery({
     // A cached list is not shown once the batch says that it has changed.
-    queryKey: [WORKSHOP_KEY, 'purchases', id, revision, hasPurchaseChanges],
+    queryKey: [WORKSHOP_KEY, 'purchases', id, revision, orderedAt, hasPurchaseChanges],
     queryFn: () => api.call(workshopRoutes.listBatchPurchases, { params: { id } }),
   });
 }

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Screen, useAppNavigation, type ScreenProps } from '../../../navigation';
-import { createOptions, ListRow, Notice, Panel, Stack, Text, useTexts } from '../../../ui';
+import { Button, createOptions, ListRow, Notice, Panel, Stack, Text, useTexts } from '../../../ui';
 import { TabBar } from '../../cut-list/tab-bar';
 import { PendingScreen } from '../../requests/pending-screen';
 import { useApi, useFormatters, usePermission } from '../../session';
@@ -78,7 +78,7 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
   const { formatDate } = useFormatters();
   const canPurchase = usePermission('manufacturing.create');
   const tabs: Tab[] = canPurchase ? ['bars', 'jobs', 'purchases'] : ['bars', 'jobs'];
-  const [tab, setTab] = useState<Tab>(batch.hasPurchaseChanges && canPurchase ? 'purchases' : 'bars');
+  const [tab, setTab] = useState<Tab>('bars');
   const { id, number, status, bars, items, jobs } = batch;
   const header = {
     title: tProduction('batch', { number }),
@@ -117,7 +117,13 @@ function BatchView({ batch }: { batch: Batch }): ReactNode {
           message={t('changeOrder', { number: workOrderNumber })}
         />
       ))}
-      {batch.hasPurchaseChanges && <Notice tone="warning" message={t('purchaseChangesMessage')} />}
+      {batch.hasPurchaseChanges && (
+        <Notice tone="warning" message={t('purchaseChangesMessage')}>
+          {canPurchase && tab !== 'purchases' && (
+            <Button label={t('showChanges')} onPress={() => setTab('purchases')} />
+          )}
+        </Notice>
+      )}
       <TabBar options={createOptions(tabs, t)} value={tab} onChange={setTab}>
         {status === 'finished' && <BatchStatusBadge status={status} />}
       </TabBar>

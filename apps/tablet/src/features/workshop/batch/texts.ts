@@ -63,8 +63,8 @@ export const batchTexts = defineTexts({
     he: 'הזמנתם את כל מה שברשימה? לאחר הסימון, כל שינוי יופיע בלוח הייצור, עם מה שיש להוסיף או לבטל.',
   },
   orderedHint: {
-    en: 'Ordered on {{date}}. Do not add these bars to the rack when they arrive.',
-    he: 'הוזמן בתאריך {{date}}. אין להוסיף את המוטות האלה למלאי כשיגיעו.',
+    en: 'Ordered on {{date}}. Do not add these bars to the rack by hand.',
+    he: 'הוזמן בתאריך {{date}}. אין להוסיף את המוטות האלה למלאי ידנית.',
   },
   replannedBeforeOrder: {
     en: 'This batch was planned again. If you ordered from an earlier list, compare it with this one.',
@@ -75,6 +75,7 @@ export const batchTexts = defineTexts({
     en: 'The purchase list has changed since it was ordered.',
     he: 'רשימת הרכש השתנתה מאז ההזמנה.',
   },
+  showChanges: { en: 'Show changes', he: 'הצגת השינויים' },
   confirmChanges: { en: 'Confirm changes', he: 'אישור השינויים' },
   confirmChangesMessage: {
     en: 'The order on record will be updated to what the batch needs now.',
@@ -98,6 +99,6 @@ export const batchTexts = defineTexts({
     he: 'הסבב בוטל אחרי שהרכש הוזמן. הלוחות והפרזול של העבודות שבו נשארים ברשימה הזו.',
   },
   nothingToBuy: { en: 'Nothing to buy', he: 'אין צורך ברכש' },
-  'export-pdf': { en: 'Purchase list PDF', he: 'רשימת רכש PDF' },
+  'export-pdf': { en: 'PDF', he: 'PDF' },
   'export-xlsx': { en: 'Excel', he: 'Excel' },
 });
