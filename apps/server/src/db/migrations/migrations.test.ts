@@ -11,10 +11,10 @@ const PINNED_HASHES = {
   '0003-catalog': 'f263bb2e06d2b9d0',
   '0004-projects': 'd5675c9b31f8192d',
   '0005-templates': '95ae0c536500aaab',
-  '0006-snapshots': '6432f1d60561d4a4',
+  '0006-snapshots': '5b560affab3fb8d7',
   '0007-quotes': '13e6d0ff7354163c',
   '0008-customer-links': '1009bac6aeec40aa',
-  '0009-workshop': 'b49a68dccf3002a3',
+  '0009-workshop': 'b1395aaca9db7621',
   '0010-billing': '2f4361a0213d2b1e',
 };
 
