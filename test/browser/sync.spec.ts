@@ -56,6 +56,22 @@ test('a conflict shows both versions and their editor, and Overwrite keeps the o
     .toMatchObject({ name: 'Local name', designs: [{ widthMm: 3500 }] });
 });
 
+test('an open project that another member deletes is reported as not found', async ({
+  page,
+  company,
+  signIn,
+}) => {
+  const api = await company.signIn('owner');
+  const { id } = await createTestProject(api);
+  await signIn('sales', `/app/projects/${id}`);
+  await expect(page.getByTestId('editor-total')).toBeVisible();
+  await goOffline(page);
+  await api.call(projectRoutes.deleteProject, { params: { id } });
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('This project was not found')).toBeVisible();
+});
+
 test('an edit of a project that was deleted meanwhile can be saved as a new project', async ({
   page,
   company,
