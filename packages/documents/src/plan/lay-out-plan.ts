@@ -1,11 +1,10 @@
-import type { Assembly, Edge } from '@pergola/engine';
+import type { Assembly } from '@pergola/engine';
 
 import { Canvas, fitScale, type Viewport } from '../drawing/canvas';
 import { addDimension } from '../drawing/dimensions';
 import type { Drawing, Size } from '../drawing/drawing';
 import { addSolidFaces } from '../drawing/hatch';
 import { getBounds } from '../drawing/polygon';
-import { getNormal, getUnitVector, interpolatePoint, movePoint } from '../drawing/vector';
 import { addEdgeDimensions } from './add-edge-dimensions';
 import { addPlanParts } from './add-plan-parts';
 
@@ -23,13 +22,6 @@ export function createPlanCanvas({ edges }: Assembly, viewport: Viewport, margin
   const walls = edges.filter((edge) => edge.isWall);
   addSolidFaces(canvas, walls);
   return canvas;
-}
-
-/** Tags an edge from inside the outline. */
-export function addEdgeTag(canvas: Canvas, { start, end }: Edge, text: string): void {
-  const target = canvas.fromMm(interpolatePoint(start, end, 0.5));
-  const centre = movePoint(target, getNormal(getUnitVector(start, end)), -1.6 * canvas.fontSize);
-  canvas.addTag({ text, centre, target });
 }
 
 /** The plan that a customer sees: the design's colours and its main dimensions. `assembly` must have edges. */

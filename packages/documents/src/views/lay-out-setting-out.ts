@@ -1,11 +1,12 @@
 import type { Assembly, Edge, Point2 } from '@pergola/engine';
 
-import { LINE_WIDTHS, type Viewport } from '../drawing/canvas';
+import { LINE_WIDTHS, type Canvas, type Viewport } from '../drawing/canvas';
 import { addDimension } from '../drawing/dimensions';
 import type { Drawing } from '../drawing/drawing';
 import { createPolygon, getBoxCorners } from '../drawing/polygon';
+import { getNormal, getUnitVector, interpolatePoint, movePoint } from '../drawing/vector';
 import { addPlanPosts } from '../plan/add-plan-parts';
-import { addEdgeTag, createPlanCanvas } from '../plan/lay-out-plan';
+import { createPlanCanvas } from '../plan/lay-out-plan';
 import { addPlanDimensions } from './lay-out-frame-plan';
 import { addAnchors, getWallName } from './lay-out-wall-anchors';
 
@@ -22,6 +23,13 @@ export function listDatumCorners(edges: Edge[]): { name: string; point: Point2 }
     name: `R${index + 1}`,
     point: { x, y: 0 },
   }));
+}
+
+/** Tags an edge from inside the outline. */
+function addEdgeTag(canvas: Canvas, { start, end }: Edge, text: string): void {
+  const target = canvas.fromMm(interpolatePoint(start, end, 0.5));
+  const centre = movePoint(target, getNormal(getUnitVector(start, end)), -1.6 * canvas.fontSize);
+  canvas.addTag({ text, centre, target });
 }
 
 /** What is marked on site: the outline with its diagonals, the centres of the posts and the wall anchors. */

@@ -1,13 +1,11 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Design } from '@pergola/engine';
-import { stringify } from 'safe-stable-stringify';
 
 import type { Snapshot } from '..';
+import { hashJson } from '../../hash-json';
 
 /** Leaves out `id` and `name`, which no picture shows. */
 export function hashDesign({ id, name, ...choices }: Design): string {
-  return bytesToHex(sha256(utf8ToBytes(stringify(choices))));
+  return hashJson(choices);
 }
 
 /** The pictures of a pergola that is none of `designs`. A site photo shows no design, so it is never listed. */

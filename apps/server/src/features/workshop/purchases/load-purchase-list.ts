@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { ProblemError } from '@pergola/domain/problems';
 import {
@@ -26,5 +26,5 @@ export async function loadPurchaseList(context: WorkshopContext, batch: Batch): 
     .where('id', '=', batch.id)
     .executeTakeFirstOrThrow();
   const list = { items, order: orderedLines && comparePurchases(orderedLines, items) };
-  return { ...list, contentHash: createHash('sha256').update(JSON.stringify(list)).digest('hex') };
+  return { ...list, contentHash: hash('sha256', JSON.stringify(list)) };
 }
